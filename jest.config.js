@@ -1,0 +1,26 @@
+const {join} = require('node:path');
+
+const transform = {
+  '\\.[cm]?[jt]sx?$': ['babel-jest', {configFile: join(__dirname, 'app/babel.config.js')}],
+};
+
+module.exports = {
+  projects: [
+    {displayName: 'core', roots: ['core'], testRegex: '\\.test\\.ts$', transform},
+    {
+      displayName: 'app',
+      roots: ['app'],
+      testRegex: '\\.test\\.tsx?$',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/testing/support/jestSetup.js',
+      ],
+      transform,
+      transformIgnorePatterns: [
+        'node_modules/(?!((jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@d11|standard-navigation|nanoid|axios)/)',
+      ],
+    },
+  ],
+};
