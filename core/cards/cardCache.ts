@@ -1,0 +1,12 @@
+import type {StoreReader, Transaction} from '../store/transaction';
+import type {Card} from './card';
+import type {CardRef} from './cardRef';
+
+export const cardFor = (reader: StoreReader, ref: Pick<CardRef, 'scryfallId'>) =>
+  ref.scryfallId ? reader.get('cards', ref.scryfallId) : undefined;
+
+/** Keeps card data beside the rows that name it, so that they work offline. Newer data wins. */
+export function keepCard(tx: Transaction, card: Card) {
+  const kept = tx.get('cards', card.scryfallId);
+  if (!kept || kept.fetchedAt < card.fetchedAt) tx.put('cards', card);
+}

@@ -1,0 +1,59 @@
+import type {Card} from './card';
+
+export type CardIdentifier =
+  | {scryfallId: string}
+  | {setCode: string; collectorNumber: string}
+  | {name: string; setCode?: string}
+  | {mtgoId: number};
+
+export interface CardSet {
+  code: string;
+  name: string;
+  cardCount: number;
+  releasedAt: string;
+  digital: boolean;
+  arenaCode?: string;
+  mtgoCode?: string;
+}
+
+export interface LookupOptions {
+  signal?: AbortSignal;
+  /** Background work waits behind everything that a user is waiting for. */
+  background?: boolean;
+}
+
+export interface BatchOptions extends LookupOptions {
+  onProgress?: (done: number, total: number) => void;
+}
+
+/**
+ * What scanning and importing need to know about cards. Scryfall answers it in the app, and a
+ * card file in the cards command. A miss is an empty answer; only a failure to ask throws.
+ */
+export interface CardSource {
+  /** Every playable card's full name. */
+  names(options?: LookupOptions): Promise<string[]>;
+  sets(options?: LookupOptions): Promise<CardSet[]>;
+  /** Paper printings of the card with this full or face name, newest first. */
+  printings(name: string, options?: LookupOptions): Promise<Card[]>;
+  byNumber(setCode: string, collectorNumber: string, options?: LookupOptions): Promise<Card | null>;
+  byTcgplayerId(id: number, options?: LookupOptions): Promise<Card | null>;
+  /** One answer for each identifier, in the same order. */
+  lookUp(identifiers: CardIdentifier[], options?: BatchOptions): Promise<(Card | null)[]>;
+}
+
+export type FuzzyAnswer = {kind: 'found'; card: Card} | {kind: 'ambiguous'} | {kind: 'none'};
+
+export interface CardPage {
+  cards: Card[];
+  total: number;
+  hasMore: boolean;
+}
+
+/** Scryfall's free-text endpoints. */
+export interface CardFinder {
+  fuzzy(text: string, options?: LookupOptions): Promise<FuzzyAnswer>;
+  /** `query` is in Scryfall's search syntax. Pages start at 1. */
+  search(query: string, page: number, options?: LookupOptions): Promise<CardPage>;
+  suggest(text: string, options?: LookupOptions): Promise<string[]>;
+}

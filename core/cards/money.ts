@@ -1,0 +1,16 @@
+import type {Card, Currency, Finish} from './card';
+
+/** Scryfall's decimal strings as whole cents. */
+export const toCents = (decimal: string) => Math.round(Number(decimal) * 100);
+
+/** Null is "no price". Another finish or currency never stands in. */
+export const priceOf = (card: Card | undefined, finish: Finish, currency: Currency) =>
+  card?.prices[currency][finish] ?? null;
+
+/** The wanted finish if the printing exists in it, else one that it does exist in. */
+export function nearestFinish(card: Card, wanted: Finish): Finish {
+  const [first] = card.finishes;
+  if (!first || card.finishes.includes(wanted)) return wanted;
+  const otherFoil = wanted !== 'plain' && card.finishes.find(finish => finish !== 'plain');
+  return otherFoil || first;
+}

@@ -1,0 +1,12 @@
+import {nanoid} from 'nanoid';
+import {z} from 'zod';
+
+export const newId = () => nanoid(16);
+
+export const idSchema = z.string().min(1).max(64);
+
+/** Milliseconds since 1970. */
+export const instantSchema = z.number().int().nonnegative();
+
+/** What every synced record has. The store sets `updatedAt`. */
+export const recordSchema = z.object({id: idSchema, updatedAt: instantSchema});

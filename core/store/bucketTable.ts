@@ -1,0 +1,117 @@
+/* eslint-disable no-bitwise -- hashing */
+
+const MAX_ROWS = 48;
+/** Far below Android's 2 MB limit on one value. */
+const MAX_CHARS = 200_000;
+const HASH_BITS = 32;
+
+export const EMPTY_BUCKET = '[]';
+
+/** FNV-1a. Part of the stored format: changing it would strand every row. */
+function hashOf(id: string): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < id.length; index++) {
+    hash = Math.imul(hash ^ id.charCodeAt(index), 0x01000193);
+  }
+  return hash;
+}
+
+const bitAt = (hash: number, depth: number) => (hash >>> (HASH_BITS - 1 - depth)) & 1;
+
+export interface BucketPlan {
+  /** Bucket path to stored text. */
+  writes: Map<string, string>;
+  /** Brings memory in line, once the writes are on disk. */
+  apply(): void;
+}
+
+/**
+ * A table's rows, and their layout on disk. A bucket's path is the leading bits of its rows'
+ * hashes, and a full bucket splits in two, so a write costs the same in a table of any size.
+ */
+export class BucketTable<Row> {
+  readonly rows = new Map<string, Row>();
+  private readonly buckets = new Map<string, Row[]>();
+  private readonly splitPaths = new Set<string>();
+
+  constructor(private readonly idField: string) {}
+
+  idOf(row: Row): string {
+    return (row as Record<string, string>)[this.idField] as string;
+  }
+
+  /** Takes one stored bucket. Returns false, and takes nothing, if its text is damaged. */
+  load(path: string, text: string): boolean {
+    this.markAncestors(path);
+    let bucket: Row[];
+    try {
+      bucket = JSON.parse(text);
+      if (!bucket.every(row => typeof this.idOf(row) === 'string')) return false;
+    } catch {
+      return false;
+    }
+    for (const row of bucket) this.rows.set(this.idOf(row), row);
+    this.buckets.set(path, bucket);
+    return true;
+  }
+
+  /** Works out the writes for some changes, where `undefined` removes a row. */
+  plan(changes: ReadonlyMap<string, Row | undefined>): BucketPlan {
+    const touched = new Map<string, Row[]>();
+    for (const [id, row] of changes) {
+      const path = this.pathOf(id);
+      const bucket =
+        touched.get(path) ??
+        (this.buckets.get(path) ?? []).filter(old => !changes.has(this.idOf(old)));
+      if (row) bucket.push(row);
+      touched.set(path, bucket);
+    }
+
+    const writes = new Map<string, string>();
+    const leaves = new Map<string, Row[]>();
+    const place = (path: string, bucket: Row[], knownHashes?: Map<Row, number>) => {
+      const canSplit = bucket.length > 1 && path.length < HASH_BITS;
+      const text = canSplit && bucket.length > MAX_ROWS ? undefined : JSON.stringify(bucket);
+      if (text && (!canSplit || text.length <= MAX_CHARS)) {
+        writes.set(path, text);
+        leaves.set(path, bucket);
+        return;
+      }
+      // Only a bucket that is already on disk needs its old rows written over.
+      if (this.buckets.has(path)) writes.set(path, EMPTY_BUCKET);
+      const hashes = knownHashes ?? new Map(bucket.map(row => [row, hashOf(this.idOf(row))]));
+      const halves: Row[][] = [[], []];
+      for (const row of bucket) halves[bitAt(hashes.get(row) ?? 0, path.length)]?.push(row);
+      halves.forEach((half, bit) => place(`${path}${bit}`, half, hashes));
+    };
+    for (const [path, bucket] of touched) place(path, bucket);
+
+    const apply = () => {
+      for (const path of touched.keys()) this.buckets.delete(path);
+      for (const [path, bucket] of leaves) {
+        this.buckets.set(path, bucket);
+        this.markAncestors(path);
+      }
+      for (const [id, row] of changes) {
+        if (row) this.rows.set(id, row);
+        else this.rows.delete(id);
+      }
+    };
+    return {writes, apply};
+  }
+
+  private markAncestors(path: string) {
+    for (let depth = path.length - 1; depth >= 0; depth--) {
+      const ancestor = path.slice(0, depth);
+      if (this.splitPaths.has(ancestor)) return;
+      this.splitPaths.add(ancestor);
+    }
+  }
+
+  private pathOf(id: string): string {
+    const hash = hashOf(id);
+    let path = '';
+    while (this.splitPaths.has(path)) path += bitAt(hash, path.length);
+    return path;
+  }
+}

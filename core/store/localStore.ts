@@ -1,0 +1,139 @@
+import {Refusal} from '../shared/refusal';
+import {BucketTable, EMPTY_BUCKET} from './bucketTable';
+import type {KeyValue} from './keyValue';
+import {idFieldOf, type Slot, TABLE_NAMES, type TableName, type Tables} from './tables';
+import {type StoreReader, Transaction} from './transaction';
+
+export const STORE_FORMAT = 1;
+const FORMAT_KEY = 'format';
+const DAMAGED_PREFIX = 'damaged/';
+const BUCKET_KEY = /^(\w+):([01]*)$/;
+
+export interface Change<T extends TableName> {
+  id: string;
+  before?: Tables[T];
+  after?: Tables[T];
+}
+export type Changes = {[T in TableName]?: Change<T>[]};
+
+export interface Receipt<R = unknown> {
+  result: R;
+  changes: Changes;
+}
+
+type Buckets = {[T in TableName]: BucketTable<Tables[T]>};
+
+/**
+ * One account's records: all in memory, and on disk in hashed buckets. A transaction is one
+ * `setMany`, and memory changes only after it succeeds. Rows are immutable.
+ */
+export class LocalStore implements StoreReader {
+  /** Keys of buckets that could not be read. Their text is kept under these keys for recovery. */
+  readonly damagedKeys: string[] = [];
+  private readonly tables = Object.fromEntries(
+    TABLE_NAMES.map(table => [table, new BucketTable(idFieldOf(table))]),
+  ) as Buckets;
+  private readonly versions = new Map<TableName, number>();
+  private readonly listeners = new Set<(changes: Changes) => void>();
+  private lastWrite: Promise<unknown> = Promise.resolve();
+
+  private constructor(
+    private readonly disk: KeyValue,
+    private readonly clock: () => number,
+  ) {}
+
+  static async open(disk: KeyValue, clock: () => number = Date.now): Promise<LocalStore> {
+    const store = new LocalStore(disk, clock);
+    await store.load();
+    return store;
+  }
+
+  all<T extends TableName>(table: T): ReadonlyMap<string, Tables[T]> {
+    return this.tables[table].rows;
+  }
+
+  get<T extends TableName>(table: T, id: string): Tables[T] | undefined {
+    return this.tables[table].rows.get(id);
+  }
+
+  read<T>(slot: Slot<T>): T {
+    return (this.get('slots', slot.id)?.value as T | undefined) ?? slot.initial;
+  }
+
+  /** A number that grows whenever the table changes. */
+  versionOf(table: TableName): number {
+    return this.versions.get(table) ?? 0;
+  }
+
+  subscribe(listener: (changes: Changes) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Runs `action` after all earlier transactions. If it throws or the write fails, nothing changes. */
+  transact<R>(action: (tx: Transaction) => R): Promise<Receipt<R>> {
+    const run = this.lastWrite.then(async () => {
+      const tx = new Transaction(this, this.clock());
+      const result = action(tx);
+      return {result, changes: await this.commit(tx)};
+    });
+    this.lastWrite = run.catch(() => {});
+    return run;
+  }
+
+  async readDamaged() {
+    return this.disk.getMany(this.damagedKeys);
+  }
+
+  private async commit(tx: Transaction): Promise<Changes> {
+    if (tx.pending.size === 0) return {};
+    const writes: Record<string, string> = {};
+    const changes: Record<string, Change<TableName>[]> = {};
+    const plans = [...tx.pending].map(([table, rows]) => {
+      const plan = (this.tables[table] as BucketTable<unknown>).plan(rows);
+      for (const [path, text] of plan.writes) writes[`${table}:${path}`] = text;
+      changes[table] = Array.from(rows.keys(), id => ({
+        id,
+        before: this.get(table, id),
+        after: tx.get(table, id),
+      }));
+      return plan;
+    });
+    await this.save(writes);
+    for (const plan of plans) plan.apply();
+    for (const table of tx.pending.keys()) this.versions.set(table, this.versionOf(table) + 1);
+    for (const listener of this.listeners) listener(changes);
+    return changes;
+  }
+
+  private async save(writes: Record<string, string>) {
+    try {
+      await this.disk.setMany(writes);
+    } catch (error) {
+      const cause = error instanceof Error ? error.message || error.name : String(error);
+      throw new Refusal('writeFailed', `The device could not save: ${cause}`, {cause});
+    }
+  }
+
+  private async load() {
+    const keys = await this.disk.getAllKeys();
+    this.damagedKeys.push(...keys.filter(key => key.startsWith(DAMAGED_PREFIX)));
+    const stored = await this.disk.getMany(keys.filter(key => !key.startsWith(DAMAGED_PREFIX)));
+    const format = stored[FORMAT_KEY];
+    if (Number(format) > STORE_FORMAT) {
+      throw new Refusal('newerFormat', `The data is in format ${format}, from a newer version.`);
+    }
+    const repairs: Record<string, string> = format ? {} : {[FORMAT_KEY]: String(STORE_FORMAT)};
+    for (const [key, text] of Object.entries(stored)) {
+      const [, table, path = ''] = BUCKET_KEY.exec(key) ?? [];
+      const buckets = this.tables[table as TableName];
+      if (!buckets || buckets.load(path, text ?? '')) continue;
+      // The damaged text moves aside in the same write that frees its key.
+      const refuge = `${DAMAGED_PREFIX}${this.clock()}/${key}`;
+      repairs[refuge] = text ?? '';
+      repairs[key] = EMPTY_BUCKET;
+      this.damagedKeys.push(refuge);
+    }
+    if (Object.keys(repairs).length > 0) await this.save(repairs);
+  }
+}

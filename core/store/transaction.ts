@@ -1,0 +1,79 @@
+import {ensure} from '../shared/collections';
+import {
+  defineSlot,
+  idFieldOf,
+  isSynced,
+  outboxId,
+  type Slot,
+  type SyncedTable,
+  type TableName,
+  type Tables,
+} from './tables';
+
+/** The server's clock less this device's, in milliseconds, as of the last sync. */
+export const clockOffsetSlot = defineSlot('clockOffset', 0);
+
+/** What both the store and a transaction can answer. */
+export interface StoreReader {
+  get<T extends TableName>(table: T, id: string): Tables[T] | undefined;
+  read<T>(slot: Slot<T>): T;
+}
+
+export type Draft<T extends TableName> = Omit<Tables[T], 'updatedAt'>;
+
+/** Collects one action's changes. It sees its own writes; nothing else does until it commits. */
+export class Transaction implements StoreReader {
+  readonly pending = new Map<TableName, Map<string, unknown>>();
+  /** The time by the server's clock, as near as this device knows it. */
+  readonly now: number;
+
+  constructor(
+    private readonly committed: StoreReader,
+    deviceTime: number,
+  ) {
+    this.now = deviceTime + committed.read(clockOffsetSlot);
+  }
+
+  get<T extends TableName>(table: T, id: string): Tables[T] | undefined {
+    const rows = this.pending.get(table);
+    return rows?.has(id) ? (rows.get(id) as Tables[T] | undefined) : this.committed.get(table, id);
+  }
+
+  read<T>(slot: Slot<T>): T {
+    return (this.get('slots', slot.id)?.value as T | undefined) ?? slot.initial;
+  }
+
+  write<T>(slot: Slot<T>, value: T) {
+    this.set('slots', slot.id, {id: slot.id, value});
+  }
+
+  /** Stores a row. A synced record gets its `updatedAt` and a place in the outbox. */
+  put<T extends TableName>(table: T, draft: Draft<T>): Tables[T] {
+    const id = (draft as Record<string, unknown>)[idFieldOf(table)] as string;
+    const row = (
+      isSynced(table) ? {...draft, updatedAt: this.enqueue(table, id)} : draft
+    ) as Tables[T];
+    this.set(table, id, row);
+    return row;
+  }
+
+  remove(table: TableName, id: string) {
+    if (!this.get(table, id)) return;
+    if (isSynced(table)) this.enqueue(table, id);
+    this.set(table, id, undefined);
+  }
+
+  /** Stores or removes a row exactly as given, with no stamp and nothing to send. */
+  set<T extends TableName>(table: T, id: string, row: Tables[T] | undefined) {
+    ensure(this.pending, table, () => new Map<string, unknown>()).set(id, row);
+  }
+
+  /** An edit is always stamped later than the version that it replaces, whatever the clock says. */
+  private enqueue(table: SyncedTable, recordId: string): number {
+    const id = outboxId(table, recordId);
+    const replaced = this.get(table, recordId) ?? this.get('outbox', id);
+    const updatedAt = Math.max(this.now, (replaced?.updatedAt ?? 0) + 1);
+    this.set('outbox', id, {id, updatedAt});
+    return updatedAt;
+  }
+}
