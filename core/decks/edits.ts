@@ -1,0 +1,184 @@
+import type {Card} from '../cards/card';
+import {cardFor, keepCard} from '../cards/cardCache';
+import {type CardRef, refKey, refOf} from '../cards/cardRef';
+import {nameKey} from '../cards/names';
+import {newId} from '../shared/record';
+import {Refusal} from '../shared/refusal';
+import type {StoreReader, Transaction} from '../store/transaction';
+import {canPair} from './commanders';
+import {
+  type Deck,
+  type DeckCard,
+  deckNameSchema,
+  MAX_DECK_COPIES,
+  MAX_DECK_NAME_LENGTH,
+  MAX_DECK_ROWS,
+  MAX_THEME_LENGTH,
+  type Section,
+} from './deck';
+
+export interface DeckAddition {
+  /** A bare reference adds a row whose card is looked up later. */
+  card: Card | CardRef;
+  qty: number;
+  section: Section;
+}
+
+export type DeckDetails = Pick<Deck, 'name' | 'theme' | 'intent'>;
+
+/** Names one row of a deck. */
+export type RowRef = CardRef & {section: Section};
+
+export const rowKey = (row: RowRef) => `${row.section}/${refKey(row)}`;
+
+export function requireDeck(reader: StoreReader, deckId: string): Deck {
+  const deck = reader.get('decks', deckId);
+  if (!deck) throw new Refusal('deckGone', 'The deck has been deleted.');
+  return deck;
+}
+
+/** One row for each printing and section, in the order of first mention, without empty rows. */
+function tidied(rows: readonly DeckCard[]): DeckCard[] {
+  const merged = new Map<string, DeckCard>();
+  for (const row of rows) {
+    const qty = row.qty + (merged.get(rowKey(row))?.qty ?? 0);
+    if (qty > MAX_DECK_COPIES) {
+      const details = {name: row.name, limit: MAX_DECK_COPIES};
+      throw new Refusal('tooManyCopies', `More than ${MAX_DECK_COPIES} of ${row.name}.`, details);
+    }
+    if (qty > 0) merged.set(rowKey(row), {...row, qty});
+  }
+  if (merged.size > MAX_DECK_ROWS) {
+    const message = `A deck holds at most ${MAX_DECK_ROWS} different cards.`;
+    throw new Refusal('deckTooLarge', message, {limit: MAX_DECK_ROWS});
+  }
+  return [...merged.values()];
+}
+
+/** Every edit ends here, so a stored deck is always within its limits and scored. */
+function putDeck(tx: Transaction, deck: Omit<Deck, 'updatedAt'>): Deck {
+  const name = deckNameSchema.safeParse(deck.name);
+  if (!name.success) {
+    const message = `A deck's name has 1 to ${MAX_DECK_NAME_LENGTH} characters.`;
+    throw new Refusal('deckName', message, {limit: MAX_DECK_NAME_LENGTH});
+  }
+  if (deck.theme.length > MAX_THEME_LENGTH) {
+    const message = `A theme has at most ${MAX_THEME_LENGTH} characters.`;
+    throw new Refusal('deckTheme', message, {limit: MAX_THEME_LENGTH});
+  }
+  const tidy = {...deck, name: name.data, cards: tidied(deck.cards)};
+  return tx.put('decks', tidy);
+}
+
+/** Replaces a deck's rows with what `change` makes of them. Rows that become equal are merged. */
+export function changeRows(
+  tx: Transaction,
+  deckId: string,
+  change: (rows: readonly DeckCard[]) => DeckCard[],
+): Deck {
+  const deck = requireDeck(tx, deckId);
+  return putDeck(tx, {...deck, cards: change(deck.cards)});
+}
+
+function rowOf(tx: Transaction, {card, qty, section}: DeckAddition): DeckCard {
+  if ('fetchedAt' in card) keepCard(tx, card);
+  return {...refOf(card), qty, section};
+}
+
+export function startDeck(
+  tx: Transaction,
+  {name, theme = '', intent = 'normal'}: Partial<DeckDetails> & {name: string},
+  additions: readonly DeckAddition[] = [],
+): Deck {
+  const cards = additions.map(addition => rowOf(tx, addition));
+  const unscored = {crispi: 0, bracket: 2, saltTotal: 0};
+  const details = {name, theme, intent, format: 'commander' as const};
+  return putDeck(tx, {id: newId(), ...details, cards, ...unscored, createdAt: tx.now});
+}
+
+export function copyDeck(tx: Transaction, deckId: string, name: string): Deck {
+  const fitted = name.slice(0, MAX_DECK_NAME_LENGTH);
+  return putDeck(tx, {...requireDeck(tx, deckId), id: newId(), name: fitted, createdAt: tx.now});
+}
+
+export const changeDetails = (tx: Transaction, deckId: string, details: Partial<DeckDetails>) =>
+  putDeck(tx, {...requireDeck(tx, deckId), ...details});
+
+export const addToDeck = (tx: Transaction, deckId: string, additions: readonly DeckAddition[]) =>
+  changeRows(tx, deckId, rows => [...rows, ...additions.map(addition => rowOf(tx, addition))]);
+
+function changeRow(tx: Transaction, deckId: string, ref: RowRef, to: (row: DeckCard) => DeckCard) {
+  const key = rowKey(ref);
+  return changeRows(tx, deckId, rows => rows.map(row => (rowKey(row) === key ? to(row) : row)));
+}
+
+/** Takes `qty` copies from a row, or by default all of them. */
+export const takeFromDeck = (tx: Transaction, deckId: string, ref: RowRef, qty = Infinity) =>
+  changeRow(tx, deckId, ref, row => ({...row, qty: Math.max(row.qty - qty, 0)}));
+
+export const moveToSection = (tx: Transaction, deckId: string, ref: RowRef, section: Section) =>
+  changeRow(tx, deckId, ref, row => ({...row, section}));
+
+export const changePrinting = (tx: Transaction, deckId: string, ref: RowRef, card: Card) =>
+  changeRow(tx, deckId, ref, row => rowOf(tx, {...row, card}));
+
+const namesSame = (a: {name: string}, b: {name: string}) => nameKey(a.name) === nameKey(b.name);
+
+/** The rows less one copy of the card, in any printing, from a section. Null if none is there. */
+function lessOne(rows: readonly DeckCard[], card: {name: string}, section: Section) {
+  const found = rows.find(row => row.section === section && namesSame(row, card));
+  return found ? rows.map(row => (row === found ? {...row, qty: row.qty - 1} : row)) : null;
+}
+
+/** Cuts one card from the main deck and adds another. It refuses whole if the cut card has left. */
+export function swapInDeck(
+  tx: Transaction,
+  deckId: string,
+  {add, cut}: {add?: Card | CardRef | null; cut?: {name: string} | null},
+): Deck {
+  return changeRows(tx, deckId, rows => {
+    const kept = cut ? lessOne(rows, cut, 'main') : [...rows];
+    if (!kept) {
+      const name = cut?.name ?? '';
+      throw new Refusal('notInDeck', `${name} is no longer in the deck.`, {name});
+    }
+    if (!add) return kept;
+    return [
+      ...(lessOne(kept, add, 'maybe') ?? kept),
+      rowOf(tx, {card: add, qty: 1, section: 'main'}),
+    ];
+  });
+}
+
+export type CommanderSlot = 'commander' | 'partner';
+
+/**
+ * Puts a card in a commander slot, taking it from the rest of the deck if it is there. Whoever it
+ * displaces, and a partner who cannot stay beside a new commander, move to the maybe section.
+ */
+export function appointCommander(tx: Transaction, deckId: string, card: Card, slot: CommanderSlot) {
+  return changeRows(tx, deckId, rows => {
+    const seated = rows.filter(row => row.section === 'commander');
+    const leaders = seated.filter(row => !namesSame(row, card));
+    const pairsWithCard = (row: DeckCard) => {
+      const other = cardFor(tx, row);
+      return other !== undefined && canPair(card, other);
+    };
+    // The last one seated is the partner, unless a lone commander is being replaced.
+    const partner = seated.length > 1 ? leaders.slice(-1).find(pairsWithCard) : undefined;
+    const staying = slot === 'partner' ? leaders[0] : partner;
+    const appointed = rowOf(tx, {card, qty: 1, section: 'commander'});
+    const pair = !staying
+      ? [appointed]
+      : slot === 'partner'
+        ? [staying, appointed]
+        : [appointed, staying];
+    const rest = rows.filter(row => row.section !== 'commander');
+    const displaced = leaders.filter(row => row !== staying);
+    return [
+      ...pair,
+      ...(lessOne(rest, card, 'main') ?? lessOne(rest, card, 'maybe') ?? rest),
+      ...displaced.map((row): DeckCard => ({...row, section: 'maybe'})),
+    ];
+  });
+}
