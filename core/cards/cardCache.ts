@@ -10,3 +10,9 @@ export function keepCard(tx: Transaction, card: Card) {
   const kept = tx.get('cards', card.scryfallId);
   if (!kept || kept.fetchedAt < card.fetchedAt) tx.put('cards', card);
 }
+
+/** Scryfall's prices change once a day. */
+const FRESH_FOR_MS = 24 * 60 * 60 * 1000;
+
+export const isFresh = ({fetchedAt}: {fetchedAt: number}, now = Date.now()) =>
+  Math.abs(now - fetchedAt) < FRESH_FOR_MS;

@@ -57,3 +57,9 @@ export interface CardFinder {
   search(query: string, page: number, options?: LookupOptions): Promise<CardPage>;
   suggest(text: string, options?: LookupOptions): Promise<string[]>;
 }
+
+/** Scryfall withdrew a printing's id. Without a new id, the printing is gone. */
+export interface IdChange {
+  oldId: string;
+  newId?: string;
+}

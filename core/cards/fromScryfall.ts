@@ -38,6 +38,8 @@ export interface RawCard extends RawFace {
   digital?: boolean;
   games?: string[];
   edhrec_rank?: number;
+  mtgo_id?: number;
+  mtgo_foil_id?: number;
 }
 
 const LEGALITIES: Record<string, Legality> = {

@@ -1,0 +1,54 @@
+import type {Card} from './card';
+import {CardCatalog} from './cardCatalog';
+import type {CardIdentifier} from './cardSource';
+import {fromScryfall, type RawCard} from './fromScryfall';
+import {frontName, nameKey} from './names';
+
+export const CARDS_PER_BATCH = 75;
+
+export const isUuid = (text: string) => /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i.test(text);
+export const isSetCode = (text: string) => /^[a-z\d]{3,6}$/i.test(text);
+
+/** Equal for two identifiers that must get the same answer. */
+export function identifierKey(identifier: CardIdentifier): string {
+  if ('scryfallId' in identifier) return `id ${identifier.scryfallId.toLowerCase()}`;
+  if ('mtgoId' in identifier) return `mtgo ${identifier.mtgoId}`;
+  const setCode = identifier.setCode?.toLowerCase() ?? '';
+  if ('name' in identifier) return `name ${setCode} ${nameKey(identifier.name)}`;
+  return `number ${setCode} ${identifier.collectorNumber.toLowerCase()}`;
+}
+
+/** The identifier as `/cards/collection` takes it, or null for one that would fail its batch. */
+export function batchIdentifier(identifier: CardIdentifier): object | null {
+  if ('scryfallId' in identifier) {
+    const id = identifier.scryfallId.toLowerCase();
+    return isUuid(id) && id[14] === '4' ? {id} : null;
+  }
+  if ('mtgoId' in identifier) {
+    const {mtgoId} = identifier;
+    return Number.isSafeInteger(mtgoId) && mtgoId > 0 ? {mtgo_id: mtgoId} : null;
+  }
+  const set = identifier.setCode?.toLowerCase() || undefined;
+  if (set && !isSetCode(set)) return null;
+  if ('name' in identifier) {
+    // This endpoint knows a card with several faces only by its front.
+    const name = frontName(identifier.name).trim();
+    return name ? {name, set} : null;
+  }
+  const number = identifier.collectorNumber.trim();
+  return set && number ? {set, collector_number: number} : null;
+}
+
+/** Scryfall leaves misses out of its reply, so answers are matched by content and not by position. */
+export function matchBatch(asked: CardIdentifier[], found: RawCard[]): (Card | null)[] {
+  const fetchedAt = Date.now();
+  const catalog = new CardCatalog(found.map(raw => fromScryfall(raw, fetchedAt)));
+  return asked.map(identifier => {
+    if ('scryfallId' in identifier) {
+      return catalog.find({scryfallId: identifier.scryfallId.toLowerCase()});
+    }
+    if (!('mtgoId' in identifier)) return catalog.find(identifier);
+    const raw = found.find(card => [card.mtgo_id, card.mtgo_foil_id].includes(identifier.mtgoId));
+    return raw ? catalog.find({scryfallId: raw.id}) : null;
+  });
+}

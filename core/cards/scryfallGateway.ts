@@ -1,0 +1,246 @@
+import {LRUCache} from 'lru-cache';
+import {inChunks} from '../shared/collections';
+import {Refusal} from '../shared/refusal';
+import type {KeyValue} from '../store/keyValue';
+import {
+  batchIdentifier,
+  CARDS_PER_BATCH,
+  identifierKey,
+  isSetCode,
+  isUuid,
+  matchBatch,
+} from './batchLookup';
+import type {Card} from './card';
+import {isFresh} from './cardCache';
+import {CardCatalog} from './cardCatalog';
+import type {
+  BatchOptions,
+  CardFinder,
+  CardIdentifier,
+  CardPage,
+  CardSet,
+  CardSource,
+  FuzzyAnswer,
+  IdChange,
+  LookupOptions,
+} from './cardSource';
+import {fromScryfall, type RawCard} from './fromScryfall';
+import {foldText, nameKey} from './names';
+import {RequestQueue} from './requestQueue';
+import {SavedList} from './savedList';
+import {isMiss, type Miss, ScryfallHttp, type ScryfallRequest} from './scryfallHttp';
+import {idChangeOf, type RawList, type RawMigration, type RawSet, setOf} from './scryfallLists';
+
+export const SCRYFALL_URL = 'https://api.scryfall.com';
+
+const SLOW_PATHS = ['/cards/search', '/cards/named', '/cards/collection'];
+const REMEMBERED_CARDS = 5_000;
+const MAX_QUERY_LENGTH = 1_000;
+const NO_CARDS: CardPage = {cards: [], total: 0, hasMore: false};
+
+export interface GatewaySettings {
+  baseUrl: string;
+  /** Left out in a browser, which sends its own. */
+  userAgent?: string;
+  /** Holds the lists of names and sets between launches. */
+  cache: KeyValue;
+}
+
+interface Remembered {
+  answer: unknown;
+  fetchedAt: number;
+}
+
+const tierOf = ({path}: ScryfallRequest) => (SLOW_PATHS.includes(path) ? 'slow' : 'fast');
+
+const cardOf = (reply: RawCard | Miss) => ('id' in reply ? fromScryfall(reply, Date.now()) : null);
+
+/** Scryfall's API. Failures are refusals: `offline`, `rateLimited`, `badSearch` or `cardService`. */
+export class ScryfallGateway implements CardSource, CardFinder {
+  private readonly queue = new RequestQueue();
+  private readonly http: ScryfallHttp;
+  private readonly savedNames: SavedList<string>;
+  private readonly savedSets: SavedList<CardSet>;
+  private readonly memory = new LRUCache<string, Remembered>({
+    maxSize: REMEMBERED_CARDS,
+    sizeCalculation: ({answer}) => (answer as Partial<CardPage> | null)?.cards?.length || 1,
+  });
+
+  constructor({baseUrl, userAgent, cache}: GatewaySettings) {
+    this.http = new ScryfallHttp(baseUrl, userAgent);
+    this.savedNames = new SavedList(cache, `names@${baseUrl}`, options =>
+      this.wholeList<string>('/catalog/card-names', options),
+    );
+    this.savedSets = new SavedList(cache, `sets@${baseUrl}`, async options =>
+      (await this.wholeList<RawSet>('/sets', options)).map(setOf),
+    );
+  }
+
+  /** While a 429 holds every request, the time at which they will go on. */
+  readonly pausedUntil = () => this.queue.pausedUntil;
+
+  /** Calls `listener` when a pause begins or ends. */
+  readonly onPause = (listener: () => void) => this.queue.onPause(listener);
+
+  names(options?: LookupOptions) {
+    return this.savedNames.get(options);
+  }
+
+  sets(options?: LookupOptions) {
+    return this.savedSets.get(options);
+  }
+
+  async migrations(options?: LookupOptions): Promise<IdChange[]> {
+    return (await this.wholeList<RawMigration>('/migrations', options)).map(idChangeOf);
+  }
+
+  async printings(name: string, options?: LookupOptions): Promise<Card[]> {
+    if (!name.trim()) return [];
+    const q = `!"${name.replace(/["\\]/g, '')}" game:paper`;
+    const params = {
+      q,
+      unique: 'prints',
+      order: 'released',
+      include_extras: true,
+      include_variations: true,
+    };
+    const cards: Card[] = [];
+    for (let page = 1, hasMore = true; hasMore; page++) {
+      const found = await this.page(`prints ${page} ${nameKey(name)}`, {...params, page}, options);
+      cards.push(...found.cards);
+      hasMore = found.hasMore;
+    }
+    // A token, an art card or another card's second face can bear the same name.
+    return new CardCatalog(cards).printingsOf(name);
+  }
+
+  async byNumber(setCode: string, collectorNumber: string, options?: LookupOptions) {
+    if (!isSetCode(setCode) || !/[^.\s]/.test(collectorNumber)) return null;
+    const path = `/cards/${setCode.toLowerCase()}/${encodeURIComponent(collectorNumber)}`;
+    return this.ask(identifierKey({setCode, collectorNumber}), {path}, cardOf, options);
+  }
+
+  byTcgplayerId(id: number, options?: LookupOptions) {
+    return this.ask(`tcgplayer ${id}`, {path: `/cards/tcgplayer/${id}`}, cardOf, options);
+  }
+
+  async lookUp(identifiers: CardIdentifier[], {onProgress, ...options}: BatchOptions = {}) {
+    const keys = identifiers.map(identifierKey);
+    const distinct = new Map(identifiers.map((identifier, at) => [keys[at] as string, identifier]));
+    const answers = new Map<string, Card | null>();
+    const batched: CardIdentifier[] = [];
+    for (const [key, identifier] of distinct) {
+      const known = this.recall(key);
+      if (known) answers.set(key, known.answer as Card | null);
+      else if (batchIdentifier(identifier)) batched.push(identifier);
+      else answers.set(key, await this.alone(identifier, options));
+    }
+    for (const batch of inChunks(batched, CARDS_PER_BATCH)) {
+      onProgress?.(answers.size, distinct.size);
+      const cards = await this.batch(batch, options);
+      batch
+        .map(identifierKey)
+        .forEach((key, at) => answers.set(key, this.remember(key, cards[at] ?? null)));
+    }
+    onProgress?.(distinct.size, distinct.size);
+    return keys.map(key => answers.get(key) ?? null);
+  }
+
+  async fuzzy(text: string, options?: LookupOptions): Promise<FuzzyAnswer> {
+    const fuzzy = text.trim().slice(0, MAX_QUERY_LENGTH);
+    if (!fuzzy) return {kind: 'none'};
+    const read = (reply: RawCard | Miss): FuzzyAnswer => {
+      if ('id' in reply) return {kind: 'found', card: fromScryfall(reply, Date.now())};
+      return {kind: reply.type === 'ambiguous' ? 'ambiguous' : 'none'};
+    };
+    return this.ask(
+      `fuzzy ${foldText(fuzzy)}`,
+      {path: '/cards/named', params: {fuzzy}},
+      read,
+      options,
+    );
+  }
+
+  async search(query: string, page: number, options?: LookupOptions): Promise<CardPage> {
+    const q = query.trim();
+    if (q.length > MAX_QUERY_LENGTH) {
+      const cause = `A search can have at most ${MAX_QUERY_LENGTH} characters.`;
+      throw new Refusal('badSearch', cause, {cause});
+    }
+    return q ? this.page(`search ${page} ${q}`, {q, page}, options) : NO_CARDS;
+  }
+
+  async suggest(text: string, options?: LookupOptions): Promise<string[]> {
+    const q = text.trim().slice(0, MAX_QUERY_LENGTH);
+    if (q.length < 2) return [];
+    const read = (reply: RawList<string> | Miss) => (isMiss(reply) ? [] : reply.data);
+    return this.ask(
+      `suggest ${foldText(q)}`,
+      {path: '/cards/autocomplete', params: {q}},
+      read,
+      options,
+    );
+  }
+
+  /** An id of a kind that a batch would refuse is asked for by itself. */
+  private async alone(identifier: CardIdentifier, options: LookupOptions) {
+    if (!('scryfallId' in identifier) || !isUuid(identifier.scryfallId)) return null;
+    const path = `/cards/${identifier.scryfallId.toLowerCase()}`;
+    return this.ask(identifierKey(identifier), {path}, cardOf, options);
+  }
+
+  private async batch(batch: CardIdentifier[], options: LookupOptions) {
+    const body = {identifiers: batch.map(batchIdentifier)};
+    const {data} = await this.list<RawCard>({path: '/cards/collection', body}, options);
+    return matchBatch(batch, data);
+  }
+
+  private page(key: string, params: ScryfallRequest['params'], options?: LookupOptions) {
+    const read = (reply: RawList<RawCard> | Miss): CardPage => {
+      if (isMiss(reply)) return NO_CARDS;
+      const cards = reply.data.map(raw => fromScryfall(raw, Date.now()));
+      return {cards, total: reply.total_cards ?? cards.length, hasMore: reply.has_more ?? false};
+    };
+    return this.ask(key, {path: '/cards/search', params}, read, options);
+  }
+
+  private async wholeList<T>(path: string, options?: LookupOptions): Promise<T[]> {
+    let list = await this.list<T>({path}, options);
+    let items = list.data;
+    for (let page = 2; list.has_more; page++) {
+      list = await this.list<T>({path, params: {page}}, options);
+      items = items.concat(list.data);
+    }
+    return items;
+  }
+
+  private async list<T>(request: ScryfallRequest, options?: LookupOptions): Promise<RawList<T>> {
+    const send = () => this.http.send<RawList<T>>(request);
+    const reply = await this.queue.run(JSON.stringify(request), tierOf(request), send, options);
+    if (!isMiss(reply)) return reply;
+    const cause = `${request.path} was not found.`;
+    throw new Refusal('cardService', `Scryfall: ${cause}`, {cause});
+  }
+
+  private async ask<Reply, T>(
+    key: string,
+    request: ScryfallRequest,
+    read: (reply: Reply | Miss) => T,
+    options?: LookupOptions,
+  ): Promise<T> {
+    const known = this.recall(key);
+    if (known) return known.answer as T;
+    const send = async () => this.remember(key, read(await this.http.send<Reply>(request)));
+    return this.queue.run(key, tierOf(request), send, options);
+  }
+
+  private recall(key: string) {
+    const known = this.memory.get(key);
+    return known && isFresh(known) ? known : undefined;
+  }
+
+  private remember<T>(key: string, answer: T): T {
+    this.memory.set(key, {answer, fetchedAt: Date.now()});
+    return answer;
+  }
+}
