@@ -1,0 +1,93 @@
+import type {CardsConfig, ServerConfig} from '@deckbuilder/core/api/config';
+import fastifyStatic from '@fastify/static';
+import {sql} from 'drizzle-orm';
+import fastify, {type FastifyInstance} from 'fastify';
+import {appleGateway} from './accounts/appleGateway';
+import {serveLocalIssuer} from './accounts/localIssuer';
+import {accountRoutes, removeExpiredSecrets, signInRoutes} from './accounts/routes';
+import type {ServerContext} from './context';
+import {openDatabase} from './db/database';
+import {repeatJob, startJobs} from './db/jobs';
+import {mountApi} from './http/access';
+import {replyWithError} from './http/apiError';
+import {refuseForeignRequest} from './http/localGuard';
+import type {Settings} from './settings';
+
+export interface AppOptions {
+  /** Where the app is told to get cards. Live Scryfall by default. */
+  cards?: CardsConfig;
+  /** The built web app, to serve at `/`. */
+  webRoot?: string;
+  /** For a bundled server, which no longer sits beside its migrations. */
+  migrationsFolder?: string;
+  /** Stand-ins for tests. */
+  now?: () => number;
+  appleUrl?: string;
+  logStream?: {write(line: string): void};
+}
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    context: ServerContext;
+  }
+}
+
+const LIVE_CARDS: CardsConfig = {kind: 'live', apiUrl: 'https://api.scryfall.com'};
+
+/** The server, not yet listening. Routes added to it afterwards are open and have no rate limit. */
+export async function buildApp(settings: Settings, options: AppOptions = {}) {
+  const app = fastify({
+    logger: {level: settings.LOG_LEVEL, stream: options.logStream},
+    trustProxy: settings.TRUSTED_PROXIES,
+    requestTimeout: 60_000,
+  });
+  app.setErrorHandler(replyWithError);
+  if (!settings.apple) app.addHook('onRequest', refuseForeignRequest);
+
+  const connection = await openDatabase(settings, options.migrationsFolder);
+  const jobs = await startJobs(connection, app.log);
+  app.addHook('onClose', async () => {
+    await jobs.stop({timeout: 5_000});
+    await connection.close();
+  });
+  app.decorate('context', {settings, db: connection.db, jobs, now: options.now ?? Date.now});
+
+  try {
+    await addRoutes(app, options);
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+  return app;
+}
+
+async function addRoutes(app: FastifyInstance, options: AppOptions) {
+  const {context} = app;
+  const {apple} = context.settings;
+  const issuer = apple
+    ? appleGateway(apple, options.appleUrl)
+    : await serveLocalIssuer(app, context);
+  const config: ServerConfig = {
+    localMode: !apple,
+    apple: apple
+      ? {servicesId: apple.APPLE_SERVICES_ID, redirectUrl: apple.APPLE_REDIRECT_URL}
+      : null,
+    cards: options.cards ?? LIVE_CARDS,
+  };
+
+  await mountApi(app, context, {
+    async open(api) {
+      api.get('/config', async () => config);
+      api.get('/health', async () => {
+        await context.db.execute(sql`select 1`);
+        return {ok: true};
+      });
+      signInRoutes(api, context, issuer);
+    },
+    async signedIn(api) {
+      accountRoutes(api, context, issuer);
+    },
+  });
+  await repeatJob(context.jobs, 'tidy-secrets', '0 * * * *', () => removeExpiredSecrets(context));
+  if (options.webRoot) await app.register(fastifyStatic, {root: options.webRoot});
+}

@@ -1,0 +1,13 @@
+import {buildApp} from './app';
+import {listenUntilStopped} from './listen';
+import {readSettings} from './settings';
+
+async function main() {
+  const address = await listenUntilStopped(await buildApp(readSettings(process.env)));
+  console.log(`Listening at ${address}`);
+}
+
+main().catch(error => {
+  console.error(`The server could not start. ${error.message || error.code}`);
+  process.exit(1);
+});

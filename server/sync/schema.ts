@@ -1,0 +1,27 @@
+import {bigint, index, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
+import {ownerId} from '../accounts/schema';
+
+/** An account's place in its own history. Writers lock this row, so numbers commit in order. */
+export const syncHeads = pgTable('sync_heads', {
+  userId: ownerId().primaryKey(),
+  /** Changes when the database is restored, which makes every device send what it holds. */
+  generation: uuid().notNull().defaultRandom(),
+  sequence: bigint({mode: 'number'}).notNull().default(0),
+});
+
+export const records = pgTable(
+  'records',
+  {
+    userId: ownerId(),
+    /** `table/recordId`. */
+    key: text().notNull(),
+    updatedAt: bigint({mode: 'number'}).notNull(),
+    sequence: bigint({mode: 'number'}).notNull(),
+    /** The record as JSON, or null for a tombstone. Not jsonb, which refuses some of users' text. */
+    body: text(),
+  },
+  table => [
+    primaryKey({columns: [table.userId, table.key]}),
+    index().on(table.userId, table.sequence),
+  ],
+);
