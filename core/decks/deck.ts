@@ -1,9 +1,11 @@
 import {z} from 'zod';
 import type {Card} from '../cards/card';
 import {cardRefSchema} from '../cards/cardRef';
+import {sumOf} from '../shared/collections';
 import {instantSchema, recordSchema} from '../shared/record';
 
 export const COMMANDER_DECK_CARDS = 100;
+export const OPENING_HAND = 7;
 export const MAX_DECK_COPIES = 999;
 export const MAX_DECK_ROWS = 1_000;
 export const MAX_DECK_NAME_LENGTH = 60;
@@ -36,6 +38,12 @@ export const deckSchema = recordSchema.extend({
 });
 export type Deck = z.infer<typeof deckSchema>;
 
+/** A row with its card, which is absent while the row is unresolved. */
+export interface DeckItem {
+  row: DeckCard;
+  card: Card | undefined;
+}
+
 /** What rules and scores work on: a deck's resolved cards, without the maybe section. */
 export interface DeckLine {
   card: Card;
@@ -52,3 +60,7 @@ export function linesOf(
     return card ? [{card, qty, isCommander: section === 'commander'}] : [];
   });
 }
+
+/** The x of x/100: every copy outside the maybe section, resolved or not. */
+export const sizeOf = (deck: Pick<Deck, 'cards'>) =>
+  sumOf(deck.cards, row => (row.section === 'maybe' ? 0 : row.qty));

@@ -1,7 +1,7 @@
 import type {Card} from '../cards/card';
 import {cardFor, keepCard} from '../cards/cardCache';
 import {type CardRef, refKey, refOf} from '../cards/cardRef';
-import {nameKey} from '../cards/names';
+import {frontName, nameKey} from '../cards/names';
 import {newId} from '../shared/record';
 import {Refusal} from '../shared/refusal';
 import type {StoreReader, Transaction} from '../store/transaction';
@@ -122,7 +122,8 @@ export const moveToSection = (tx: Transaction, deckId: string, ref: RowRef, sect
 export const changePrinting = (tx: Transaction, deckId: string, ref: RowRef, card: Card) =>
   changeRow(tx, deckId, ref, row => rowOf(tx, {...row, card}));
 
-const namesSame = (a: {name: string}, b: {name: string}) => nameKey(a.name) === nameKey(b.name);
+const namesSame = (a: {name: string}, b: {name: string}) =>
+  nameKey(frontName(a.name)) === nameKey(frontName(b.name));
 
 /** The rows less one copy of the card, in any printing, from a section. Null if none is there. */
 function lessOne(rows: readonly DeckCard[], card: {name: string}, section: Section) {

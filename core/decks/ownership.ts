@@ -1,0 +1,95 @@
+import type {Card, Currency} from '../cards/card';
+import {nearestFinish, priceOf} from '../cards/money';
+import {frontName} from '../cards/names';
+import type {Stack} from '../collection/stack';
+import {ensure, groupBy, sumOf} from '../shared/collections';
+import type {Deck, DeckItem} from './deck';
+
+export interface Holding {
+  /** Copies in the collection, in any printing. Proxies do not count. */
+  owned: number;
+  /** Where they are stored, fullest first. Copies with no place have an empty location. */
+  places: {location: string; quantity: number}[];
+  /** The owned copies that other decks leave over. */
+  free: number;
+  otherDecks: Deck[];
+}
+
+const NOT_OWNED: Holding = {owned: 0, places: [], free: 0, otherDecks: []};
+
+const stacksByName = new WeakMap<readonly Stack[], Map<string, Stack[]>>();
+const copiesByName = new WeakMap<Deck, Map<string, number>>();
+
+/** The collection's real cards under their front faces' names, which all printings share. */
+export const ownedByName = (stacks: readonly Stack[]) =>
+  ensure(stacksByName, stacks, () =>
+    groupBy(
+      stacks.filter(stack => !stack.proxy),
+      stack => frontName(stack.name),
+    ),
+  );
+
+const copiesOf = (deck: Deck) =>
+  ensure(copiesByName, deck, () => {
+    const copies = new Map<string, number>();
+    for (const row of deck.cards) {
+      const name = frontName(row.name);
+      if (row.section !== 'maybe') copies.set(name, (copies.get(name) ?? 0) + row.qty);
+    }
+    return copies;
+  });
+
+/** Copies of a card, in any printing, outside the deck's maybe section. */
+export const copiesInDeck = (deck: Deck, card: {name: string}) =>
+  copiesOf(deck).get(frontName(card.name)) ?? 0;
+
+export function holdingOf(
+  card: {name: string},
+  stacks: readonly Stack[],
+  decks: readonly Deck[],
+): Holding {
+  const held = ownedByName(stacks).get(frontName(card.name));
+  if (!held) return NOT_OWNED;
+  const quantityOf = (some: Stack[]) => sumOf(some, stack => stack.quantity);
+  const places = Array.from(
+    groupBy(held, stack => stack.location),
+    ([location, stored]) => ({location, quantity: quantityOf(stored)}),
+  ).sort((a, b) => b.quantity - a.quantity);
+  const otherDecks = decks.filter(deck => copiesInDeck(deck, card) > 0);
+  const free = quantityOf(held) - sumOf(otherDecks, deck => copiesInDeck(deck, card));
+  return {owned: quantityOf(held), places, free: Math.max(free, 0), otherDecks};
+}
+
+/** A deck names no finish, so a card costs its plain price unless it was only printed in foil. */
+export const deckPriceOf = (card: Card | undefined, currency: Currency) =>
+  card ? priceOf(card, nearestFinish(card, 'plain'), currency) : null;
+
+export interface Bill {
+  copies: number;
+  cents: number;
+  /** Copies that have no price, and count as 0. */
+  unpriced: number;
+}
+
+export function billOf(items: readonly DeckItem[], currency: Currency): Bill {
+  const bill = {copies: 0, cents: 0, unpriced: 0};
+  for (const {row, card} of items) {
+    const price = deckPriceOf(card, currency);
+    bill.copies += row.qty;
+    if (price === null) bill.unpriced += row.qty;
+    else bill.cents += price * row.qty;
+  }
+  return bill;
+}
+
+/** The copies that the collection cannot supply. An owned copy covers one copy of any printing. */
+export function missingFrom(items: readonly DeckItem[], stacks: readonly Stack[]): DeckItem[] {
+  const owned = ownedByName(stacks);
+  const left = new Map<string, number>();
+  return items.flatMap(({row, card}) => {
+    const name = frontName(row.name);
+    const stock = left.get(name) ?? sumOf(owned.get(name) ?? [], stack => stack.quantity);
+    left.set(name, Math.max(stock - row.qty, 0));
+    return row.qty > stock ? [{row: {...row, qty: row.qty - stock}, card}] : [];
+  });
+}

@@ -1,0 +1,47 @@
+import {cardFor} from '../cards/cardCache';
+import {crispiOf} from '../scoring/crispi';
+import type {StoreReader} from '../store/transaction';
+import {pieOf} from './colorPie';
+import {deckIdentity} from './commanders';
+import {curveOf} from './curve';
+import {type Deck, type DeckItem, linesOf, sizeOf} from './deck';
+import {landAdviceOf} from './landCount';
+import {balanceOf} from './manaBalance';
+import {typeGroupsOf} from './typeGroups';
+import {warningsOf} from './warnings';
+
+/** Everything that the editor shows about a deck's cards, worked out afresh after each edit. */
+export function surveyDeck(reader: StoreReader, deck: Deck) {
+  const items = deck.cards.map((row): DeckItem => ({row, card: cardFor(reader, row)}));
+  const played = items.filter(item => item.row.section !== 'maybe');
+  const lines = linesOf(deck.cards, id => reader.get('cards', id));
+  const commanders = lines.filter(line => line.isCommander).map(line => line.card);
+  const curve = curveOf(lines);
+  return {
+    deck,
+    size: sizeOf(deck),
+    played,
+    lines,
+    leaders: played.filter(item => item.row.section === 'commander'),
+    /** Null until the deck has a commander. */
+    identity:
+      commanders.length > 0
+        ? deckIdentity(
+            commanders,
+            lines.map(line => line.card),
+          )
+        : null,
+    groups: typeGroupsOf(items),
+    warnings: warningsOf(
+      lines,
+      played.filter(item => !item.card).map(item => item.row),
+    ),
+    curve,
+    pie: pieOf(lines),
+    balance: balanceOf(lines),
+    landAdvice: landAdviceOf(lines, curve.average),
+    crispi: crispiOf(lines),
+  };
+}
+
+export type DeckSurvey = ReturnType<typeof surveyDeck>;
