@@ -1,0 +1,69 @@
+import {type Card, isExtra} from '@deckbuilder/core/cards/card';
+import {CardCatalog} from '@deckbuilder/core/cards/cardCatalog';
+import {fromScryfall, type RawCard} from '@deckbuilder/core/cards/fromScryfall';
+import {nameKey} from '@deckbuilder/core/cards/names';
+
+export interface ServedCard extends RawCard {
+  tcgplayer_id?: number;
+  artist?: string;
+}
+
+/** The cards that the stand-in serves. Each is kept as text, which takes less memory. */
+export class CardShelf {
+  readonly catalog: CardCatalog;
+  /** Every playable card's full and face names, by `nameKey`. */
+  readonly titles = new Map<string, string>();
+
+  private constructor(
+    cards: Card[],
+    private readonly texts: Map<string, string>,
+    private readonly marketIds: Map<string, string>,
+  ) {
+    this.catalog = new CardCatalog(cards);
+    const playable = cards.filter(card => !isExtra(card) && card.layout !== 'reversible_card');
+    for (const {name, faces} of new Map(playable.map(card => [card.name, card])).values()) {
+      for (const face of faces) {
+        if (!this.titles.has(nameKey(face.name))) this.titles.set(nameKey(face.name), name);
+      }
+      this.titles.set(nameKey(name), name);
+    }
+  }
+
+  static async of(rawCards: Iterable<ServedCard> | AsyncIterable<ServedCard>): Promise<CardShelf> {
+    const cards = [];
+    const texts = new Map<string, string>();
+    const marketIds = new Map<string, string>();
+    for await (const raw of rawCards) {
+      cards.push(fromScryfall(raw, 0));
+      texts.set(raw.id, JSON.stringify(raw));
+      if (raw.tcgplayer_id) marketIds.set(`tcgplayer/${raw.tcgplayer_id}`, raw.id);
+      if (raw.mtgo_id) marketIds.set(`mtgo/${raw.mtgo_id}`, raw.id);
+    }
+    return new CardShelf(cards, texts, marketIds);
+  }
+
+  raw(scryfallId: string): ServedCard | undefined {
+    const text = this.texts.get(scryfallId);
+    return text && JSON.parse(text);
+  }
+
+  byMarketId(market: 'tcgplayer' | 'mtgo', id: string | number): Card | null {
+    return this.catalog.find({scryfallId: this.marketIds.get(`${market}/${id}`) ?? ''});
+  }
+
+  /** The card as Scryfall sends it, with its pictures on the stand-in at `baseUrl`. */
+  served({scryfallId}: Card, baseUrl: string): object {
+    const text = this.texts.get(scryfallId) ?? '';
+    return {
+      object: 'card',
+      ...JSON.parse(text.replaceAll('https://cards.scryfall.io', `${baseUrl}/pictures`)),
+    };
+  }
+
+  *lines({onePerCard}: {onePerCard: boolean}) {
+    const cards = new Map(
+      this.catalog.cards.map(card => [onePerCard ? card.oracleId : card.scryfallId, card]),
+    );
+    for (const card of cards.values()) yield `${this.texts.get(card.scryfallId)}\n`;
+  }
+}

@@ -1,0 +1,11 @@
+import sharp from 'sharp';
+import {CARD_SIZE, drawCard} from '../scryfall/cardPicture';
+import type {ServedCard} from '../scryfall/cardShelf';
+
+/** The card's drawn picture as a PNG with transparent corners, `height` pixels tall. */
+export function cardPng(raw: ServedCard, {height = CARD_SIZE.height, back = false} = {}) {
+  return sharp(Buffer.from(drawCard(raw, {back})))
+    .resize({height})
+    .png()
+    .toBuffer();
+}
