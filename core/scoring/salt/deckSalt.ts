@@ -1,0 +1,27 @@
+import {type Card, isBasicLand} from '../../cards/card';
+import type {DeckLine} from '../../decks/deck';
+import {sumOf} from '../../shared/collections';
+import type {Ratings} from '../ratings/ratings';
+import {type CardSalt, saltOf, toHundredths} from './cardSalt';
+
+/** The median total of the official preconstructed decks, which `bench:decks` prints. */
+export const TYPICAL_PRECON_SALT = 27;
+
+export interface SaltLine extends CardSalt {
+  card: Card;
+  qty: number;
+}
+
+export interface DeckSalt {
+  total: number;
+  /** Every card but the basic lands, saltiest first. */
+  cards: SaltLine[];
+}
+
+export function deckSalt(lines: readonly DeckLine[], ratings: Ratings): DeckSalt {
+  const cards = lines
+    .filter(({card}) => !isBasicLand(card))
+    .map(({card, qty}) => ({card, qty, ...saltOf(card, ratings)}))
+    .sort((a, b) => b.salt - a.salt);
+  return {total: toHundredths(sumOf(cards, ({salt, qty}) => salt * qty)), cards};
+}
