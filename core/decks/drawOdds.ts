@@ -1,8 +1,11 @@
+const rows: number[][] = [];
+
+/** The binomial coefficient, from rows of Pascal's triangle that grow as they are needed. */
 function choose(n: number, k: number): number {
   if (k < 0 || k > n) return 0;
-  let ways = 1;
-  for (let taken = 1; taken <= k; taken++) ways *= (n - k + taken) / taken;
-  return ways;
+  const row = (rows[n] ??= [1]);
+  for (let at = row.length; at <= k; at++) row[at] = ((row[at - 1] as number) * (n - at + 1)) / at;
+  return row[k] as number;
 }
 
 export interface DrawQuestion {

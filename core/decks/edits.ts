@@ -2,6 +2,8 @@ import type {Card} from '../cards/card';
 import {cardFor, keepCard} from '../cards/cardCache';
 import {type CardRef, refKey, refOf} from '../cards/cardRef';
 import {frontName, nameKey} from '../cards/names';
+import {ratingsOf} from '../scoring/ratings/storedRatings';
+import {scoreDeck} from '../scoring/scoreDeck';
 import {newId} from '../shared/record';
 import {Refusal} from '../shared/refusal';
 import type {StoreReader, Transaction} from '../store/transaction';
@@ -10,6 +12,7 @@ import {
   type Deck,
   type DeckCard,
   deckNameSchema,
+  linesOf,
   MAX_DECK_COPIES,
   MAX_DECK_NAME_LENGTH,
   MAX_DECK_ROWS,
@@ -55,8 +58,28 @@ function tidied(rows: readonly DeckCard[]): DeckCard[] {
   return [...merged.values()];
 }
 
+type StoredScores = Pick<Deck, 'crispi' | 'bracket' | 'saltTotal'>;
+
+function scoresOf(tx: Transaction, {cards, intent}: Pick<Deck, 'cards' | 'intent'>): StoredScores {
+  const lines = linesOf(cards, id => tx.get('cards', id));
+  const {crispi, bracket, salt} = scoreDeck(lines, {intent, ratings: ratingsOf(tx)});
+  return {crispi: crispi.score, bracket, saltTotal: salt.total};
+}
+
+/**
+ * Brings a deck's stored scores in line with new card data or ratings. That is no edit, so it is
+ * neither stamped nor sent, and cannot win over a real edit made on another device.
+ */
+export function rescoreDeck(tx: Transaction, deckId: string) {
+  const deck = tx.get('decks', deckId);
+  if (!deck) return;
+  const scores = scoresOf(tx, deck);
+  const keys = Object.keys(scores) as (keyof StoredScores)[];
+  if (keys.some(key => scores[key] !== deck[key])) tx.set('decks', deckId, {...deck, ...scores});
+}
+
 /** Every edit ends here, so a stored deck is always within its limits and scored. */
-function putDeck(tx: Transaction, deck: Omit<Deck, 'updatedAt'>): Deck {
+function putDeck(tx: Transaction, deck: Omit<Deck, 'updatedAt' | keyof StoredScores>): Deck {
   const name = deckNameSchema.safeParse(deck.name);
   if (!name.success) {
     const message = `A deck's name has 1 to ${MAX_DECK_NAME_LENGTH} characters.`;
@@ -67,7 +90,7 @@ function putDeck(tx: Transaction, deck: Omit<Deck, 'updatedAt'>): Deck {
     throw new Refusal('deckTheme', message, {limit: MAX_THEME_LENGTH});
   }
   const tidy = {...deck, name: name.data, cards: tidied(deck.cards)};
-  return tx.put('decks', tidy);
+  return tx.put('decks', {...tidy, ...scoresOf(tx, tidy)});
 }
 
 /** Replaces a deck's rows with what `change` makes of them. Rows that become equal are merged. */
@@ -91,9 +114,8 @@ export function startDeck(
   additions: readonly DeckAddition[] = [],
 ): Deck {
   const cards = additions.map(addition => rowOf(tx, addition));
-  const unscored = {crispi: 0, bracket: 2, saltTotal: 0};
   const details = {name, theme, intent, format: 'commander' as const};
-  return putDeck(tx, {id: newId(), ...details, cards, ...unscored, createdAt: tx.now});
+  return putDeck(tx, {id: newId(), ...details, cards, createdAt: tx.now});
 }
 
 export function copyDeck(tx: Transaction, deckId: string, name: string): Deck {

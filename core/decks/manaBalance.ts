@@ -5,7 +5,7 @@ import {type ManaSource, sourcesOf} from './manaSources';
 import {type Demand, MANA_KINDS, type ManaKind, symbolsOf} from './manaSymbols';
 
 /** A colour that is on time less often than this is short. */
-const RELIABLE = 0.8;
+const RELIABLE = 0.9;
 /** Costs beyond this are planned for as if they were this, which bounds the arithmetic. */
 const LAST_TURN = 10;
 

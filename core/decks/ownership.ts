@@ -43,21 +43,30 @@ const copiesOf = (deck: Deck) =>
 export const copiesInDeck = (deck: Deck, card: {name: string}) =>
   copiesOf(deck).get(frontName(card.name)) ?? 0;
 
-export function holdingOf(
-  card: {name: string},
-  stacks: readonly Stack[],
-  decks: readonly Deck[],
-): Holding {
-  const held = ownedByName(stacks).get(frontName(card.name));
-  if (!held) return NOT_OWNED;
-  const quantityOf = (some: Stack[]) => sumOf(some, stack => stack.quantity);
-  const places = Array.from(
-    groupBy(held, stack => stack.location),
-    ([location, stored]) => ({location, quantity: quantityOf(stored)}),
-  ).sort((a, b) => b.quantity - a.quantity);
-  const otherDecks = decks.filter(deck => copiesInDeck(deck, card) > 0);
-  const free = quantityOf(held) - sumOf(otherDecks, deck => copiesInDeck(deck, card));
-  return {owned: quantityOf(held), places, free: Math.max(free, 0), otherDecks};
+const quantityOf = (stacks: readonly Stack[]) => sumOf(stacks, stack => stack.quantity);
+
+/** Answers what the collection holds of a card, and how much of that `otherDecks` have claimed. */
+export function holdingFinder(stacks: readonly Stack[], otherDecks: readonly Deck[]) {
+  const owned = ownedByName(stacks);
+  const claims = otherDecks.map(copiesOf);
+  return (card: {name: string}): Holding => {
+    const name = frontName(card.name);
+    const held = owned.get(name);
+    if (!held) return NOT_OWNED;
+    const places = Array.from(
+      groupBy(held, stack => stack.location),
+      ([location, stored]) => ({location, quantity: quantityOf(stored)}),
+    ).sort((a, b) => b.quantity - a.quantity);
+    const claimants: Deck[] = [];
+    let free = quantityOf(held);
+    for (let index = 0; index < claims.length; index++) {
+      const claimed = claims[index]?.get(name);
+      if (!claimed) continue;
+      free -= claimed;
+      claimants.push(otherDecks[index] as Deck);
+    }
+    return {owned: quantityOf(held), places, free: Math.max(free, 0), otherDecks: claimants};
+  };
 }
 
 /** A deck names no finish, so a card costs its plain price unless it was only printed in foil. */
@@ -88,7 +97,7 @@ export function missingFrom(items: readonly DeckItem[], stacks: readonly Stack[]
   const left = new Map<string, number>();
   return items.flatMap(({row, card}) => {
     const name = frontName(row.name);
-    const stock = left.get(name) ?? sumOf(owned.get(name) ?? [], stack => stack.quantity);
+    const stock = left.get(name) ?? quantityOf(owned.get(name) ?? []);
     left.set(name, Math.max(stock - row.qty, 0));
     return row.qty > stock ? [{row: {...row, qty: row.qty - stock}, card}] : [];
   });

@@ -1,0 +1,123 @@
+import {makeLegend} from '../../testing/support/deckLines';
+import {makeCard} from '../../testing/support/makeCard';
+import {MemoryDisk} from '../../testing/support/memoryDisk';
+import {LocalStore} from '../store/localStore';
+import {undoChanges} from '../store/undo';
+import {deckSchema} from './deck';
+import {
+  addToDeck,
+  appointCommander,
+  changeDetails,
+  changePrinting,
+  copyDeck,
+  moveToSection,
+  rescoreDeck,
+  startDeck,
+  swapInDeck,
+  takeFromDeck,
+} from './edits';
+
+const [ring, stone] = [makeCard('Sol Ring'), makeCard('Mind Stone')];
+const [tymna, kraum, akiri] = ['Tymna', 'Kraum', 'Akiri'].map(name => makeLegend(name, 'Partner'));
+const solo = makeLegend('Solo');
+const one = (card, section = 'main', qty = 1) => ({card, qty, section});
+
+async function open(...additions) {
+  const disk = new MemoryDisk();
+  const store = await LocalStore.open(disk);
+  const {result} = await store.transact(tx => startDeck(tx, {name: 'Deck'}, additions));
+  const deck = () => store.get('decks', result.id);
+  return {
+    disk,
+    store,
+    deck,
+    edit: (rule, ...rest) => store.transact(tx => rule(tx, result.id, ...rest)),
+    rows: () => deck().cards.map(row => `${row.qty} ${row.name} ${row.section}`),
+  };
+}
+
+test('an edit is on disk with its card, in a record that sync accepts', async () => {
+  const {disk, deck, edit} = await open();
+  await edit(addToDeck, [one(ring), one(ring), one(ring, 'maybe')]);
+  const reopened = await LocalStore.open(disk);
+  expect(deckSchema.parse(reopened.get('decks', deck().id)).cards).toMatchObject([
+    {name: 'Sol Ring', qty: 2, section: 'main'},
+    {name: 'Sol Ring', qty: 1, section: 'maybe'},
+  ]);
+  expect(reopened.get('cards', ring.scryfallId).name).toBe('Sol Ring');
+});
+
+test('taking, moving and reprinting keep one row for each printing and section', async () => {
+  const reprint = makeCard('Sol Ring', {set: 'new'});
+  const {deck, edit, rows} = await open(one(ring, 'main', 3), one(reprint, 'maybe'));
+  await edit(takeFromDeck, deck().cards[0], 1);
+  await edit(moveToSection, deck().cards[1], 'main');
+  await edit(changePrinting, deck().cards[1], ring);
+  expect(rows()).toEqual(['3 Sol Ring main']);
+  await edit(takeFromDeck, deck().cards[0]);
+  expect(rows()).toEqual([]);
+});
+
+test('a swap cuts any printing, takes the new card from maybe, and can be undone', async () => {
+  const {store, edit, rows} = await open(one(ring), one(stone, 'maybe'));
+  const {changes} = await edit(swapInDeck, {add: stone, cut: makeCard('Sol Ring', {set: 'new'})});
+  expect(rows()).toEqual(['1 Mind Stone main']);
+  await store.transact(tx => undoChanges(tx, changes));
+  expect(rows()).toEqual(['1 Sol Ring main', '1 Mind Stone maybe']);
+});
+
+test.each([
+  ['notInDeck', swapInDeck, {add: ring, cut: stone}],
+  ['deckName', changeDetails, {name: '   '}],
+  ['deckName', changeDetails, {name: 'x'.repeat(61)}],
+  ['deckTheme', changeDetails, {theme: 'x'.repeat(501)}],
+  ['tooManyCopies', addToDeck, [one(ring, 'main', 999)]],
+  ['deckTooLarge', addToDeck, Array.from({length: 1_000}, (_, n) => one(makeCard(`Card ${n}`)))],
+])('a refusal (%s) changes nothing', async (code, rule, argument) => {
+  const {deck, edit} = await open(one(ring));
+  const before = deck();
+  await expect(edit(rule, argument)).rejects.toMatchObject({code});
+  expect(deck()).toBe(before);
+});
+
+test('a copy is a separate deck whose name fits', async () => {
+  const {deck, edit} = await open(one(ring));
+  const {result} = await edit(copyDeck, 'x'.repeat(70));
+  expect(result.id).not.toBe(deck().id);
+  expect([result.name.length, result.cards]).toEqual([60, deck().cards]);
+});
+
+test('scores are stored with each edit, and new card data updates them without an edit', async () => {
+  const {store, deck, edit} = await open(one(ring));
+  await edit(changeDetails, {intent: 'casual'});
+  const {bracket, updatedAt} = deck();
+  await store.transact(tx => tx.put('cards', {...ring, gameChanger: true}));
+  const {changes} = await edit(rescoreDeck);
+  expect([bracket, deck().bracket, deck().updatedAt]).toEqual([1, 3, updatedAt]);
+  expect(changes.outbox).toBeUndefined();
+});
+
+describe('appointing', () => {
+  const pair = [one(tymna, 'commander'), one(kraum, 'commander')];
+
+  test('a solo commander clears the partner slot, and the old pair waits in maybe', async () => {
+    const {edit, rows} = await open(...pair);
+    await edit(appointCommander, solo, 'commander');
+    expect(rows()).toEqual(['1 Solo commander', '1 Tymna maybe', '1 Kraum maybe']);
+  });
+
+  test.each([
+    ['commander', ['1 Akiri commander', '1 Kraum commander', '1 Tymna maybe']],
+    ['partner', ['1 Tymna commander', '1 Akiri commander', '1 Kraum maybe']],
+  ])('a new %s from the main deck keeps the other half of a pair', async (slot, expected) => {
+    const {edit, rows} = await open(...pair, one(akiri));
+    await edit(appointCommander, akiri, slot);
+    expect(rows()).toEqual(expected);
+  });
+
+  test('a partner made commander changes places', async () => {
+    const {edit, rows} = await open(...pair);
+    await edit(appointCommander, kraum, 'commander');
+    expect(rows()).toEqual(['1 Kraum commander', '1 Tymna commander']);
+  });
+});
