@@ -12,7 +12,7 @@ export default [
   ...reactNative.filter(config => !config.plugins?.['ft-flow']),
   {
     rules: {
-      'no-void': ['error', {allowAsStatement: true}],
+      'no-void': 'off',
       'react/react-in-jsx-scope': 'off',
       'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
     },

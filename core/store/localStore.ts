@@ -1,3 +1,4 @@
+import {ensure} from '../shared/collections';
 import {Refusal} from '../shared/refusal';
 import {BucketTable, EMPTY_BUCKET} from './bucketTable';
 import type {KeyValue} from './keyValue';
@@ -34,6 +35,7 @@ export class LocalStore implements StoreReader {
     TABLE_NAMES.map(table => [table, new BucketTable(idFieldOf(table))]),
   ) as Buckets;
   private readonly versions = new Map<TableName, number>();
+  private readonly lists = new Map<TableName, unknown[]>();
   private readonly listeners = new Set<(changes: Changes) => void>();
   private lastWrite: Promise<unknown> = Promise.resolve();
 
@@ -50,6 +52,11 @@ export class LocalStore implements StoreReader {
 
   all<T extends TableName>(table: T): ReadonlyMap<string, Tables[T]> {
     return this.tables[table].rows;
+  }
+
+  /** The same array until the table changes. */
+  list<T extends TableName>(table: T): readonly Tables[T][] {
+    return ensure(this.lists, table, () => [...this.all(table).values()]) as Tables[T][];
   }
 
   get<T extends TableName>(table: T, id: string): Tables[T] | undefined {
@@ -101,7 +108,10 @@ export class LocalStore implements StoreReader {
     });
     await this.save(writes);
     for (const plan of plans) plan.apply();
-    for (const table of tx.pending.keys()) this.versions.set(table, this.versionOf(table) + 1);
+    for (const table of tx.pending.keys()) {
+      this.versions.set(table, this.versionOf(table) + 1);
+      this.lists.delete(table);
+    }
     for (const listener of this.listeners) listener(changes);
     return changes;
   }

@@ -1,0 +1,51 @@
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfig} from 'react-native-toast-message';
+import {describeError} from '../../locale/describeError';
+import {defineLook, SchemeContext, SHADOWS} from '../../theme/look';
+import {Notice, type NoticeProps} from './Notice';
+
+/** High enough to clear the tab bar, a page's footer and the floating button. */
+const BOTTOM_CLEARANCE = 140;
+
+export function showToast({action, ...notice}: NoticeProps) {
+  const dismissing = action && {
+    label: action.label,
+    onPress() {
+      Toast.hide();
+      action.onPress();
+    },
+  };
+  Toast.show({
+    type: 'notice',
+    visibilityTime: action || notice.tone === 'danger' ? 6_000 : 2_500,
+    props: {...notice, action: dismissing},
+  });
+}
+
+export const showError = (error: unknown) =>
+  showToast({text: describeError(error), tone: 'danger'});
+
+function ToastBody(notice: NoticeProps) {
+  return (
+    <View aria-live="polite" style={useLook().toast}>
+      <Notice {...notice} />
+    </View>
+  );
+}
+
+const config: ToastConfig = {
+  notice: ({isVisible, props}) => (isVisible ? <ToastBody {...props} /> : null),
+};
+
+/** Toasts are dark in both schemes. */
+export function ToastHost() {
+  const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE;
+  return (
+    <SchemeContext value="dark">
+      <Toast config={config} position="bottom" bottomOffset={bottomOffset} swipeable={false} />
+    </SchemeContext>
+  );
+}
+
+const useLook = defineLook(() => ({toast: {width: '92%', borderRadius: 8, ...SHADOWS.floating}}));

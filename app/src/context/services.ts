@@ -1,0 +1,28 @@
+import type {ServerConfig} from '@deckbuilder/core/api/config';
+import type {ScryfallGateway} from '@deckbuilder/core/cards/scryfallGateway';
+import type {StackIndex} from '@deckbuilder/core/collection/stack';
+import type {LocalStore} from '@deckbuilder/core/store/localStore';
+import type {AxiosInstance} from 'axios';
+import {createContext, useContext} from 'react';
+
+/** What signing in provides. */
+export interface SignedIn {
+  accountId: string;
+  config: ServerConfig;
+  /** The app's own server, with the session's token. */
+  backend: AxiosInstance;
+}
+
+export interface Services extends SignedIn {
+  store: LocalStore;
+  stacks: StackIndex;
+  cards: ScryfallGateway;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('The services are not open yet.');
+  return services;
+}

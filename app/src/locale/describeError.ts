@@ -1,0 +1,15 @@
+import {Refusal} from '@deckbuilder/core/shared/refusal';
+import {isAxiosError} from 'axios';
+import {t} from 'i18next';
+
+export const isOffline = (error: unknown) =>
+  error instanceof Refusal ? error.code === 'offline' : isAxiosError(error) && !error.response;
+
+/** A sentence for the user that names the cause. */
+export function describeError(error: unknown): string {
+  if (error instanceof Refusal) {
+    return t(`refusals.${error.code}`, {replace: error.details, defaultValue: error.message});
+  }
+  if (isOffline(error)) return t('refusals.offline');
+  return error instanceof Error ? error.message : String(error);
+}

@@ -1,0 +1,32 @@
+import {account} from './account';
+import {ai} from './ai';
+import {cards} from './cards';
+import {collection} from './collection';
+import {common} from './common';
+import {decks} from './decks';
+import {formats} from './formats';
+import {play} from './play';
+import {power} from './power';
+import {scanner} from './scanner';
+import {trades} from './trades';
+
+const areas = {
+  account,
+  ai,
+  cards,
+  collection,
+  common,
+  decks,
+  formats,
+  play,
+  power,
+  scanner,
+  trades,
+};
+
+const refusals: typeof common.refusals = Object.assign(
+  {},
+  ...Object.values(areas).map(area => area.refusals),
+);
+
+export const en = {...areas, refusals};

@@ -1,0 +1,5 @@
+import type {PageTable} from '../../navigation/pages';
+
+export type PlayRoutes = {};
+
+export const playPages: PageTable<PlayRoutes> = {};

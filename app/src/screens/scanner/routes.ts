@@ -1,0 +1,6 @@
+import type {AddTarget} from '@deckbuilder/core/collection/target';
+import type {PageTable} from '../../navigation/pages';
+
+export type ScannerRoutes = {Scanner: {target: AddTarget}};
+
+export const scannerPages: PageTable<ScannerRoutes> = {};

@@ -1,0 +1,5 @@
+import {Page} from '../../components/shared/Page';
+
+export function TradesPage() {
+  return <Page>{null}</Page>;
+}

@@ -1,0 +1,66 @@
+import type {Color} from '@deckbuilder/core/cards/card';
+
+const light = {
+  page: '#F5F5F5',
+  surface: '#FFFFFF',
+  /** Inputs, tracks and placeholders on a surface. */
+  well: '#F0F0F0',
+  border: '#E0E0E0',
+  text: '#333333',
+  muted: '#666666',
+  /** Decoration only: too faint for text. */
+  faint: '#999999',
+  accent: '#1565C0',
+  accentWash: '#E3F2FD',
+  /** Text and icons on any strong fill: accent, money, danger or warning. */
+  onAccent: '#FFFFFF',
+  money: '#2B7530',
+  moneyWash: '#E8F5E9',
+  danger: '#C62828',
+  dangerWash: '#FDECEA',
+  warning: '#9A5200',
+  warningWash: '#FFF3E0',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+};
+export type Palette = typeof light;
+
+const dark: Palette = {
+  page: '#121212',
+  surface: '#1E1E1E',
+  well: '#2C2C2C',
+  border: '#383838',
+  text: '#F5F5F5',
+  muted: '#BBBBBB',
+  faint: '#888888',
+  accent: '#42A5F5',
+  accentWash: '#12293D',
+  onAccent: '#101418',
+  money: '#66BB6A',
+  moneyWash: '#172B19',
+  danger: '#FF7B72',
+  dangerWash: '#3A1A18',
+  warning: '#FFB74D',
+  warningWash: '#35260F',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+};
+
+export const PALETTES = {light, dark};
+export type Scheme = keyof typeof PALETTES;
+
+/** A meaning that has a strong colour and a wash behind it. */
+export type Tone = 'accent' | 'money' | 'danger' | 'warning';
+
+export const GOLD = '#FFD700';
+
+export const MANA_FILLS: Record<Color | 'C', string> = {
+  W: '#F8E7B9',
+  U: '#8FBCE6',
+  B: '#A39D9B',
+  R: '#EA9A8C',
+  G: '#9CC7A4',
+  C: '#E5E5E5',
+};
+/** Text on gold or a mana fill, in both schemes. */
+export const INK = '#1A1A1A';
+
+export const TOUCH_TARGET = 44;

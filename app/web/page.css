@@ -1,0 +1,24 @@
+@font-face {
+  font-family: MaterialDesignIcons;
+  font-display: block;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+}
+
+/* The screens are made for a phone, so a wide window shows them as one column. */
+#root {
+  display: flex;
+  max-width: 600px;
+  margin: 0 auto;
+  overflow: clip;
+}
