@@ -1,0 +1,3 @@
+export const copyText = (text: string) => navigator.clipboard.writeText(text);
+
+export const pastedText = () => navigator.clipboard.readText();

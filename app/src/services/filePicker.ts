@@ -1,0 +1,36 @@
+import {decodeText} from '@deckbuilder/core/formats/decodeText';
+import type {TextFile} from '@deckbuilder/core/formats/exportCards';
+import {checkFileSize} from '@deckbuilder/core/formats/limits';
+import {readFile, stat, unlink} from '@dr.pogodin/react-native-fs';
+import {fromBase64} from '@exodus/bytes/base64.js';
+import {errorCodes, isErrorWithCode, keepLocalCopy, pick} from '@react-native-documents/picker';
+
+/** Any type may be picked, since phones have none for `.dek` and disagree about `.csv`. */
+async function pickAny() {
+  try {
+    return (await pick())[0];
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+    throw error;
+  }
+}
+
+/** Null if the user picks nothing. */
+export async function pickTextFile(maxMegabytes: number): Promise<TextFile | null> {
+  const picked = await pickAny();
+  if (!picked) return null;
+  checkFileSize(picked.size ?? 0, maxMegabytes);
+  const [copy] = await keepLocalCopy({
+    files: [{uri: picked.uri, fileName: 'picked'}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') throw new Error(copy.copyError);
+  const path = decodeURI(copy.localUri);
+  try {
+    // Cloud providers do not always know a file's size before it is copied.
+    checkFileSize((await stat(path)).size, maxMegabytes);
+    return {name: picked.name ?? '', text: decodeText(fromBase64(await readFile(path, 'base64')))};
+  } finally {
+    await unlink(path);
+  }
+}

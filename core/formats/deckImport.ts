@@ -1,0 +1,39 @@
+import type {Card} from '../cards/card';
+import {canLead} from '../decks/commanders';
+import type {DeckAddition} from '../decks/edits';
+import {cardOrRef, type PlannedRow} from './importPlan';
+
+export const marksCommander = (rows: readonly PlannedRow[]) =>
+  rows.some(row => row.section === 'commander');
+
+/** Who could lead an unmarked list. MTGO keeps the commander in the sideboard, so that comes first. */
+export function possibleCommanders(rows: readonly PlannedRow[]): Card[] {
+  const inSection = (section: string) => rows.filter(row => row.section === section);
+  const cards = [...inSection('sideboard'), ...inSection('main')].flatMap(({card}) => card ?? []);
+  return [...new Map(cards.filter(canLead).map(card => [card.oracleId, card])).values()];
+}
+
+/**
+ * The rows as a deck's. One copy of each of `chosen` becomes a commander. A Commander deck has no
+ * sideboard, so those cards go to the maybe section.
+ */
+export function deckAdditions(
+  rows: readonly PlannedRow[],
+  chosen: readonly Card[],
+  freeSeats = 2,
+): DeckAddition[] {
+  const seats = chosen.flatMap(card => rows.find(row => row.card === card) ?? []);
+  const leaders = [...seats, ...rows.filter(row => row.section === 'commander')].slice(
+    0,
+    freeSeats,
+  );
+  const rest = rows.map((row): DeckAddition => ({
+    card: cardOrRef(row),
+    qty: row.quantity - Number(leaders.includes(row)),
+    section: row.section === 'main' || row.section === 'commander' ? 'main' : 'maybe',
+  }));
+  return [
+    ...leaders.map((row): DeckAddition => ({card: cardOrRef(row), qty: 1, section: 'commander'})),
+    ...rest.filter(({qty}) => qty > 0),
+  ];
+}

@@ -1,0 +1,52 @@
+import {foldText} from '../cards/names';
+import type {Deck} from '../decks/deck';
+import {
+  type CardLookup,
+  type OwnedRow,
+  writeCollectionCsv,
+  writeDeckCsv,
+  writeMoxfieldCsv,
+} from './writeCsv';
+import {namesNotOnArena, writeArenaList, writeMoxfieldDeck} from './writeDeckText';
+
+export const EXPORT_FORMATS = ['csv', 'moxfield', 'arena'] as const;
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+
+export interface TextFile {
+  name: string;
+  text: string;
+}
+
+export interface CardExport extends TextFile {
+  notOnArena?: string[];
+}
+
+/** ASCII only, since the share sheet takes the file's path as a URL. */
+const safeStem = (name: string) =>
+  foldText(name).replace(/\W+/g, '-').replace(/^-|-$/g, '') || 'deck';
+
+export async function exportDeck(
+  {name, cards}: Pick<Deck, 'name' | 'cards'>,
+  format: ExportFormat,
+  cardOf: CardLookup,
+): Promise<CardExport> {
+  const stem = safeStem(name);
+  if (format === 'csv') return {name: `${stem}.csv`, text: await writeDeckCsv(cards, cardOf)};
+  if (format === 'moxfield') return {name: `${stem}-moxfield.txt`, text: writeMoxfieldDeck(cards)};
+  const notOnArena = namesNotOnArena(cards, cardOf);
+  return {name: `${stem}-arena.txt`, text: writeArenaList(cards, cardOf), notOnArena};
+}
+
+export async function exportCollection(
+  stacks: readonly OwnedRow[],
+  format: ExportFormat,
+  cardOf: CardLookup,
+): Promise<CardExport> {
+  const rows = [...stacks].sort((a, b) => (a.name < b.name ? -1 : Number(a.name > b.name)));
+  if (format === 'csv')
+    return {name: 'collection.csv', text: await writeCollectionCsv(rows, cardOf)};
+  if (format === 'moxfield')
+    return {name: 'collection-moxfield.csv', text: await writeMoxfieldCsv(rows)};
+  const cards = rows.map(row => ({...row, qty: row.quantity, section: 'main' as const}));
+  return exportDeck({name: 'collection', cards}, format, cardOf);
+}

@@ -1,0 +1,93 @@
+import Papa from 'papaparse';
+import type {Card} from '../cards/card';
+import type {CardRef} from '../cards/cardRef';
+import type {Condition, Traits} from '../collection/entry';
+import type {DeckCard} from '../decks/deck';
+import {inChunks} from '../shared/collections';
+import {Pacer} from '../shared/pace';
+import {guardText} from './spreadsheetText';
+import {LANGUAGES} from './vocabulary';
+
+export type OwnedRow = Traits & {quantity: number};
+export type CardLookup = (ref: CardRef) => Card | undefined;
+type Columns<Row> = Record<string, (row: Row) => string | number>;
+
+const ROWS_AT_ONCE = 200;
+/** Without it, Excel reads UTF-8 as a legacy code page. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+async function writeTable<Row>(rows: readonly Row[], columns: Columns<Row>, quotes: boolean) {
+  const pacer = new Pacer();
+  const cellWriters = Object.values(columns);
+  const parts = [Papa.unparse([Object.keys(columns)], {quotes})];
+  for (const chunk of inChunks(rows, ROWS_AT_ONCE)) {
+    const cells = chunk.map(row => cellWriters.map(write => String(write(row))));
+    parts.push(Papa.unparse(cells, {quotes}));
+    await pacer.rest();
+  }
+  return `${parts.join('\r\n')}\r\n`;
+}
+
+const printingColumns = (cardOf: CardLookup): Columns<CardRef> => ({
+  Name: row => guardText(row.name),
+  'Set Code': row => guardText(row.setCode),
+  'Set Name': row => guardText(cardOf(row)?.setName ?? ''),
+  'Collector Number': row => guardText(row.collectorNumber),
+  'Scryfall ID': row => guardText(row.scryfallId ?? ''),
+});
+
+/** Our own CSV, which holds everything about a stack and is read back unchanged. */
+export async function writeCollectionCsv(rows: readonly OwnedRow[], cardOf: CardLookup) {
+  const columns: Columns<OwnedRow> = {
+    Quantity: row => row.quantity,
+    ...printingColumns(cardOf),
+    Finish: row => row.finish,
+    Condition: row => row.condition,
+    Language: row => guardText(row.language),
+    Location: row => guardText(row.location),
+    Notes: row => guardText(row.notes),
+    Proxy: row => (row.proxy ? 'yes' : 'no'),
+    Tradeable: row => (row.tradeable ? 'yes' : 'no'),
+  };
+  return BYTE_ORDER_MARK + (await writeTable(rows, columns, false));
+}
+
+export async function writeDeckCsv(rows: readonly DeckCard[], cardOf: CardLookup) {
+  const columns: Columns<DeckCard> = {
+    Quantity: row => row.qty,
+    ...printingColumns(cardOf),
+    'Deck Section': row => row.section,
+  };
+  return BYTE_ORDER_MARK + (await writeTable(rows, columns, false));
+}
+
+const MOXFIELD_CONDITIONS: Record<Condition, string> = {
+  NM: 'Near Mint',
+  LP: 'Good (Lightly Played)',
+  MP: 'Played',
+  HP: 'Heavily Played',
+  DMG: 'Damaged',
+};
+
+/** Moxfield would not find `'+2 Mace`, and a number and a word are no formula. */
+const moxfieldName = (name: string) => (/^\+\d+ [a-z]+$/i.test(name) ? name : guardText(name));
+
+/** Moxfield's own 13 columns in its own order, since other apps' presets go by position. */
+const MOXFIELD_COLUMNS: Columns<OwnedRow> = {
+  Count: row => row.quantity,
+  'Tradelist Count': row => (row.tradeable ? row.quantity : 0),
+  Name: row => moxfieldName(row.name),
+  Edition: row => guardText(row.setCode),
+  Condition: row => MOXFIELD_CONDITIONS[row.condition],
+  Language: row => LANGUAGES[row.language]?.[0] ?? 'English',
+  Foil: row => (row.finish === 'plain' ? '' : row.finish),
+  Tags: () => '',
+  'Last Modified': () => '',
+  'Collector Number': row => guardText(row.collectorNumber),
+  Alter: () => 'False',
+  Proxy: row => (row.proxy ? 'True' : 'False'),
+  'Purchase Price': () => '',
+};
+
+export const writeMoxfieldCsv = (rows: readonly OwnedRow[]) =>
+  writeTable(rows, MOXFIELD_COLUMNS, true);
