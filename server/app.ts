@@ -12,6 +12,7 @@ import {mountApi} from './http/access';
 import {replyWithError} from './http/apiError';
 import {refuseForeignRequest} from './http/localGuard';
 import type {Settings} from './settings';
+import {syncRoutes} from './sync/routes';
 
 export interface AppOptions {
   /** Where the app is told to get cards. Live Scryfall by default. */
@@ -86,6 +87,7 @@ async function addRoutes(app: FastifyInstance, options: AppOptions) {
     },
     async signedIn(api) {
       accountRoutes(api, context, issuer);
+      syncRoutes(api, context);
     },
   });
   await repeatJob(context.jobs, 'tidy-secrets', '0 * * * *', () => removeExpiredSecrets(context));

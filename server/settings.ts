@@ -33,6 +33,7 @@ const baseSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TRUSTED_PROXIES: z.string().optional(),
   REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(600),
+  ACCOUNT_MEGABYTES: z.coerce.number().positive().default(500),
 });
 
 /** A PEM key, whose line breaks may be written as `\n`. */

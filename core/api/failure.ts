@@ -1,5 +1,12 @@
+import {isAxiosError} from 'axios';
 import {z} from 'zod';
 
 /** The body of every reply with a status of 400 or more. */
-export const failureSchema = z.object({code: z.string(), message: z.string()});
+const failureSchema = z.object({code: z.string(), message: z.string()});
 export type Failure = z.infer<typeof failureSchema>;
+
+/** What the server said about a failed request, if it said anything. */
+export const failureOf = (error: unknown): Failure | undefined =>
+  isAxiosError(error) ? failureSchema.safeParse(error.response?.data).data : undefined;
+
+export const isUnreachable = (error: unknown) => isAxiosError(error) && !error.response;

@@ -7,7 +7,9 @@ export const syncHeads = pgTable('sync_heads', {
   /** Changes when the database is restored, which makes every device send what it holds. */
   generation: uuid().notNull().defaultRandom(),
   sequence: bigint({mode: 'number'}).notNull().default(0),
+  storedBytes: bigint({mode: 'number'}).notNull().default(0),
 });
+export type SyncHead = typeof syncHeads.$inferSelect;
 
 export const records = pgTable(
   'records',

@@ -1,0 +1,1 @@
+ALTER TABLE "sync_heads" ADD COLUMN "stored_bytes" bigint DEFAULT 0 NOT NULL;
