@@ -1,23 +1,30 @@
 import type {Card} from '../cards/card';
+import {givesExtraTurn} from './brackets/extraTurns';
+import {isMassLandDenial} from './brackets/landDenial';
 import {perCard} from './perCard';
-import {isRamp} from './roles/mana';
-import {rulesText} from './rulesText';
-
-const says = (pattern: RegExp) => (card: Card) => pattern.test(rulesText(card));
+import {counters, hatesGraveyards, protects, removesOne, restricts, sweeps} from './roles/answers';
+import {draws, recurs, searchTarget, selects} from './roles/cardFlow';
+import {isRamp, reducesCosts} from './roles/mana';
+import {mentions} from './roles/pattern';
 
 const DETECTORS = {
   ramp: isRamp,
-  draw: says(/\bdraws? (?:\w+ |that many )?cards?\b/),
-  tutor: says(/\bsearch your library/),
-  removal: says(
-    /\b(?:destroy|exile) (?:up to \w+ )?(?:target|all)|damage to (?:any target|target creature|each creature)/,
+  'cost-reducer': reducesCosts,
+  draw: draws,
+  selection: selects,
+  tutor: (card: Card) => searchTarget(card) !== null,
+  removal: (card: Card) => removesOne(card) || sweeps(card),
+  sweeper: sweeps,
+  counterspell: counters,
+  stax: restricts,
+  'graveyard-hate': hatesGraveyards,
+  protection: protects,
+  recursion: recurs,
+  'win-condition': mentions(
+    /\byou win the game|\b(?:opponent|that player|target player) loses the game/,
   ),
-  sweeper: says(/\b(?:destroy|exile) all|damage to each creature|creatures get -/),
-  counterspell: says(/\bcounter target/),
-  protection: says(
-    /\b(?:gains?|ha(?:s|ve)) [^.]*(?:hexproof|indestructible|shroud|protection from)/,
-  ),
-  recursion: says(/\breturn [^.]* from your graveyard/),
+  'extra-turn': givesExtraTurn,
+  'mass-land-denial': isMassLandDenial,
 };
 
 export type Role = keyof typeof DETECTORS;

@@ -1,8 +1,13 @@
 import {Command} from 'commander';
 import {readVerb} from './read';
+import {rateVerb} from './rate';
+import {scoreVerb} from './score';
 
 const program = new Command('cards').description("Runs the app's own code without a screen.");
 program.addCommand(readVerb);
+
+program.addCommand(scoreVerb);
+program.addCommand(rateVerb);
 
 program.parseAsync().catch((error: Error) => {
   console.error(`cards: ${error.message}`);
