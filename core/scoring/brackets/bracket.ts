@@ -30,15 +30,20 @@ export function chainsTurns(cards: readonly Card[]): boolean {
   return cards.length >= 3 || (cards.length === 2 && cards.some(repeatsExtraTurns));
 }
 
+/** A combo with an extra-turn card in it takes every turn, however late it comes. */
+export const loopsTurns = (combo: Combo) => combo.cards.some(canChainTurns);
+
 /** The official criteria that the app's own rule leaves out. */
 export function officialReasons(cards: readonly Card[], combos: readonly Combo[]): Reason[] {
   const denial = cards.filter(isMassLandDenial);
   const turns = cards.filter(canChainTurns);
-  const reasons = combos
-    .filter(combo => combo.isEarly)
-    .map((combo): Reason => ({kind: 'earlyCombo', bracket: 4, cards: combo.cards}));
+  const reasons: Reason[] = [];
   if (denial.length > 0) reasons.push({kind: 'landDenial', bracket: 4, cards: denial});
   if (chainsTurns(turns)) reasons.push({kind: 'extraTurns', bracket: 4, cards: turns});
+  for (const combo of combos) {
+    if (loopsTurns(combo)) reasons.push({kind: 'extraTurns', bracket: 4, cards: combo.cards});
+    else if (combo.isEarly) reasons.push({kind: 'earlyCombo', bracket: 4, cards: combo.cards});
+  }
   return reasons;
 }
 

@@ -12,7 +12,7 @@ export interface ComboRule {
   does: string;
   /** Mana that starts it, beyond casting the two cards. */
   mana?: number;
-  /** It needs a certain board, or a further card to turn it into a win, so it is never early. */
+  /** It takes setting up, so it is never early. */
   needsHelp?: true;
 }
 
@@ -24,15 +24,15 @@ export const part = (names: string, fits?: CardTest): Part => ({names: namesIn(n
 type Half = Part | string;
 const asPart = (half: Half) => (typeof half === 'string' ? part(half) : half);
 
-/** Two cards that end the game by themselves. */
-export const wins = (first: Half, second: Half, does: string, mana?: number): ComboRule => ({
+/** Two cards that win or go infinite by themselves. */
+export const unaided = (first: Half, second: Half, does: string, mana?: number): ComboRule => ({
   parts: [asPart(first), asPart(second)],
   does,
   mana,
 });
 
-/** Two cards that go infinite, or win, only with some help from the rest of the deck. */
-export const loops = (first: Half, second: Half, does: string): ComboRule => ({
-  ...wins(first, second, does),
+/** Two cards that do so only on a certain board, or with some help from the rest of the deck. */
+export const aided = (first: Half, second: Half, does: string): ComboRule => ({
+  ...unaided(first, second, does),
   needsHelp: true,
 });

@@ -1,6 +1,6 @@
 import {hasType} from '../../cards/card';
 import {allOf, type CardTest, says} from '../says';
-import {loops, part, wins} from './comboRule';
+import {aided, part, unaided} from './comboRule';
 
 const isCreature: CardTest = card => hasType(card, 'Creature');
 const isSpell: CardTest = card => hasType(card, 'Instant') || hasType(card, 'Sorcery');
@@ -19,7 +19,7 @@ const untapsOnEntering = part(
     isPlainCreature,
     says(
       'untap',
-      /when ~ enters, [^\n]*untap (?:(?:another |up to one )?target (?:artifact or )?(?:creature|permanent)|all (?:other )?creatures|that (?:creature|permanent))/,
+      /when ~ enters, [^\n]*untap (?:(?:another |up to one )?target (?:artifact or )?(?:creature|permanent)|all (?:other )?creatures|that permanent)/,
     ),
   ),
 );
@@ -68,160 +68,203 @@ const addsCombat = part(
   'Godo, Bandit Warlord; Combat Celebrant; Aurelia, the Warleader; Port Razer',
 );
 const paysForCombat = part(
-  "Sword of Feast and Famine; Bear Umbra; Nature's Will; Savage Ventmaw; Old Gnawbone; Neheb, the Eternal; Druids' Repository; Grand Warlord Radha; Klauth, Unrivaled Ancient; Ancient Copper Dragon",
+  "Sword of Feast and Famine; Bear Umbra; Nature's Will; Savage Ventmaw; Old Gnawbone; Neheb, the Eternal; Druids' Repository; Grand Warlord Radha; Klauth, Unrivaled Ancient; Ancient Copper Dragon; Selvala, Heart of the Wilds; Bloom Tender; Faeburrow Elder",
   says('untap all lands you control', /(?:attacks|combat damage)[^.]*untap all lands you control/),
 );
 
 /** Combos that make endless creatures, combats or turns. */
 export const CREATURE_LOOPS = [
-  wins(tapsToCopy, untapsOnEntering, 'Each hasty copy untaps the copier: endless attackers.'),
-  wins(
+  unaided(tapsToCopy, untapsOnEntering, 'Each hasty copy untaps the copier: endless attackers.'),
+  unaided(
     'Kiki-Jiki, Mirror Breaker',
     blinksOnEntering,
     'Each hasty copy blinks Kiki-Jiki, which comes back untapped: endless attackers.',
   ),
-  wins(
+  unaided(
     tapsToCopy,
     'Combat Celebrant; Fear of Missing Out',
     'Each copy brings another combat and untaps the copier.',
   ),
-  loops(
-    tapsToCopy,
-    'Intruder Alarm; Thornbite Staff; Conspicuous Snoop',
-    'The copier is ready again after every copy.',
-  ),
-  wins('Saheeli Rai', 'Felidar Guardian', 'Each hasty Cat resets Saheeli, who makes another.'),
-  wins(
+  aided(tapsToCopy, 'Intruder Alarm', 'The copier is ready again after every copy.'),
+  unaided('Saheeli Rai', 'Felidar Guardian', 'Each hasty Cat resets Saheeli, who makes another.'),
+  unaided(
     copiesSpellOnEntering,
     spellThatClones,
     'The copied spell copies the creature, which copies the spell: endless tokens.',
   ),
-  loops(
+  aided(
     copiesSpellOnEntering,
     spellThatBlinks,
     'The copied spell blinks the creature, which copies the spell again.',
   ),
-  loops(
-    "Worldgorger Dragon; Abdel Adrian, Gorion's Ward; Leonin Relic-Warder",
+  unaided(
+    "Worldgorger Dragon; Abdel Adrian, Gorion's Ward",
     auraThatReanimates,
     'The creature exiles the Aura that raised it, dies and returns, over and over.',
   ),
-  loops(
+  unaided(
     breedsOnCounters,
     countersOnArrival,
     'Each token adds a counter, and each counter makes a token.',
   ),
-  loops(
+  aided(
     'Basking Broodscale',
     'Blade of the Bloodchief; Sadistic Glee; Mazirek, Kraul Death Priest; Necrosynthesis',
     'Each Spawn that dies adds a counter, which makes a Spawn: endless mana.',
   ),
-  loops('Intruder Alarm', tapsForToken, 'Each token untaps the creature that made it.'),
-  wins(
+  aided('Intruder Alarm', tapsForToken, 'Each token untaps the creature that made it.'),
+  unaided(
     'Presence of Gond; Elemental Mastery; Splinter Twin',
     'Midnight Guard; Sunstrike Legionnaire',
     'Each token untaps the creature that made it.',
   ),
-  wins('Earthcraft', 'Squirrel Nest', 'Each Squirrel untaps the land that makes the next one.'),
-  loops(
-    'Krenko, Mob Boss; Marrow-Gnawer',
-    'Thornbite Staff',
-    'Every death untaps the leader, who makes more creatures.',
-  ),
-  loops(
+  unaided('Earthcraft', 'Squirrel Nest', 'Each Squirrel untaps the land that makes the next one.'),
+  aided(
     'Sliver Queen',
     "Mana Echoes; Ashnod's Altar; Basal Sliver",
     'Each Sliver pays for the next one.',
   ),
-  loops(
+  aided(
     'The Locust God',
     'Sage of the Falls; Kindred Discovery',
     'Each Insect draws a card, and each card makes an Insect.',
   ),
-  loops(
+  aided(
     'Polyraptor',
     'Marauding Raptor; Forerunner of the Empire; Warstorm Surge',
     'Each Polyraptor is damaged as it arrives, and makes another.',
   ),
-  loops(
+  aided(
     'Chatterfang, Squirrel General',
     'Pitiless Plunderer',
     'Sacrificed Squirrels come back with Treasures that pay for the next round.',
   ),
-  loops(
+  aided(
     'Peregrin Took',
     'Experimental Confectioner; Nuka-Cola Vending Machine',
     'Three Foods draw a card and replace themselves.',
   ),
-  loops(
+  aided(
     'Gravecrawler',
     'Phyrexian Altar; Warren Soultrader',
     'Sacrificing Gravecrawler pays for casting it again.',
   ),
-  wins(
+  unaided(
     'Acererak the Archlich',
     'Rooftop Storm; Aluren; Omniscience',
     'Cast Acererak for free again and again, draining the table through the dungeon.',
   ),
-  loops(
-    'Nim Deathmantle',
-    "Ashnod's Altar",
-    'A creature that brings tokens pays for its own return.',
-  ),
-  loops(
+  aided(
     'Enduring Scalelord; Felidar Guardian',
     'Spark Double; Clever Impersonator',
     'The creature and its copy trigger each other without end.',
   ),
-  loops(
+  aided(
     'Sharuum the Hegemon',
     'Phyrexian Metamorph; Sculpting Steel',
     'The two Sharuums return each other without end.',
   ),
-  loops(
-    'Springheart Nantuko',
-    'Lotus Cobra; Tireless Provisioner; Dryad Arbor',
-    'Each land pays for a copy that brings another landfall.',
+  unaided(
+    'Helm of the Host',
+    addsCombat,
+    'Each combat makes a copy that brings another combat.',
+    5,
   ),
-  wins('Helm of the Host', addsCombat, 'Each combat makes a copy that brings another combat.', 5),
-  wins(
+  unaided(
     'Rionya, Fire Dancer',
     'Combat Celebrant; Port Razer; Bloodthirster; Scourge of the Throne; Fear of Missing Out',
     'Each combat makes a copy that brings another combat.',
   ),
-  loops(
-    'Aggravated Assault; Hellkite Charger',
-    paysForCombat,
-    'Each attack pays for another combat.',
-  ),
-  loops(
+  aided('Aggravated Assault', paysForCombat, 'Each attack pays for another combat.'),
+  aided(
     'Najeela, the Blade-Blossom',
     "Derevi, Empyrial Tactician; Druids' Repository; Nature's Will; Sword of Feast and Famine; Bear Umbra; Grim Hireling; Professional Face-Breaker",
     'Each attack pays for another combat.',
   ),
-  loops(
+  aided(
     'Breath of Fury',
     'Loyal Apprentice; Legion Warboss; Goblin Rabblemaster; Siege-Gang Lieutenant',
     'Each combat makes the token that pays for the next one.',
   ),
-  wins(
+  unaided(
     'Time Sieve',
     'Tivit, Seller of Secrets; Thopter Assembly',
     'Five new artifacts every turn buy every turn from now on.',
   ),
-  loops(
+  aided(
     'Sage of Hours',
-    'Ezuri, Claw of Progress; Vorel of the Hull Clade; Simic Ascendancy',
+    'Ezuri, Claw of Progress; Vorel of the Hull Clade',
     'Five counters every turn buy every turn from now on.',
   ),
-  loops(
+  aided(
     'Panoptic Mirror',
     'Time Warp; Temporal Manipulation; Capture of Jingzhou; Time Stretch; Walk the Aeons',
     'The Mirror casts an extra turn in every upkeep.',
   ),
-  loops(
+  aided(
     'Wanderwine Prophets',
     'Deeproot Pilgrimage',
     'Each attack makes the Merfolk that buys another turn.',
+  ),
+  aided(
+    'Hellkite Charger',
+    "Bear Umbra; Sword of Feast and Famine; Nature's Will; Old Gnawbone",
+    'Each attack pays for another combat.',
+  ),
+  unaided(
+    'Marrow-Gnawer',
+    'Thornbite Staff',
+    'Each sacrifice untaps Marrow-Gnawer, who makes more Rats.',
+  ),
+  aided(
+    'Lightning Runner',
+    'Satya, Aetherflux Genius; Stone Idol Generator; Aetherwind Basker',
+    'Each attack makes the energy for another combat.',
+  ),
+  aided(
+    "Magistrate's Scepter",
+    'Vorel of the Hull Clade; Viral Drake',
+    'Three counters every turn buy every turn from now on.',
+  ),
+  aided(
+    'Ondu Spiritdancer',
+    'Secret Arcade; Enchanted Evening',
+    'Each Spiritdancer is an enchantment, so it is copied as it arrives.',
+  ),
+  aided(
+    'Flourishing Defenses; Nest of Scarabs',
+    'Blowfly Infestation; High Perfect Morcant',
+    'Each -1/-1 counter makes a token, which leads to another counter.',
+  ),
+  aided(
+    'Hapatra, Vizier of Poisons',
+    'Blowfly Infestation; Yawgmoth, Thran Physician',
+    'Each -1/-1 counter makes a Snake, which leads to another counter.',
+  ),
+  aided(
+    'Ratadrabik of Urborg',
+    'Boromir, Warden of the Tower',
+    'The Ring makes each copy legendary, so it dies and returns without end.',
+  ),
+  aided(
+    'Astral Dragon',
+    "Cursed Mirror; Machine God's Effigy; Parallel Lives; Dance of Many",
+    'The Dragon copies something that makes more Dragons.',
+  ),
+  aided('Goblin Sharpshooter', 'Splinter Twin', 'Each copy shoots, dies and untaps the rest.'),
+  aided(
+    'Timestream Navigator',
+    'Helm of the Host; Kiki-Jiki, Mirror Breaker',
+    'A fresh copy takes an extra turn, every turn.',
+  ),
+  aided(
+    'Medomai the Ageless',
+    'Ilharg, the Raze-Boar',
+    'Medomai enters already attacking, so it connects in extra turns too.',
+  ),
+  aided(
+    'Kodama of the East Tree',
+    'Meloku the Clouded Mirror',
+    'Each Illusion puts back the land that paid for it.',
   ),
 ];

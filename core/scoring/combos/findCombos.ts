@@ -6,8 +6,8 @@ import {type ComboRow, ratingKey, type Ratings} from '../ratings/ratings';
 import type {ComboRule, Part} from './comboRule';
 import {COMBO_RULES, partsOf} from './parts';
 
-/** Officially, a combo is early if it comes cheaply in about the first six turns. */
-const EARLY_TURNS = 6;
+/** About what a deck can spare by turn six, which is where the official rules end "early". */
+const EARLY_MANA = 11;
 
 export interface Combo {
   cards: [Card, Card];
@@ -31,9 +31,8 @@ export function cardsByPart(held: ReadonlyMap<string, DeckLine>): Map<Part, Card
 export const hasCommandersFor = (row: ComboRow, held: ReadonlyMap<string, DeckLine>) =>
   row.commanders?.every(name => held.get(ratingKey(name))?.isCommander) ?? true;
 
-/** With a land a turn, each card and the mana to start can be paid for on a turn of its own. */
 const isEarly = ({needsHelp, mana = 0}: ComboRule, first: Card, second: Card) =>
-  !needsHelp && Math.max(first.manaValue, second.manaValue, mana) <= EARLY_TURNS;
+  !needsHelp && first.manaValue + second.manaValue + mana <= EARLY_MANA;
 
 const pairKey = (first: Card, second: Card) => [cardKey(first), cardKey(second)].sort().join('+');
 

@@ -1,10 +1,13 @@
 import {hasType} from '../../cards/card';
-import {allOf, anyOf, says} from '../says';
-import {loops, part, wins} from './comboRule';
+import {allOf, says} from '../says';
+import {aided, part, unaided} from './comboRule';
 
 const winsOnEmptyLibrary = part(
   "Thassa's Oracle; Laboratory Maniac; Jace, Wielder of Mysteries",
-  says('you win the game', /library has no cards in it, you win|cards in your library, you win/),
+  says(
+    'you win the game',
+    /library has no cards in it, you win|number of cards in your library, you win/,
+  ),
 );
 const drainsOnLifeGain = part(
   'Sanguine Bond; Vito, Thorn of the Dusk Rose; Marauding Blight-Priest',
@@ -25,7 +28,7 @@ const pingsOnDraw = part(
   ),
 );
 const drawsOnDamage = part(
-  'Curiosity; Ophidian Eye; Tandem Lookout; Keen Sense; Snake Umbra; Niv-Mizzet, Visionary',
+  'Curiosity; Ophidian Eye; Tandem Lookout; Keen Sense; Niv-Mizzet, Visionary',
   says('deals damage to an opponent', /enchanted creature deals damage to an opponent, [^.]*draw/),
 );
 const millsHalf = part(
@@ -33,7 +36,7 @@ const millsHalf = part(
   says('mills half', /(?:player|opponent) mills half/),
 );
 const halvesLife = part(
-  'Peer into the Abyss; Blood Tribute; Quietus Spike; Heartless Hidetsugu',
+  'Peer into the Abyss; Blood Tribute; Quietus Spike',
   says(' half ', /(?:that|target|each|defending) (?:player|opponent) loses half|they lose half/),
 );
 const doublesLifeLoss = part(
@@ -56,7 +59,10 @@ const exilesTheirGraveyard = part(
 );
 const multipliesDamage = part(
   'Furnace of Rath; Dictate of the Twin Gods; Fiery Emancipation; Solphim, Mayhem Dominus',
-  says(' that damage', /a (?:red )?source[^.]* would deal [^.]*(?:double|triple) that damage/),
+  says(
+    ' that damage',
+    /a (?:red )?source(?: you control)? would deal (?:noncombat )?damage to (?:an opponent|a permanent or player)[^.]*(?:double|triple) that damage/,
+  ),
 );
 const paysOffCopies = part(
   'Witherbloom Apprentice; Professor Onyx; Ral, Storm Conduit; Sedgemoor Witch; Storm-Kiln Artist',
@@ -64,172 +70,203 @@ const paysOffCopies = part(
 );
 const stopsOffTurnSpells = part(
   'Drannith Magistrate; Lavinia, Azorius Renegade; Teferi, Time Raveler',
-  anyOf(says('each opponent can cast spells only any time they could cast a sorcery')),
+  says('each opponent can cast spells only any time they could cast a sorcery'),
+);
+const countersOnLifeGain = part(
+  'Heliod, Sun-Crowned; Archangel of Thune',
+  says(
+    'whenever you gain life, put a +1/+1 counter on',
+    /gain life, put a \+1\/\+1 counter on (?:target|each) creature/,
+  ),
+);
+const hugePower = part('Jumbo Cactuar');
+const flingsAtTable = part(
+  "Jarad, Golgari Lich Lord; Chandra's Ignition",
+  says('each opponent loses', /each opponent loses life equal to the sacrificed creature's power/),
 );
 
 /** Combos that win, drain or lock the table. */
 export const FINISHERS = [
-  wins(
+  unaided(
     winsOnEmptyLibrary,
     'Demonic Consultation; Tainted Pact; Leveler; Thought Lash; Divining Witch',
     'Exile your whole library, then win for having none.',
   ),
-  loops(
+  aided(
     winsOnEmptyLibrary,
     'Hermit Druid; Paradigm Shift; Inverter of Truth; Mirror of Fate; Doomsday; Enter the Infinite',
     'Get rid of your library, then win for having none.',
   ),
-  loops(
+  aided(
     drainsOnLifeGain,
     gainsOnLifeLoss,
     'Any life gained or lost starts a drain that ends when every opponent is dead.',
   ),
-  wins('Aetherflux Reservoir', gainsOnLifeLoss, 'Each 50-life shot pays for the next one.'),
-  wins(
+  unaided('Aetherflux Reservoir', gainsOnLifeLoss, 'Each 50-life shot pays for the next one.'),
+  unaided(
     pingsOnDraw,
     drawsOnDamage,
     'Each card drawn deals damage, and each point of damage draws a card.',
   ),
-  loops(
+  aided(
     'Glint-Horn Buccaneer; Brallin, Skyshark Rider',
     drawsOnDamage,
     'Each discard hurts the table and draws more cards to discard.',
   ),
-  wins(
+  unaided(
     'Malcolm, Keen-Eyed Navigator',
     'Glint-Horn Buccaneer',
     'Each discard makes the Treasures that pay for the next, until the table is dead.',
     2,
   ),
-  wins(
-    'Heliod, Sun-Crowned; Archangel of Thune',
+  unaided(
+    countersOnLifeGain,
     'Spike Feeder',
     'Each counter spent on life comes straight back: endless life.',
   ),
-  wins(
+  unaided(
     'Heliod, Sun-Crowned',
     'Walking Ballista; Triskelion',
     'With lifelink, each shot earns back its counter: endless damage.',
     2,
   ),
-  wins(
+  unaided(
     'Mikaeus, the Unhallowed',
     'Triskelion',
     'It shoots the table, then itself, and undying reloads it: endless damage.',
   ),
-  loops(
+  aided(
     'Mindcrank',
-    'Bloodchief Ascension; Duskmantle Guildmage; Syr Konrad, the Grim',
+    'Bloodchief Ascension; Duskmantle Guildmage',
     'Lost life mills cards, and milled cards cost life.',
   ),
-  wins(
+  unaided(
     "Painter's Servant",
     'Grindstone',
     'Every card shares a colour, so one activation mills a whole library.',
     3,
   ),
-  wins(
+  aided(
     'Helm of Obedience',
     exilesTheirGraveyard,
     'No card reaches the graveyard, so the Helm exiles a whole library.',
-    1,
   ),
-  wins(
+  unaided(
     'Bruvac the Grandiloquent; Fraying Sanity',
     millsHalf,
     'Half a library, milled twice, is all of it.',
   ),
-  loops(doublesLifeLoss, halvesLife, 'Half a life total, lost twice, is all of it.'),
-  loops(
+  aided(doublesLifeLoss, halvesLife, 'Half a life total, lost twice, is all of it.'),
+  aided(
     'Peer into the Abyss',
     punishesDraws,
     'Half a library of draws costs more life than anyone has.',
   ),
-  loops(
+  aided(
     'Heartless Hidetsugu',
     multipliesDamage,
     'Half of each life total, doubled, finishes the table.',
   ),
-  wins(
+  unaided(
     'Chain of Smog',
     paysOffCopies,
     'Copy the Chain at yourself for as many triggers as you like.',
   ),
-  wins(
+  unaided(
     'Ad Nauseam',
     "Angel's Grace; Phyrexian Unlife",
     'You cannot lose to the life paid, so you draw your whole deck.',
   ),
-  loops(
+  aided(
     'Approach of the Second Sun',
     "Narset's Reversal; Reprieve; Remand; Mystical Tutor; Demonic Tutor; Vampiric Tutor",
     'Get the Approach straight back and cast it again to win.',
   ),
-  loops("Maze's End", 'Scapeshift; Reshape the Earth', 'Fetch every Gate at once, and win.'),
-  wins(
+  aided("Maze's End", 'Scapeshift; Reshape the Earth', 'Fetch every Gate at once, and win.'),
+  unaided(
     'Karn, the Great Creator',
     'Mycosynth Lattice',
     'Opposing lands become artifacts that cannot be tapped for mana.',
   ),
-  loops(
-    'Knowledge Pool; Possibility Storm',
+  aided(
+    'Knowledge Pool',
     stopsOffTurnSpells,
     'Opponents can no longer resolve a spell from their hands.',
   ),
-  loops(
+  aided(
     'Maralen of the Mornsong',
     'Opposition Agent; Ashiok, Dream Render; Stranglehold',
     'Opponents can neither draw nor search.',
   ),
-  loops(
-    "Teferi's Puzzle Box",
-    'Narset, Parter of Veils; Notion Thief',
-    'Opponents lose their hands in every draw step.',
-  ),
-  wins(
+  unaided(
     'Queza, Augur of Agonies; Sheoldred, the Apocalypse',
     "Drogskol Reaver; Lich's Mastery; Marina Vendrell's Grimoire",
     'Each card gains life, and each gain draws a card.',
   ),
-  loops(
+  aided(
     'All Will Be One',
     'The Red Terror; Quest for Pure Flame; War Elemental',
     'Counters deal damage, and damage adds counters.',
   ),
-  loops(
+  aided(
     'Ob Nixilis, Captive Kingpin',
     'All Will Be One',
     'Each point of damage adds a counter, which deals a point of damage.',
   ),
-  loops(
+  unaided(
     'Guilty Conscience',
     'Stuffy Doll; Brash Taunter; Phyrexian Vindicator',
     'The creature and the Aura pass damage back and forth for ever.',
   ),
-  loops(
-    'Toralf, God of Fury; Repercussion',
-    'Blasphemous Act; Star of Extinction',
-    'Damage dealt to a full board lands on its owners too.',
-  ),
-  loops(
+  aided(
     'Shalai and Hallar',
     'The Red Terror; Heliod, Sun-Crowned; War Elemental',
     'Counters deal damage, and damage adds counters.',
   ),
-  loops('Enter the Infinite', 'Omniscience', 'Draw your deck and cast all of it for free.'),
-  loops(
+  aided(
     'The Gitrog Monster',
     'Dakmor Salvage',
     'With a way to discard, dredge and draw through your whole deck.',
   ),
-  wins(
+  unaided(
     'Cephalid Illusionist',
     'Shuko; Nomads en-Kor; Lightning Greaves',
     'Target it for free until your whole library is in the graveyard.',
   ),
-  wins(
+  unaided(
     'Basalt Monolith',
     'Mesmeric Orb',
     'The Monolith untaps itself until your library is in the graveyard.',
+  ),
+  unaided(hugePower, flingsAtTable, 'One attack makes it big enough to throw at the whole table.'),
+  aided(
+    "Vraska, Betrayal's Sting",
+    "Vorinclex, Monstrous Raider; Innkeeper's Talent",
+    'Vraska arrives ready to give a player all the poison they can take.',
+  ),
+  aided(
+    'Dragon Tempest; Scourge of Valkas',
+    'Ancient Gold Dragon',
+    'A flock of Dragons arrives at once, and each deals damage for all of them.',
+  ),
+  unaided(
+    'Rionya, Fire Dancer',
+    'Terror of the Peaks',
+    'A few spells make enough Terrors to burn out the table as they arrive.',
+  ),
+  unaided(
+    'Tree of Perdition',
+    'Triskaidekaphobia',
+    'Set a player to 13 life, which loses them the game.',
+  ),
+  unaided(
+    'Phage the Untouchable',
+    'Fractured Identity',
+    'Every opponent gets a Phage that they did not cast, and loses.',
+  ),
+  aided(
+    'Body of Knowledge',
+    pingsOnDraw,
+    'Each draw damages the Body, and the damage draws a card.',
   ),
 ];

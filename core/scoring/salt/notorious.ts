@@ -70,7 +70,7 @@ const TABLE: [Annoyance, number, string][] = [
     1.4,
     'Grave Pact; Dictate of Erebos; Ugin, the Spirit Dragon; Sheoldred, Whispering One; Braids, Cabal Minion',
   ],
-  ['fastMana', 2.1, "Gaea's Cradle; Dockside Extortionist; Mana Crypt; Jeweled Lotus"],
+  ['fastMana', 2.1, "Gaea's Cradle"],
   [
     'fastMana',
     1.5,
@@ -87,7 +87,7 @@ const TABLE: [Annoyance, number, string][] = [
   [
     'takesOver',
     2.1,
-    "Urza, Lord High Artificer; Yuriko, the Tiger's Shadow; Edgar Markov; Sheoldred, the Apocalypse; Teferi's Protection; Nadu, Winged Wisdom",
+    "Urza, Lord High Artificer; Yuriko, the Tiger's Shadow; Edgar Markov; Sheoldred, the Apocalypse; Teferi's Protection",
   ],
   [
     'takesOver',
