@@ -11,6 +11,9 @@ import {repeatJob, startJobs} from './db/jobs';
 import {mountApi} from './http/access';
 import {replyWithError} from './http/apiError';
 import {refuseForeignRequest} from './http/localGuard';
+import {recheckPurchases} from './purchases/ledger';
+import {notificationRoutes, purchaseRoutes} from './purchases/routes';
+import {openStores} from './purchases/stores';
 import type {Settings} from './settings';
 import {syncRoutes} from './sync/routes';
 
@@ -23,7 +26,7 @@ export interface AppOptions {
   migrationsFolder?: string;
   /** Stand-ins for tests. */
   now?: () => number;
-  appleUrl?: string;
+  fetch?: typeof fetch;
   logStream?: {write(line: string): void};
 }
 
@@ -65,9 +68,9 @@ export async function buildApp(settings: Settings, options: AppOptions = {}) {
 async function addRoutes(app: FastifyInstance, options: AppOptions) {
   const {context} = app;
   const {apple} = context.settings;
-  const issuer = apple
-    ? appleGateway(apple, options.appleUrl)
-    : await serveLocalIssuer(app, context);
+  const send = options.fetch ?? fetch;
+  const stores = openStores(context, send);
+  const issuer = apple ? appleGateway(apple, send) : await serveLocalIssuer(app, context);
   const config: ServerConfig = {
     localMode: !apple,
     apple: apple
@@ -84,12 +87,17 @@ async function addRoutes(app: FastifyInstance, options: AppOptions) {
         return {ok: true};
       });
       signInRoutes(api, context, issuer);
+      notificationRoutes(api, context, stores);
     },
     async signedIn(api) {
       accountRoutes(api, context, issuer);
       syncRoutes(api, context);
+      purchaseRoutes(api, context, stores);
     },
   });
   await repeatJob(context.jobs, 'tidy-secrets', '0 * * * *', () => removeExpiredSecrets(context));
+  await repeatJob(context.jobs, 'recheck-purchases', '*/5 * * * *', () =>
+    recheckPurchases(context, stores, app.log),
+  );
   if (options.webRoot) await app.register(fastifyStatic, {root: options.webRoot});
 }

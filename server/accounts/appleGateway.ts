@@ -1,4 +1,4 @@
-import {createRemoteJWKSet, EncryptJWT, jwtDecrypt, SignJWT} from 'jose';
+import {createRemoteJWKSet, customFetch, EncryptJWT, jwtDecrypt, SignJWT} from 'jose';
 import type {AppleSettings} from '../settings';
 import type {Issuer} from './issuer';
 
@@ -8,7 +8,7 @@ const TIMEOUT_MS = 5_000;
 type Grant = {clientId: string; refreshToken: string};
 
 /** Sign in with Apple's REST API. */
-export function appleGateway(settings: AppleSettings, baseUrl = APPLE): Issuer {
+export function appleGateway(settings: AppleSettings, send: typeof fetch): Issuer {
   const encryptionKey = Buffer.from(settings.TOKEN_ENCRYPTION_KEY, 'hex');
 
   const clientSecret = (clientId: string) =>
@@ -20,7 +20,7 @@ export function appleGateway(settings: AppleSettings, baseUrl = APPLE): Issuer {
 
   async function post(path: string, clientId: string, fields: Record<string, string>) {
     const credentials = {client_id: clientId, client_secret: await clientSecret(clientId)};
-    const response = await fetch(`${baseUrl}${path}`, {
+    const response = await send(`${APPLE}${path}`, {
       method: 'POST',
       body: new URLSearchParams({...credentials, ...fields}),
       signal: AbortSignal.timeout(TIMEOUT_MS),
@@ -32,7 +32,10 @@ export function appleGateway(settings: AppleSettings, baseUrl = APPLE): Issuer {
   return {
     url: APPLE,
     audiences: [settings.APPLE_BUNDLE_ID, settings.APPLE_SERVICES_ID],
-    keys: createRemoteJWKSet(new URL(`${baseUrl}/auth/keys`), {timeoutDuration: TIMEOUT_MS}),
+    keys: createRemoteJWKSet(new URL(`${APPLE}/auth/keys`), {
+      timeoutDuration: TIMEOUT_MS,
+      [customFetch]: send,
+    }),
 
     async redeem(code, {aud: clientId}) {
       const isWebFlow = clientId === settings.APPLE_SERVICES_ID;

@@ -1,3 +1,4 @@
+import {STORES} from '@deckbuilder/core/api/purchases';
 import {index, pgTable, text, unique, uuid} from 'drizzle-orm/pg-core';
 import {instant, ownerId} from '../accounts/schema';
 
@@ -6,7 +7,7 @@ export const purchases = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     userId: ownerId(),
-    store: text({enum: ['apple', 'google', 'local']}).notNull(),
+    store: text({enum: STORES}).notNull(),
     /** What names the subscription across renewals: Apple's original id, or Google's token. */
     transactionId: text().notNull(),
     productId: text().notNull(),
