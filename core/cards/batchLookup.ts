@@ -2,7 +2,7 @@ import type {Card} from './card';
 import {CardCatalog} from './cardCatalog';
 import type {CardIdentifier} from './cardSource';
 import {fromScryfall, type RawCard} from './fromScryfall';
-import {frontName, nameKey} from './names';
+import {frontName, foldText} from './names';
 
 export const CARDS_PER_BATCH = 75;
 
@@ -14,7 +14,7 @@ export function identifierKey(identifier: CardIdentifier): string {
   if ('scryfallId' in identifier) return `id ${identifier.scryfallId.toLowerCase()}`;
   if ('mtgoId' in identifier) return `mtgo ${identifier.mtgoId}`;
   const setCode = identifier.setCode?.toLowerCase() ?? '';
-  if ('name' in identifier) return `name ${setCode} ${nameKey(identifier.name)}`;
+  if ('name' in identifier) return `name ${setCode} ${foldText(identifier.name)}`;
   return `number ${setCode} ${identifier.collectorNumber.toLowerCase()}`;
 }
 

@@ -1,7 +1,7 @@
 import {ensure, groupBy} from '../shared/collections';
 import {type Card, isExtra} from './card';
 import type {CardIdentifier, CardSet, CardSource} from './cardSource';
-import {nameKey} from './names';
+import {foldText, nameKey} from './names';
 
 const numberKey = (setCode: string, collectorNumber: string) =>
   `${setCode}/${collectorNumber}`.toLowerCase();
@@ -9,11 +9,16 @@ const numberKey = (setCode: string, collectorNumber: string) =>
 const newestFirst = (a: Card, b: Card) =>
   Number(a.releasedAt < b.releasedAt) - Number(a.releasedAt > b.releasedAt);
 
+/** Some cards differ only in punctuation, such as Lava Axe and the playtest card "Lava, Axe". */
+function nameRank(card: Card, name: string) {
+  if (foldText(card.name) === foldText(name)) return 0;
+  const key = nameKey(name);
+  return nameKey(card.name) === key ? 1 : nameKey(card.faces[0].name) === key ? 2 : 3;
+}
+
 /** Lower is a better answer when only a name is given. */
-const oddness = (card: Card, key: string) =>
-  (isExtra(card) ? 8 : 0) +
-  (nameKey(card.name) === key ? 0 : nameKey(card.faces[0].name) === key ? 2 : 4) +
-  (card.digital ? 1 : 0);
+const oddness = (card: Card, name: string) =>
+  (isExtra(card) ? 8 : 0) + 2 * nameRank(card, name) + (card.digital ? 1 : 0);
 
 /** A whole card file in memory, which answers lookups without the network. */
 export class CardCatalog implements CardSource {
@@ -36,12 +41,11 @@ export class CardCatalog implements CardSource {
 
   /** The newest ordinary printing with this full, face or flavour name. */
   named(name: string, setCode?: string): Card | null {
-    const key = nameKey(name);
     let best: Card | null = null;
     let lowest = Infinity;
-    for (const card of this.titles.get(key) ?? []) {
+    for (const card of this.titles.get(nameKey(name)) ?? []) {
       if (setCode && card.setCode !== setCode.toLowerCase()) continue;
-      const odd = oddness(card, key);
+      const odd = oddness(card, name);
       if (odd === 0) return card;
       if (odd < lowest) [best, lowest] = [card, odd];
     }

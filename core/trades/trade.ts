@@ -26,3 +26,5 @@ export const tradeSchema = recordSchema.extend({
   completedAt: instantSchema.optional(),
 });
 export type Trade = z.infer<typeof tradeSchema>;
+
+export const isOpen = ({status}: Trade) => status === 'draft' || status === 'shared';

@@ -1,0 +1,24 @@
+import {refOf} from '@deckbuilder/core/cards/cardRef';
+import {addCopies} from '@deckbuilder/core/collection/edits';
+import {savedStore, seed} from './support/deviceStore';
+import {expect, test} from './support/fixtures';
+
+test('the page says that its cards are a sample', async ({page}) => {
+  await expect(page.getByText('Demo: invented sample cards')).toBeVisible();
+});
+
+test('missing cards and day-old prices are fetched in the background', async ({page, card}) => {
+  const ring = card('Meridian Ring');
+  const stale = {...card('Cinder Volley'), prices: {usd: {plain: 1}, eur: {}}, fetchedAt: 1};
+  await seed(page, tx =>
+    addCopies(tx, [
+      {card: refOf(ring), quantity: 1},
+      {card: stale, quantity: 1},
+    ]),
+  );
+  const prices = async () => {
+    const store = await savedStore(page);
+    return [ring, stale].map(({scryfallId}) => store.get('cards', scryfallId)?.prices.usd.plain);
+  };
+  await expect.poll(prices).toEqual([200, 120]);
+});

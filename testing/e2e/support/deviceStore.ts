@@ -1,0 +1,38 @@
+import {LocalStore} from '@deckbuilder/core/store/localStore';
+import type {Transaction} from '@deckbuilder/core/store/transaction';
+import type {Page} from '@playwright/test';
+import {MemoryDisk} from '../../support/memoryDisk';
+
+type Pairs = [string, string][];
+
+/** Runs in the page: writes `pairs` to the account's database, and returns all that it holds. */
+async function exchange(pairs: Pairs): Promise<Pairs> {
+  const name = (await indexedDB.databases()).find(found =>
+    found.name?.startsWith('account-'),
+  )?.name;
+  if (!name) throw new Error('Nobody has signed in on this page.');
+  const opening = indexedDB.open(name);
+  await new Promise(resolve => (opening.onsuccess = resolve));
+  const transaction = opening.result.transaction('entries', 'readwrite');
+  const entries = transaction.objectStore('entries');
+  for (const [key, value] of pairs) entries.put(value, key);
+  const [keys, values] = [entries.getAllKeys(), entries.getAll()];
+  await new Promise(resolve => (transaction.oncomplete = resolve));
+  opening.result.close();
+  return keys.result.map((key, at) => [String(key), values.result[at]]);
+}
+
+const diskOf = async (page: Page) => new MemoryDisk(new Map(await page.evaluate(exchange, [])));
+
+/** A copy of what the app has saved on this page's device. */
+export const savedStore = async (page: Page) => LocalStore.open(await diskOf(page));
+
+/** Changes the device's data with the app's own rules while the app is closed, then starts it again. */
+export async function seed<R>(page: Page, action: (tx: Transaction) => R): Promise<R> {
+  await page.goto('/health');
+  const disk = await diskOf(page);
+  const {result} = await (await LocalStore.open(disk)).transact(action);
+  await page.evaluate(exchange, [...disk.values]);
+  await page.goto('/');
+  return result;
+}

@@ -1,0 +1,20 @@
+import {join} from 'node:path';
+import {require as requireTypeScript} from 'tsx/cjs/api';
+import type {ScryfallStandIn} from '../../scryfall/standIn';
+
+/** The whole product on a free port, with an empty database. `CARDS_FILE` replaces the sample. */
+export async function startProduct() {
+  // Playwright's own loader cannot run the server's `import.meta`.
+  const {assembleProduct}: typeof import('../../../tools/launch/product') = requireTypeScript(
+    '../../../tools/launch/product.ts',
+    __filename,
+  );
+  const {app, standIn, cardsPath} = await assembleProduct(
+    {demo: true, cards: process.env.CARDS_FILE},
+    {DATA_DIR: ':memory:', LOG_LEVEL: 'error', REQUESTS_PER_MINUTE: '100000'},
+    {webRoot: join(__dirname, '../../../app/dist')},
+  );
+  const url = await app.listen({host: '127.0.0.1', port: 0});
+  return {app, url, cardsUrl: url + cardsPath, scryfall: standIn as ScryfallStandIn};
+}
+export type Product = Awaited<ReturnType<typeof startProduct>>;

@@ -1,0 +1,19 @@
+import {defineConfig} from '@playwright/test';
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: '../test-results',
+  globalSetup: './e2e/support/build.mjs',
+  forbidOnly: Boolean(process.env.CI),
+  workers: Number(process.env.E2E_WORKERS) || 1,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: {timeout: 20_000},
+  use: {
+    viewport: {width: 390, height: 844},
+    hasTouch: true,
+    locale: 'en-US',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});

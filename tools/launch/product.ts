@@ -1,0 +1,42 @@
+import {createHash} from 'node:crypto';
+import {stat} from 'node:fs/promises';
+import type {CardsConfig} from '@deckbuilder/core/api/config';
+import {type AppOptions, buildApp} from '@deckbuilder/server/app';
+import {readRawCards} from '@deckbuilder/server/cards/cardFile';
+import {type Environment, readSettings} from '@deckbuilder/server/settings';
+import {CardShelf} from '../../testing/scryfall/cardShelf';
+import {SAMPLE_CARDS} from '../../testing/scryfall/sample/sampleCards';
+import {ScryfallStandIn} from '../../testing/scryfall/standIn';
+
+/** With neither, cards come from Scryfall itself. */
+export interface CardChoice {
+  /** The path of a Scryfall JSON Lines file. */
+  cards?: string;
+  demo?: boolean;
+}
+
+async function localCards(file?: string): Promise<{config: CardsConfig; shelf: CardShelf}> {
+  if (!file) {
+    return {config: {kind: 'demo', apiUrl: '/scryfall'}, shelf: await CardShelf.of(SAMPLE_CARDS)};
+  }
+  const shelf = await CardShelf.of(readRawCards(file));
+  if (shelf.catalog.cards.length === 0) throw new Error(`${file} holds no cards.`);
+  // The app keeps the list of names for each address, so each file gets an address of its own.
+  const {size, mtimeMs} = await stat(file);
+  const edition = createHash('sha256')
+    .update(`${file} ${size} ${mtimeMs}`)
+    .digest('hex')
+    .slice(0, 8);
+  return {config: {kind: 'file', apiUrl: `/scryfall/${edition}`}, shelf};
+}
+
+/** The server, the web app and, if chosen, a stand-in for Scryfall on one origin; not yet listening. */
+export async function assembleProduct(choice: CardChoice, env: Environment, options: AppOptions) {
+  const settings = readSettings(env);
+  const local = choice.cards || choice.demo ? await localCards(choice.cards) : undefined;
+  const app = await buildApp(settings, {...options, cards: local?.config});
+  if (!local) return {app};
+  const standIn = new ScryfallStandIn(local.shelf);
+  await app.register(standIn.routes, {prefix: local.config.apiUrl});
+  return {app, standIn, cardsPath: local.config.apiUrl};
+}
