@@ -1,6 +1,7 @@
 import {Command} from 'commander';
 import {readVerb} from './read';
 import {rateVerb} from './rate';
+import {scanVerb} from './scan';
 import {scoreVerb} from './score';
 
 const program = new Command('cards').description("Runs the app's own code without a screen.");
@@ -8,6 +9,7 @@ program.addCommand(readVerb);
 
 program.addCommand(scoreVerb);
 program.addCommand(rateVerb);
+program.addCommand(scanVerb);
 
 program.parseAsync().catch((error: Error) => {
   console.error(`cards: ${error.message}`);

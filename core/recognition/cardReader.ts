@@ -1,0 +1,57 @@
+import {Refusal} from '../shared/refusal';
+import {Lens, type Models} from './lens';
+import type {Lexicon} from './lexicon';
+import {readManyCards} from './manyCards';
+import {readOneCard} from './oneCard';
+import type {Picture, Reading} from './reading';
+import {type LoadModel, MODEL_NAMES} from './runtime';
+
+/** Above the 50 megapixels of a phone's main camera. */
+export const MOST_PIXELS = 64_000_000;
+const SHORTEST_SIDE = 32;
+
+export function checkPictureSize(width: number, height: number) {
+  if (width * height > MOST_PIXELS) {
+    const megapixels = MOST_PIXELS / 1e6;
+    throw new Refusal(
+      'pictureTooLarge',
+      `The picture is ${width} × ${height}; the limit is ${megapixels} megapixels.`,
+      {megapixels},
+    );
+  }
+}
+
+/** Turns pictures into readings, offline. `identify` then turns a reading into a printing. */
+export class CardReader {
+  private constructor(private readonly models: Models) {}
+
+  static async load(loadModel: LoadModel): Promise<CardReader> {
+    const models: Partial<Models> = {};
+    for (const name of MODEL_NAMES) models[name] = await loadModel(name);
+    return new CardReader(models as Models);
+  }
+
+  /** Null when the picture shows no card. */
+  async readOne(picture: Picture, lexicon: Lexicon): Promise<Reading | null> {
+    const lens = this.lensOn(picture);
+    return lens && readOneCard(lens, lexicon);
+  }
+
+  /** Every readable card of a fan, a spread or a binder page, from top to bottom. */
+  async readMany(picture: Picture, lexicon: Lexicon): Promise<Reading[]> {
+    const lens = this.lensOn(picture);
+    return lens ? readManyCards(lens, lexicon) : [];
+  }
+
+  private lensOn(picture: Picture): Lens | null {
+    const {data, width, height} = picture;
+    checkPictureSize(width, height);
+    if (data.length !== width * height * 4) {
+      throw new Refusal(
+        'pictureCorrupt',
+        `A ${width} × ${height} picture cannot have ${data.length} bytes.`,
+      );
+    }
+    return Math.min(width, height) < SHORTEST_SIDE ? null : new Lens(this.models, picture);
+  }
+}

@@ -1,0 +1,59 @@
+import {distance} from 'fastest-levenshtein';
+import type {Card} from '../cards/card';
+import type {Guess, Reading} from './reading';
+
+export const THE_LIST = 'plst';
+/** Cards have printed their set code since Magic 2015. */
+const FIRST_CODED_RELEASE = '2014-07-18';
+
+interface Print {
+  setCode: string;
+  number: string;
+  /** A reprint or stamped promo that carries another printing's collector line. */
+  borrowed: boolean;
+}
+
+/** What a printing's collector line says, which is not always what Scryfall files it under. */
+export function printOn({setCode, collectorNumber}: Card): Print {
+  const [, listSet, listNumber] = /^(\w+)-(\d+)/.exec(collectorNumber) ?? [];
+  if (setCode === THE_LIST && listSet && listNumber) {
+    return {setCode: listSet.toLowerCase(), number: listNumber, borrowed: true};
+  }
+  const number = /\d+/.exec(collectorNumber)?.[0] ?? '';
+  const isPromo = /^p\w{3}$/.test(setCode);
+  return {
+    setCode: isPromo ? setCode.slice(1) : setCode,
+    number,
+    borrowed: isPromo || number !== collectorNumber,
+  };
+}
+
+/** How well a value explains what was read, from 0 to 1. Nothing read fits everything. */
+function support(guesses: Guess[], value: string): number {
+  const [best] = guesses;
+  if (!best) return 1;
+  const listed = guesses.find(guess => guess.text === value)?.confidence ?? 0;
+  const doubt = 1 - best.confidence;
+  const floor = distance(best.text, value) === 1 ? 0.02 + 0.05 * doubt : 0.001 + 0.01 * doubt;
+  return Math.max(listed, floor);
+}
+
+function yearSupport(year: number | undefined, card: Card): number {
+  if (!year || !card.releasedAt) return 1;
+  const delay = Number(card.releasedAt.slice(0, 4)) - year;
+  return delay === 0 ? 1 : delay === 1 ? 0.3 : 0.03;
+}
+
+/** The relative likelihood that a reading of this card's name was made from this printing. */
+export function printingFit(reading: Reading, card: Card, setLock?: string): number {
+  const print = printOn(card);
+  const printsCode = card.releasedAt >= FIRST_CODED_RELEASE;
+  const hasCode = reading.setCodes.length > 0;
+  return (
+    (hasCode && !printsCode ? 0.002 : support(reading.setCodes, print.setCode)) *
+    support(reading.numbers, print.number) *
+    (card.setCode === THE_LIST ? 0.5 : yearSupport(reading.year, card)) *
+    (print.borrowed ? 0.02 : 1) *
+    (card.setCode === setLock ? 200 : 1)
+  );
+}

@@ -1,0 +1,98 @@
+import {nameKey} from '../cards/names';
+import {sumOf} from '../shared/collections';
+import {type Box, moved, stretchOf} from './geometry';
+import {CAREFUL, type Lens} from './lens';
+import type {NameIndex, NameMatch} from './nameIndex';
+import type {NameGuess, TitlePlace} from './reading';
+import {distanceTo, spellingCosts, type Strip} from './strip';
+
+export interface Title {
+  text: string;
+  line: Box;
+  place: TitlePlace;
+  names: NameGuess[];
+  /** How far the best name beats "this is other text". Above 0 it is the likelier of the two. */
+  evidence: number;
+  /** The text fits one name closely and no other. */
+  clear: boolean;
+}
+
+const CANDIDATES = 6;
+/** A longer name is less likely to fit by chance, so each letter buys tolerance for misreading. */
+const TOLERANCE_PER_LETTER = 1.5;
+const CHANCE_FIT = 4;
+const CLEAR_COST_PER_LETTER = 0.5;
+const CLEAR_LEAD = 4;
+/** Names that fit worse than this are not even offered. */
+const LEAST_EVIDENCE = -4;
+/** As shares of the card's width. */
+const LETTER_WIDTH = 0.026;
+export const TITLE_HEIGHT = 0.066;
+
+function placeOf(line: Box, strip: Strip): TitlePlace {
+  const {text, box} = strip;
+  const first = text.search(/[A-Za-z]/);
+  const last = text.search(/[a-z][^a-z]*$/);
+  const start = moved(
+    box,
+    (first < 0 ? line.height : distanceTo(strip, first)) - box.length / 2,
+    0,
+  );
+  const cardWidth =
+    last - first >= 3 && first >= 0
+      ? (distanceTo(strip, last) - distanceTo(strip, first)) / (last - first) / LETTER_WIDTH
+      : line.height / TITLE_HEIGHT;
+  return {...start, angle: line.angle, cardWidth};
+}
+
+/** Weighs one or more readings of the same line against the card names. */
+function judge(line: Box, strips: Strip[], index: NameIndex): Title {
+  const candidates = new Map<string, NameMatch>();
+  for (const text of new Set(strips.map(strip => strip.text.replace(/[^A-Za-z]+$/, '')))) {
+    for (const match of index.nearest(text, CANDIDATES)) {
+      if (!candidates.has(match.key)) candidates.set(match.key, match);
+    }
+  }
+  const pricers = strips.map(spellingCosts);
+  const fits = [...candidates.values()]
+    .map(match => {
+      const costs = pricers.map(costOf => costOf(match.key));
+      // A good reading is not undone by a poor one, which more often means a badly placed strip.
+      const cost = (Math.min(...costs) + sumOf(costs, Number) / costs.length) / 2;
+      const evidence = TOLERANCE_PER_LETTER * match.key.length - CHANCE_FIT - cost;
+      return {...match, cost, evidence, strip: strips[costs.indexOf(Math.min(...costs))]!};
+    })
+    .filter(fit => fit.evidence > LEAST_EVIDENCE)
+    .sort((a, b) => a.cost - b.cost);
+
+  const [best, second] = fits;
+  const strip = best?.strip ?? strips.at(-1)!;
+  const title = {text: strip.text.trim(), line, place: placeOf(line, strip)};
+  if (!best) return {...title, names: [], evidence: LEAST_EVIDENCE, clear: false};
+  const total = sumOf(fits, fit => Math.exp(best.cost - fit.cost)) + Math.exp(-best.evidence);
+  return {
+    ...title,
+    names: fits.map(({name, face, cost}) => ({
+      name,
+      text: face,
+      confidence: Math.exp(best.cost - cost) / total,
+    })),
+    evidence: best.evidence,
+    clear:
+      best.evidence > 0 &&
+      best.cost <= CLEAR_COST_PER_LETTER * best.key.length &&
+      (second?.cost ?? Infinity) - best.cost >= CLEAR_LEAD,
+  };
+}
+
+/** The detector often clips a first or last letter, so strips reach past the line's ends. */
+const withMargins = (line: Box, before: number, after: number) =>
+  stretchOf(line, -before * line.height, line.length + after * line.height);
+
+/** Reads a line as a title, and takes a second, closer look at a near miss. */
+export async function readTitle(lens: Lens, line: Box, index: NameIndex): Promise<Title> {
+  const quick = await lens.read(withMargins(line, 0.4, 0.7));
+  const title = judge(line, [quick], index);
+  if (title.clear || title.names.length === 0 || nameKey(quick.text).length < 3) return title;
+  return judge(line, [quick, await lens.read(withMargins(line, 1, 2), CAREFUL, 1)], index);
+}
