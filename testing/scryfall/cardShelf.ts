@@ -8,7 +8,7 @@ export interface ServedCard extends RawCard {
   artist?: string;
 }
 
-/** The cards that the stand-in serves. Each is kept as text, which takes less memory. */
+/** The cards that the stand-in serves. Each is kept as bytes, since a bulk file overfills the heap. */
 export class CardShelf {
   readonly catalog: CardCatalog;
   /** Every playable card's full and face names, by `nameKey`. */
@@ -16,7 +16,7 @@ export class CardShelf {
 
   private constructor(
     cards: Card[],
-    private readonly texts: Map<string, string>,
+    private readonly texts: Map<string, Buffer>,
     private readonly marketIds: Map<string, string>,
   ) {
     this.catalog = new CardCatalog(cards);
@@ -31,11 +31,11 @@ export class CardShelf {
 
   static async of(rawCards: Iterable<ServedCard> | AsyncIterable<ServedCard>): Promise<CardShelf> {
     const cards = [];
-    const texts = new Map<string, string>();
+    const texts = new Map<string, Buffer>();
     const marketIds = new Map<string, string>();
     for await (const raw of rawCards) {
       cards.push(fromScryfall(raw, 0));
-      texts.set(raw.id, JSON.stringify(raw));
+      texts.set(raw.id, Buffer.from(JSON.stringify(raw)));
       if (raw.tcgplayer_id) marketIds.set(`tcgplayer/${raw.tcgplayer_id}`, raw.id);
       if (raw.mtgo_id) marketIds.set(`mtgo/${raw.mtgo_id}`, raw.id);
     }
@@ -43,7 +43,7 @@ export class CardShelf {
   }
 
   raw(scryfallId: string): ServedCard | undefined {
-    const text = this.texts.get(scryfallId);
+    const text = this.texts.get(scryfallId)?.toString();
     return text && JSON.parse(text);
   }
 
@@ -53,7 +53,7 @@ export class CardShelf {
 
   /** The card as Scryfall sends it, with its pictures on the stand-in at `baseUrl`. */
   served({scryfallId}: Card, baseUrl: string): object {
-    const text = this.texts.get(scryfallId) ?? '';
+    const text = this.texts.get(scryfallId)?.toString() ?? '';
     return {
       object: 'card',
       ...JSON.parse(text.replaceAll('https://cards.scryfall.io', `${baseUrl}/pictures`)),
