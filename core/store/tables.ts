@@ -4,6 +4,7 @@ import type {Card} from '../cards/card';
 import {entrySchema} from '../collection/entry';
 import {deckSchema} from '../decks/deck';
 import {gameSchema} from '../play/game';
+import type {TrayRow} from '../scanning/trayRow';
 import {tradeSchema} from '../trades/trade';
 
 /** The user's own records. Sync and "export all" cover whatever is listed here. */
@@ -29,6 +30,7 @@ export interface Unsent {
 export type Tables = {[T in SyncedTable]: z.infer<(typeof SYNCED_SCHEMAS)[T]>} & {
   cards: Card;
   outbox: Unsent;
+  tray: TrayRow;
   slots: {id: string; value: unknown};
 };
 export type TableName = keyof Tables;
@@ -37,6 +39,7 @@ export const TABLE_NAMES = [
   ...Object.keys(SYNCED_SCHEMAS),
   'cards',
   'outbox',
+  'tray',
   'slots',
 ] as TableName[];
 

@@ -52,6 +52,15 @@ export type Tone = 'accent' | 'money' | 'danger' | 'warning';
 
 export const GOLD = '#FFD700';
 
+/** The scanner's colours, the same in both schemes. */
+export const CAMERA = {
+  backdrop: '#000000',
+  plate: 'rgba(0, 0, 0, 0.8)',
+  searching: GOLD,
+  reading: '#FFA000',
+  found: '#66BB6A',
+};
+
 export const MANA_FILLS: Record<Color | 'C', string> = {
   W: '#F8E7B9',
   U: '#8FBCE6',

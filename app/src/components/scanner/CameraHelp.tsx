@@ -1,0 +1,57 @@
+import {type ReactNode, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppState, ScrollView} from 'react-native';
+import {openCameraSettings} from '../../services/camera/cameraSettings';
+import type {CameraFault} from '../../services/camera/previewProps';
+import {defineLook} from '../../theme/look';
+import {Button} from '../shared/Button';
+import {Notice} from '../shared/Notice';
+import {EmptyState} from '../shared/States';
+
+interface Props {
+  fault: CameraFault;
+  onRetry(): void;
+  /** Buttons for getting on without a camera. */
+  children?: ReactNode;
+}
+
+/** Why there is no preview, and what to do about it. */
+export function CameraHelp({fault, onRetry, children}: Props) {
+  const {t} = useTranslation();
+  const styles = useLook();
+  const [hasLeft, setLeft] = useState(false);
+  const [showsSteps, setShowsSteps] = useState(false);
+
+  useEffect(() => {
+    if (!hasLeft) return;
+    const listener = AppState.addEventListener('change', state => state === 'active' && onRetry());
+    return () => listener.remove();
+  }, [hasLeft, onRetry]);
+
+  function openSettings() {
+    if (!openCameraSettings) return setShowsSteps(true);
+    setLeft(true);
+    void openCameraSettings();
+  }
+
+  return (
+    <ScrollView style={styles.page} contentContainerStyle={styles.content}>
+      <EmptyState
+        icon="camera-off"
+        title={t(`scanner.camera.${fault}`)}
+        hint={t(`scanner.camera.${fault}Hint`)}>
+        {fault === 'denied' && (
+          <Button icon="cog" label={t('scanner.camera.settings')} onPress={openSettings} />
+        )}
+        {showsSteps && <Notice text={t('scanner.camera.browserSteps')} />}
+        {children}
+        <Button kind="plain" label={t('common.retry')} onPress={onRetry} />
+      </EmptyState>
+    </ScrollView>
+  );
+}
+
+const useLook = defineLook(palette => ({
+  page: {backgroundColor: palette.page},
+  content: {flexGrow: 1},
+}));

@@ -1,0 +1,101 @@
+import type {CameraFrame} from '@deckbuilder/core/scanning/cameraFrame';
+import {guideIn, type Size} from '@deckbuilder/core/scanning/guide';
+import {useIsFocused} from '@react-navigation/native';
+import {type ReactNode, useCallback, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
+import {CameraPreview} from '../../services/camera/CameraPreview';
+import type {CameraFault} from '../../services/camera/previewProps';
+import {CAMERA} from '../../theme/palette';
+import {AppText} from '../shared/AppText';
+import {IconButton} from '../shared/IconButton';
+import {CameraHelp} from './CameraHelp';
+
+interface Props {
+  /** The guide's width over its height. */
+  shape: number;
+  color: string;
+  status: string;
+  /** Lets go of the camera, so that something else can have it. */
+  isOff?: boolean;
+  /** Gets exactly what is inside the guide. Memoise it. */
+  onFrame(frame: CameraFrame): void;
+  /** Buttons to offer when there is no camera. */
+  fallback?: ReactNode;
+  /** Drawn over the foot of the preview. */
+  children?: ReactNode;
+}
+
+/** The camera's preview with a guide on it, or help when the camera cannot be had. */
+export function Viewfinder({shape, color, status, isOff, onFrame, fallback, children}: Props) {
+  const {t} = useTranslation();
+  const isFocused = useIsFocused();
+  const [size, setSize] = useState<Size>();
+  const [camera, setCamera] = useState<{hasTorch: boolean}>();
+  const [fault, setFault] = useState<CameraFault>();
+  const [torch, setTorch] = useState(false);
+  const guide = useMemo(() => size && guideIn(size, shape), [size, shape]);
+  const retry = useCallback(() => setFault(undefined), []);
+
+  function measure({nativeEvent: {layout}}: LayoutChangeEvent) {
+    if (layout.width > 0 && layout.height > 0) setSize(layout);
+  }
+
+  if (fault) {
+    return (
+      <CameraHelp fault={fault} onRetry={retry}>
+        {fallback}
+      </CameraHelp>
+    );
+  }
+  return (
+    <View style={styles.preview} onLayout={measure}>
+      {size && guide && isFocused && !isOff && (
+        <CameraPreview {...{size, guide, torch, onFrame}} onStart={setCamera} onFail={setFault} />
+      )}
+      {guide && (
+        <View
+          testID="guide"
+          style={[
+            styles.guide,
+            {left: guide.x, top: guide.y, width: guide.width, height: guide.height},
+            {borderColor: color},
+          ]}
+        />
+      )}
+      <AppText role="status" aria-live="polite" variant="label" style={[styles.status, {color}]}>
+        {camera ? status : t('scanner.camera.starting')}
+      </AppText>
+      {camera?.hasTorch && (
+        <IconButton
+          role="switch"
+          aria-checked={torch}
+          icon={torch ? 'flashlight' : 'flashlight-off'}
+          color={CAMERA.searching}
+          label={t('scanner.camera.torch')}
+          onPress={() => setTorch(!torch)}
+          style={styles.torch}
+        />
+      )}
+      <View style={styles.foot}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {flex: 1, overflow: 'hidden', backgroundColor: CAMERA.backdrop},
+  guide: {position: 'absolute', borderWidth: 2.5, borderRadius: 14, pointerEvents: 'none'},
+  status: {
+    alignSelf: 'center',
+    overflow: 'hidden',
+    maxWidth: '72%',
+    marginTop: 6,
+    paddingHorizontal: 12,
+    paddingVertical: 5,
+    borderRadius: 14,
+    backgroundColor: CAMERA.plate,
+    textAlign: 'center',
+  },
+  torch: {position: 'absolute', top: 6, right: 6, borderRadius: 12, backgroundColor: CAMERA.plate},
+  foot: {position: 'absolute', left: 12, right: 12, bottom: 8, gap: 8, pointerEvents: 'box-none'},
+});

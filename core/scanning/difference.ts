@@ -1,0 +1,86 @@
+import {CELLS, COLUMNS, type Glimpse, ROWS} from './glimpse';
+
+/** How many cells a shaking hand may move the view between two comparisons. */
+const REACH = 3;
+const NOISE = 6;
+const CONTRAST_SHARE = 0.25;
+/** The most that exposure, or a torch, is believed to change the light. */
+const MAX_GAIN = 1.8;
+
+export interface Shift {
+  x: number;
+  y: number;
+}
+
+export const NO_SHIFT: Shift = {x: 0, y: 0};
+
+export const offsetOf = ({x, y}: Shift) => y * COLUMNS + x;
+
+/** Every other cell of every other row, away from the edges. */
+const SAMPLES = Array.from({length: CELLS}, (_, cell) => cell).filter(cell => {
+  const [x, y] = [cell % COLUMNS, Math.floor(cell / COLUMNS)];
+  const inside = x >= REACH && x < COLUMNS - REACH && y >= REACH && y < ROWS - REACH;
+  return inside && y % 2 === 0 && (x + y / 2) % 2 === 0;
+});
+
+export const middleOf = (values: number[]) =>
+  Float32Array.from(values).sort()[Math.floor(values.length / 2)] ?? 0;
+
+function gainBetween(before: Glimpse, after: Glimpse, offset: number) {
+  const gain = middleOf(SAMPLES.map(cell => after.light[cell + offset]! / before.light[cell]!));
+  return Math.min(MAX_GAIN, Math.max(1 / MAX_GAIN, gain));
+}
+
+/** How far the view has moved as a whole. A part that changed altogether does not pull on it. */
+export function shiftBetween(before: Glimpse, after: Glimpse, reach = REACH): Shift {
+  const gain = gainBetween(before, after, 0);
+  const expected = SAMPLES.map(cell => before.light[cell]! * gain);
+  const ceiling = before.contrast;
+  const {light} = after;
+  let best = NO_SHIFT;
+  let lowest = Infinity;
+  for (let y = -reach; y <= reach; y++) {
+    for (let x = -reach; x <= reach; x++) {
+      const offset = y * COLUMNS + x;
+      let cost = x * x + y * y;
+      for (let index = 0; index < SAMPLES.length && cost < lowest; index++) {
+        const gap = light[SAMPLES[index]! + offset]! - expected[index]!;
+        const size = gap < 0 ? -gap : gap;
+        cost += size < ceiling ? size : ceiling;
+      }
+      if (cost < lowest) [best, lowest] = [{x, y}, cost];
+    }
+  }
+  return best;
+}
+
+/** The cells of `before` that look different in `after`, once shift and exposure are allowed for. */
+export function changedCells(before: Glimpse, after: Glimpse, shift: Shift): number[] {
+  const offset = offsetOf(shift);
+  const gain = gainBetween(before, after, offset);
+  const allowed = Math.max(NOISE, CONTRAST_SHARE * Math.max(before.contrast, after.contrast));
+  const changed = [];
+  const [left, right] = [Math.max(0, -shift.x), Math.min(COLUMNS, COLUMNS - shift.x)];
+  for (let y = Math.max(0, -shift.y); y < Math.min(ROWS, ROWS - shift.y); y++) {
+    for (let cell = y * COLUMNS + left; cell < y * COLUMNS + right; cell++) {
+      const moved = cell + offset;
+      const darker = before.darkest[cell]! * gain - after.lightest[moved]!;
+      const lighter = after.darkest[moved]! - before.lightest[cell]! * gain;
+      if (darker > allowed || lighter > allowed) changed.push(cell);
+    }
+  }
+  return changed;
+}
+
+/** The share of the view that differs where it lies. */
+export const changeInPlace = (before: Glimpse, after: Glimpse) =>
+  changedCells(before, after, NO_SHIFT).length / CELLS;
+
+const TITLE_AND_ART = 0.4 * CELLS;
+
+/** Whether the top of a card lies exactly as it did while much of what is below it has changed. */
+export function isPartlyCovered(before: Glimpse, after: Glimpse) {
+  const changed = changedCells(before, after, NO_SHIFT);
+  const above = changed.filter(cell => cell < TITLE_AND_ART).length;
+  return above < 0.02 * CELLS && changed.length > 0.12 * CELLS;
+}

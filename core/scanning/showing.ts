@@ -1,0 +1,113 @@
+import {combineReadings, sameCard} from '../recognition/combine';
+import type {Guess, Picture, Reading} from '../recognition/reading';
+import type {CameraFrame} from './cameraFrame';
+import {changeInPlace} from './difference';
+import type {Glimpse} from './glimpse';
+import {NEGLIGIBLE, sceneChange} from './sceneChange';
+
+/** The collector line needs about this many pixels of card. */
+const LOOK_LONG_SIDE = 1_200;
+const LOOK_GAP_MS = 120;
+/** An unchanged view is still tried now and then, because a glimpse cannot see focus arrive. */
+const IDLE_GAP_MS = 1_500;
+const LOOKS_FOR_PRINTING = 2;
+const LOOKS_FOR_NAME = 4;
+const MAX_UNREAD = 2;
+const LEGIBLE = 0.9;
+const WORTH_ANOTHER_LOOK = 0.1;
+
+interface Look {
+  picture: Picture;
+  view: Glimpse;
+}
+
+export interface Sighting {
+  reading: Reading;
+  view: Glimpse;
+}
+
+const isLegible = ([best]: Guess[]) => (best?.confidence ?? 0) >= LEGIBLE;
+
+/** One stay of something in the guide: which of its frames to read, and what they add up to. */
+export class Showing {
+  isOver = false;
+  counted?: Sighting;
+  private readonly unread: Look[] = [];
+  private isReading = false;
+  private found: Sighting[] = [];
+  private reads = 0;
+  private last?: {view: Glimpse; at: number};
+
+  constructor(readonly id: number) {}
+
+  get hasText() {
+    return this.found.length > 0;
+  }
+
+  /** Over, with nothing left to read or to report. */
+  get isSpent() {
+    return this.isOver && !this.isReading && this.unread.length === 0 && !this.hasText;
+  }
+
+  /** Keeps a steady frame for reading, unless it can tell nothing new. */
+  offer(frame: CameraFrame, view: Glimpse) {
+    if (!this.wants(view, frame.at)) return;
+    this.last = {view, at: frame.at};
+    const look = {picture: frame.capture(LOOK_LONG_SIDE), view};
+    this.unread[Math.min(this.unread.length, MAX_UNREAD - 1)] = look;
+  }
+
+  /** False when no frame is waiting. */
+  async readNext(read: (picture: Picture) => Promise<Reading | null>) {
+    const look = this.unread.shift();
+    if (!look) return false;
+    this.isReading = true;
+    try {
+      this.note(await read(look.picture), look.view);
+    } finally {
+      this.isReading = false;
+    }
+    return true;
+  }
+
+  /** The card, once and as soon as further frames are unlikely to say more about it. */
+  conclude(): Sighting | undefined {
+    const best = this.found.find(({reading}) => reading.nameSure) ?? this.found.at(-1);
+    if (!best) return undefined;
+    const readings = this.found.map(({reading}) => reading);
+    const reading = combineReadings(
+      readings.filter(other => other === best.reading || sameCard(other, best.reading)),
+    );
+    const isComplete =
+      reading.nameSure && isLegible(reading.setCodes) && isLegible(reading.numbers);
+    const hasTried = reading.nameSure
+      ? this.reads >= LOOKS_FOR_PRINTING
+      : this.reads >= LOOKS_FOR_NAME && this.found.length > 1;
+    if (!isComplete && !hasTried && !(this.isOver && this.unread.length === 0)) return undefined;
+    this.found = [];
+    this.unread.length = 0;
+    return (this.counted = {reading, view: best.view});
+  }
+
+  private note(reading: Reading | null, view: Glimpse) {
+    this.reads++;
+    if (!reading) return;
+    if (this.counted) {
+      // Two cards can look so alike that only their titles show that one replaced the other.
+      const before = this.counted.reading;
+      if (!reading.nameSure || !before.nameSure || sameCard(before, reading)) return;
+      this.counted = undefined;
+      this.reads = 1;
+    }
+    this.found.push({reading, view});
+  }
+
+  private wants(view: Glimpse, at: number) {
+    if (!this.last) return true;
+    const waited = at - this.last.at;
+    if (waited < LOOK_GAP_MS) return false;
+    if (this.counted) return sceneChange(this.last.view, view).total > WORTH_ANOTHER_LOOK;
+    if (this.hasText || this.reads < LOOKS_FOR_PRINTING) return true;
+    return waited >= IDLE_GAP_MS || changeInPlace(this.last.view, view) > NEGLIGIBLE;
+  }
+}

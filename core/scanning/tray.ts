@@ -1,0 +1,110 @@
+import type {Currency} from '../cards/card';
+import {priceOf} from '../cards/money';
+import type {Copies} from '../collection/edits';
+import {sumOf} from '../shared/collections';
+import {newId} from '../shared/record';
+import type {Change, LocalStore} from '../store/localStore';
+import type {Transaction} from '../store/transaction';
+import {copiesOf, finishOf, type Scan, type TrayRow} from './trayRow';
+
+const UNDO_STEPS = 200;
+
+/** The scans that wait for Done. Every change is on disk before it shows. */
+export class Tray {
+  private history: Change<'tray'>[][] = [];
+  private listed?: {version: number; rows: TrayRow[]};
+
+  constructor(
+    private readonly store: LocalStore,
+    private readonly id: string,
+  ) {}
+
+  /** Newest first, and the same array until the tray changes. */
+  rows = (): readonly TrayRow[] => {
+    const version = this.store.versionOf('tray');
+    if (this.listed?.version !== version) {
+      const rows = [...this.store.all('tray').values()].filter(row => row.trayId === this.id);
+      this.listed = {version, rows: rows.sort((a, b) => b.position - a.position)};
+    }
+    return this.listed.rows;
+  };
+
+  subscribe = (listener: () => void) => this.store.subscribe(({tray}) => tray && listener());
+
+  get canUndo() {
+    return this.history.length > 0;
+  }
+
+  add(scans: Scan[]) {
+    return this.edit(tx => {
+      let position = this.rows()[0]?.position ?? 0;
+      for (const scan of scans) {
+        tx.put('tray', {...scan, id: newId(), trayId: this.id, position: ++position});
+      }
+    });
+  }
+
+  change(ids: string[], changes: Partial<Scan>) {
+    return this.edit(tx => {
+      for (const id of ids) {
+        const row = tx.get('tray', id);
+        if (row) tx.put('tray', {...row, ...changes});
+      }
+    });
+  }
+
+  remove(ids: string[]) {
+    return this.edit(tx => ids.forEach(id => tx.remove('tray', id)));
+  }
+
+  /** Records a lookup's answer, unless the user has removed or settled the row meanwhile. */
+  async answer(id: string, answer: Pick<Scan, 'card' | 'standing'>) {
+    await this.store.transact(tx => {
+      const row = tx.get('tray', id);
+      if (row?.standing === 'waiting') tx.put('tray', {...row, ...answer});
+    });
+  }
+
+  /** Takes back the user's last scan or edit. */
+  async undo() {
+    const step = this.history.pop();
+    if (!step) return;
+    try {
+      await this.store.transact(tx => step.forEach(({id, before}) => tx.set('tray', id, before)));
+    } catch (error) {
+      this.history.push(step);
+      throw error;
+    }
+  }
+
+  /** Hands every row to `keep` and empties the tray, in one transaction. Returns the card count. */
+  async save(keep: (tx: Transaction, copies: Copies[]) => void): Promise<number> {
+    const {result} = await this.store.transact(tx => {
+      const rows = [...this.rows()].reverse();
+      if (rows.length > 0) keep(tx, rows.map(copiesOf));
+      for (const {id} of rows) tx.remove('tray', id);
+      return sumOf(rows, row => row.quantity);
+    });
+    this.history = [];
+    return result;
+  }
+
+  private async edit(action: (tx: Transaction) => void) {
+    const {changes} = await this.store.transact(action);
+    if (changes.tray) this.history = [...this.history.slice(1 - UNDO_STEPS), changes.tray];
+  }
+}
+
+export function totalsOf(scans: readonly Scan[], currency: Currency) {
+  const countOf = (isCounted: (scan: Scan) => boolean) =>
+    sumOf(scans, scan => (isCounted(scan) ? scan.quantity : 0));
+  return {
+    cards: countOf(() => true),
+    cents: sumOf(
+      scans,
+      scan => scan.quantity * (priceOf(scan.card, finishOf(scan), currency) ?? 0),
+    ),
+    toCheck: countOf(({standing}) => standing === 'doubtful' || standing === 'unmatched'),
+    waiting: countOf(({standing}) => standing === 'waiting'),
+  };
+}

@@ -1,0 +1,106 @@
+import {createHash} from 'node:crypto';
+import {createWriteStream} from 'node:fs';
+import {pipeline} from 'node:stream/promises';
+import sharp, {type OutputInfo, type OverlayOptions} from 'sharp';
+import {ensure, inChunks} from '@deckbuilder/core/shared/collections';
+
+export const CLIP_SIZE = {width: 840, height: 1200};
+/** Chromium plays an .mjpeg file at 30 frames a second, and each shot is written twice. */
+export const SHOTS_A_SECOND = 15;
+const FRAMES_A_SHOT = 2;
+const DEFAULT_WIDTH = 0.8;
+
+/** A picture on the table. Lengths are shares of the frame, and `x` and `y` start at its middle. */
+export interface Placed {
+  picture: Buffer;
+  x?: number;
+  y?: number;
+  width?: number;
+  degrees?: number;
+}
+
+/** What the camera sees for a fifteenth of a second. Later pictures lie on earlier ones. */
+export interface Shot {
+  pictures: Placed[];
+  table?: string;
+  /** In pixels. */
+  blur?: number;
+  /** 1 leaves the light as it is. */
+  brightness?: number;
+}
+
+export const held = (shot: Shot, seconds: number): Shot[] =>
+  Array(Math.round(seconds * SHOTS_A_SECOND)).fill(shot);
+
+export const emptyTable = (seconds: number) => held({pictures: []}, seconds);
+
+const CLEAR = {r: 0, g: 0, b: 0, alpha: 0};
+
+const KEPT_POSES = 12;
+const poses = new Map<string, Promise<{data: Buffer; info: OutputInfo}>>();
+
+/** Turning a picture is the slow part, and neighbouring shots share their poses. */
+function posed({picture, width = DEFAULT_WIDTH, degrees = 0}: Placed) {
+  if (poses.size > KEPT_POSES) poses.clear();
+  const digest = createHash('sha1').update(picture).digest('hex');
+  return ensure(poses, `${digest} ${width} ${degrees}`, () =>
+    sharp(picture)
+      .ensureAlpha()
+      .resize(Math.round(width * CLIP_SIZE.width))
+      .rotate(degrees, {background: CLEAR})
+      .raw()
+      .toBuffer({resolveWithObject: true}),
+  );
+}
+
+async function overlayOf(placed: Placed): Promise<OverlayOptions[]> {
+  const {x = 0, y = 0} = placed;
+  const {data, info} = await posed(placed);
+  const left = Math.round((0.5 + x) * CLIP_SIZE.width - info.width / 2);
+  const top = Math.round((0.5 + y) * CLIP_SIZE.height - info.height / 2);
+  const visible = {
+    left: Math.max(0, -left),
+    top: Math.max(0, -top),
+    width: Math.min(CLIP_SIZE.width, left + info.width) - Math.max(0, left),
+    height: Math.min(CLIP_SIZE.height, top + info.height) - Math.max(0, top),
+  };
+  if (visible.width <= 0 || visible.height <= 0) return [];
+  const input = await sharp(data, {raw: {...info, premultiplied: false}})
+    .extract(visible)
+    .toBuffer();
+  const raw = {width: visible.width, height: visible.height, channels: 4 as const};
+  return [{input, raw, left: Math.max(0, left), top: Math.max(0, top)}];
+}
+
+/** One shot as a JPEG. */
+export async function drawShot({pictures, table = '#55606b', blur, brightness = 1}: Shot) {
+  const overlays = (await Promise.all(pictures.map(overlayOf))).flat();
+  const scene = await sharp({create: {...CLIP_SIZE, channels: 4, background: table}})
+    .composite(overlays)
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+  return sharp(scene, {raw: {...CLIP_SIZE, channels: 3}})
+    .blur(blur ?? false)
+    .linear(brightness)
+    .jpeg({quality: 82})
+    .toBuffer();
+}
+
+/** Writes a clip for Chromium's fake camera, which plays it in a loop. `path` ends in .mjpeg. */
+export async function writeClip(path: string, shots: Shot[]) {
+  async function* frames() {
+    for (const second of inChunks(shots, SHOTS_A_SECOND)) {
+      const drawn = new Map<Shot, Promise<Buffer>>();
+      const jpegs = second.map(shot => ensure(drawn, shot, () => drawShot(shot)));
+      for (const jpeg of await Promise.all(jpegs)) yield* Array(FRAMES_A_SHOT).fill(jpeg);
+    }
+  }
+  await pipeline(frames, createWriteStream(path));
+}
+
+/** Launch arguments that make Chromium's camera play the clip. */
+export const fakeCameraArgs = (path: string) => [
+  '--use-fake-device-for-media-stream',
+  `--use-file-for-fake-video-capture=${path}`,
+];
