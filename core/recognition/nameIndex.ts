@@ -13,7 +13,7 @@ export interface NameMatch {
 }
 
 /** Three characters of five bits each. */
-const TRIGRAMS = 1 << 15;
+const TRIGRAMS = 32 ** 3;
 const SHORTLIST = 48;
 /** Fewer letters than this fit some name by chance. */
 const LEAST_LETTERS = 3;

@@ -6,7 +6,7 @@ import type {Picture} from '@deckbuilder/core/recognition/reading';
 import {loadNodeModel} from '../model/nodeRuntime';
 import {ensureModels} from '../model/prepare';
 
-export interface ScannedCard {
+export interface PhotoCard {
   name: string;
   set: string;
   number: string;
@@ -14,7 +14,7 @@ export interface ScannedCard {
   language?: string;
 }
 
-export type ScanPhoto = (picture: Picture, many?: boolean) => Promise<ScannedCard[]>;
+export type ScanPhoto = (picture: Picture, many?: boolean) => Promise<PhotoCard[]>;
 
 /** Both stages of the reader, from pixels to printings. */
 export async function photoScanner(source: CardSource): Promise<ScanPhoto> {
