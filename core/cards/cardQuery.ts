@@ -1,6 +1,7 @@
 import type {Card} from './card';
 import type {CardRef} from './cardRef';
 import type {CardIdentifier} from './cardSource';
+import {nameKey} from './names';
 import {type SetDirectory, setNameWords} from './setDirectory';
 import {isMisspelled, isNamed, readName, type WrittenName} from './writtenName';
 
@@ -33,6 +34,11 @@ const plainNumber = (written: string) =>
 /** Apps drop or change the affixes of numbers such as `741z`, `U8` and `DDC-49`. */
 const digitsOf = (number: string) => /(\d+)\D*$/.exec(number)?.[1];
 
+/** The same number, in a set whose name has a word in common. */
+const SURE_LIKENESS = 3;
+/** Scryfall dissolved Mystery Booster into The List, under new numbers. */
+const MYSTERY_BOOSTER = /^f?mb1$/i;
+
 function likeness(card: Card, number: string, setWords: string[]): number {
   const shared = setNameWords(card.setName).filter(word => setWords.includes(word)).length;
   const sameDigits = number !== '' && digitsOf(card.collectorNumber) === digitsOf(number);
@@ -40,16 +46,21 @@ function likeness(card: Card, number: string, setWords: string[]): number {
   return 1 + shared + Number(card.collectorNumber === number);
 }
 
+/** Two split cards can share a half, so a card that has only one of the written faces comes second. */
 function* byName(name: WrittenName, setCodes: (string | undefined)[]): Inquiry<Card | undefined> {
+  let partial: Card | undefined;
   for (const spelling of name.spellings) {
     for (const setCode of setCodes) {
       const [card] = yield setCode ? {name: spelling, setCode} : {name: spelling};
-      if (card && isNamed(card, name)) return card;
+      if (!card || !isNamed(card, name)) continue;
+      if (!name.wholeKey || name.wholeKey === nameKey(card.name)) return card;
+      partial ??= card;
     }
   }
+  return partial;
 }
 
-/** For a set that only another app knows, such as "Judge Promos": the printing most like it. */
+/** For a set that another app files differently, such as "Judge Promos": the printing most like it. */
 function* likeliestPrinting(card: Card, query: CardQuery, number: string): Inquiry<Match> {
   if (!number && !query.setName) return {card, differs: 'printing'};
   const setWords = setNameWords(query.setName || query.setCode);
@@ -58,7 +69,7 @@ function* likeliestPrinting(card: Card, query: CardQuery, number: string): Inqui
     const score = likeness(printing, number, setWords);
     if (score > best.score) best = {card: printing, score};
   }
-  return best.score >= 2 ? {card: best.card} : {card: best.card, differs: 'printing'};
+  return best.score >= SURE_LIKENESS ? {card: best.card} : {card: best.card, differs: 'printing'};
 }
 
 function setCodesFor(query: CardQuery, sets: SetDirectory, {extraPrefix}: WrittenName) {
@@ -74,6 +85,8 @@ function exactQuestions(query: CardQuery, setCodes: string[], number: string): Q
   if (mtgoId) questions.push({mtgoId});
   if (number) questions.push(...setCodes.map(setCode => ({setCode, collectorNumber: number})));
   if (tcgplayerId) questions.push({tcgplayerId});
+  const digits = /^(\d+)\D+$/.exec(number)?.[1];
+  if (digits) questions.push(...setCodes.map(setCode => ({setCode, collectorNumber: digits})));
   return questions;
 }
 
@@ -98,9 +111,10 @@ export function* inquire(query: CardQuery, sets: SetDirectory): Inquiry {
     const isRenumbered = number !== '' && digitsOf(inSet.collectorNumber) !== digitsOf(number);
     return isRenumbered ? {card: inSet, differs: 'printing'} : {card: inSet};
   }
+  const listed = MYSTERY_BOOSTER.test(query.setCode) && (yield* byName(name, ['plst']));
+  if (listed) return {card: listed, differs: 'printing'};
   const card = yield* byName(name, [undefined]);
   if (!card) return underOtherName ? {card: underOtherName, differs: 'name'} : null;
-  if (setCodes.length > 0) return {card, differs: 'printing'};
   if (query.setCode || query.setName) return yield* likeliestPrinting(card, query, number);
   return query.scryfallId ? {card, differs: 'printing'} : {card};
 }

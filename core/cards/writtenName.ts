@@ -11,6 +11,8 @@ const CHARACTERS_PER_TYPO = 6;
 export interface WrittenName {
   /** What to ask the card database for, likeliest first. */
   spellings: string[];
+  /** For a name written with several faces, the key of them all. */
+  wholeKey?: string;
   /** Scryfall files these in a set of their own, whose code is the parent's with this prefix. */
   extraPrefix?: 'a' | 't';
 }
@@ -24,14 +26,16 @@ export function readName(written: string): WrittenName {
     .replace(ART_CARD, '')
     .replace(TOKEN, '')
     .replace(/^emblem(?::| -) (.*)/i, '$1 Emblem');
+  const faces = bare.split(/\/+/, 2);
   const spellings = [
     frontName(whole),
     frontName(bare),
-    bare.split('/', 1)[0] ?? '',
+    ...faces,
     ...bare.split(' - ').reverse(),
     bare.replace(/^A-/, ''),
   ].map(spelling => frontName(spelling).trim());
-  return {spellings: [...new Set(spellings.filter(Boolean))], extraPrefix};
+  const wholeKey = faces.length > 1 ? nameKey(bare) : undefined;
+  return {spellings: [...new Set(spellings.filter(Boolean))], wholeKey, extraPrefix};
 }
 
 const titleKeys = (card: Card) =>

@@ -3,14 +3,19 @@ import {canLead} from '../decks/commanders';
 import type {DeckAddition} from '../decks/edits';
 import {cardOrRef, type PlannedRow} from './importPlan';
 
-export const marksCommander = (rows: readonly PlannedRow[]) =>
+const SEATS = 2;
+
+export const marksCommander = (rows: readonly {section: string}[]) =>
   rows.some(row => row.section === 'commander');
 
-/** Who could lead an unmarked list. MTGO keeps the commander in the sideboard, so that comes first. */
+/**
+ * The cards to choose a commander and a partner from, or none if no card can lead. MTGO keeps the
+ * commander in the sideboard, so that comes first.
+ */
 export function possibleCommanders(rows: readonly PlannedRow[]): Card[] {
   const inSection = (section: string) => rows.filter(row => row.section === section);
   const cards = [...inSection('sideboard'), ...inSection('main')].flatMap(({card}) => card ?? []);
-  return [...new Map(cards.filter(canLead).map(card => [card.oracleId, card])).values()];
+  return cards.some(canLead) ? [...new Map(cards.map(card => [card.oracleId, card])).values()] : [];
 }
 
 /**
@@ -20,12 +25,12 @@ export function possibleCommanders(rows: readonly PlannedRow[]): Card[] {
 export function deckAdditions(
   rows: readonly PlannedRow[],
   chosen: readonly Card[],
-  freeSeats = 2,
+  isAlreadyLed = false,
 ): DeckAddition[] {
   const seats = chosen.flatMap(card => rows.find(row => row.card === card) ?? []);
   const leaders = [...seats, ...rows.filter(row => row.section === 'commander')].slice(
     0,
-    freeSeats,
+    isAlreadyLed ? 0 : SEATS,
   );
   const rest = rows.map((row): DeckAddition => ({
     card: cardOrRef(row),

@@ -2,7 +2,7 @@ import {type ImportRow, plainRow} from './reading';
 import {readSection} from './vocabulary';
 
 const SIDEBOARD_MARK = /^SB:\s*/i;
-const LEADING_COUNT = /^(\d+)(?:\s*[x×])?\s+/i;
+const LEADING_COUNT = /^(\d+)(?:X|\s*[x×])?\s+/;
 const TRAILING_COUNT = /\s[x×](\d+)$/;
 const TAGS = /\s#(?!\d+\b).*$/;
 const LABEL = /\s\^[^^]*\^/g;

@@ -1,4 +1,7 @@
 import type {PageTable} from '../../navigation/pages';
+import {BackupPage} from './BackupPage';
+import {ExportPage} from './ExportPage';
+import {ImportPage} from './ImportPage';
 
 export type FormatRoutes = {
   Import: {deckId?: string};
@@ -6,4 +9,8 @@ export type FormatRoutes = {
   Backup: undefined;
 };
 
-export const formatPages: PageTable<FormatRoutes> = {};
+export const formatPages: PageTable<FormatRoutes> = {
+  Import: {component: ImportPage, title: 'formats.import.title'},
+  Export: {component: ExportPage, title: 'formats.export.title'},
+  Backup: {component: BackupPage, title: 'formats.backup.title'},
+};

@@ -1,0 +1,138 @@
+import {cardFor} from '@deckbuilder/core/cards/cardCache';
+import type {CardRef} from '@deckbuilder/core/cards/cardRef';
+import {
+  EXPORT_FORMATS,
+  exportCollection,
+  exportDeck,
+  type ExportFormat,
+} from '@deckbuilder/core/formats/exportCards';
+import {sumOf} from '@deckbuilder/core/shared/collections';
+import {useQuery} from '@tanstack/react-query';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Platform, StyleSheet} from 'react-native';
+import {AppText} from '../../components/shared/AppText';
+import {Button} from '../../components/shared/Button';
+import {Column, Row} from '../../components/shared/Layout';
+import {Notice} from '../../components/shared/Notice';
+import {Page} from '../../components/shared/Page';
+import {Panel} from '../../components/shared/Panel';
+import {Segments} from '../../components/shared/Segments';
+import {EmptyState, ErrorState, LoadingState} from '../../components/shared/States';
+import {showError, showToast} from '../../components/shared/ToastHost';
+import {useServices} from '../../context/services';
+import {useRow, useStacks, useVersion} from '../../hooks/useStore';
+import type {PageProps} from '../../navigation/pages';
+import {copyText} from '../../services/clipboard';
+import {shareFile} from '../../services/sharing';
+
+const SAMPLE_LINES = 12;
+const NAMED_CARDS = 3;
+
+export function ExportPage({route}: PageProps<'Export'>) {
+  const {deckId} = route.params;
+  const {t} = useTranslation();
+  const {store} = useServices();
+  const deck = useRow('decks', deckId);
+  const stacks = useStacks();
+  const [format, setFormat] = useState<ExportFormat>('csv');
+  const cardOf = (ref: CardRef) => cardFor(store, ref);
+  const {
+    data: file,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['export', deckId, format, useVersion('entries', 'decks')],
+    queryFn: () =>
+      deck ? exportDeck(deck, format, cardOf) : exportCollection(stacks, format, cardOf),
+    networkMode: 'always',
+    gcTime: 0,
+  });
+
+  const count = deckId
+    ? sumOf(deck?.cards ?? [], row => row.qty)
+    : sumOf(stacks, row => row.quantity);
+  if (count === 0) {
+    return (
+      <Page>
+        <EmptyState
+          icon="tray-arrow-up"
+          title={t('formats.export.emptyTitle')}
+          hint={t('formats.export.emptyHint')}
+        />
+      </Page>
+    );
+  }
+
+  const copy = (text: string) =>
+    copyText(text).then(
+      () => showToast({text: t('formats.export.copied'), tone: 'money'}),
+      showError,
+    );
+  const footer = (
+    <Row grow>
+      <Button
+        grow
+        kind="outlined"
+        icon="content-copy"
+        label={t('formats.export.copy')}
+        disabled={!file}
+        onPress={() => file && copy(file.text)}
+      />
+      <Button
+        grow
+        icon="share-variant"
+        label={t('formats.export.share')}
+        disabled={!file}
+        onPress={() => file && shareFile(file).catch(showError)}
+      />
+    </Row>
+  );
+  const missing = file?.notOnArena ?? [];
+  return (
+    <Page footer={footer}>
+      <Panel>
+        <AppText variant="heading">{deck?.name ?? t('formats.export.collection')}</AppText>
+        <AppText variant="small" tone="muted">
+          {t('cards.count', {count})}
+        </AppText>
+        <Segments<ExportFormat>
+          label={t('formats.export.format')}
+          options={EXPORT_FORMATS}
+          value={format}
+          labelOf={option => t(`formats.export.formats.${option}`)}
+          onChange={setFormat}
+        />
+        <AppText variant="small" tone="muted">
+          {t(`formats.export.${deck ? 'deckHints' : 'collectionHints'}.${format}`)}
+        </AppText>
+      </Panel>
+      {missing.length > 0 && (
+        <Notice
+          tone="warning"
+          text={t('formats.export.notOnArena', {
+            count: missing.length,
+            names: missing.slice(0, NAMED_CARDS).join('; '),
+          })}
+        />
+      )}
+      {error && <ErrorState error={error} onRetry={refetch} />}
+      {!file && !error && <LoadingState />}
+      {file && (
+        <Panel title={file.name}>
+          <Column gap={2}>
+            {file.text.split(/\r?\n/, SAMPLE_LINES).map((line, index) => (
+              <AppText key={index} variant="caption" numberOfLines={1} style={styles.sample}>
+                {line || ' '}
+              </AppText>
+            ))}
+          </Column>
+        </Panel>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  sample: {fontFamily: Platform.select({ios: 'Menlo', default: 'monospace'})},
+});

@@ -1,0 +1,116 @@
+import type {Card} from '@deckbuilder/core/cards/card';
+import {type ImportPlan, type PlannedRow, totalsOf} from '@deckbuilder/core/formats/importPlan';
+import type {Problem} from '@deckbuilder/core/formats/reading';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, type ListRenderItem, StyleSheet} from 'react-native';
+import {CommanderSheet} from '../../components/formats/CommanderSheet';
+import {ImportNotices} from '../../components/formats/ImportNotices';
+import {ImportSummary} from '../../components/formats/ImportSummary';
+import {PlannedLine, ProblemLine} from '../../components/formats/PreviewLines';
+import {Button} from '../../components/shared/Button';
+import {Column, Row} from '../../components/shared/Layout';
+import {Page} from '../../components/shared/Page';
+import {Segments} from '../../components/shared/Segments';
+import {useMoney} from '../../hooks/useMoney';
+import {useSave} from '../../hooks/useStore';
+import {ImportOptions} from './ImportOptions';
+import {useImportChoices} from './useImportChoices';
+
+interface Props {
+  plan: ImportPlan;
+  /** Empty for pasted text. */
+  fileName: string;
+  deckId?: string;
+  onRetry(): void;
+  onBack(): void;
+  onDone(newDeckId?: string): void;
+}
+
+const TABS = ['problems', 'cards'] as const;
+
+const renderLine: ListRenderItem<Problem | PlannedRow> = ({item}) =>
+  'cause' in item ? <ProblemLine problem={item} /> : <PlannedLine row={item} />;
+
+export function ImportPreview({plan, fileName, deckId, onRetry, onBack, onDone}: Props) {
+  const {t} = useTranslation();
+  const {currency} = useMoney();
+  const save = useSave();
+  const choices = useImportChoices(plan, fileName, deckId);
+  const totals = useMemo(() => totalsOf(choices.rows, currency), [choices.rows, currency]);
+  const hasProblems = plan.problems.length > 0;
+  const [tab, setTab] = useState<(typeof TABS)[number]>(hasProblems ? 'problems' : 'cards');
+  const [offered, setOffered] = useState<Card[]>([]);
+  const [isSaving, setSaving] = useState(false);
+
+  async function commit(commanders: Card[]) {
+    setOffered([]);
+    setSaving(true);
+    const done = t('formats.preview.done', {count: totals.cards});
+    const startsDeck = choices.destination === 'deck' && !deckId;
+    const saved = await save(tx => choices.apply(tx, commanders), {done, undoable: !startsDeck});
+    if (saved) onDone(saved.result);
+    else setSaving(false);
+  }
+
+  function confirm() {
+    const candidates = choices.commandersToOffer();
+    if (candidates.length > 0) setOffered(candidates);
+    else void commit([]);
+  }
+
+  const header = (
+    <Column gap={12} style={styles.header}>
+      <ImportSummary plan={plan} fileName={fileName} totals={totals} />
+      <ImportOptions choices={choices} />
+      <ImportNotices plan={plan} destination={choices.destination} onRetry={onRetry} />
+      {hasProblems && (
+        <Segments<(typeof TABS)[number]>
+          label={t('formats.preview.show')}
+          options={TABS}
+          value={tab}
+          labelOf={option => t(`formats.preview.tabs.${option}`, {count: plan.problems.length})}
+          onChange={setTab}
+        />
+      )}
+    </Column>
+  );
+  const footer = (
+    <Row grow>
+      <Button
+        kind="outlined"
+        label={t('formats.preview.back')}
+        disabled={isSaving}
+        onPress={onBack}
+      />
+      <Button
+        grow
+        label={t('formats.preview.confirm', {count: totals.cards})}
+        busy={isSaving}
+        disabled={totals.cards === 0 || isSaving}
+        onPress={confirm}
+      />
+    </Row>
+  );
+  return (
+    <Page scroll={false} footer={footer}>
+      <FlatList<Problem | PlannedRow>
+        data={tab === 'problems' ? plan.problems : choices.rows}
+        renderItem={renderLine}
+        ListHeaderComponent={header}
+        contentContainerStyle={styles.list}
+        keyboardShouldPersistTaps="handled"
+        windowSize={5}
+        tabIndex={0}
+      />
+      {offered.length > 0 && (
+        <CommanderSheet candidates={offered} onChoose={commit} onClose={() => setOffered([])} />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {padding: 16, gap: 8},
+  header: {marginBottom: 4},
+});

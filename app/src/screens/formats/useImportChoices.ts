@@ -1,0 +1,71 @@
+import type {Card} from '@deckbuilder/core/cards/card';
+import {MAX_DECK_NAME_LENGTH} from '@deckbuilder/core/decks/deck';
+import {addToDeck, startDeck} from '@deckbuilder/core/decks/edits';
+import {importToCollection} from '@deckbuilder/core/formats/collectionImport';
+import {
+  deckAdditions,
+  marksCommander,
+  possibleCommanders,
+} from '@deckbuilder/core/formats/deckImport';
+import {
+  type ImportPlan,
+  type PlannedRow,
+  withoutRepeats,
+} from '@deckbuilder/core/formats/importPlan';
+import {sumOf} from '@deckbuilder/core/shared/collections';
+import type {Transaction} from '@deckbuilder/core/store/transaction';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useRow} from '../../hooks/useStore';
+
+export type ImportChoices = ReturnType<typeof useImportChoices>;
+
+const mayNotBeOwned = (row: PlannedRow) => row.isWished || row.section === 'maybe';
+
+/** Where a plan's cards go, which of them go there, and the transaction that takes them. */
+export function useImportChoices(plan: ImportPlan, fileName: string, deckId?: string) {
+  const {t} = useTranslation();
+  const deck = useRow('decks', deckId);
+  const suggestedName =
+    plan.deckName || fileName.replace(/\.\w+$/, '') || t('formats.preview.defaultDeckName');
+  const [deckName, setDeckName] = useState(suggestedName.slice(0, MAX_DECK_NAME_LENGTH));
+  const [destination, setDestination] = useState(deckId ? 'deck' : plan.kind);
+  const [takesUnowned, setTakesUnowned] = useState(false);
+  const isForDeck = destination === 'deck';
+
+  const {rows, unownedCards} = useMemo(() => {
+    const listed = withoutRepeats(plan.rows);
+    const unowned = isForDeck ? [] : listed.filter(mayNotBeOwned);
+    return {
+      rows: isForDeck || takesUnowned ? listed : listed.filter(row => !mayNotBeOwned(row)),
+      unownedCards: sumOf(unowned, row => row.quantity),
+    };
+  }, [plan, isForDeck, takesUnowned]);
+
+  const isLed = deck !== undefined && marksCommander(deck.cards);
+
+  /** Empty when there is nothing to ask. */
+  const commandersToOffer = () =>
+    isForDeck && !isLed && !marksCommander(rows) ? possibleCommanders(rows) : [];
+
+  /** Returns the id of the deck that it starts, if it starts one. */
+  function apply(tx: Transaction, commanders: Card[]): string | undefined {
+    if (!isForDeck) importToCollection(tx, rows, {fingerprint: plan.fingerprint, label: fileName});
+    else if (deckId) addToDeck(tx, deckId, deckAdditions(rows, commanders, isLed));
+    else return startDeck(tx, {name: deckName}, deckAdditions(rows, commanders)).id;
+  }
+
+  return {
+    rows,
+    deckId,
+    destination,
+    setDestination,
+    deckName,
+    setDeckName,
+    unownedCards,
+    takesUnowned,
+    setTakesUnowned,
+    commandersToOffer,
+    apply,
+  };
+}
