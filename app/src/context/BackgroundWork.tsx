@@ -1,7 +1,9 @@
 import {useCardUpkeep} from '../hooks/useCardUpkeep';
+import {useScoreUpkeep} from '../hooks/useScoreUpkeep';
 
 /** Work that goes on for as long as someone is signed in. It draws nothing. */
 export function BackgroundWork() {
   useCardUpkeep();
+  useScoreUpkeep();
   return null;
 }

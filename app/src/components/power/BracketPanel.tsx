@@ -1,0 +1,44 @@
+import {changeDetails} from '@deckbuilder/core/decks/edits';
+import {useTranslation} from 'react-i18next';
+import type {ScoredDeck} from '../../hooks/useDeckScore';
+import {useSave} from '../../hooks/useStore';
+import {AppText} from '../shared/AppText';
+import {Panel} from '../shared/Panel';
+import {Segments} from '../shared/Segments';
+import {BracketScale} from './BracketScale';
+import {verdictText} from './powerText';
+import {ReasonList} from './ReasonList';
+
+const INTENTS = ['casual', 'normal', 'cedh'] as const;
+
+export function BracketPanel({deck, score}: ScoredDeck) {
+  const {t} = useTranslation();
+  const save = useSave();
+  const isByIntent = score.reasons.length === 0 || deck.intent === 'cedh';
+  return (
+    <Panel title={verdictText(score)}>
+      <BracketScale score={score} />
+      {isByIntent && (
+        <AppText variant="small" tone="muted">
+          {t(`power.reasons.${deck.intent}`)}
+        </AppText>
+      )}
+      <ReasonList tone="accent" reasons={score.reasons} />
+      {score.playsLike > score.bracket && (
+        <AppText variant="overline" tone="warning">
+          {t('power.reasons.playsLike', {bracket: score.playsLike})}
+        </AppText>
+      )}
+      <ReasonList tone="warning" reasons={score.playsLikeReasons} />
+      <AppText variant="overline">{t('power.intent.label')}</AppText>
+      <Segments
+        label={t('power.intent.label')}
+        options={INTENTS}
+        value={deck.intent}
+        labelOf={intent => t(`power.intent.${intent}`)}
+        onChange={intent => save(tx => changeDetails(tx, deck.id, {intent}))}
+      />
+      <AppText variant="caption">{t('power.intent.hint')}</AppText>
+    </Panel>
+  );
+}

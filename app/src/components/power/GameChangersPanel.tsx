@@ -1,0 +1,27 @@
+import {useTranslation} from 'react-i18next';
+import type {ScoredDeck} from '../../hooks/useDeckScore';
+import {CardLine} from '../cards/CardLine';
+import {AppText} from '../shared/AppText';
+import {Panel} from '../shared/Panel';
+import {ShortList} from './ShortList';
+
+export function GameChangersPanel({score: {gameChangers}}: ScoredDeck) {
+  const {t} = useTranslation();
+  return (
+    <Panel
+      title={t('power.gameChangers.title')}
+      aside={<AppText variant="title">{gameChangers.length}</AppText>}>
+      {gameChangers.length === 0 && (
+        <AppText variant="small" tone="muted">
+          {t('power.gameChangers.none')}
+        </AppText>
+      )}
+      <ShortList
+        items={gameChangers}
+        render={card => (
+          <CardLine key={card.name} card={card} name={card.name} detail={card.faces[0].typeLine} />
+        )}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,36 @@
+import type {Deck} from '@deckbuilder/core/decks/deck';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useDeckScore} from '../../hooks/useDeckScore';
+import {Button} from '../shared/Button';
+import {Notice} from '../shared/Notice';
+import {Panel} from '../shared/Panel';
+import {DeckNewsNotice} from './DeckNewsNotice';
+import {reasonLine, saltText, verdictText} from './powerText';
+import {ScoreFigures} from './ScoreFigures';
+
+/** The editor's short view of a deck's bracket, salt and Game Changers. */
+export function PowerPanel({deck}: {deck: Deck}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {score} = useDeckScore(deck);
+  const [mainReason] = score.playsLikeReasons;
+  return (
+    <Panel title={verdictText(score)}>
+      <DeckNewsNotice deckId={deck.id} />
+      {mainReason && <Notice tone="warning" text={reasonLine(mainReason)} />}
+      <ScoreFigures
+        figures={[
+          {label: t('power.gameChangers.title'), value: score.gameChangers.length},
+          {label: t('power.combos.title'), value: score.combos.length},
+          {label: t('power.salt.title'), value: saltText(score.salt.total)},
+        ]}
+      />
+      <Button
+        kind="outlined"
+        label={t('power.details')}
+        onPress={() => navigation.navigate('DeckPower', {deckId: deck.id})}
+      />
+    </Panel>
+  );
+}
