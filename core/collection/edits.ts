@@ -84,10 +84,13 @@ export function changeStack(tx: Transaction, stack: Stack, traits: Partial<Trait
   }
 }
 
-export function setStackQuantity(tx: Transaction, stack: Stack, quantity: number) {
-  const extra = quantity - stack.quantity;
-  if (extra > 0) addCopies(tx, [{...stack, card: refOf(stack), quantity: extra}]);
-  else takeCopies(tx, stack, -extra);
+/** Saves the entry form: a new quantity, new traits, and perhaps another printing. */
+export function editStack(tx: Transaction, stack: Stack, edited: Copies) {
+  if ('fetchedAt' in edited.card) keepCard(tx, edited.card);
+  const extra = edited.quantity - stack.quantity;
+  if (extra < 0) takeCopies(tx, stack, -extra);
+  changeStack(tx, stack, traitsOf(edited));
+  if (extra > 0) addCopies(tx, [{...edited, quantity: extra}]);
 }
 
 /** Moves some of a stack's copies to another location. */

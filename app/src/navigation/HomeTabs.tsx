@@ -8,6 +8,7 @@ import {PlayPage} from '../screens/play/PlayPage';
 import {SettingsPage} from '../screens/settings/SettingsPage';
 import {TradesPage} from '../screens/trades/TradesPage';
 import {usePalette} from '../theme/look';
+import {DamageNotice} from './DamageNotice';
 import type {TabRoutes} from './pages';
 import {StatusStrip} from './StatusStrip';
 
@@ -29,6 +30,7 @@ export function HomeTabs() {
       screenLayout={({children}) => (
         <>
           <StatusStrip />
+          <DamageNotice />
           {children}
         </>
       )}

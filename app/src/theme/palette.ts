@@ -51,6 +51,7 @@ export type Scheme = keyof typeof PALETTES;
 export type Tone = 'accent' | 'money' | 'danger' | 'warning';
 
 export const GOLD = '#FFD700';
+export const MEDALS = [GOLD, '#C0C0C0', '#DDA15E'];
 
 /** The scanner's colours, the same in both schemes. */
 export const CAMERA = {

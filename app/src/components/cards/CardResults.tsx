@@ -11,32 +11,33 @@ interface Props {
   renderCard(card: Card): ReactElement;
 }
 
-/** A search's results, with paging and every state that it can be in. */
-export function CardResults({query, renderCard}: Props) {
+/** What goes under a search's results: a hint, progress, an error, or nothing. */
+export function SearchStatus({search}: {search: ReturnType<typeof useCardSearch>}) {
   const {t} = useTranslation();
-  const search = useCardSearch(query);
-
-  function status() {
-    if (search.isIdle) {
-      return (
-        <EmptyState
-          icon="card-search"
-          title={t('cards.search.startTitle')}
-          hint={t('cards.search.startHint')}
-        />
-      );
-    }
-    if (search.isLoading) return <LoadingState label={t('cards.search.searching')} />;
-    if (search.error) return <ErrorState error={search.error} onRetry={search.retry} />;
-    if (search.cards.length > 0) return null;
+  if (search.isIdle) {
     return (
       <EmptyState
-        icon="magnify-close"
-        title={t('cards.search.noneTitle')}
-        hint={t('cards.search.noneHint')}
+        icon="card-search"
+        title={t('cards.search.startTitle')}
+        hint={t('cards.search.startHint')}
       />
     );
   }
+  if (search.isLoading) return <LoadingState label={t('cards.search.searching')} />;
+  if (search.error) return <ErrorState error={search.error} onRetry={search.retry} />;
+  if (search.cards.length > 0) return null;
+  return (
+    <EmptyState
+      icon="magnify-close"
+      title={t('cards.search.noneTitle')}
+      hint={t('cards.search.noneHint')}
+    />
+  );
+}
+
+/** A search's results, with paging and every state that it can be in. */
+export function CardResults({query, renderCard}: Props) {
+  const search = useCardSearch(query);
 
   return (
     <FlatList
@@ -48,7 +49,7 @@ export function CardResults({query, renderCard}: Props) {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}
-      ListFooterComponent={status()}
+      ListFooterComponent={<SearchStatus search={search} />}
     />
   );
 }

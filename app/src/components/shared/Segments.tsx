@@ -9,7 +9,7 @@ interface Props<T> {
   options: readonly T[];
   value: T | undefined;
   labelOf(option: T): string;
-  onChange(option: T): void;
+  onChange(option: NoInfer<T>): void;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -4,6 +4,7 @@ export const cards = {
   noPrice: 'No price',
   gameChanger: 'Game Changer',
   unresolved: 'Unresolved',
+  notFound: 'Not on Scryfall',
   picture: 'Picture of {{name}}',
   finish: 'Finish',
   finishes: {plain: 'Normal', foil: 'Foil', etched: 'Etched'},
@@ -37,7 +38,6 @@ export const cards = {
     added_one: 'Added {{name}}',
     added_other: 'Added {{count}} × {{name}}',
     addTo: {collection: 'Add to collection', deck: 'Add to deck', trade: 'Add to trade'},
-    owned: 'Own {{count, number}}',
   },
   refusals: {
     rateLimited: 'Scryfall asked the app to slow down. Try again in {{seconds}} s.',

@@ -1,5 +1,86 @@
+import {tallyOf} from '@deckbuilder/core/collection/holdings';
+import {useNavigation} from '@react-navigation/native';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CollectionMenuSheet} from '../../components/collection/CollectionMenuSheet';
+import {HoldingBrowser} from '../../components/collection/HoldingBrowser';
+import {TallyText} from '../../components/collection/TallyText';
+import {Button} from '../../components/shared/Button';
+import {FloatingButton} from '../../components/shared/FloatingButton';
+import {IconButton} from '../../components/shared/IconButton';
+import {Row} from '../../components/shared/Layout';
 import {Page} from '../../components/shared/Page';
+import {EmptyState} from '../../components/shared/States';
+import {useHeader} from '../../hooks/useHeader';
+import {useHoldings} from '../../hooks/useHoldings';
+import {useSelection} from '../../hooks/useSelection';
+
+const TO_COLLECTION = {target: {kind: 'collection'}} as const;
 
 export function CollectionPage() {
-  return <Page>{null}</Page>;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const holdings = useHoldings();
+  const selection = useSelection();
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  const isEmpty = holdings.length === 0;
+  const scan = () => navigation.navigate('Scanner', TO_COLLECTION);
+
+  const buttons = useMemo(
+    () =>
+      !isEmpty && (
+        <Row gap={0}>
+          <IconButton
+            icon="plus"
+            label={t('collection.addByName')}
+            onPress={() => navigation.navigate('Search', TO_COLLECTION)}
+          />
+          <IconButton
+            icon="dots-vertical"
+            label={t('collection.menu')}
+            onPress={() => setMenuOpen(true)}
+          />
+        </Row>
+      ),
+    [isEmpty, navigation, t],
+  );
+  useHeader({buttons});
+
+  if (isEmpty) {
+    return (
+      <Page>
+        <Row>
+          <TallyText tally={tallyOf(holdings)} />
+        </Row>
+        <EmptyState
+          icon="cards-outline"
+          title={t('collection.emptyTitle')}
+          hint={t('collection.emptyHint')}>
+          <Button icon="camera" label={t('collection.scan')} onPress={scan} />
+          <Button
+            kind="outlined"
+            icon="plus"
+            label={t('collection.addByName')}
+            onPress={() => navigation.navigate('Search', TO_COLLECTION)}
+          />
+          <Button
+            kind="plain"
+            label={t('collection.importFile')}
+            onPress={() => navigation.navigate('Import', {})}
+          />
+        </EmptyState>
+      </Page>
+    );
+  }
+  return (
+    <HoldingBrowser holdings={holdings} selection={selection}>
+      <FloatingButton icon="camera" label={t('collection.scan')} onPress={scan} />
+      {isMenuOpen && (
+        <CollectionMenuSheet
+          onSelect={() => selection.add([])}
+          onClose={() => setMenuOpen(false)}
+        />
+      )}
+    </HoldingBrowser>
+  );
 }

@@ -1,0 +1,99 @@
+import {type Card, type Finish, FINISHES, typeLineOf} from '@deckbuilder/core/cards/card';
+import {priceOf} from '@deckbuilder/core/cards/money';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useMoney} from '../../hooks/useMoney';
+import {defineLook} from '../../theme/look';
+import {Amount} from '../cards/Amount';
+import {CardPicture} from '../cards/CardPicture';
+import {GameChangerBadge} from '../cards/GameChangerBadge';
+import {detailText, printingText} from '../cards/printingText';
+import {AppText} from '../shared/AppText';
+import {Button} from '../shared/Button';
+import {Column, Row} from '../shared/Layout';
+import {Panel} from '../shared/Panel';
+import {Touchable} from '../shared/Touchable';
+
+interface Props {
+  card: Card;
+  finish: Finish;
+  onChangePrinting(): void;
+}
+
+/** The picture, the printing and its prices. The price of the entry's finish is marked. */
+export function EntryHeading({card, finish, onChangePrinting}: Props) {
+  const {t} = useTranslation();
+  const styles = useLook();
+  const {currency} = useMoney();
+  const [showsBack, setShowsBack] = useState(false);
+  const [isLarge, setLarge] = useState(false);
+  const priced = FINISHES.filter(
+    each =>
+      each === finish || card.finishes.includes(each) || priceOf(card, each, currency) !== null,
+  );
+  return (
+    <Panel>
+      <Row wrap gap={16} style={styles.top}>
+        <Touchable
+          aria-label={t('cards.picture', {name: card.name})}
+          aria-expanded={isLarge}
+          onPress={() => setLarge(!isLarge)}>
+          <CardPicture
+            card={card}
+            back={showsBack && !!card.backImageUrl}
+            width={isLarge ? 288 : 136}
+          />
+        </Touchable>
+        <Column gap={4} style={styles.words}>
+          <AppText variant="heading">{card.name}</AppText>
+          <AppText variant="small" tone="muted">
+            {typeLineOf(card)}
+          </AppText>
+          <AppText variant="small">{detailText(card.setName, printingText(card))}</AppText>
+          <GameChangerBadge card={card} />
+          <Button
+            kind="plain"
+            style={styles.link}
+            label={t('collection.entry.changePrinting')}
+            onPress={onChangePrinting}
+          />
+          {card.backImageUrl ? (
+            <Button
+              kind="plain"
+              style={styles.link}
+              label={t('collection.entry.flip')}
+              onPress={() => setShowsBack(!showsBack)}
+            />
+          ) : null}
+        </Column>
+      </Row>
+      <Row wrap>
+        {priced.map(each => (
+          <View key={each} accessible style={[styles.price, each === finish && styles.used]}>
+            <AppText variant="overline">{t(`cards.finishes.${each}`)}</AppText>
+            <Amount variant="figure" cents={priceOf(card, each, currency)} />
+          </View>
+        ))}
+      </Row>
+      <AppText variant="caption">
+        {t('collection.entry.priceDate', {date: new Date(card.fetchedAt)})}
+      </AppText>
+    </Panel>
+  );
+}
+
+const useLook = defineLook(palette => ({
+  top: {alignItems: 'flex-start', justifyContent: 'center'},
+  words: {flex: 1, minWidth: 140, alignItems: 'flex-start'},
+  link: {paddingHorizontal: 0},
+  price: {
+    flexGrow: 1,
+    minWidth: 120,
+    padding: 10,
+    borderRadius: 10,
+    borderWidth: 1,
+    borderColor: palette.border,
+  },
+  used: {borderColor: palette.money, backgroundColor: palette.moneyWash},
+}));

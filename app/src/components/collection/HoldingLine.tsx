@@ -1,0 +1,53 @@
+import type {Holding} from '@deckbuilder/core/collection/holdings';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Amount} from '../cards/Amount';
+import {CardLine} from '../cards/CardLine';
+import {LookupTag} from '../cards/LookupTag';
+import {detailText, printingText} from '../cards/printingText';
+import {AppText} from '../shared/AppText';
+import {Tag} from '../shared/Tag';
+
+export interface HoldingProps {
+  holding: Holding;
+  /** Given only while rows are being selected. */
+  selected?: boolean;
+  onPress(stackId: string): void;
+  onLongPress?(stackId: string): void;
+}
+
+export const HoldingLine = memo(
+  ({holding: {stack, card, unitPrice}, selected, onPress, onLongPress}: HoldingProps) => {
+    const {t} = useTranslation();
+    const language = stack.language !== 'en' && stack.language.toUpperCase();
+    return (
+      <CardLine
+        card={card}
+        name={stack.name}
+        detail={detailText(printingText(stack), stack.condition, language, stack.location)}
+        selected={selected}
+        style={styles.line}
+        onPress={() => onPress(stack.id)}
+        onLongPress={() => onLongPress?.(stack.id)}
+        aside={
+          <View style={styles.figures}>
+            <Amount cents={unitPrice} />
+            <AppText variant="caption">{t('collection.copies', {count: stack.quantity})}</AppText>
+          </View>
+        }>
+        <LookupTag row={stack} />
+        {stack.finish !== 'plain' && (
+          <Tag tone="warning" label={t(`cards.finishes.${stack.finish}`)} />
+        )}
+        {stack.proxy && <Tag label={t('collection.proxy')} />}
+        {stack.tradeable && <Tag tone="accent" label={t('collection.forTrade')} />}
+      </CardLine>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  line: {flex: 1},
+  figures: {alignItems: 'flex-end', gap: 2},
+});

@@ -1,0 +1,63 @@
+import type {Holding} from '@deckbuilder/core/collection/holdings';
+import {memo, useEffect, useRef} from 'react';
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {FLOATING_CLEARANCE} from '../shared/FloatingButton';
+import {GRID_COLUMNS, GRID_GUTTER, useTileSize} from './CardTile';
+import {HoldingLine, type HoldingProps} from './HoldingLine';
+import {HoldingTile} from './HoldingTile';
+
+interface Props extends Pick<HoldingProps, 'onPress' | 'onLongPress'> {
+  holdings: readonly Holding[];
+  isGrid: boolean;
+  /** The list goes back to its top when this changes. */
+  listKey: string;
+  selection: ReadonlySet<string> | undefined;
+}
+
+const LINE_GAP = 6;
+
+/** Rows have a known height, so that a list of any length scrolls without measuring. */
+export const HoldingList = memo(({holdings, isGrid, listKey, selection, ...presses}: Props) => {
+  const list = useRef<FlatList<Holding>>(null);
+  const screen = useWindowDimensions();
+  const tileHeight = useTileSize().height;
+  const height = isGrid
+    ? tileHeight
+    : Math.ceil(Math.max(74, 16 + 58 * screen.fontScale)) + LINE_GAP;
+  useEffect(() => list.current?.scrollToOffset({offset: 0, animated: false}), [listKey]);
+
+  function renderItem({item}: {item: Holding}) {
+    const props = {holding: item, selected: selection?.has(item.stack.id), ...presses};
+    if (isGrid) return <HoldingTile {...props} />;
+    return (
+      <View style={[styles.line, {height}]}>
+        <HoldingLine {...props} />
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      ref={list}
+      key={String(isGrid)}
+      data={holdings}
+      numColumns={isGrid ? GRID_COLUMNS : 1}
+      keyExtractor={({stack}) => stack.id}
+      renderItem={renderItem}
+      getItemLayout={(_, index) => ({index, length: height, offset: index * height})}
+      initialNumToRender={Math.ceil((screen.height * 0.75) / height)}
+      maxToRenderPerBatch={isGrid ? 1 : 4}
+      updateCellsBatchingPeriod={16}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[styles.list, isGrid && styles.grid]}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  list: {paddingBottom: FLOATING_CLEARANCE},
+  grid: {paddingHorizontal: GRID_GUTTER},
+  line: {paddingHorizontal: 16, paddingBottom: LINE_GAP},
+});

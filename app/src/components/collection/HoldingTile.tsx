@@ -1,0 +1,26 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Amount} from '../cards/Amount';
+import {AppText} from '../shared/AppText';
+import {CardTile} from './CardTile';
+import type {HoldingProps} from './HoldingLine';
+
+export const HoldingTile = memo(
+  ({holding: {stack, card, unitPrice}, selected, onPress, onLongPress}: HoldingProps) => {
+    const {t} = useTranslation();
+    const copies = t('collection.copies', {count: stack.quantity});
+    return (
+      <CardTile
+        card={card}
+        name={stack.name}
+        selected={selected}
+        onPress={() => onPress(stack.id)}
+        onLongPress={() => onLongPress?.(stack.id)}>
+        <Amount variant="caption" cents={unitPrice} />
+        <AppText variant="caption" numberOfLines={1}>
+          {stack.finish === 'plain' ? copies : `${t(`cards.finishes.${stack.finish}`)} ${copies}`}
+        </AppText>
+      </CardTile>
+    );
+  },
+);

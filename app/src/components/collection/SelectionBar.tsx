@@ -1,0 +1,94 @@
+import {changeStack, removeStack} from '@deckbuilder/core/collection/edits';
+import type {Stack} from '@deckbuilder/core/collection/stack';
+import {sumOf} from '@deckbuilder/core/shared/collections';
+import type {Transaction} from '@deckbuilder/core/store/transaction';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useBackButton} from '../../hooks/useBackButton';
+import {useSave} from '../../hooks/useStore';
+import {AppText} from '../shared/AppText';
+import {Button} from '../shared/Button';
+import {useConfirm} from '../shared/ConfirmHost';
+import {IconButton} from '../shared/IconButton';
+import {Column, Row} from '../shared/Layout';
+import {MoveSheet} from './MoveSheet';
+
+interface Props {
+  chosen: readonly Stack[];
+  onSelectAll(): void;
+  onStop(): void;
+}
+
+/** What can be done to many stacks at once. Each action is one transaction, and can be undone. */
+export function SelectionBar({chosen, onSelectAll, onStop}: Props) {
+  const {t} = useTranslation();
+  const save = useSave();
+  const confirm = useConfirm();
+  const [isMoving, setMoving] = useState(false);
+  useBackButton(onStop);
+  const count = sumOf(chosen, stack => stack.quantity);
+  const cards = t('cards.count', {count});
+  const tradeable = count === 0 || chosen.some(stack => !stack.tradeable);
+
+  async function applyToAll(edit: (tx: Transaction, stack: Stack) => void, done: string) {
+    const saved = await save(tx => chosen.forEach(stack => edit(tx, stack)), {
+      done,
+      undoable: true,
+    });
+    if (saved) onStop();
+    return saved;
+  }
+
+  const mark = () =>
+    applyToAll(
+      (tx, stack) => changeStack(tx, stack, {tradeable}),
+      t(tradeable ? 'collection.select.marked' : 'collection.select.unmarked', {cards}),
+    );
+
+  async function remove() {
+    const question = {
+      title: t('collection.select.deleteTitle', {cards}),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    };
+    if (await confirm(question))
+      await applyToAll(removeStack, t('collection.select.deleted', {cards}));
+  }
+
+  const action = {grow: true, kind: 'outlined', disabled: count === 0} as const;
+  return (
+    <Column grow gap={4}>
+      <Row>
+        <IconButton icon="close" label={t('collection.select.stop')} onPress={onStop} />
+        <Column grow>
+          <AppText aria-live="polite" variant="strong">
+            {t('collection.select.chosen', {count})}
+          </AppText>
+        </Column>
+        <Button kind="plain" label={t('collection.select.all')} onPress={onSelectAll} />
+      </Row>
+      <Row>
+        <Button {...action} label={t('collection.select.move')} onPress={() => setMoving(true)} />
+        <Button
+          {...action}
+          label={t(tradeable ? 'collection.select.trade' : 'collection.select.keep')}
+          onPress={mark}
+        />
+        <Button {...action} tone="danger" label={t('common.delete')} onPress={remove} />
+      </Row>
+      {isMoving && (
+        <MoveSheet
+          title={t('collection.select.moveTitle', {cards})}
+          actionFor={() => t('collection.select.move')}
+          onMove={location =>
+            applyToAll(
+              (tx, stack) => changeStack(tx, stack, {location}),
+              t('collection.select.moved', {cards}),
+            )
+          }
+          onClose={() => setMoving(false)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,40 @@
+import {splitStack} from '@deckbuilder/core/collection/edits';
+import type {Stack} from '@deckbuilder/core/collection/stack';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSave} from '../../hooks/useStore';
+import {AppText} from '../shared/AppText';
+import {Column, Row} from '../shared/Layout';
+import {Stepper} from '../shared/Stepper';
+import {MoveSheet} from './MoveSheet';
+
+export function SplitSheet({stack, onClose}: {stack: Stack; onClose(): void}) {
+  const {t} = useTranslation();
+  const save = useSave();
+  const [count, setCount] = useState(1);
+  const cards = t('cards.count', {count});
+  return (
+    <MoveSheet
+      title={t('collection.entry.split')}
+      actionFor={() => t('collection.select.moveTitle', {cards})}
+      onMove={location =>
+        save(tx => splitStack(tx, stack, count, location), {
+          done: t('collection.select.moved', {cards}),
+          undoable: true,
+        })
+      }
+      onClose={onClose}>
+      <Row>
+        <Column grow>
+          <AppText>{t('collection.entry.splitCount')}</AppText>
+        </Column>
+        <Stepper
+          label={t('collection.entry.splitCount')}
+          value={count}
+          max={stack.quantity - 1}
+          onChange={setCount}
+        />
+      </Row>
+    </MoveSheet>
+  );
+}

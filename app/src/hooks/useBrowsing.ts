@@ -1,0 +1,49 @@
+import {filterHoldings, NO_FILTER} from '@deckbuilder/core/collection/filter';
+import {type Holding, tallyOf} from '@deckbuilder/core/collection/holdings';
+import {naturalOrder, type SortKey, sortHoldings} from '@deckbuilder/core/collection/order';
+import {defineSlot} from '@deckbuilder/core/store/tables';
+import {useDeferredValue, useMemo, useState} from 'react';
+import {useSlot} from './useStore';
+
+const viewSlot = defineSlot('collectionView', {order: naturalOrder('added'), isGrid: false});
+
+/** Search, filters, order and layout for a list of holdings. The last two are remembered. */
+export function useBrowsing(holdings: readonly Holding[]) {
+  const [view, setView] = useSlot(viewSlot);
+  const [text, setText] = useState('');
+  const [filter, setFilter] = useState(NO_FILTER);
+  // The controls answer first, and the list follows.
+  const listText = useDeferredValue(text);
+  const listFilter = useDeferredValue(filter);
+  const listView = useDeferredValue(view);
+
+  const sorted = useMemo(() => sortHoldings(holdings, listView.order), [holdings, listView.order]);
+  const shown = useMemo(
+    () => filterHoldings(sorted, listFilter, listText),
+    [sorted, listFilter, listText],
+  );
+  const tally = useMemo(() => tallyOf(shown), [shown]);
+  /** Changes when the list should go back to its top. */
+  const listKey = JSON.stringify([listText, listFilter, listView.order]);
+
+  return {
+    shown,
+    tally,
+    listKey,
+    text,
+    setText,
+    filter,
+    setFilter,
+    order: view.order,
+    isGrid: listView.isGrid,
+    toggleGrid: () => setView({...view, isGrid: !view.isGrid}),
+    /** Choosing the current key again reverses it. */
+    sortBy(key: SortKey) {
+      const order =
+        key === view.order.key ? {key, descending: !view.order.descending} : naturalOrder(key);
+      return setView({...view, order});
+    },
+  };
+}
+
+export type Browsing = ReturnType<typeof useBrowsing>;

@@ -1,0 +1,79 @@
+import {locationTallies, renameLocation} from '@deckbuilder/core/collection/locations';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Amount} from '../../components/cards/Amount';
+import {MoveSheet} from '../../components/collection/MoveSheet';
+import {IconButton} from '../../components/shared/IconButton';
+import {Column, Row} from '../../components/shared/Layout';
+import {ListPage} from '../../components/shared/ListPage';
+import {ListRow} from '../../components/shared/ListRow';
+import {Panel} from '../../components/shared/Panel';
+import {EmptyState} from '../../components/shared/States';
+import {useServices} from '../../context/services';
+import {useHoldings} from '../../hooks/useHoldings';
+import {useSave} from '../../hooks/useStore';
+import type {PageProps} from '../../navigation/pages';
+
+export function LocationsPage({navigation}: PageProps<'Locations'>) {
+  const {t} = useTranslation();
+  const {stacks} = useServices();
+  const save = useSave();
+  const holdings = useHoldings();
+  const tallies = useMemo(() => locationTallies(holdings), [holdings]);
+  const [renaming, setRenaming] = useState<string>();
+  const nameOf = (location: string) => location || t('collection.noLocation');
+  const merges = (to: string) => to !== renaming && tallies.some(({location}) => location === to);
+
+  const rename = (from: string, to: string) =>
+    save(tx => renameLocation(tx, stacks.all(), from, to), {
+      done: t('collection.locations.renamed', {from: nameOf(from), to: nameOf(to)}),
+      undoable: true,
+    });
+
+  return (
+    <ListPage
+      items={tallies}
+      keyOf={({location}) => `at ${location}`}
+      empty={
+        <EmptyState
+          icon="archive-outline"
+          title={t('collection.emptyTitle')}
+          hint={t('collection.locations.emptyHint')}
+        />
+      }
+      renderItem={({location, cards, cents}) => (
+        <Panel flush>
+          <Row gap={0}>
+            <Column grow>
+              <ListRow
+                icon={location ? 'archive-outline' : 'help-box-outline'}
+                title={nameOf(location)}
+                subtitle={t('cards.count', {count: cards})}
+                trailing={<Amount cents={cents} />}
+                onPress={() => navigation.navigate('Location', {location})}
+              />
+            </Column>
+            <IconButton
+              icon="pencil-outline"
+              label={t('collection.locations.rename', {location: nameOf(location)})}
+              onPress={() => setRenaming(location)}
+            />
+          </Row>
+        </Panel>
+      )}>
+      {renaming !== undefined && (
+        <MoveSheet
+          title={t('collection.locations.rename', {location: nameOf(renaming)})}
+          initial={renaming}
+          actionFor={to =>
+            merges(to)
+              ? t('collection.locations.mergeAction', {location: nameOf(to)})
+              : t('collection.locations.renameAction')
+          }
+          onMove={to => rename(renaming, to)}
+          onClose={() => setRenaming(undefined)}
+        />
+      )}
+    </ListPage>
+  );
+}

@@ -1,0 +1,68 @@
+import {setProgressOf} from '@deckbuilder/core/collection/sets';
+import {useQuery} from '@tanstack/react-query';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Amount} from '../../components/cards/Amount';
+import {detailText} from '../../components/cards/printingText';
+import {ListPage} from '../../components/shared/ListPage';
+import {ListRow} from '../../components/shared/ListRow';
+import {Notice} from '../../components/shared/Notice';
+import {Panel} from '../../components/shared/Panel';
+import {ProgressBar} from '../../components/shared/ProgressBar';
+import {EmptyState} from '../../components/shared/States';
+import {useServices} from '../../context/services';
+import {useHoldings} from '../../hooks/useHoldings';
+import {describeError} from '../../locale/describeError';
+import type {PageProps} from '../../navigation/pages';
+
+export function SetsPage({navigation}: PageProps<'Sets'>) {
+  const {t} = useTranslation();
+  const {cards} = useServices();
+  const holdings = useHoldings();
+  const sets = useQuery({queryKey: ['sets'], queryFn: () => cards.sets()});
+  const progress = useMemo(() => setProgressOf(holdings, sets.data), [holdings, sets.data]);
+  return (
+    <ListPage
+      items={progress}
+      keyOf={set => set.code}
+      header={
+        sets.isError && (
+          <Notice
+            tone="warning"
+            text={describeError(sets.error)}
+            action={{label: t('common.retry'), onPress: () => void sets.refetch()}}
+          />
+        )
+      }
+      empty={
+        <EmptyState
+          icon="book-open-page-variant-outline"
+          title={t('collection.emptyTitle')}
+          hint={t('collection.emptyHint')}
+        />
+      }
+      renderItem={({code, name, owned, size, cents}) => (
+        <Panel flush>
+          <ListRow
+            title={name}
+            subtitle={detailText(
+              code.toUpperCase(),
+              size
+                ? t('collection.sets.progress', {owned, size, share: owned / size})
+                : t('collection.sets.owned', {owned}),
+            )}
+            trailing={<Amount cents={cents} />}
+            onPress={() => navigation.navigate('Set', {code, name})}>
+            {size ? (
+              <ProgressBar
+                label={t('collection.sets.completion', {name})}
+                share={owned / size}
+                tone={owned >= size ? 'money' : 'accent'}
+              />
+            ) : null}
+          </ListRow>
+        </Panel>
+      )}
+    />
+  );
+}
