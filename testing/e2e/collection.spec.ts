@@ -85,7 +85,7 @@ test('an entry is edited, merges with its equal, and is deleted after a question
   await page.getByRole('switch', {name: 'In the trade binder'}).click();
   await button(page, 'Red binder').click();
 
-  await page.getByLabel(/back/i).click();
+  await page.getByRole('link', {name: 'back'}).click();
   await expect(page.getByText('Discard your changes?')).toBeVisible();
   await checkScreen(page, 'confirm');
   await button(page, 'Cancel').click();
@@ -119,7 +119,7 @@ test('many stacks are moved at once, a stack is split, and locations merge', asy
   await page.getByRole('dialog').getByRole('button', {name: 'Shelf'}).click();
   await button(page, 'Move 1 card').click();
   await expect(page.getByRole('textbox', {name: 'Quantity'})).toHaveValue('2');
-  await page.getByLabel(/back/i).click();
+  await page.getByRole('link', {name: 'back'}).click();
 
   await openFromMenu(page, 'Locations');
   await expect(page.getByRole('button', {name: 'Shelf 4 cards $11.20'})).toBeVisible();
@@ -136,7 +136,7 @@ test('sets show their completion, and the dearest cards are ranked', async ({pag
   await openFromMenu(page, 'Most valuable');
   await expect(rows(page)).toContainText(['$10.00', '$4.50', '$1.20']);
   await checkScreen(page, 'valuable');
-  await page.getByLabel(/back/i).click();
+  await page.getByRole('link', {name: 'back'}).click();
 
   await openFromMenu(page, 'Sets');
   const sample = page.getByRole('button', {name: /SMP · 3 of \d+/});

@@ -36,11 +36,21 @@ const PAGES = Object.entries({
   ...tradePages,
 }) as [keyof Routes, PageEntry<keyof Routes>][];
 
+const systemFont = (fontWeight: '400' | '600' | '700') => ({fontFamily: 'System', fontWeight});
+
+const FONTS = {
+  regular: systemFont('400'),
+  medium: systemFont('600'),
+  bold: systemFont('600'),
+  heavy: systemFont('700'),
+};
+
 function navigationTheme(scheme: Scheme) {
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const {accent, page, surface, text, border} = PALETTES[scheme];
   return {
     ...base,
+    fonts: FONTS,
     colors: {...base.colors, primary: accent, background: page, card: surface, text, border},
   };
 }

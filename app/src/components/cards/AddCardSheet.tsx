@@ -2,6 +2,7 @@ import type {Card, Finish} from '@deckbuilder/core/cards/card';
 import {addToTarget, type AddTarget} from '@deckbuilder/core/collection/target';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useBracketGuard} from '../../hooks/useBracketGuard';
 import {useSave} from '../../hooks/useStore';
 import {AppText} from '../shared/AppText';
 import {Column, Row} from '../shared/Layout';
@@ -19,9 +20,11 @@ interface Props {
 export function AddCardSheet({target, name, preselected, onClose}: Props) {
   const {t} = useTranslation();
   const save = useSave();
+  const allow = useBracketGuard();
   const [quantity, setQuantity] = useState(1);
 
   async function add(card: Card, finish: Finish) {
+    if (target.kind === 'deck' && !(await allow(target.deckId, [card], target.section))) return;
     const done = t('cards.search.added', {count: quantity, name: card.name});
     if (
       await save(tx => addToTarget(tx, target, [{card, finish, quantity}]), {done, undoable: true})

@@ -34,6 +34,7 @@ const Backdrop = (props: BottomSheetBackdropProps) => (
     opacity={0.55}
     accessible={false}
     accessibilityRole="none"
+    accessibilityLabel=""
   />
 );
 
@@ -65,6 +66,8 @@ export function Sheet({title, onClose, flush, children}: Props) {
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       animationConfigs={SLIDE}
       topInset={insets.top}
       maxDynamicContentSize={useWindowDimensions().height * 0.92}
