@@ -94,6 +94,13 @@ function columnsOf(keys: string[]) {
     return [field, column];
   });
   const columns = Object.fromEntries(pairs) as Header['columns'];
+  // A collector number means nothing without a set, so a lone "Number" is a number of copies.
+  if (
+    Math.max(columns.quantity, columns.setCode, columns.setName) < 0 &&
+    keys[columns.collectorNumber] === 'number'
+  ) {
+    [columns.quantity, columns.collectorNumber] = [columns.collectorNumber, -1];
+  }
   const namesCard =
     Math.max(columns.name, columns.tcgplayerId, columns.mtgoId, keys.indexOf('scryfallid')) >= 0 ||
     Math.min(columns.setCode, columns.collectorNumber) >= 0;

@@ -96,6 +96,12 @@ describe('collection tables', () => {
     });
   });
 
+  it('reads counts as people write them, and points out a blank one', async () => {
+    const reading = await read('Name;Number', 'Plains;1.200', 'Island;1 000', 'Opt;２', 'Shock;');
+    expect(reading.rows.map(row => row.quantity)).toEqual([1200, 1000, 2, 1]);
+    expect(causes(reading)).toEqual(['5 blankQuantity']);
+  });
+
   it('reads two stacks from a row with two quantities', async () => {
     expect(await rowsOf('Reg Qty\tFoil Qty\tName', '5\t3\tOpt', '0\t1\tShock')).toMatchObject([
       {line: 2, quantity: 5, finish: 'plain'},

@@ -148,6 +148,9 @@ class TableReader implements RecordSink {
     const writtenFoils = textAt(cells, at.foilQuantity);
     const foils = writtenFoils ? (this.count(writtenFoils) ?? NaN) : 0;
     row.quantity = written ? (this.count(written) ?? NaN) : Number(foils === 0);
+    if (!written && at.quantity >= 0 && row.quantity > 0) {
+      this.reading.problems.push(problemAt(row.line, 'blankQuantity', row.name));
+    }
     this.describe(row, cells);
     if (row.quantity !== 0 || foils === 0) admitRow(this.reading, row, written);
     if (foils !== 0) {

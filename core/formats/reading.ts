@@ -32,6 +32,7 @@ export const LEAVES_OUT = {
   noCopies: true,
   tooLong: true,
   notACard: true,
+  blankQuantity: false,
   unknownWord: false,
   notFound: false,
   otherPrinting: false,

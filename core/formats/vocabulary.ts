@@ -4,7 +4,8 @@ import type {Condition} from '../collection/entry';
 import type {ListSection} from './reading';
 
 /** Equal for `Near Mint`, `near_mint` and `NearMint`. */
-export const wordKey = (text: string) => foldText(text).replace(/[\s_\-.,:'’()?*/]/g, '');
+export const wordKey = (text: string) =>
+  foldText(text.normalize('NFKC')).replace(/[\s_\-.,:'’()?*/]/g, '');
 
 /** Turns each meaning's space-separated words into a map from word to meaning. */
 export function glossary<T extends string>(words: Partial<Record<T, string>>): Map<string, T> {
@@ -95,8 +96,15 @@ const SECTIONS = glossary<ListSection>({
 
 export const readSection = (text: string) => SECTIONS.get(wordKey(text));
 
-/** `4`, `4x` and `4.0` are four. `1,000` and `1.000` are ambiguous, so they are no count at all. */
-export function readCount(text: string): number | undefined {
-  const digits = /^x? ?(\d+)(?:[.,]00?)? ?x?$/i.exec(text)?.[1];
+const DIGITS = /^\d+$/;
+const COUNT = /^x? ?(\d+)(?:[.,]00?)? ?x?$/i;
+/** `1.200` can only be 1200 copies, but `1.000` may be one or a thousand. */
+const GROUPED_COUNT = /^\d\d?(?:[ ']|[.,](?!000))\d{3}$/;
+
+/** `4`, `4x` and `4.0` are four. */
+export function readCount(written: string): number | undefined {
+  if (DIGITS.test(written)) return Number(written);
+  const text = written.normalize('NFKC');
+  const digits = GROUPED_COUNT.test(text) ? text.replace(/\D/, '') : COUNT.exec(text)?.[1];
   return digits === undefined ? undefined : Number(digits);
 }

@@ -15,6 +15,7 @@ const WORDING: Record<Problem['cause'], string> = {
   noCopies: 'the quantity is 0',
   tooLong: 'a text is too long',
   notACard: 'not a card',
+  blankQuantity: 'no quantity, counted as 1',
   unknownWord: 'not understood, kept in the notes',
   notFound: 'no such card',
   otherPrinting: 'printing not found, used',

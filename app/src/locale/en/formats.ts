@@ -69,6 +69,7 @@ export const formats = {
     noCopies: 'Its quantity is 0.',
     tooLong: 'Its name, location or notes are too long.',
     notACard: '“{{value}}” is not a card.',
+    blankQuantity: 'Its quantity is blank, so it counts as 1.',
     unknownWord: '“{{value}}” is not understood, so it is kept in the notes.',
     notFound: 'No such card was found. It is kept as unresolved.',
     otherPrinting: 'That printing was not found, so {{value}} is used.',
