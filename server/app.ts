@@ -14,6 +14,7 @@ import {refuseForeignRequest} from './http/localGuard';
 import {recheckPurchases} from './purchases/ledger';
 import {notificationRoutes, purchaseRoutes} from './purchases/routes';
 import {openStores} from './purchases/stores';
+import {ratingRoutes} from './ratings/routes';
 import type {Settings} from './settings';
 import {syncRoutes} from './sync/routes';
 
@@ -92,6 +93,7 @@ async function addRoutes(app: FastifyInstance, options: AppOptions) {
     async signedIn(api) {
       accountRoutes(api, context, issuer);
       syncRoutes(api, context);
+      ratingRoutes(api, context);
       purchaseRoutes(api, context, stores);
     },
   });

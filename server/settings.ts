@@ -1,9 +1,12 @@
 import {createPrivateKey} from 'node:crypto';
+import envPaths from 'env-paths';
 import {z} from 'zod';
 
 export type Environment = Record<string, string | undefined>;
 
 export const LOOPBACK_HOSTS = ['127.0.0.1', '::1', 'localhost'];
+
+export const DEFAULT_DATA_DIR = envPaths('trading-card-deck-builder', {suffix: ''}).data;
 
 export class SettingsError extends Error {}
 
@@ -29,7 +32,7 @@ const baseSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8_080),
   DATABASE_URL: z.url({protocol: /^postgres(ql)?$/}).optional(),
-  DATA_DIR: z.string().default('.data'),
+  DATA_DIR: z.string().default(DEFAULT_DATA_DIR),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TRUSTED_PROXIES: z.string().optional(),
   REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(600),

@@ -2,8 +2,8 @@ import {join} from 'node:path';
 import type {AppOptions} from '@deckbuilder/server/app';
 import {IN_MEMORY} from '@deckbuilder/server/db/database';
 import {listenUntilStopped} from '@deckbuilder/server/listen';
+import {DEFAULT_DATA_DIR} from '@deckbuilder/server/settings';
 import {Command, Option} from 'commander';
-import envPaths from 'env-paths';
 import {userPath} from '../cards/verb';
 import {assembleProduct, type CardChoice} from './product';
 
@@ -13,7 +13,7 @@ type BuiltFolders = Pick<AppOptions, 'webRoot' | 'migrationsFolder'>;
 
 /** The sample's invented cards must never end up in a real collection. */
 function dataFolder({demo}: CardChoice) {
-  const chosen = process.env.DATA_DIR || envPaths(NAME, {suffix: ''}).data;
+  const chosen = process.env.DATA_DIR || DEFAULT_DATA_DIR;
   if (chosen === IN_MEMORY) return chosen;
   return join(userPath(chosen), demo ? 'sample' : '');
 }
