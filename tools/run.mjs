@@ -3,7 +3,7 @@
 import {spawnSync} from 'node:child_process';
 import {rmSync} from 'node:fs';
 import {basename, join} from 'node:path';
-import {build} from 'esbuild';
+import {bundleForNode} from './bundle.mjs';
 
 const root = join(import.meta.dirname, '..');
 const words = process.argv.slice(2);
@@ -11,25 +11,7 @@ const entryAt = words.findIndex(word => !word.startsWith('--'));
 const entry = words[entryAt];
 const outfile = join(root, '.cache', `${basename(entry, '.ts')}-${process.pid}.mjs`);
 
-await build({
-  entryPoints: [entry],
-  outfile,
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  external: [
-    'onnxruntime-node',
-    'sharp',
-    'esbuild',
-    '@electric-sql/pglite',
-    '@gutenye/*',
-    '@playwright/*',
-  ],
-  banner: {
-    js: "import {createRequire as makeRequire} from 'node:module'; const require = makeRequire(import.meta.url);",
-  },
-  logLevel: 'error',
-});
+await bundleForNode(entry, outfile);
 const {status} = spawnSync(
   process.execPath,
   [...words.slice(0, entryAt), outfile, ...words.slice(entryAt + 1)],

@@ -4,14 +4,18 @@ import {createHash} from 'node:crypto';
 import {existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 
-const root = join(import.meta.dirname, '../..');
+export const root = join(import.meta.dirname, '../..');
 const WEB_SOURCES = ['app', 'core', 'tools/model', 'package-lock.json'];
 const NOT_SOURCES = /^(node_modules|dist|models|ios|android|vendor)$|\.(test\.tsx?|tsbuildinfo)$/;
 
+/** A build also runs inside `npm pack`, whose own output people parse. */
+export const TO_STDERR = {stdio: ['ignore', 2, 2]};
+
 const readJson = path => JSON.parse(readFileSync(join(root, path), 'utf8'));
 
-function run(purpose, command, args, options) {
-  console.log(`${purpose}…`);
+/** Runs one step, and ends the process if it fails. */
+export function run(purpose, command, args, options) {
+  console.error(`${purpose}…`);
   const {status, error} = spawnSync(command, args, {cwd: root, stdio: 'inherit', ...options});
   if (status === 0) return;
   console.error(`${purpose} failed. ${error?.message ?? ''}`);
@@ -40,7 +44,6 @@ function describeFiles(path) {
 /** Builds the text model and the web app into app/dist, unless no source has changed. */
 export function buildIfStale() {
   const sources = WEB_SOURCES.map(path => join(root, path))
-    .filter(existsSync)
     .map(describeFiles)
     .join('\n');
   const stamp = createHash('sha256').update(sources).digest('hex');
@@ -48,8 +51,12 @@ export function buildIfStale() {
   const isBuilt = existsSync(join(root, 'app/dist/index.html')) && existsSync(stampFile);
   if (isBuilt && readFileSync(stampFile, 'utf8') === stamp) return;
 
-  if (existsSync(join(root, 'tools/model')))
-    run('Preparing the text model', process.execPath, ['tools/run.mjs', 'tools/model/main.ts']);
+  run(
+    'Preparing the text model',
+    process.execPath,
+    ['tools/run.mjs', 'tools/model/main.ts'],
+    TO_STDERR,
+  );
   const vite = [
     'node_modules/vite/bin/vite.js',
     'build',
@@ -58,7 +65,7 @@ export function buildIfStale() {
     '-l',
     'error',
   ];
-  run('Building the web app', process.execPath, vite);
+  run('Building the web app', process.execPath, vite, TO_STDERR);
   mkdirSync(join(root, '.cache'), {recursive: true});
   writeFileSync(stampFile, stamp);
 }
