@@ -1,5 +1,6 @@
 import {type Card, type Color, COLORS, hasType} from '../cards/card';
 import {nameKey} from '../cards/names';
+import type {DeckLine} from './deck';
 
 const frontText = (card: Card) => card.faces[0].oracleText;
 
@@ -57,7 +58,7 @@ export function partnerTerms(card: Card): string[] {
   const group = groupOf(card);
   const [, named] = /Partner with ([^(\n]+)/.exec(frontText(card)) ?? [];
   return [
-    PLAIN_PARTNER.test(frontText(card)) && 'o:partner',
+    PLAIN_PARTNER.test(frontText(card)) && '(o:partner -o:"partner with" -o:"partner—")',
     group && `o:"${group}"`,
     named && `name:"${named.trim()}"`,
     choosesBackground(card) && 't:background',
@@ -82,12 +83,19 @@ export interface DeckIdentity {
   openChoices: number;
 }
 
-/** The commanders' colours. A chosen colour is taken to be the one that most other cards need. */
-export function deckIdentity(commanders: readonly Card[], others: readonly Card[]): DeckIdentity {
+export const commandersOf = (lines: readonly DeckLine[]) =>
+  lines.filter(line => line.isCommander).map(line => line.card);
+
+/** Null until the deck has a commander. */
+export function deckIdentity(lines: readonly DeckLine[]): DeckIdentity | null {
+  const commanders = commandersOf(lines);
+  if (commanders.length === 0) return null;
   const printed = identityOf(commanders);
   const choices = commanders.filter(choosesColor).length;
   if (choices === 0) return {colors: printed, openChoices: 0};
-  const need = (color: Color) => others.filter(card => card.colorIdentity.includes(color)).length;
+  // A chosen colour is taken to be the one that most of the other cards need.
+  const need = (color: Color) =>
+    lines.filter(({card}) => card.colorIdentity.includes(color)).length;
   const chosen = COLORS.filter(color => !printed.includes(color) && need(color) > 0)
     .sort((a, b) => need(b) - need(a))
     .slice(0, choices);

@@ -16,6 +16,7 @@ import {
   swapInDeck,
   takeFromDeck,
 } from './edits';
+import {DeckHistory} from './history';
 
 const [ring, stone] = [makeCard('Sol Ring'), makeCard('Mind Stone')];
 const [tymna, kraum, akiri] = ['Tymna', 'Kraum', 'Akiri'].map(name => makeLegend(name, 'Partner'));
@@ -95,6 +96,41 @@ test('scores are stored with each edit, and new card data updates them without a
   const {changes} = await edit(rescoreDeck);
   expect([bracket, deck().bracket, deck().updatedAt]).toEqual([1, 3, updatedAt]);
   expect(changes.outbox).toBeUndefined();
+});
+
+describe('history', () => {
+  async function recording() {
+    const opened = await open();
+    const history = new DeckHistory(opened.store, opened.deck().id);
+    history.record(() => {});
+    await opened.edit(addToDeck, [one(ring)]);
+    await opened.edit(addToDeck, [one(stone)]);
+    return {...opened, history};
+  }
+
+  test('quick undos step back one edit each, and stop at the start', async () => {
+    const {history, rows} = await recording();
+    await history.undo();
+    expect(rows()).toEqual(['1 Sol Ring main']);
+    await Promise.all([history.undo(), history.undo()]);
+    expect([rows(), history.canUndo]).toEqual([[], false]);
+  });
+
+  test('an undo that cannot be saved can be tried again', async () => {
+    const {history, disk, rows} = await recording();
+    disk.failure = new Error('full');
+    await expect(history.undo()).rejects.toMatchObject({code: 'writeFailed'});
+    disk.failure = undefined;
+    await history.undo();
+    expect(rows()).toEqual(['1 Sol Ring main']);
+  });
+
+  test('never steps back over another device’s edit', async () => {
+    const {history, store, deck} = await recording();
+    const theirs = {...deck(), name: 'Theirs', updatedAt: deck().updatedAt + 1};
+    await store.transact(tx => tx.set('decks', theirs.id, theirs));
+    expect(history.canUndo).toBe(false);
+  });
 });
 
 describe('appointing', () => {

@@ -49,7 +49,7 @@ function tidied(rows: readonly DeckCard[]): DeckCard[] {
       const details = {name: row.name, limit: MAX_DECK_COPIES};
       throw new Refusal('tooManyCopies', `More than ${MAX_DECK_COPIES} of ${row.name}.`, details);
     }
-    if (qty > 0) merged.set(rowKey(row), {...row, qty});
+    if (qty > 0) merged.set(rowKey(row), qty === row.qty ? row : {...row, qty});
   }
   if (merged.size > MAX_DECK_ROWS) {
     const message = `A deck holds at most ${MAX_DECK_ROWS} different cards.`;
@@ -79,7 +79,7 @@ export function rescoreDeck(tx: Transaction, deckId: string) {
 }
 
 /** Every edit ends here, so a stored deck is always within its limits and scored. */
-function putDeck(tx: Transaction, deck: Omit<Deck, 'updatedAt' | keyof StoredScores>): Deck {
+export function putDeck(tx: Transaction, deck: Omit<Deck, 'updatedAt' | keyof StoredScores>): Deck {
   const name = deckNameSchema.safeParse(deck.name);
   if (!name.success) {
     const message = `A deck's name has 1 to ${MAX_DECK_NAME_LENGTH} characters.`;

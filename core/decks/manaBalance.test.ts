@@ -1,6 +1,7 @@
 import {leader, line, makeBasic} from '../../testing/support/deckLines';
 import {makeCard} from '../../testing/support/makeCard';
 import {seededRandom, shuffled} from '../shared/random';
+import {basicsFor} from './basics';
 import {chanceOfColor} from './drawOdds';
 import {landAdviceOf} from './landCount';
 import {balanceOf} from './manaBalance';
@@ -104,6 +105,18 @@ describe('balance', () => {
     });
     expect(Math.abs(exact - hits.length / enough.length)).toBeLessThan(0.02);
   });
+});
+
+test('basic lands go where sources are scarcest for the symbols', () => {
+  const spells = [line(spell('{G}'), 36), line(spell('{U}'), 9)];
+  expect(basicsFor(spells, ['U', 'G'], 30)).toEqual([
+    {name: 'Island', qty: 10},
+    {name: 'Forest', qty: 20},
+  ]);
+  expect(basicsFor([...spells, line(forest, 20)], ['U', 'G'], 5)).toEqual([
+    {name: 'Island', qty: 5},
+  ]);
+  expect(basicsFor([], [], 3)).toEqual([{name: 'Wastes', qty: 3}]);
 });
 
 test('the land count follows the costs and the cheap ramp, once there are spells to go by', () => {

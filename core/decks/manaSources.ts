@@ -1,16 +1,19 @@
-import {type Card, type CardFace, type Color, isLand} from '../cards/card';
+import {type Card, type CardFace, type Color, COLORS, isLand} from '../cards/card';
 import {perCard} from '../scoring/perCard';
 import {faceText} from '../scoring/rulesText';
 import type {DeckLine} from './deck';
 import {MANA_KINDS, type ManaKind} from './manaSymbols';
 
-const LAND_TYPES: Record<Color, string> = {
-  W: 'plains',
-  U: 'island',
-  B: 'swamp',
-  R: 'mountain',
-  G: 'forest',
+export const BASIC_LANDS: Record<ManaKind, string> = {
+  W: 'Plains',
+  U: 'Island',
+  B: 'Swamp',
+  R: 'Mountain',
+  G: 'Forest',
+  C: 'Wastes',
 };
+
+const landTypeOf = (color: Color) => BASIC_LANDS[color].toLowerCase();
 
 /** An ability that can be used again, as opposed to a ritual or a trigger that fires once. */
 const MANA_ABILITY = /(?:: [^:\n]*?\badd|tapped for mana[^.]*\badds|main phase, add) ([^.]*)/g;
@@ -33,8 +36,8 @@ function kindsMadeBy(face: CardFace): ManaKind[] {
   const types = isLandFace(face) ? face.typeLine.toLowerCase() : '';
   const isEveryType = /~ is (?:the chosen|every basic land) type/.test(text) && isLandFace(face);
   const hasLandType = (color: Color) =>
-    types.includes(LAND_TYPES[color]) ||
-    (isLandFace(face) && new RegExp(`each land is an? ${LAND_TYPES[color]}`).test(text));
+    types.includes(landTypeOf(color)) ||
+    (isLandFace(face) && new RegExp(`each land is an? ${landTypeOf(color)}`).test(text));
   return MANA_KINDS.filter(
     kind =>
       made.includes(`{${kind.toLowerCase()}}`) ||
@@ -48,7 +51,7 @@ function landSearchOf(card: Card): ((typeLine: string) => boolean) | undefined {
   const [, searched, cycled] = LAND_SEARCH.exec(text) ?? [];
   const wanted = searched ?? cycled;
   if (!wanted || !(isLand(card) || (searched && text.includes('onto the battlefield')))) return;
-  const named = [...Object.values(LAND_TYPES), 'gate'].filter(type => wanted.includes(type));
+  const named = [...COLORS.map(landTypeOf), 'gate'].filter(type => wanted.includes(type));
   const needed = ['basic', 'snow'].filter(word => new RegExp(`\\b${word}\\b`).test(wanted));
   return typeLine =>
     needed.every(word => typeLine.includes(word)) &&

@@ -1,5 +1,6 @@
 import {cardFor} from '../cards/cardCache';
-import {crispiOf} from '../scoring/crispi';
+import {ratingsOf} from '../scoring/ratings/storedRatings';
+import {scoreDeck} from '../scoring/scoreDeck';
 import type {StoreReader} from '../store/transaction';
 import {pieOf} from './colorPie';
 import {deckIdentity} from './commanders';
@@ -15,7 +16,6 @@ export function surveyDeck(reader: StoreReader, deck: Deck) {
   const items = deck.cards.map((row): DeckItem => ({row, card: cardFor(reader, row)}));
   const played = items.filter(item => item.row.section !== 'maybe');
   const lines = linesOf(deck.cards, id => reader.get('cards', id));
-  const commanders = lines.filter(line => line.isCommander).map(line => line.card);
   const curve = curveOf(lines);
   return {
     deck,
@@ -23,14 +23,7 @@ export function surveyDeck(reader: StoreReader, deck: Deck) {
     played,
     lines,
     leaders: played.filter(item => item.row.section === 'commander'),
-    /** Null until the deck has a commander. */
-    identity:
-      commanders.length > 0
-        ? deckIdentity(
-            commanders,
-            lines.map(line => line.card),
-          )
-        : null,
+    identity: deckIdentity(lines),
     groups: typeGroupsOf(items),
     warnings: warningsOf(
       lines,
@@ -40,7 +33,7 @@ export function surveyDeck(reader: StoreReader, deck: Deck) {
     pie: pieOf(lines),
     balance: balanceOf(lines),
     landAdvice: landAdviceOf(lines, curve.average),
-    crispi: crispiOf(lines),
+    score: scoreDeck(lines, {intent: deck.intent, ratings: ratingsOf(reader)}),
   };
 }
 

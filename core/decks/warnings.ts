@@ -1,6 +1,13 @@
 import {type Card, isBasicLand, isExtra} from '../cards/card';
 import {groupBy, sumOf} from '../shared/collections';
-import {canLead, canPair, deckIdentity, fitsIdentity, isBackground} from './commanders';
+import {
+  canLead,
+  canPair,
+  commandersOf,
+  deckIdentity,
+  fitsIdentity,
+  isBackground,
+} from './commanders';
 import {COMMANDER_DECK_CARDS, type DeckLine} from './deck';
 
 export type Rule =
@@ -51,10 +58,8 @@ export function warningsOf(
   lines: readonly DeckLine[],
   unresolved: readonly {name: string; qty: number}[] = [],
 ): RuleWarning[] {
-  const commanders = lines.filter(line => line.isCommander).map(line => line.card);
-  const cards = lines.map(line => line.card);
-  const {colors} = deckIdentity(commanders, cards);
-  const warnings = commanderWarnings(commanders);
+  const identity = deckIdentity(lines);
+  const warnings = commanderWarnings(commandersOf(lines));
 
   const size = sumOf([...lines, ...unresolved], row => row.qty);
   if (size !== COMMANDER_DECK_CARDS) {
@@ -65,7 +70,7 @@ export function warningsOf(
     const count = sumOf(printings, line => line.qty);
     const limit = count > 1 ? copyLimit(card) : 1;
     if (count > limit) warnings.push({rule: 'singleton', card: card.name, count, limit});
-    if (commanders.length > 0 && !fitsIdentity(card, colors)) {
+    if (identity && !fitsIdentity(card, identity.colors)) {
       warnings.push({rule: 'identity', card: card.name});
     }
     if (card.legality === 'banned' || card.legality === 'notLegal' || isExtra(card)) {

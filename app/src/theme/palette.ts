@@ -70,6 +70,18 @@ export const MANA_FILLS: Record<Color | 'C', string> = {
   G: '#9CC7A4',
   C: '#E5E5E5',
 };
+export const MULTICOLOR_FILL = '#E3C565';
+/** The mana curve's bars, from 0 to 7+. Each shows against a surface in both schemes. */
+export const CURVE_FILLS = [
+  '#7FC17C',
+  '#6FB96B',
+  '#5FB15A',
+  '#50A64C',
+  '#429A3F',
+  '#3A9037',
+  '#32862F',
+  '#2A7C27',
+];
 /** Text on gold or a mana fill, in both schemes. */
 export const INK = '#1A1A1A';
 

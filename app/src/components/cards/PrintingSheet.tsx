@@ -23,6 +23,8 @@ interface Props {
   /** Shown first and chosen, so that one tap confirms it before the others have loaded. */
   preselected?: Card;
   initialFinish?: Finish;
+  /** False where no finish is kept, as in a deck. */
+  withFinish?: boolean;
   confirmLabel: string;
   /** More controls, above the confirm button. */
   children?: ReactNode;
@@ -44,6 +46,7 @@ export function PrintingSheet({
   name,
   preselected,
   initialFinish = 'plain',
+  withFinish = true,
   confirmLabel,
   children,
   onConfirm,
@@ -99,7 +102,7 @@ export function PrintingSheet({
           action={{label: t('common.retry'), onPress: () => void loaded.refetch()}}
         />
       )}
-      <FinishChoice card={chosen} value={finish} onChange={setWantedFinish} />
+      {withFinish && <FinishChoice card={chosen} value={finish} onChange={setWantedFinish} />}
       {children}
       <Button
         tone="money"

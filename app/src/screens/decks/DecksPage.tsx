@@ -1,5 +1,65 @@
+import {foldText} from '@deckbuilder/core/cards/names';
+import type {Deck} from '@deckbuilder/core/decks/deck';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet} from 'react-native';
+import {DeckTile} from '../../components/decks/DeckTile';
+import {Button} from '../../components/shared/Button';
+import {FLOATING_CLEARANCE, FloatingButton} from '../../components/shared/FloatingButton';
 import {Page} from '../../components/shared/Page';
+import {SearchField} from '../../components/shared/SearchField';
+import {EmptyState} from '../../components/shared/States';
+import {useRows} from '../../hooks/useStore';
+
+const SEARCH_FROM = 8;
+
+function matching(decks: readonly Deck[], text: string) {
+  const wanted = foldText(text.trim());
+  const titlesOf = (deck: Deck) => [deck, ...deck.cards.filter(row => row.section === 'commander')];
+  return decks.filter(
+    deck => !wanted || titlesOf(deck).some(({name}) => foldText(name).includes(wanted)),
+  );
+}
 
 export function DecksPage() {
-  return <Page>{null}</Page>;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const decks = useRows('decks');
+  const [text, setText] = useState('');
+  const add = () => navigation.navigate('DeckForm', {});
+
+  if (decks.length === 0) {
+    return (
+      <Page>
+        <EmptyState
+          icon="cards-variant"
+          title={t('decks.list.emptyTitle')}
+          hint={t('decks.list.emptyHint')}>
+          <Button icon="plus" label={t('decks.list.add')} onPress={add} />
+        </EmptyState>
+      </Page>
+    );
+  }
+  return (
+    <Page scroll={false}>
+      <FlatList
+        data={matching(decks, text).sort((a, b) => b.updatedAt - a.updatedAt)}
+        keyExtractor={deck => deck.id}
+        renderItem={({item}) => <DeckTile deck={item} />}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          decks.length >= SEARCH_FROM || text ? (
+            <SearchField label={t('decks.list.search')} value={text} onChangeText={setText} />
+          ) : null
+        }
+        ListEmptyComponent={<EmptyState icon="magnify-close" title={t('decks.list.noMatch')} />}
+      />
+      <FloatingButton icon="plus" label={t('decks.list.add')} onPress={add} />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({list: {gap: 12, padding: 16, paddingBottom: FLOATING_CLEARANCE}});

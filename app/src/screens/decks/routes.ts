@@ -1,5 +1,24 @@
+import type {CommanderSlot} from '@deckbuilder/core/decks/edits';
 import type {PageTable} from '../../navigation/pages';
+import {AddCardsPage} from './AddCardsPage';
+import {ChooseCommanderPage} from './ChooseCommanderPage';
+import {DeckEditorPage} from './DeckEditorPage';
+import {DeckFormPage} from './DeckFormPage';
+import {PlaytestPage} from './PlaytestPage';
 
-export type DeckRoutes = {DeckEditor: {deckId: string}};
+export type DeckRoutes = {
+  /** Without a deck, it starts a new one. */
+  DeckForm: {deckId?: string};
+  DeckEditor: {deckId: string};
+  AddCards: {deckId: string; text?: string};
+  ChooseCommander: {deckId: string; slot: CommanderSlot};
+  Playtest: {deckId: string};
+};
 
-export const deckPages: PageTable<DeckRoutes> = {};
+export const deckPages: PageTable<DeckRoutes> = {
+  DeckForm: {component: DeckFormPage, title: 'decks.details.title'},
+  DeckEditor: {component: DeckEditorPage, title: 'decks.editor.title'},
+  AddCards: {component: AddCardsPage, title: 'decks.editor.addCards'},
+  ChooseCommander: {component: ChooseCommanderPage, title: 'decks.summary.choose.commander'},
+  Playtest: {component: PlaytestPage, title: 'decks.playtest.title'},
+};

@@ -1,0 +1,91 @@
+import type {Card} from '@deckbuilder/core/cards/card';
+import {
+  narrowCards,
+  ownedCards,
+  type Scope,
+  searchQuery,
+} from '@deckbuilder/core/decks/cardChoices';
+import {type ReactElement, type ReactNode, useDeferredValue, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet} from 'react-native';
+import {useServices} from '../../context/services';
+import {useOnline} from '../../hooks/useOnline';
+import {useStacks} from '../../hooks/useStore';
+import {CardResults} from '../cards/CardResults';
+import {Column} from '../shared/Layout';
+import {SearchField} from '../shared/SearchField';
+import {Segments} from '../shared/Segments';
+import {EmptyState} from '../shared/States';
+
+const SOURCES = ['all', 'owned'] as const;
+
+interface ListProps {
+  /** Memoise it: a large collection is filtered again whenever it changes. */
+  scope: Scope;
+  renderCard(card: Card): ReactElement;
+}
+
+function OwnedResults({scope, text, renderCard}: ListProps & {text: string}) {
+  const {t} = useTranslation();
+  const {store} = useServices();
+  const stacks = useStacks();
+  const typed = useDeferredValue(text);
+  const owned = useMemo(() => ownedCards(store, stacks), [store, stacks]);
+  const shown = useMemo(() => narrowCards(owned, scope, typed), [owned, scope, typed]);
+  return (
+    <FlatList
+      data={shown}
+      keyExtractor={card => card.scryfallId}
+      renderItem={({item}) => renderCard(item)}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.list}
+      ListEmptyComponent={
+        <EmptyState
+          icon="magnify-close"
+          title={t('decks.add.noneOwnedTitle')}
+          hint={t('decks.add.noneOwnedHint')}
+        />
+      }
+    />
+  );
+}
+
+/** Searches Scryfall or the collection within a scope. `children` are more controls above the results. */
+export function CardChooser({
+  initialText = '',
+  children,
+  ...list
+}: ListProps & {initialText?: string; children?: ReactNode}) {
+  const {t} = useTranslation();
+  const isOnline = useOnline();
+  const [text, setText] = useState(initialText);
+  const [chosen, setChosen] = useState<(typeof SOURCES)[number]>();
+  const source = chosen ?? (isOnline ? 'all' : 'owned');
+  return (
+    <>
+      <Column style={styles.controls}>
+        <SearchField label={t(`decks.add.fields.${source}`)} value={text} onChangeText={setText} />
+        <Segments
+          label={t('decks.add.source')}
+          options={SOURCES}
+          value={source}
+          labelOf={option => t(`decks.add.sources.${option}`)}
+          onChange={setChosen}
+        />
+        {children}
+      </Column>
+      {source === 'all' ? (
+        <CardResults query={searchQuery(list.scope, text)} renderCard={list.renderCard} />
+      ) : (
+        <OwnedResults {...list} text={text} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {paddingHorizontal: 16, paddingTop: 12, paddingBottom: 8},
+  list: {gap: 8, paddingHorizontal: 16, paddingBottom: 16},
+});

@@ -1,0 +1,117 @@
+import {isMissingCard} from '@deckbuilder/core/cards/missingCards';
+import {COMMANDER_DECK_CARDS, type DeckItem} from '@deckbuilder/core/decks/deck';
+import {rowKey} from '@deckbuilder/core/decks/edits';
+import type {DeckSurvey} from '@deckbuilder/core/decks/survey';
+import type {TypeGroup} from '@deckbuilder/core/decks/typeGroups';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet} from 'react-native';
+import {useServices} from '../../context/services';
+import {useDeckEdits} from '../../hooks/useDeckEdits';
+import {useHoldings} from '../../hooks/useDeckSurvey';
+import {AppText} from '../shared/AppText';
+import {Button} from '../shared/Button';
+import {Column} from '../shared/Layout';
+import {Panel} from '../shared/Panel';
+import {ProgressBar} from '../shared/ProgressBar';
+import {EmptyState} from '../shared/States';
+import {CommanderSlots} from './CommanderSlots';
+import {CurvePanel} from './CurvePanel';
+import {DeckCardSheet} from './DeckCardSheet';
+import {DeckCost} from './DeckCost';
+import {DeckLineItem} from './DeckLineItem';
+import {holdingText, sizeTone} from './deckText';
+import {WarningList} from './WarningList';
+
+/** The editor's main view: the commander, the state of the deck, its curve, and its cards by type. */
+export function DeckCardList({survey}: {survey: DeckSurvey}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {store} = useServices();
+  const {deck, groups, warnings, played} = survey;
+  const edits = useDeckEdits(deck.id);
+  const holdingOf = useHoldings(deck.id);
+  const [opened, setOpened] = useState<DeckItem>();
+
+  function faultOf({row, card}: DeckItem) {
+    if (isMissingCard(store, row)) return t('decks.flags.missing');
+    const warning = warnings.find(({card: name}) => name === (card ?? row).name);
+    if (!warning || warning.rule === 'size' || row.section === 'maybe') return undefined;
+    return t(`decks.flags.${warning.banned ? 'banned' : warning.rule}`);
+  }
+
+  const renderEntry = (entry: TypeGroup | DeckItem) =>
+    'row' in entry ? (
+      <DeckLineItem
+        {...entry}
+        holding={holdingText(holdingOf(entry.row))}
+        fault={faultOf(entry)}
+        edits={edits}
+        onOpen={setOpened}
+      />
+    ) : (
+      <AppText role="heading" variant="overline" style={styles.heading}>
+        {t(`decks.groups.${entry.kind}`)} · {entry.count}
+      </AppText>
+    );
+
+  return (
+    <>
+      <FlatList
+        data={groups.flatMap(group => [group, ...group.items])}
+        keyExtractor={entry => ('row' in entry ? rowKey(entry.row) : entry.kind)}
+        renderItem={({item}) => renderEntry(item)}
+        windowSize={7}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <Column gap={12}>
+            <Panel>
+              <CommanderSlots survey={survey} onOpen={setOpened} />
+              {deck.theme ? (
+                <AppText variant="small" tone="muted" numberOfLines={2}>
+                  {deck.theme}
+                </AppText>
+              ) : null}
+              <ProgressBar
+                label={t('decks.summary.progress')}
+                share={survey.size / COMMANDER_DECK_CARDS}
+                tone={sizeTone(survey.size, warnings.length)}
+              />
+              <WarningList warnings={warnings} />
+              {played.length > 0 && <DeckCost played={played} />}
+            </Panel>
+            {survey.curve.average !== null && <CurvePanel curve={survey.curve} />}
+          </Column>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="cards-outline"
+            title={t('decks.editor.emptyTitle')}
+            hint={t('decks.editor.emptyHint')}>
+            <Button
+              kind="outlined"
+              icon="content-paste"
+              label={t('decks.details.import')}
+              onPress={() => navigation.navigate('Import', {deckId: deck.id})}
+            />
+          </EmptyState>
+        }
+      />
+      {opened && (
+        <DeckCardSheet
+          item={opened}
+          survey={survey}
+          holding={holdingOf(opened.row)}
+          edits={edits}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {gap: 8, padding: 16},
+  heading: {marginTop: 12},
+});

@@ -1,0 +1,60 @@
+import type {Card} from '@deckbuilder/core/cards/card';
+import {type DeckCard, type DeckItem, MAX_DECK_COPIES} from '@deckbuilder/core/decks/deck';
+import {deckPriceOf} from '@deckbuilder/core/decks/ownership';
+import {copyLimit} from '@deckbuilder/core/decks/warnings';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {DeckEdits} from '../../hooks/useDeckEdits';
+import {useMoney} from '../../hooks/useMoney';
+import {Amount} from '../cards/Amount';
+import {CardLine} from '../cards/CardLine';
+import {GameChangerBadge} from '../cards/GameChangerBadge';
+import {ManaPips} from '../cards/ManaPips';
+import {IconButton} from '../shared/IconButton';
+import {Stepper} from '../shared/Stepper';
+import {Tag} from '../shared/Tag';
+import {costSymbols} from './deckText';
+
+interface Props {
+  row: DeckCard;
+  card: Card | undefined;
+  holding: string;
+  /** The rule that this card breaks, in a word or two. */
+  fault?: string;
+  edits: DeckEdits;
+  onOpen(item: DeckItem): void;
+}
+
+export const DeckLineItem = memo(({row, card, holding, fault, edits, onOpen}: Props) => {
+  const {t} = useTranslation();
+  const {currency} = useMoney();
+  const controls =
+    row.qty > 1 || (card && copyLimit(card) > 1) ? (
+      <Stepper
+        label={row.name}
+        value={row.qty}
+        min={0}
+        max={MAX_DECK_COPIES}
+        onChange={qty => (qty > row.qty ? edits.addCopy(row) : edits.takeCopy(row))}
+      />
+    ) : (
+      <IconButton
+        icon="minus-circle-outline"
+        label={t('decks.editor.remove', {name: row.name})}
+        onPress={() => edits.remove(row)}
+      />
+    );
+  return (
+    <CardLine
+      card={card}
+      name={row.name}
+      detail={holding}
+      controls={controls}
+      onPress={() => onOpen({row, card})}>
+      {costSymbols(card).length > 0 && <ManaPips symbols={costSymbols(card)} />}
+      <Amount variant="caption" cents={deckPriceOf(card, currency)} />
+      <GameChangerBadge card={card} />
+      {fault ? <Tag tone="danger" label={fault} /> : null}
+    </CardLine>
+  );
+});

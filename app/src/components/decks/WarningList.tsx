@@ -1,0 +1,53 @@
+import type {RuleWarning} from '@deckbuilder/core/decks/warnings';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {usePalette} from '../../theme/look';
+import {AppText} from '../shared/AppText';
+import {Button} from '../shared/Button';
+import {Glyph} from '../shared/Glyph';
+import {Column, Row} from '../shared/Layout';
+import {warningText} from './deckText';
+
+const AT_FIRST = 3;
+
+function Verdict({text, tone}: {text: string; tone: 'money' | 'danger'}) {
+  return (
+    <Row gap={6}>
+      <Glyph
+        name={tone === 'money' ? 'check-circle' : 'alert-circle-outline'}
+        size={16}
+        color={usePalette()[tone]}
+      />
+      <AppText variant="small" tone={tone} style={styles.text}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
+export function WarningList({warnings}: {warnings: RuleWarning[]}) {
+  const {t} = useTranslation();
+  const [showsAll, setShowsAll] = useState(false);
+  if (warnings.length === 0) return <Verdict tone="money" text={t('decks.summary.legal')} />;
+  return (
+    <Column gap={4}>
+      {warnings.slice(0, showsAll ? undefined : AT_FIRST).map((warning, index) => (
+        <Verdict key={index} tone="danger" text={warningText(warning)} />
+      ))}
+      {warnings.length > AT_FIRST && (
+        <Button
+          kind="plain"
+          label={
+            showsAll
+              ? t('decks.summary.fewerWarnings')
+              : t('decks.summary.moreWarnings', {count: warnings.length})
+          }
+          onPress={() => setShowsAll(!showsAll)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({text: {flex: 1}});

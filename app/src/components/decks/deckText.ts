@@ -1,0 +1,48 @@
+import type {Card} from '@deckbuilder/core/cards/card';
+import type {SliceKind} from '@deckbuilder/core/decks/colorPie';
+import {COMMANDER_DECK_CARDS} from '@deckbuilder/core/decks/deck';
+import type {Holding} from '@deckbuilder/core/decks/ownership';
+import type {RuleWarning} from '@deckbuilder/core/decks/warnings';
+import {t} from 'i18next';
+import type {Tone} from '../../theme/palette';
+import {detailText} from '../cards/printingText';
+
+export const percentText = (share: number) => `${Math.round(share * 100)}%`;
+
+/** To 0.01, with its sign. */
+export function signedText(value: number): string {
+  const size = Math.abs(value).toFixed(2);
+  return Number(size) === 0 ? '±0' : `${value < 0 ? '−' : '+'}${size}`;
+}
+
+export const colorText = (kind: SliceKind) =>
+  kind === 'multi' ? t('decks.colors.multi') : t(`cards.colors.${kind}`);
+
+export const costSymbols = (card: Card | undefined) =>
+  card?.faces[0].manaCost.match(/[^{}]+(?=\})/g) ?? [];
+
+export function warningText({rule, card, count = 0, limit = 0, banned}: RuleWarning): string {
+  if (rule === 'size') {
+    return t(`decks.warnings.${count < limit ? 'under' : 'over'}`, {
+      count: Math.abs(count - limit),
+    });
+  }
+  if (card === null) return t('decks.warnings.noCommander');
+  return t(`decks.warnings.${banned ? 'banned' : rule}`, {card, copies: count, limit});
+}
+
+/** "Own 3 · 1 free · Binder", or "Not owned". */
+export function holdingText({owned, free, places}: Holding): string {
+  if (owned === 0) return t('decks.owning.none');
+  return detailText(
+    t('decks.owning.owned', {count: owned}),
+    free < owned && t('decks.owning.free', {count: free}),
+    ...places.map(place => place.location),
+  );
+}
+
+/** Blue while the deck is short, red when it is over or breaks a rule at 100, and green when legal. */
+export function sizeTone(size: number, warnings = 0): Tone {
+  if (size < COMMANDER_DECK_CARDS) return 'accent';
+  return size > COMMANDER_DECK_CARDS || warnings > 0 ? 'danger' : 'money';
+}

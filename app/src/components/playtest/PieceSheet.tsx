@@ -1,0 +1,47 @@
+import {isLand} from '@deckbuilder/core/cards/card';
+import {hasLandBack} from '@deckbuilder/core/decks/manaSources';
+import type {Piece, Zone} from '@deckbuilder/core/decks/playtest';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useRow} from '../../hooks/useStore';
+import {CardPicture} from '../cards/CardPicture';
+import {Row} from '../shared/Layout';
+import {ListRow} from '../shared/ListRow';
+import {Sheet} from '../shared/Sheet';
+
+const ZONES: Zone[] = ['battlefield', 'hand', 'graveyard', 'exile', 'library', 'command'];
+
+interface Props {
+  piece: Piece;
+  /** Absent until a hand has been kept. */
+  onMove?(zone: Zone, asLand: boolean): void;
+  onClose(): void;
+}
+
+export function PieceSheet({piece, onMove, onClose}: Props) {
+  const {t} = useTranslation();
+  const card = useRow('cards', piece.scryfallId);
+  const zones = ZONES.filter(
+    zone => zone !== piece.zone && (zone !== 'command' || piece.isCommander),
+  );
+  return (
+    <Sheet flush title={piece.name} onClose={onClose}>
+      <Row style={styles.picture}>
+        <CardPicture described card={card} width={onMove ? 180 : 280} />
+      </Row>
+      {onMove && card && hasLandBack(card) && !piece.asLand && (
+        <ListRow title={t('decks.playtest.asLand')} onPress={() => onMove('battlefield', true)} />
+      )}
+      {onMove &&
+        zones.map(zone => (
+          <ListRow
+            key={zone}
+            title={t(`decks.playtest.to.${zone}`)}
+            onPress={() => onMove(zone, card !== undefined && isLand(card))}
+          />
+        ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({picture: {justifyContent: 'center', paddingBottom: 8}});

@@ -1,0 +1,46 @@
+import type {Card} from '@deckbuilder/core/cards/card';
+import type {DeckCard, Section} from '@deckbuilder/core/decks/deck';
+import {
+  addToDeck,
+  appointCommander,
+  changePrinting,
+  type CommanderSlot,
+  moveToSection,
+  takeFromDeck,
+} from '@deckbuilder/core/decks/edits';
+import {t} from 'i18next';
+import {useMemo} from 'react';
+import {useBracketGuard} from './useBracketGuard';
+import {useSave} from './useStore';
+
+/** A deck's edits as a user makes them. One that would raise the bracket asks first. */
+export function useDeckEdits(deckId: string) {
+  const save = useSave();
+  const allow = useBracketGuard();
+  return useMemo(() => {
+    const mayEnter = async (card: Card | undefined, section: Section) =>
+      !card || allow(deckId, [card], section);
+    const remove = (row: DeckCard) =>
+      save(tx => takeFromDeck(tx, deckId, row), {
+        done: t('decks.editor.removed', {name: row.name}),
+        undoable: true,
+      });
+    return {
+      remove,
+      add: async (card: Card, section: Section) =>
+        (await mayEnter(card, section)) &&
+        save(tx => addToDeck(tx, deckId, [{card, qty: 1, section}])),
+      addCopy: (row: DeckCard) =>
+        save(tx => addToDeck(tx, deckId, [{card: row, qty: 1, section: row.section}])),
+      takeCopy: (row: DeckCard) =>
+        row.qty > 1 ? save(tx => takeFromDeck(tx, deckId, row, 1)) : remove(row),
+      move: async (row: DeckCard, card: Card | undefined, section: Section) =>
+        (await mayEnter(card, section)) && save(tx => moveToSection(tx, deckId, row, section)),
+      reprint: (row: DeckCard, card: Card) => save(tx => changePrinting(tx, deckId, row, card)),
+      appoint: async (card: Card, slot: CommanderSlot) =>
+        (await mayEnter(card, 'commander')) && save(tx => appointCommander(tx, deckId, card, slot)),
+    };
+  }, [deckId, save, allow]);
+}
+
+export type DeckEdits = ReturnType<typeof useDeckEdits>;
