@@ -31,7 +31,11 @@ function traitsOf(copies: Copies): Traits {
 }
 
 /** Adds copies as new entries, one for each distinct set of traits. */
-export function addCopies(tx: Transaction, additions: Iterable<Copies>): CollectionEntry[] {
+export function addCopies(
+  tx: Transaction,
+  additions: Iterable<Copies>,
+  idFor: (position: number) => string = newId,
+): CollectionEntry[] {
   const merged = new Map<string, Traits & {quantity: number}>();
   for (const copies of additions) {
     if ('fetchedAt' in copies.card) keepCard(tx, copies.card);
@@ -44,8 +48,8 @@ export function addCopies(tx: Transaction, additions: Iterable<Copies>): Collect
     }
     merged.set(key, Object.assign(traits, {quantity}));
   }
-  return Array.from(merged.values(), row =>
-    tx.put('entries', Object.assign(row, {id: newId(), addedAt: tx.now})),
+  return Array.from(merged.values(), (row, position) =>
+    tx.put('entries', Object.assign(row, {id: idFor(position), addedAt: tx.now})),
   );
 }
 

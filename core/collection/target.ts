@@ -1,6 +1,7 @@
 import type {Section} from '../decks/deck';
 import {addToDeck} from '../decks/edits';
 import type {Transaction} from '../store/transaction';
+import {addToTrade} from '../trades/edits';
 import type {Side} from '../trades/trade';
 import {addCopies, type Copies} from './edits';
 
@@ -24,5 +25,8 @@ export function addToTarget(tx: Transaction, target: AddTarget, additions: reado
       );
       break;
     }
+    case 'trade':
+      addToTrade(tx, target.tradeId, target.side, additions);
+      break;
   }
 }

@@ -2,22 +2,24 @@ import {z} from 'zod';
 import {idSchema, instantSchema, recordSchema} from '../shared/record';
 
 export const MAX_PLAYERS = 8;
+export const MAX_LABEL_LENGTH = 60;
+export const STARTING_LIVES = [20, 30, 40] as const;
+
+const seatSchema = z.object({
+  label: z.string().max(MAX_LABEL_LENGTH),
+  deckId: idSchema.optional(),
+  deckName: z.string().max(MAX_LABEL_LENGTH).optional(),
+  crispi: z.number().min(0).max(10).optional(),
+});
+/** Who plays and, where known, with what. */
+export type Seat = z.infer<typeof seatSchema>;
 
 export const gameSchema = recordSchema.extend({
   startedAt: instantSchema,
   endedAt: instantSchema,
   startingLife: z.number().int(),
   players: z
-    .array(
-      z.object({
-        label: z.string().max(60),
-        deckId: idSchema.optional(),
-        deckName: z.string().max(60).optional(),
-        crispi: z.number().min(0).max(10).optional(),
-        finalLife: z.number().int(),
-        winner: z.boolean(),
-      }),
-    )
+    .array(seatSchema.extend({finalLife: z.number().int(), winner: z.boolean()}))
     .min(1)
     .max(MAX_PLAYERS),
 });

@@ -8,7 +8,7 @@ const HASH_BITS = 32;
 export const EMPTY_BUCKET = '[]';
 
 /** FNV-1a. Part of the stored format: changing it would strand every row. */
-function hashOf(id: string): number {
+export function hashOf(id: string): number {
   let hash = 0x811c9dc5;
   for (let index = 0; index < id.length; index++) {
     hash = Math.imul(hash ^ id.charCodeAt(index), 0x01000193);

@@ -1,5 +1,81 @@
+import {liveGameSlot} from '@deckbuilder/core/play/liveGame';
+import {useNavigation} from '@react-navigation/native';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet} from 'react-native';
+import {DiceSheet} from '../../components/play/DiceSheet';
+import {PastGame} from '../../components/play/PastGame';
+import {AppText} from '../../components/shared/AppText';
+import {Button} from '../../components/shared/Button';
+import {FLOATING_CLEARANCE, FloatingButton} from '../../components/shared/FloatingButton';
+import {Column, Row} from '../../components/shared/Layout';
 import {Page} from '../../components/shared/Page';
+import {EmptyState} from '../../components/shared/States';
+import {useServices} from '../../context/services';
+import {useRows, useStoreValue} from '../../hooks/useStore';
 
 export function PlayPage() {
-  return <Page>{null}</Page>;
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const {store} = useServices();
+  // Only whether there is a game, so that a life tap does not redraw the history behind it.
+  const isPlaying = useStoreValue(() => store.read(liveGameSlot) !== null);
+  const games = useRows('games');
+  const newestFirst = useMemo(() => [...games].sort((a, b) => b.endedAt - a.endedAt), [games]);
+  const [isRolling, setRolling] = useState(false);
+  const add = () => navigate('NewGame', {});
+
+  const header = (
+    <Column gap={12}>
+      {isPlaying && (
+        <Button icon="play" label={t('play.resume')} onPress={() => navigate('Life')} />
+      )}
+      <Row gap={12}>
+        <Button
+          grow
+          kind="outlined"
+          icon="dice-d20-outline"
+          label={t('play.dice.title')}
+          onPress={() => setRolling(true)}
+        />
+        <Button
+          grow
+          kind="outlined"
+          icon="scale-balance"
+          label={t('play.pod.title')}
+          onPress={() => navigate('Pod')}
+        />
+      </Row>
+      {games.length > 0 && (
+        <AppText role="heading" variant="heading">
+          {t('play.history.title')}
+        </AppText>
+      )}
+    </Column>
+  );
+  return (
+    <Page scroll={false}>
+      <FlatList
+        data={newestFirst}
+        initialNumToRender={4}
+        windowSize={7}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState icon="sword-cross" title={t('play.emptyTitle')} hint={t('play.emptyHint')}>
+            {!isPlaying && <Button icon="plus" label={t('play.add')} onPress={add} />}
+          </EmptyState>
+        }
+        renderItem={({item}) => <PastGame game={item} />}
+      />
+      {games.length > 0 && !isPlaying && (
+        <FloatingButton icon="plus" label={t('play.add')} onPress={add} />
+      )}
+      {isRolling && <DiceSheet onClose={() => setRolling(false)} />}
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: {flexGrow: 1, gap: 12, padding: 16, paddingBottom: FLOATING_CLEARANCE},
+});

@@ -1,5 +1,75 @@
+import {startTrade} from '@deckbuilder/core/trades/edits';
+import {isOpen} from '@deckbuilder/core/trades/trade';
+import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet} from 'react-native';
+import {Button} from '../../components/shared/Button';
+import {FLOATING_CLEARANCE, FloatingButton} from '../../components/shared/FloatingButton';
+import {Row} from '../../components/shared/Layout';
 import {Page} from '../../components/shared/Page';
+import {EmptyState} from '../../components/shared/States';
+import {TradeSummary} from '../../components/trades/TradeSummary';
+import {useRows, useSave} from '../../hooks/useStore';
 
 export function TradesPage() {
-  return <Page>{null}</Page>;
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const save = useSave();
+  const trades = useRows('trades');
+  const openFirst = useMemo(
+    () =>
+      [...trades].sort(
+        (a, b) => Number(isOpen(b)) - Number(isOpen(a)) || b.createdAt - a.createdAt,
+      ),
+    [trades],
+  );
+
+  async function add() {
+    const saved = await save(tx => startTrade(tx));
+    if (saved) navigate('Trade', {tradeId: saved.result.id});
+  }
+
+  return (
+    <Page scroll={false}>
+      <FlatList
+        data={openFirst}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <Row gap={12}>
+            <Button
+              grow
+              kind="outlined"
+              icon="book-open-variant"
+              label={t('trades.binder.title')}
+              onPress={() => navigate('Binder', {})}
+            />
+            <Button
+              grow
+              kind="outlined"
+              icon="qrcode-scan"
+              label={t('trades.receive.action')}
+              onPress={() => navigate('ReceiveTrade')}
+            />
+          </Row>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="swap-horizontal-bold"
+            title={t('trades.emptyTitle')}
+            hint={t('trades.emptyHint')}>
+            <Button icon="plus" label={t('trades.add')} onPress={add} />
+          </EmptyState>
+        }
+        renderItem={({item}) => (
+          <TradeSummary trade={item} onPress={() => navigate('Trade', {tradeId: item.id})} />
+        )}
+      />
+      {trades.length > 0 && <FloatingButton icon="plus" label={t('trades.add')} onPress={add} />}
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: {flexGrow: 1, gap: 12, padding: 16, paddingBottom: FLOATING_CLEARANCE},
+});

@@ -1,0 +1,62 @@
+import type {Game} from '@deckbuilder/core/play/game';
+import {differenceInMinutes} from 'date-fns/differenceInMinutes';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSave} from '../../hooks/useStore';
+import {dateText} from '../../locale/dateText';
+import {usePalette} from '../../theme/look';
+import {AppText} from '../shared/AppText';
+import {Glyph} from '../shared/Glyph';
+import {IconButton} from '../shared/IconButton';
+import {Column, Row} from '../shared/Layout';
+import {Panel} from '../shared/Panel';
+import {deckText} from './seatText';
+
+export const PastGame = memo(function Summary({game}: {game: Game}) {
+  const {t} = useTranslation();
+  const palette = usePalette();
+  const save = useSave();
+  const name = game.players.find(player => player.winner)?.label;
+  const date = dateText(game.endedAt);
+  const minutes = differenceInMinutes(game.endedAt, game.startedAt);
+  const remove = () =>
+    save(tx => tx.remove('games', game.id), {done: t('play.history.deleted'), undoable: true});
+
+  return (
+    <Panel testID="past-game">
+      <Row>
+        <Column grow gap={2}>
+          <AppText role="heading" variant="heading">
+            {name ? t('play.history.won', {name}) : t('play.history.draw')}
+          </AppText>
+          <AppText variant="caption">
+            {t('play.history.details', {date, minutes, life: game.startingLife})}
+          </AppText>
+        </Column>
+        <IconButton
+          icon="delete-outline"
+          label={t('play.history.delete', {date})}
+          style={styles.remove}
+          onPress={remove}
+        />
+      </Row>
+      {game.players.map((player, seat) => (
+        <Row key={seat} testID="past-player">
+          <Glyph
+            name={player.winner ? 'crown' : 'account-outline'}
+            size={20}
+            color={player.winner ? palette.warning : palette.faint}
+          />
+          <Column grow gap={0}>
+            <AppText variant={player.winner ? 'strong' : 'body'}>{player.label}</AppText>
+            {deckText(player) ? <AppText variant="caption">{deckText(player)}</AppText> : null}
+          </Column>
+          <AppText variant="strong">{player.finalLife}</AppText>
+        </Row>
+      ))}
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({remove: {marginRight: -10}});

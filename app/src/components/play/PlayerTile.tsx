@@ -1,0 +1,132 @@
+import {isOut, makeMove, type Player, worstDamage} from '@deckbuilder/core/play/liveGame';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useDebounce} from 'use-debounce';
+import {useSave} from '../../hooks/useStore';
+import {defineLook, SHADOWS, usePalette} from '../../theme/look';
+import {AppText} from '../shared/AppText';
+import {Glyph, type GlyphName} from '../shared/Glyph';
+import {IconButton} from '../shared/IconButton';
+import {Row} from '../shared/Layout';
+import {Tag} from '../shared/Tag';
+import {Touchable} from '../shared/Touchable';
+
+const HELD_STEP = 10;
+const CHANGE_SHOWN_MS = 2_000;
+
+interface Props {
+  player: Player;
+  seat: number;
+  playerCount: number;
+  /** Turned to face a player across the table. */
+  isFar: boolean;
+  /** Has the screen's whole width. */
+  isWide: boolean;
+  onOpenCounters(seat: number): void;
+}
+
+function Count({icon, value}: {icon: GlyphName; value: number}) {
+  return (
+    <Row gap={2}>
+      <Glyph name={icon} size={14} />
+      <AppText variant="caption">{value}</AppText>
+    </Row>
+  );
+}
+
+export const PlayerTile = memo(function Tile({
+  player,
+  seat,
+  playerCount,
+  isFar,
+  isWide,
+  onOpenCounters,
+}: Props) {
+  const {t} = useTranslation();
+  const styles = useLook();
+  const palette = usePalette();
+  const save = useSave();
+  const {label: name, life, poison} = player;
+  const [settledLife] = useDebounce(life, CHANGE_SHOWN_MS);
+  const change = life - settledLife;
+  const out = isOut(player, playerCount);
+  const fontSize = (isWide ? 96 : 54) * Math.min(1, 2 / String(life).length);
+
+  const lifeButton = (sign: 1 | -1) => (
+    <IconButton
+      icon={sign > 0 ? 'plus' : 'minus'}
+      size={isWide ? 36 : 26}
+      color={palette[sign > 0 ? 'money' : 'danger']}
+      label={t(sign > 0 ? 'play.life.gain' : 'play.life.lose', {name})}
+      accessibilityHint={t('play.life.holdHint')}
+      style={[styles.lifeButton, {backgroundColor: palette[sign > 0 ? 'moneyWash' : 'dangerWash']}]}
+      onPress={() => save(tx => makeMove(tx, {seat, counter: 'life', amount: sign}))}
+      onLongPress={() =>
+        save(tx => makeMove(tx, {seat, counter: 'life', amount: sign * HELD_STEP}))
+      }
+    />
+  );
+  return (
+    <View testID={`seat-${seat}`} style={[styles.tile, isFar && styles.far, out && styles.out]}>
+      <Row grow gap={0} style={styles.lifeRow}>
+        {lifeButton(-1)}
+        <View style={styles.middle}>
+          <AppText
+            aria-hidden
+            variant="label"
+            tone={change < 0 ? 'danger' : 'money'}
+            style={styles.change}>
+            {change === 0 ? '' : `${change > 0 ? '+' : ''}${change}`}
+          </AppText>
+          <AppText
+            testID="life"
+            aria-live="polite"
+            allowFontScaling={false}
+            tone={out || life <= 0 ? 'danger' : 'text'}
+            style={[styles.life, {fontSize, lineHeight: fontSize * 1.1}]}>
+            {life}
+          </AppText>
+        </View>
+        {lifeButton(1)}
+      </Row>
+      <Touchable
+        aria-label={t(out ? 'play.life.countersOut' : 'play.life.counters', {name})}
+        style={styles.footer}
+        onPress={() => onOpenCounters(seat)}>
+        <AppText variant="label" numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+        {out ? (
+          <Tag tone="danger" label={t('play.life.out')} />
+        ) : (
+          <>
+            <Count icon="sword" value={worstDamage(player, playerCount)} />
+            <Count icon="skull" value={poison} />
+          </>
+        )}
+      </Touchable>
+    </View>
+  );
+});
+
+const useLook = defineLook(palette => ({
+  tile: {
+    flex: 1,
+    minHeight: 112,
+    borderRadius: 12,
+    borderWidth: 2,
+    borderColor: palette.surface,
+    backgroundColor: palette.surface,
+    ...SHADOWS.panel,
+  },
+  far: {transform: [{rotate: '180deg'}]},
+  out: {borderColor: palette.danger},
+  lifeRow: {alignItems: 'stretch'},
+  lifeButton: {width: '27%', borderRadius: 10},
+  middle: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  change: {position: 'absolute', top: 0},
+  life: {fontWeight: '800', fontVariant: ['tabular-nums']},
+  footer: {flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 8},
+  name: {flex: 1},
+}));

@@ -1,0 +1,62 @@
+import type {Currency} from '@deckbuilder/core/cards/card';
+import type {Fairness, Verdict} from '@deckbuilder/core/trades/value';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {moneyText} from '../../hooks/useMoney';
+import {defineLook, usePalette} from '../../theme/look';
+import type {Tone} from '../../theme/palette';
+import {AppText} from '../shared/AppText';
+import {Row} from '../shared/Layout';
+import {Notice} from '../shared/Notice';
+import {Panel} from '../shared/Panel';
+
+export const VERDICT_TONES: Record<Verdict, Tone | undefined> = {
+  empty: undefined,
+  fair: 'money',
+  slightlyUneven: 'warning',
+  uneven: 'danger',
+};
+
+export function FairnessPanel({fairness, currency}: {fairness: Fairness; currency: Currency}) {
+  const {t} = useTranslation();
+  const styles = useLook();
+  const {give, get, verdict, unpriced} = fairness;
+  const tone = VERDICT_TONES[verdict];
+  const backgroundColor = usePalette()[tone ?? 'border'];
+  const giveShare = verdict === 'empty' ? 0.5 : give / (give + get);
+  const amount = moneyText(Math.abs(give - get), currency);
+  return (
+    <Panel>
+      <Row wrap style={styles.heading}>
+        <AppText aria-live="polite" variant="title" tone={tone ?? 'muted'}>
+          {t(`trades.verdicts.${verdict}`)}
+        </AppText>
+        {give !== get && (
+          <AppText variant="small" tone="muted">
+            {t(`trades.more.${give > get ? 'give' : 'get'}`, {amount})}
+          </AppText>
+        )}
+      </Row>
+      <Row gap={3}>
+        <View style={[styles.bar, {backgroundColor, flex: giveShare}]} />
+        <View style={[styles.bar, styles.getBar, {backgroundColor, flex: 1 - giveShare}]} />
+        <View style={styles.middle} />
+      </Row>
+      {unpriced > 0 && <Notice tone="warning" text={t('trades.unpriced', {count: unpriced})} />}
+    </Panel>
+  );
+}
+
+const useLook = defineLook(palette => ({
+  heading: {justifyContent: 'space-between'},
+  bar: {height: 10, borderRadius: 5},
+  getBar: {opacity: 0.55},
+  middle: {
+    position: 'absolute',
+    left: '50%',
+    width: 2,
+    height: 20,
+    marginLeft: -1,
+    backgroundColor: palette.text,
+  },
+}));

@@ -1,0 +1,74 @@
+import {planGiving} from '@deckbuilder/core/trades/complete';
+import {acceptProposal, printingOf, proposalOf} from '@deckbuilder/core/trades/proposal';
+import type {Trade, TradeItem} from '@deckbuilder/core/trades/trade';
+import {useMutation, useQuery} from '@tanstack/react-query';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useServices} from '../../context/services';
+import {useMoney} from '../../hooks/useMoney';
+import {useRows, useSave, useStacks} from '../../hooks/useStore';
+import {describeError} from '../../locale/describeError';
+import {Button} from '../shared/Button';
+import {Notice} from '../shared/Notice';
+import {Page} from '../shared/Page';
+import {TradeColumns} from './TradeColumns';
+
+interface Props {
+  received: TradeItem[];
+  onAccepted(trade: Trade): void;
+  onDiscard(): void;
+}
+
+/** A scanned trade. Nothing is saved until the user accepts it, which works offline too. */
+export function ProposalView({received, onAccepted, onDiscard}: Props) {
+  const {t} = useTranslation();
+  const {cards} = useServices();
+  const {currency} = useMoney();
+  const save = useSave();
+  const saved = useRows('cards');
+  const printings = received.map(printingOf);
+  const fetched = useQuery({
+    queryKey: ['proposal', printings],
+    queryFn: ({signal}) => cards.lookUp(printings, {signal}),
+  });
+  const proposal = useMemo(
+    () =>
+      proposalOf(
+        received,
+        [...saved, ...(fetched.data ?? []).filter(card => card !== null)],
+        currency,
+      ),
+    [received, saved, fetched.data, currency],
+  );
+  const {short} = planGiving(proposal.items, useStacks());
+  const accept = useMutation({
+    mutationFn: () => save(tx => acceptProposal(tx, proposal)),
+    onSuccess: receipt => receipt && onAccepted(receipt.result),
+  });
+
+  const footer = (
+    <>
+      <Button grow kind="outlined" label={t('trades.receive.again')} onPress={onDiscard} />
+      <Button
+        grow
+        label={t('trades.receive.accept')}
+        busy={accept.isPending}
+        onPress={() => accept.mutate()}
+      />
+    </>
+  );
+  return (
+    <Page scroll={false} footer={footer}>
+      <TradeColumns trade={{items: proposal.items, currency}} short={short}>
+        <Notice text={t(fetched.isPending ? 'trades.receive.pricing' : 'trades.receive.intro')} />
+        {fetched.isError && (
+          <Notice
+            tone="warning"
+            text={describeError(fetched.error)}
+            action={{label: t('common.retry'), onPress: () => void fetched.refetch()}}
+          />
+        )}
+      </TradeColumns>
+    </Page>
+  );
+}

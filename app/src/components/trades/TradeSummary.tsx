@@ -1,0 +1,36 @@
+import {isOpen, type Trade} from '@deckbuilder/core/trades/trade';
+import {fairnessOf} from '@deckbuilder/core/trades/value';
+import {useTranslation} from 'react-i18next';
+import {moneyText} from '../../hooks/useMoney';
+import {useValuedTrade} from '../../hooks/useValuedTrade';
+import {dateText} from '../../locale/dateText';
+import {AppText} from '../shared/AppText';
+import {Row} from '../shared/Layout';
+import {ListRow} from '../shared/ListRow';
+import {Panel} from '../shared/Panel';
+import {Tag} from '../shared/Tag';
+import {VERDICT_TONES} from './FairnessPanel';
+
+export function TradeSummary({trade, onPress}: {trade: Trade; onPress(): void}) {
+  const {t} = useTranslation();
+  const {items, currency, partnerLabel: name, status} = useValuedTrade(trade);
+  const {give, get, verdict, unpriced} = fairnessOf(items);
+  return (
+    <Panel flush>
+      <ListRow
+        title={name ? t('trades.withPartner', {name}) : t('trades.title')}
+        subtitle={t('trades.sums', {
+          give: moneyText(give, currency),
+          get: moneyText(get, currency),
+        })}
+        onPress={onPress}>
+        <Row wrap gap={6}>
+          <Tag label={t(`trades.statuses.${status}`)} tone={isOpen(trade) ? 'accent' : undefined} />
+          <Tag label={t(`trades.verdicts.${verdict}`)} tone={VERDICT_TONES[verdict]} />
+          {unpriced > 0 && <Tag label={t('trades.incomplete')} tone="warning" />}
+          <AppText variant="caption">{dateText(trade.completedAt ?? trade.createdAt)}</AppText>
+        </Row>
+      </ListRow>
+    </Panel>
+  );
+}

@@ -1,0 +1,41 @@
+import type {TradeItem} from '@deckbuilder/core/trades/trade';
+import {type Pages, pagesRead, receivedItems, withPage} from '@deckbuilder/core/trades/tradeCode';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {QrCamera} from '../../components/scanner/QrCamera';
+import {showError} from '../../components/shared/ToastHost';
+import {ProposalView} from '../../components/trades/ProposalView';
+import type {PageProps} from '../../navigation/pages';
+
+export function ReceivePage({navigation}: PageProps<'ReceiveTrade'>) {
+  const {t} = useTranslation();
+  const [pages, setPages] = useState<Pages>();
+  const [received, setReceived] = useState<TradeItem[]>();
+
+  function read(text: string) {
+    try {
+      const next = withPage(pages, text);
+      const isWhole = pagesRead(next) === next.count;
+      setPages(isWhole ? undefined : next);
+      if (isWhole) setReceived(receivedItems(next));
+    } catch (error) {
+      showError(error);
+    }
+  }
+
+  if (received) {
+    return (
+      <ProposalView
+        received={received}
+        onAccepted={({id}) => navigation.replace('Trade', {tradeId: id})}
+        onDiscard={() => setReceived(undefined)}
+      />
+    );
+  }
+  return (
+    <QrCamera
+      onCode={read}
+      status={pages && t('trades.receive.progress', {read: pagesRead(pages), count: pages.count})}
+    />
+  );
+}

@@ -1,0 +1,119 @@
+import {keepCard} from '../cards/cardCache';
+import {refOf} from '../cards/cardRef';
+import {nearestFinish} from '../cards/money';
+import type {Copies} from '../collection/edits';
+import {DEFAULT_TRAITS, MAX_QUANTITY} from '../collection/entry';
+import type {Stack} from '../collection/stack';
+import {newId} from '../shared/record';
+import {Refusal} from '../shared/refusal';
+import type {Draft, StoreReader, Transaction} from '../store/transaction';
+import {
+  isOpen,
+  itemKey,
+  MAX_PARTNER_LENGTH,
+  MAX_TRADE_LINES,
+  type Side,
+  type Trade,
+  type TradeItem,
+} from './trade';
+import {atCurrentPrices} from './value';
+
+export function requireOpenTrade(reader: StoreReader, tradeId: string): Trade {
+  const trade = reader.get('trades', tradeId);
+  if (!trade) throw new Refusal('tradeGone', 'The trade has been deleted.');
+  if (!isOpen(trade)) throw new Refusal('tradeClosed', `The trade is already ${trade.status}.`);
+  return trade;
+}
+
+/** Equal items as one line, in the order of first mention, without empty lines. */
+function tidied(items: readonly TradeItem[]): TradeItem[] {
+  const lines = new Map<string, TradeItem>();
+  for (const item of items) {
+    const qty = item.qty + (lines.get(itemKey(item))?.qty ?? 0);
+    if (qty > MAX_QUANTITY) {
+      const details = {name: item.name, limit: MAX_QUANTITY};
+      throw new Refusal('tooManyCopies', `More than ${MAX_QUANTITY} of ${item.name}.`, details);
+    }
+    if (qty > 0) lines.set(itemKey(item), {...item, qty});
+  }
+  if (lines.size > MAX_TRADE_LINES) throw tradeTooLarge();
+  return [...lines.values()];
+}
+
+export const tradeTooLarge = () =>
+  new Refusal('tradeTooLarge', `A trade holds at most ${MAX_TRADE_LINES} lines.`, {
+    limit: MAX_TRADE_LINES,
+  });
+
+/** Every edit ends here, so a trade keeps the values that it had when it was closed. */
+export const putTrade = (tx: Transaction, trade: Omit<Draft<'trades'>, 'currency'>): Trade =>
+  tx.put('trades', atCurrentPrices(tx, {...trade, items: tidied(trade.items)}));
+
+export const startTrade = (tx: Transaction, items: TradeItem[] = []) =>
+  putTrade(tx, {id: newId(), partnerLabel: '', status: 'draft', items, createdAt: tx.now});
+
+/** The partner has not seen the change, so a shared trade becomes a draft again. */
+function changeItems(
+  tx: Transaction,
+  tradeId: string,
+  change: (items: TradeItem[]) => TradeItem[],
+) {
+  const trade = requireOpenTrade(tx, tradeId);
+  return putTrade(tx, {...trade, status: 'draft', items: change(trade.items)});
+}
+
+function itemOf(side: Side, copies: Copies): TradeItem {
+  const {card, quantity, finish, condition, language} = copies;
+  return {
+    ...refOf(card),
+    side,
+    qty: quantity,
+    finish: finish ?? ('fetchedAt' in card ? nearestFinish(card, 'plain') : 'plain'),
+    condition: condition ?? DEFAULT_TRAITS.condition,
+    language: language ?? DEFAULT_TRAITS.language,
+    unitValue: null,
+  };
+}
+
+export function addToTrade(
+  tx: Transaction,
+  tradeId: string,
+  side: Side,
+  additions: readonly Copies[],
+) {
+  for (const {card} of additions) if ('fetchedAt' in card) keepCard(tx, card);
+  return changeItems(tx, tradeId, items => [
+    ...items,
+    ...additions.map(copies => itemOf(side, copies)),
+  ]);
+}
+
+/** Sets how many of a stack's copies the user gives. */
+export function offerStack(tx: Transaction, tradeId: string, stack: Stack, quantity: number) {
+  const item = {...itemOf('give', {...stack, card: refOf(stack), quantity}), stackId: stack.id};
+  return changeItems(tx, tradeId, items => [
+    ...items.filter(({stackId}) => stackId !== stack.id),
+    item,
+  ]);
+}
+
+/** A quantity of 0 removes the line. */
+export function changeItem(
+  tx: Transaction,
+  tradeId: string,
+  item: TradeItem,
+  change: Pick<Partial<TradeItem>, 'qty' | 'finish' | 'condition'>,
+) {
+  return changeItems(tx, tradeId, items =>
+    items.map(line => (itemKey(line) === itemKey(item) ? {...line, ...change} : line)),
+  );
+}
+
+export const namePartner = (tx: Transaction, tradeId: string, label: string) =>
+  putTrade(tx, {
+    ...requireOpenTrade(tx, tradeId),
+    partnerLabel: label.trim().slice(0, MAX_PARTNER_LENGTH),
+  });
+
+export const markTrade = (tx: Transaction, tradeId: string, status: 'shared' | 'cancelled') =>
+  putTrade(tx, {...requireOpenTrade(tx, tradeId), status});

@@ -1,0 +1,90 @@
+import {base32nopad} from '@scure/base';
+import {deflateSync, inflateSync, strFromU8, strToU8} from 'fflate';
+import {z} from 'zod';
+import {damagedCode, readCode, writeCode} from '../shared/appCode';
+import {hashOf} from '../store/bucketTable';
+import {tradeTooLarge} from './edits';
+import {MAX_TRADE_LINES, type TradeItem, tradeItemSchema} from './trade';
+
+/** Characters of the trade in one code. `fewest` holds about 60 lines; `simple` suits a poor camera. */
+export const PAGE_LENGTHS = {fewest: 1_800, simple: 500};
+
+const MAX_PAGES = 200;
+const MAX_UNPACKED_BYTES = 512 * 1024;
+const PAGE = /^([A-Z\d]{1,7}):([1-9]\d*)\/([1-9]\d*):([A-Z2-7]+)$/;
+
+/** Ids are left out: they would double the code's size, and a set and number say as much. */
+const FIELDS = [
+  'name',
+  'setCode',
+  'collectorNumber',
+  'qty',
+  'side',
+  'finish',
+  'condition',
+  'language',
+] as const;
+const columnsSchema = z.array(z.array(z.unknown())).length(FIELDS.length);
+
+/** The pages of one trade that have been read so far. */
+export interface Pages {
+  checksum: string;
+  count: number;
+  parts: Record<number, string>;
+}
+
+const checksumOf = (packed: string) => Math.abs(hashOf(packed)).toString(36).toUpperCase();
+
+/** The texts of the QR codes that carry a trade. It travels in columns, which compress best. */
+export function tradeCodes(items: readonly TradeItem[], pageLength: number): string[] {
+  const columns = FIELDS.map(field => items.map(item => item[field]));
+  const packed = base32nopad.encode(deflateSync(strToU8(JSON.stringify(columns)), {level: 9}));
+  const checksum = checksumOf(packed);
+  const count = Math.ceil(packed.length / pageLength);
+  const length = Math.ceil(packed.length / count);
+  return Array.from({length: count}, (_, at) =>
+    writeCode(
+      'TRADE',
+      `${checksum}:${at + 1}/${count}:${packed.slice(at * length, (at + 1) * length)}`,
+    ),
+  );
+}
+
+/** Adds a scanned code, in any order. A page of another trade starts afresh. */
+export function withPage(pages: Pages | undefined, text: string): Pages {
+  const [checksum = '', number, total, part = ''] = readCode('TRADE', text, PAGE);
+  const count = Number(total);
+  if (count > MAX_PAGES || part.length > PAGE_LENGTHS.fewest) throw tradeTooLarge();
+  if (Number(number) > count) throw damagedCode();
+  const earlier = pages?.checksum === checksum && pages.count === count ? pages.parts : {};
+  return {checksum, count, parts: {...earlier, [Number(number)]: part}};
+}
+
+export const pagesRead = ({parts}: Pages) => Object.keys(parts).length;
+
+function unpack(packed: string) {
+  try {
+    // Output beyond the buffer is cut off, and then fails to parse.
+    const bytes = inflateSync(base32nopad.decode(packed), {
+      out: new Uint8Array(MAX_UNPACKED_BYTES),
+    });
+    return columnsSchema.parse(JSON.parse(strFromU8(bytes)));
+  } catch {
+    throw damagedCode();
+  }
+}
+
+/** The whole trade as its receiver sees it: sides swapped, and cards not yet looked up. */
+export function receivedItems({checksum, parts}: Pages): TradeItem[] {
+  const packed = Object.values(parts).join('');
+  if (checksumOf(packed) !== checksum) throw damagedCode();
+  const columns = unpack(packed);
+  const length = Math.max(...columns.map(column => column.length));
+  if (length > MAX_TRADE_LINES) throw tradeTooLarge();
+  return Array.from({length}, (_, line) => {
+    const fields = Object.fromEntries(FIELDS.map((field, at) => [field, columns[at]?.[line]]));
+    const {data: item} = tradeItemSchema.safeParse({...fields, scryfallId: null, unitValue: null});
+    if (!item) throw damagedCode();
+    return {...item, side: item.side === 'give' ? 'get' : 'give'};
+  });
+}

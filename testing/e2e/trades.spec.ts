@@ -1,0 +1,172 @@
+import {addCopies} from '@deckbuilder/core/collection/edits';
+import {addToTrade, startTrade} from '@deckbuilder/core/trades/edits';
+import QRCode from 'qrcode';
+import {SAMPLE_CARDS} from '../scryfall/sample/sampleCards';
+import {drawShot} from '../support/cameraClip';
+import {savedStore, seed} from './support/deviceStore';
+import {expect, openTab, test} from './support/fixtures';
+import {checkScreen} from './support/looks';
+
+test.use({deviceScaleFactor: 2, viewport: {width: 360, height: 740}});
+
+const tap = (page, name) => page.getByRole('button', {name, exact: true}).last().click();
+const lines = (page, side) => page.getByTestId(`${side}-line`).filter({visible: true});
+
+/** The displayed code as a hand-held camera sees it: tilted and a little out of focus. */
+async function photoOfCode(page, picture?) {
+  picture ??= await page.getByRole('img', {name: 'QR code of this trade'}).screenshot();
+  return drawShot({pictures: [{picture, width: 0.75, degrees: 3}], table: '#ddd', blur: 0.8});
+}
+
+async function openTradeOf(page, cards) {
+  await seed(page, tx => {
+    const {id} = startTrade(tx);
+    cards.forEach((card, at) =>
+      addToTrade(tx, id, at % 2 ? 'get' : 'give', [{card, quantity: 1 + (at % 3)}]),
+    );
+  });
+  await openTab(page, 'Trades');
+  await page.getByRole('button', {name: /Draft/}).click();
+}
+
+async function startReceiving(page) {
+  await openTab(page, 'Trades');
+  await tap(page, 'Receive');
+}
+
+test('acceptance 11: a fair trade is shared by QR code and arrives with its sides swapped', async ({
+  page,
+  card,
+  openProfile,
+  showToCamera,
+}) => {
+  await seed(page, tx =>
+    addCopies(tx, [{card: card('Harbor Sentinel'), quantity: 2, tradeable: true}]),
+  );
+  await openTab(page, 'Trades');
+  await checkScreen(page, 'trades-empty');
+  await tap(page, 'Add trade');
+  await expect(page.getByText('Empty', {exact: true}).last()).toBeVisible();
+  await page.getByLabel('Trading with').fill('Sam');
+  await tap(page, 'Add cards I give');
+  await tap(page, 'From my binder');
+  await tap(page, 'More: Harbor Sentinel');
+  await checkScreen(page, 'binder');
+  await tap(page, 'Done');
+  await tap(page, 'Add cards I get');
+  await tap(page, 'Search');
+  await page.getByLabel('Card name or search').fill('tidewater');
+  await page.getByRole('button', {name: /Tidewater Scholar.*Merfolk/}).click();
+  await tap(page, 'Add to trade');
+  await expect(page.getByText('Added Tidewater Scholar')).toBeVisible();
+  await page.getByLabel(/back/i).last().click();
+  await expect(page.getByTestId('give-sum')).toContainText('$10.00');
+  await expect(page.getByTestId('get-sum')).toContainText('$10.50');
+  await expect(page.getByText('Fair', {exact: true}).last()).toBeVisible();
+  await checkScreen(page, 'trade');
+  await tap(page, 'Share QR');
+
+  const partner = await openProfile();
+  await showToCamera(partner, await photoOfCode(page));
+  await startReceiving(partner);
+  await expect(lines(partner, 'give')).toHaveText([/Tidewater Scholar.*\$10\.50/]);
+  await expect(lines(partner, 'get')).toHaveText([/Harbor Sentinel.*\$10\.00/]);
+  await checkScreen(partner, 'proposal');
+  await tap(partner, 'Accept');
+  await expect(partner.getByLabel('Trading with')).toBeVisible();
+  await expect(partner.getByText('Fair', {exact: true}).last()).toBeVisible();
+});
+
+test('a trade that is short of stock names the card; put right, it completes offline', async ({
+  page,
+  card,
+}) => {
+  const [sentinel, trinket] = [card('Harbor Sentinel'), card('Forgotten Trinket')];
+  await seed(page, tx => addCopies(tx, [{card: sentinel, quantity: 1, condition: 'LP'}]));
+  await openTradeOf(page, [sentinel, trinket]);
+  await page.context().setOffline(true);
+  await expect(
+    page.getByText('2 cards have no price and count as 0, so this verdict is incomplete.'),
+  ).toBeVisible();
+  await checkScreen(page, 'trade-short');
+  const complete = async () => {
+    await tap(page, 'Complete');
+    await page.getByRole('dialog').getByRole('button', {name: 'Complete'}).click();
+  };
+  await complete();
+  await expect(page.getByText('You give 1 × Harbor Sentinel (NM) but own 0')).toBeVisible();
+
+  await lines(page, 'give').click();
+  await page.getByRole('radio', {name: 'LP'}).click();
+  await checkScreen(page, 'trade-item');
+  await tap(page, 'Save');
+  await expect(page.getByTestId('give-sum')).toContainText('$9.00');
+  await complete();
+  await expect(page.getByText(/^Completed on/)).toBeVisible();
+  expect((await savedStore(page)).list('entries')).toMatchObject([
+    {name: trinket.name, quantity: 2},
+  ]);
+  await page.getByLabel(/back/i).last().click();
+  await checkScreen(page, 'trades');
+});
+
+const manyCards = (card, count) =>
+  SAMPLE_CARDS.filter((_, at) => at % 5 === 0)
+    .slice(0, count)
+    .map(raw => card(raw.name, raw.set));
+
+test('a 60-line trade scans as one code, with both devices offline', async ({
+  page,
+  card,
+  openProfile,
+  showToCamera,
+}) => {
+  const cards = manyCards(card, 60);
+  await openTradeOf(page, cards);
+  const partner = await openProfile();
+  for (const device of [page, partner]) await device.context().setOffline(true);
+  await tap(page, 'Share QR');
+  await checkScreen(page, 'share');
+  await showToCamera(partner, await photoOfCode(page));
+  await startReceiving(partner);
+  await tap(partner, 'Accept');
+  await expect(partner.getByLabel('Trading with')).toBeVisible();
+  const received = async () => (await savedStore(partner)).list('trades')[0].items;
+  expect((await received()).map(({name}) => name)).toEqual(cards.map(({name}) => name));
+
+  await partner.context().setOffline(false);
+  await expect
+    .poll(async () => (await received()).map(item => item.scryfallId))
+    .toEqual(cards.map(each => each.scryfallId));
+});
+
+test('a trade in several codes is put together, and a foreign code between them changes nothing', async ({
+  page,
+  card,
+  openProfile,
+  showToCamera,
+}) => {
+  await openTradeOf(page, manyCards(card, 24));
+  await tap(page, 'Share QR');
+  await page.getByRole('switch', {name: /Simpler codes/}).click();
+  await expect(page.getByText('Code 1 of 2')).toBeVisible();
+  const first = await photoOfCode(page);
+  await tap(page, 'Next code');
+  await expect(page.getByText('Code 2 of 2')).toBeVisible();
+  const second = await photoOfCode(page);
+  const foreign = await photoOfCode(page, await QRCode.toBuffer('a restaurant menu', {width: 600}));
+
+  const partner = await openProfile();
+  await showToCamera(
+    partner,
+    Buffer.concat([first, foreign, second].flatMap(photo => Array(90).fill(photo))),
+  );
+  await startReceiving(partner);
+  await expect(partner.getByText('Read 1 of 2 codes')).toBeVisible();
+  await expect(partner.getByText('That code was not made by this app.')).toBeVisible();
+  expect((await savedStore(partner)).list('trades')).toEqual([]);
+  await tap(partner, 'Accept');
+  await expect
+    .poll(async () => (await savedStore(partner)).list('trades')[0]?.items.length)
+    .toBe(24);
+});
