@@ -5,6 +5,7 @@ import fastify, {type FastifyInstance} from 'fastify';
 import {appleGateway} from './accounts/appleGateway';
 import {serveLocalIssuer} from './accounts/localIssuer';
 import {accountRoutes, removeExpiredSecrets, signInRoutes} from './accounts/routes';
+import {webReturnRoute} from './accounts/webReturn';
 import type {ServerContext} from './context';
 import {openDatabase} from './db/database';
 import {repeatJob, startJobs} from './db/jobs';
@@ -88,6 +89,7 @@ async function addRoutes(app: FastifyInstance, options: AppOptions) {
         return {ok: true};
       });
       signInRoutes(api, context, issuer);
+      if (apple) await api.register(webReturnRoute);
       notificationRoutes(api, context, stores);
     },
     async signedIn(api) {

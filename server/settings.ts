@@ -7,6 +7,7 @@ export type Environment = Record<string, string | undefined>;
 export const LOOPBACK_HOSTS = ['127.0.0.1', '::1', 'localhost'];
 
 export const DEFAULT_DATA_DIR = envPaths('trading-card-deck-builder', {suffix: ''}).data;
+export const APPLE_RETURN_PATH = '/auth/apple/return';
 
 export class SettingsError extends Error {}
 
@@ -55,7 +56,7 @@ const appleSchema = z.object({
   APPLE_PRIVATE_KEY: privateKeySchema,
   APPLE_BUNDLE_ID: z.string(),
   APPLE_SERVICES_ID: z.string(),
-  APPLE_REDIRECT_URL: z.url({protocol: /^https$/}),
+  APPLE_REDIRECT_URL: z.url({protocol: /^https$/}).endsWith(APPLE_RETURN_PATH),
   TOKEN_ENCRYPTION_KEY: z.string().regex(/^[0-9a-f]{64}$/i, 'must be 64 hexadecimal digits'),
 });
 export type AppleSettings = z.infer<typeof appleSchema>;

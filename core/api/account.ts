@@ -30,6 +30,7 @@ export type AppleCredential = z.infer<typeof credentialSchema>;
 
 /** The body of `POST /auth/apple`. */
 export const signInSchema = credentialSchema.extend({nonce: z.string().min(1).max(200)});
+export type SignIn = z.infer<typeof signInSchema>;
 
 /** The reply to `POST /auth/apple`. */
 export const sessionSchema = z.object({token: z.string(), account: accountSchema});

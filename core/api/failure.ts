@@ -8,5 +8,3 @@ export type Failure = z.infer<typeof failureSchema>;
 /** What the server said about a failed request, if it said anything. */
 export const failureOf = (error: unknown): Failure | undefined =>
   isAxiosError(error) ? failureSchema.safeParse(error.response?.data).data : undefined;
-
-export const isUnreachable = (error: unknown) => isAxiosError(error) && !error.response;

@@ -26,28 +26,27 @@ export class SyncScheduler {
   private running?: Promise<void>;
   private isWantedAgain = false;
   private failures = 0;
-  private unsubscribe?: () => void;
+  private isStarted = false;
 
   constructor(
     private readonly store: LocalStore,
     private readonly client: Pick<SyncClient, 'sync' | 'refused' | 'retryRefused'>,
   ) {}
 
+  /** Returns the function that stops it. */
   start() {
-    this.unsubscribe = this.store.subscribe(({outbox}) => {
+    this.isStarted = true;
+    const unsubscribe = this.store.subscribe(({outbox}) => {
       if (!outbox?.some(({after}) => after)) return;
       if (this.running) this.isWantedAgain = true;
       else if (this.failures === 0) this.runIn(AFTER_EDIT_MS);
     });
-    void this.syncNow();
-  }
-
-  /** Resolves once nothing more will be written to the store. */
-  async stop() {
-    this.unsubscribe?.();
-    this.unsubscribe = undefined;
-    this.cancelTimer();
-    await this.running;
+    this.runIn(AFTER_EDIT_MS);
+    return () => {
+      this.isStarted = false;
+      unsubscribe();
+      this.cancelTimer();
+    };
   }
 
   subscribe = (listener: () => void) => {
@@ -65,7 +64,7 @@ export class SyncScheduler {
   };
 
   private async run() {
-    if (!this.unsubscribe) return;
+    if (!this.isStarted) return;
     this.running ??= this.attempt();
     await this.running;
   }
@@ -95,7 +94,7 @@ export class SyncScheduler {
   }
 
   private runIn(delay: number) {
-    if (!this.unsubscribe || Date.now() + delay >= this.dueAt) return;
+    if (!this.isStarted || Date.now() + delay >= this.dueAt) return;
     this.cancelTimer();
     this.dueAt = Date.now() + delay;
     this.timer = setTimeout(() => this.run(), delay);

@@ -18,7 +18,7 @@ export async function mountApi(
     timeWindow: 60_000,
     keyGenerator: (request: FastifyRequest) => request.account?.id ?? request.ip,
     errorResponseBuilder: (_, {after}) =>
-      new ApiError(429, 'rateLimited', `Too many requests. Try again in ${after}.`),
+      new ApiError(429, 'tooManyRequests', `Too many requests. Try again in ${after}.`),
   });
   const limitRate = app.rateLimit();
 

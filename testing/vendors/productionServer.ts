@@ -11,7 +11,7 @@ import {AppStoreStandIn} from './appStoreStandIn';
 import {GooglePlayStandIn} from './googlePlayStandIn';
 
 /** A server in production mode. Its calls to Apple and Google are answered in this process. */
-export async function startProductionServer() {
+export async function startProductionServer(webRoot?: string) {
   const folder = mkdtempSync(join(tmpdir(), 'vendors-'));
   const appleId = new AppleIdStandIn();
   const appStore = new AppStoreStandIn(folder);
@@ -39,6 +39,7 @@ export async function startProductionServer() {
       ...appStore.env,
       ...googlePlay.env,
     },
+    webRoot,
     fetch: send,
     now: () => Date.now() + world.daysAhead * 86_400_000,
     logStream: {write: line => (world.log += line)},

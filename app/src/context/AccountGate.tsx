@@ -1,13 +1,33 @@
-import axios from 'axios';
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect, useMemo, useState} from 'react';
+import {useErrorBoundary} from 'react-error-boundary';
+import {Page} from '../components/shared/Page';
+import {LoadingState} from '../components/shared/States';
+import {SignInPage} from '../screens/signIn/SignInPage';
 import type {SignedIn} from './services';
+import {sessionKeeper, useSessionState} from './session';
 
-const account: SignedIn = {
-  accountId: 'local',
-  backend: axios.create({baseURL: ''}),
-  config: {localMode: true, apple: null, cards: {kind: 'demo', apiUrl: '/scryfall'}},
-};
-
+/** Shows Sign-in until there is a session, and again when the session ends. */
 export function AccountGate({children}: {children(account: SignedIn): ReactNode}) {
-  return children(account);
+  const {showBoundary} = useErrorBoundary();
+  const [isRestored, setRestored] = useState(false);
+  useEffect(() => {
+    sessionKeeper.restore().then(() => setRestored(true), showBoundary);
+  }, [showBoundary]);
+
+  const {session} = useSessionState();
+  const {backend} = sessionKeeper;
+  const [accountId, config] = [session?.account.id, session?.config];
+  const signedIn = useMemo(
+    () => (accountId && config ? {accountId, config, backend} : undefined),
+    [accountId, config, backend],
+  );
+
+  if (!isRestored) {
+    return (
+      <Page>
+        <LoadingState />
+      </Page>
+    );
+  }
+  return signedIn ? children(signedIn) : <SignInPage />;
 }

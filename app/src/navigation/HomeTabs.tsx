@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet} from 'react-native';
+import {SyncProgress} from '../components/account/SyncProgress';
 import {Glyph, type GlyphName} from '../components/shared/Glyph';
 import {CollectionPage} from '../screens/collection/CollectionPage';
 import {DecksPage} from '../screens/decks/DecksPage';
@@ -31,6 +32,7 @@ export function HomeTabs() {
         <>
           <StatusStrip />
           <DamageNotice />
+          <SyncProgress />
           {children}
         </>
       )}

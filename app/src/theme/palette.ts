@@ -21,6 +21,9 @@ const light = {
   warning: '#9A5200',
   warningWash: '#FFF3E0',
   scrim: 'rgba(0, 0, 0, 0.6)',
+  /** Apple allows its sign-in button only in black or white. */
+  apple: '#000000',
+  onApple: '#FFFFFF',
 };
 export type Palette = typeof light;
 
@@ -42,6 +45,8 @@ const dark: Palette = {
   warning: '#FFB74D',
   warningWash: '#35260F',
   scrim: 'rgba(0, 0, 0, 0.7)',
+  apple: '#FFFFFF',
+  onApple: '#000000',
 };
 
 export const PALETTES = {light, dark};

@@ -1,0 +1,101 @@
+import {type Billing, redeem} from '@deckbuilder/core/account/billing';
+import {Refusal} from '@deckbuilder/core/shared/refusal';
+import {useMutation, useQuery} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import {sessionKeeper, usePlan} from '../../context/session';
+import {useBilling} from '../../hooks/useBilling';
+import {describeError} from '../../locale/describeError';
+import {AppText} from '../shared/AppText';
+import {Button} from '../shared/Button';
+import {Notice} from '../shared/Notice';
+import {Sheet} from '../shared/Sheet';
+import {LoadingState} from '../shared/States';
+import {showToast} from '../shared/ToastHost';
+
+interface Props {
+  /** Why the sheet has appeared, such as a limit that was reached. */
+  reason?: string;
+  onClose(): void;
+}
+
+export function UpgradeSheet({reason, onClose}: Props) {
+  const {t} = useTranslation();
+  const billing = useBilling();
+  const isPremium = usePlan() === 'premium';
+  return (
+    <Sheet
+      title={t(isPremium ? 'account.plan.premium' : 'account.upgrade.title')}
+      onClose={onClose}>
+      {reason ? <Notice tone="warning" text={reason} /> : null}
+      <AppText>{t('account.upgrade.offer')}</AppText>
+      {billing ? (
+        <Checkout billing={billing} canBuy={!isPremium} onDone={onClose} />
+      ) : (
+        <Notice icon="cellphone" text={t('account.upgrade.phoneOnly')} />
+      )}
+    </Sheet>
+  );
+}
+
+async function receiptsFor(billing: Billing, productId?: string) {
+  if (!productId) return billing.restore();
+  const result = await billing.purchase(productId);
+  if (result.status === 'pending') throw new Refusal('purchasePending', 'Waiting for approval.');
+  return result.status === 'purchased' ? [result.receipt] : undefined;
+}
+
+function Checkout({billing, canBuy, onDone}: {billing: Billing; canBuy: boolean; onDone(): void}) {
+  const {t} = useTranslation();
+  const products = useQuery({
+    queryKey: ['products', billing.store],
+    queryFn: () => billing.getProducts(),
+  });
+  const order = useMutation({
+    /** Buys a product, or with none, restores. */
+    async mutationFn(productId?: string) {
+      const receipts = await receiptsFor(billing, productId);
+      if (!receipts) return;
+      await redeem(sessionKeeper, billing, receipts);
+      if (sessionKeeper.state.session?.account.plan !== 'premium') {
+        throw new Refusal('noSubscription', 'The store has no active subscription.');
+      }
+      showToast({text: t('account.upgrade.done'), tone: 'money'});
+      onDone();
+    },
+  });
+
+  return (
+    <>
+      {billing.store === 'local' && <Notice icon="laptop" text={t('account.upgrade.standIn')} />}
+      {order.error && <Notice tone="danger" text={describeError(order.error)} />}
+      {products.isPending && <LoadingState />}
+      {(products.isError || products.data?.length === 0) && (
+        <Notice
+          tone="danger"
+          text={t('account.upgrade.noProducts')}
+          action={{label: t('common.retry'), onPress: () => products.refetch()}}
+        />
+      )}
+      {canBuy &&
+        products.data?.map(({id, price}) => (
+          <Button
+            key={id}
+            label={t('account.upgrade.buy', {price})}
+            busy={order.isPending && order.variables === id}
+            disabled={order.isPending}
+            onPress={() => order.mutate(id)}
+          />
+        ))}
+      <Button
+        kind="plain"
+        label={t('account.upgrade.restore')}
+        busy={order.isPending && !order.variables}
+        disabled={order.isPending}
+        onPress={() => order.mutate(undefined)}
+      />
+      <AppText variant="caption" centered>
+        {t('account.upgrade.terms')}
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+import {serverUrl} from '../../app.json';
+
+export const DEFAULT_SERVER_URL = serverUrl;
+export const CAN_CHOOSE_SERVER: boolean = true;
