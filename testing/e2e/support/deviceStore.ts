@@ -1,3 +1,4 @@
+import {inChunks} from '@deckbuilder/core/shared/collections';
 import {LocalStore} from '@deckbuilder/core/store/localStore';
 import type {Transaction} from '@deckbuilder/core/store/transaction';
 import type {Page} from '@playwright/test';
@@ -5,7 +6,7 @@ import {MemoryDisk} from '../../support/memoryDisk';
 
 type Pairs = [string, string][];
 
-/** Runs in the page: writes `pairs` to the account's database, and returns all that it holds. */
+/** Runs in the page: writes `pairs` to the account's database or, given none, reads all of it. */
 async function exchange(pairs: Pairs): Promise<Pairs> {
   const name = (await indexedDB.databases()).find(found =>
     found.name?.startsWith('account-'),
@@ -16,10 +17,10 @@ async function exchange(pairs: Pairs): Promise<Pairs> {
   const transaction = opening.result.transaction('entries', 'readwrite');
   const entries = transaction.objectStore('entries');
   for (const [key, value] of pairs) entries.put(value, key);
-  const [keys, values] = [entries.getAllKeys(), entries.getAll()];
+  const read = pairs.length === 0 && {keys: entries.getAllKeys(), values: entries.getAll()};
   await new Promise(resolve => (transaction.oncomplete = resolve));
   opening.result.close();
-  return keys.result.map((key, at) => [String(key), values.result[at]]);
+  return read ? read.keys.result.map((key, at) => [String(key), read.values.result[at]]) : [];
 }
 
 const diskOf = async (page: Page) => new MemoryDisk(new Map(await page.evaluate(exchange, [])));
@@ -27,12 +28,19 @@ const diskOf = async (page: Page) => new MemoryDisk(new Map(await page.evaluate(
 /** A copy of what the app has saved on this page's device. */
 export const savedStore = async (page: Page) => LocalStore.open(await diskOf(page));
 
-/** Changes the device's data with the app's own rules while the app is closed, then starts it again. */
-export async function seed<R>(page: Page, action: (tx: Transaction) => R): Promise<R> {
+const PAIRS_AT_ONCE = 500;
+
+/** Changes the device's stored text while the app is closed, then starts it again. */
+export async function alterDisk<R>(page: Page, alter: (disk: MemoryDisk) => R | Promise<R>) {
   await page.goto('/health');
   const disk = await diskOf(page);
-  const {result} = await (await LocalStore.open(disk)).transact(action);
-  await page.evaluate(exchange, [...disk.values]);
+  const result = await alter(disk);
+  for (const pairs of inChunks([...disk.values], PAIRS_AT_ONCE))
+    await page.evaluate(exchange, pairs);
   await page.goto('/');
   return result;
 }
+
+/** Changes the device's data with the app's own rules. */
+export const seed = <R>(page: Page, action: (tx: Transaction) => R) =>
+  alterDisk(page, async disk => (await (await LocalStore.open(disk)).transact(action)).result);
