@@ -68,7 +68,7 @@ test('undoing any run of moves returns to the start', async () => {
   );
   const property = fc.asyncProperty(moves, async made => {
     for (const step of made) await move(...step);
-    for (const _ of made) await store.transact(undoMove);
+    for (let left = made.length; left > 0; left--) await store.transact(undoMove);
     for (const {life, poison, commander0 = 0, partner2 = 0} of players()) {
       expect([life, poison, commander0, partner2]).toEqual([40, 0, 0, 0]);
     }
