@@ -1,5 +1,7 @@
 import {writeFileSync} from 'node:fs';
+import {cardKey} from '@deckbuilder/core/scoring/ratings/cardKey';
 import {saltFeatures} from '@deckbuilder/core/scoring/salt/features';
+import {NOTORIOUS} from '@deckbuilder/core/scoring/salt/notorious';
 import {sumOf} from '@deckbuilder/core/shared/collections';
 import {loadCatalog} from '@deckbuilder/server/cards/cardFile';
 import {dataPath} from '../bench/measure';
@@ -9,11 +11,18 @@ import {isHeldOut, readSurvey, surveyedCards} from './survey';
 const WEIGHTS_FILE = 'core/scoring/salt/weights.json';
 const RIDGE = 3;
 const SWEEPS = 2_000;
+/** The table overrides these cards, so they count for less. They still teach what new ones will be like. */
+const NOTORIOUS_SCALE = 0.4;
 
 const catalog = await loadCatalog(dataPath('cards', 'cards.jsonl.gz'));
-const examples = surveyedCards(legalCards(catalog), readSurvey())
+// Players hold old and new printings, whose prices differ or are missing, so both are examples.
+const printings = legalCards(catalog).flatMap(card => [card, catalog.named(card.name) ?? card]);
+const examples = surveyedCards(printings, readSurvey())
   .filter(({card}) => !isHeldOut(card.name))
-  .map(({card, salt}) => ({features: saltFeatures(card), error: salt}));
+  .map(({card, salt}) => {
+    const scale = NOTORIOUS.has(cardKey(card)) ? NOTORIOUS_SCALE : 1;
+    return {features: saltFeatures(card), scale, error: scale * salt};
+  });
 
 const columns = [...new Set(examples.flatMap(({features}) => Object.keys(features)))]
   .sort()
@@ -21,7 +30,7 @@ const columns = [...new Set(examples.flatMap(({features}) => Object.keys(feature
     name,
     weight: 0,
     cells: examples
-      .map(example => ({example, value: example.features[name] ?? 0}))
+      .map(example => ({example, value: example.scale * (example.features[name] ?? 0)}))
       .filter(({value}) => value !== 0),
   }));
 
@@ -40,4 +49,4 @@ const weights = Object.fromEntries(
   columns.map(({name, weight}) => [name, Number(weight.toFixed(3))]),
 );
 writeFileSync(WEIGHTS_FILE, `${JSON.stringify(weights, null, 2)}\n`);
-console.log(`Fitted ${columns.length} weights to ${examples.length} cards: ${WEIGHTS_FILE}`);
+console.log(`Fitted ${columns.length} weights to ${examples.length} printings: ${WEIGHTS_FILE}`);

@@ -15,5 +15,6 @@ export const canChainTurns = perCard(card => givesExtraTurn(card) && !endsTheGam
 export const repeatsExtraTurns = perCard(
   card =>
     canChainTurns(card) &&
+    !hasType(card, 'Planeswalker') &&
     (hasType(card, 'Instant') || hasType(card, 'Sorcery') ? comesBack(card) : !usesItselfUp(card)),
 );

@@ -1,24 +1,26 @@
+import {hasType} from '../../cards/card';
 import {perCard} from '../perCard';
 import {allOf, anyOf, says} from '../says';
 
 const BASIC_TYPES = 'plains|islands|swamps|mountains|forests';
 const LANDS = `(?:(?:nonbasic )?lands|${BASIC_TYPES})`;
 const PLAYERS = '(?:each|target) (?:player|opponent)';
-const MANY = '(?:x|three|four|five|six|seven|all|half the|that many)';
+const MANY = '(?:x|four|five|six|seven|all|half the|that many)';
 const pattern = (source: string) => new RegExp(source, 'm');
 
 const sweepsLands = anyOf(
   says(
     ' all ',
     pattern(
-      `(?:destroy|exile|return|gain control of) all (?:\\w+, )*(?:\\w+ and |and )?${LANDS}\\b(?! you)`,
+      `(?:destroy|exile|return|gain control of) all (?:\\w+, )*(?:\\w+ and |and )?${LANDS}\\b(?! you|\\. for each land)`,
     ),
   ),
   says(
     ' all ',
-    /(?:destroy|exile|return) all (?:other |nonartifact )?permanents(?:\.| at | to their| other than| except)/,
+    /(?<!lands they control\. )(?:destroy|exile|return) all (?:other |nonartifact )?permanents(?:\.| at | to their| other than| except)(?![^.]*\blands\b)/,
   ),
-  says('all permanents they own into'),
+  says('all permanents they own into', /into their library, then draws seven/),
+  says('destroys four lands'),
   says('for each land, destroy'),
   allOf(says('overload'), says('destroy target land')),
 );
@@ -28,7 +30,7 @@ const forcesSacrifice = anyOf(
   says('sacrifices a land', /each player sacrifices a land[^.]* for each/),
   says(
     'sacrifices the rest',
-    /each player (?:who [^.]*)?chooses[^.]*\b(?:lands?|permanents they control)\b(?! permanents)[^.]* sacrifices the rest/,
+    /each player (?:who [^.]*)?chooses(?! (?:six|seven))(?![^.]*nonland)[^.]*\b(?:lands?|permanents they control)\b[^.]* sacrifices the rest/,
   ),
   says('then sacrifices a land', /would put a land onto the battlefield/),
   says('separates all', /separates all (?:nontoken )?lands/),
@@ -36,8 +38,15 @@ const forcesSacrifice = anyOf(
 
 const keepsLandsTapped = anyOf(
   says("don't untap", pattern(`(?:^|\\. )(?:${LANDS}|permanents) don't untap during their`)),
-  says("can't untap more than", /can't untap more than \w+ (?:nonbasic )?(?:land|permanent)/),
+  says(
+    "can't untap more than",
+    /players can't untap more than \w+ (?:nonbasic )?(?:land|permanent)/,
+  ),
   says('players skip their untap step'),
+  says(
+    'phase out',
+    /each player chooses[^.]* permanents they control\. all permanents[^.]* phase out/,
+  ),
   says('taps a land for mana', /a player taps a land for mana, (?:return|sacrifice)/),
   says('land is tapped for mana, return'),
 );
@@ -50,7 +59,12 @@ const changesMana = anyOf(
   ),
 );
 
-/** Wizards' definition: takes away, keeps tapped or changes about four lands a player or more. */
+const deniesLands = anyOf(sweepsLands, forcesSacrifice, keepsLandsTapped, changesMana);
+
+/**
+ * Wizards' definition: regularly takes away, keeps tapped or changes four lands a player or more.
+ * A planeswalker does so only with an ultimate, which is too rare to count.
+ */
 export const isMassLandDenial = perCard(
-  anyOf(sweepsLands, forcesSacrifice, keepsLandsTapped, changesMana),
+  card => !hasType(card, 'Planeswalker') && deniesLands(card),
 );

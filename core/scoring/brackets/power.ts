@@ -2,8 +2,8 @@ import type {Card} from '../../cards/card';
 import {crispiWeightOf} from '../crispiWeight';
 import type {Reason} from './bracket';
 
-/** The CRISPI from which a deck plays like bracket 3, and like bracket 4. */
-export const POWER_FLOORS = {3: 6, 4: 7.5};
+/** The CRISPI from which a deck plays like bracket 3, and like bracket 4. `bench:decks` fits them. */
+export const POWER_FLOORS = {3: 5.6, 4: 6.5};
 
 const CARDS_NAMED = 5;
 

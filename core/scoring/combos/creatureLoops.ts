@@ -232,14 +232,9 @@ export const CREATURE_LOOPS = [
     'Each Spiritdancer is an enchantment, so it is copied as it arrives.',
   ),
   aided(
-    'Flourishing Defenses; Nest of Scarabs',
+    'Flourishing Defenses',
     'Blowfly Infestation; High Perfect Morcant',
     'Each -1/-1 counter makes a token, which leads to another counter.',
-  ),
-  aided(
-    'Hapatra, Vizier of Poisons',
-    'Blowfly Infestation; Yawgmoth, Thran Physician',
-    'Each -1/-1 counter makes a Snake, which leads to another counter.',
   ),
   aided(
     'Ratadrabik of Urborg',

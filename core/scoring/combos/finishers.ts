@@ -68,10 +68,6 @@ const paysOffCopies = part(
   'Witherbloom Apprentice; Professor Onyx; Ral, Storm Conduit; Sedgemoor Witch; Storm-Kiln Artist',
   says('cast or copy an instant or sorcery', /spell, (?:each opponent loses|~ deals|create)/),
 );
-const stopsOffTurnSpells = part(
-  'Drannith Magistrate; Lavinia, Azorius Renegade; Teferi, Time Raveler',
-  says('each opponent can cast spells only any time they could cast a sorcery'),
-);
 const countersOnLifeGain = part(
   'Heliod, Sun-Crowned; Archangel of Thune',
   says(
@@ -187,16 +183,6 @@ export const FINISHERS = [
     'Karn, the Great Creator',
     'Mycosynth Lattice',
     'Opposing lands become artifacts that cannot be tapped for mana.',
-  ),
-  aided(
-    'Knowledge Pool',
-    stopsOffTurnSpells,
-    'Opponents can no longer resolve a spell from their hands.',
-  ),
-  aided(
-    'Maralen of the Mornsong',
-    'Opposition Agent; Ashiok, Dream Render; Stranglehold',
-    'Opponents can neither draw nor search.',
   ),
   unaided(
     'Queza, Augur of Agonies; Sheoldred, the Apocalypse',

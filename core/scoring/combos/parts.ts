@@ -6,8 +6,9 @@ import type {Part} from './comboRule';
 import {CREATURE_LOOPS} from './creatureLoops';
 import {FINISHERS} from './finishers';
 import {MANA_LOOPS} from './manaLoops';
+import {TRIGGER_LOOPS} from './triggerLoops';
 
-export const COMBO_RULES = [...FINISHERS, ...CREATURE_LOOPS, ...MANA_LOOPS];
+export const COMBO_RULES = [...FINISHERS, ...CREATURE_LOOPS, ...MANA_LOOPS, ...TRIGGER_LOOPS];
 
 const PARTS = [...new Set(COMBO_RULES.flatMap(rule => rule.parts))];
 const FAMILIES = PARTS.filter(part => part.fits);

@@ -4,20 +4,19 @@ import {rulesText} from '../rulesText';
 import {traitsOf} from './traits';
 
 const UNRANKED = 25_000;
-const USUAL_CENTS = 30;
 /** Above this a price says more about the printing than about the card. */
 const MAX_CENTS = 6_000;
 
-function dearness({prices}: Card): number {
+function dearness({prices}: Card): number | undefined {
   const known = FINISHES.flatMap(finish => prices.usd[finish] ?? prices.eur[finish] ?? []);
-  const cents = known.length > 0 ? Math.min(...known, MAX_CENTS) : USUAL_CENTS;
-  return Math.log1p(cents / 100);
+  return known.length > 0 ? Math.log1p(Math.min(...known, MAX_CENTS) / 100) : undefined;
 }
 
 /** The salt model's inputs by name. An absent one is 0. */
 export function saltFeatures(card: Card): Record<string, number> {
   const traits = traitsOf(card);
-  const price = dearness(card);
+  const known = dearness(card);
+  const price = known ?? 0;
   const fame = Math.max(0, Math.log(UNRANKED / ((card.edhrecRank ?? UNRANKED) + 30)));
   const land = Number(isLand(card));
   const legend = Number(hasType(card, 'Legendary') && hasType(card, 'Creature'));
@@ -28,6 +27,8 @@ export function saltFeatures(card: Card): Record<string, number> {
     fame,
     fameSquared: fame ** 2 / 4,
     priceByFame: (price * fame) / 4,
+    unpriced: Number(known === undefined),
+    unpricedByFame: known === undefined ? fame : 0,
     land,
     landByPrice: land * price,
     landByFame: land * fame,
@@ -37,12 +38,20 @@ export function saltFeatures(card: Card): Record<string, number> {
     legendByColors: legend * card.colorIdentity.length,
     planeswalker: Number(hasType(card, 'Planeswalker')),
     creature: Number(hasType(card, 'Creature')),
+    creatureByPrice: Number(hasType(card, 'Creature')) * price,
+    sizeByPrice: (Math.min(card.manaValue, 10) / 4) * price,
     artifact: Number(hasType(card, 'Artifact')),
     eldrazi: Number(hasType(card, 'Eldrazi')),
     blue: Number(card.colors.includes('U')),
     manaValue: Math.min(card.manaValue, 10) / 4,
     huge: Number(card.manaValue >= 7),
     wordiness: Math.min(rulesText(card).length, 500) / 250,
+    makesTokens: Number(rulesText(card).includes('create ')),
+    draws: Number(rulesText(card).includes('draw ')),
+    instant: Number(hasType(card, 'Instant')),
+    enchantment: Number(hasType(card, 'Enchantment')),
+    freeArtifact: Number(hasType(card, 'Artifact') && card.manaValue === 0 && !land) * price,
+    annoyances: Math.min(traits.length, 3),
     crossover: Number(card.isUniversesBeyond),
     gameChanger: Number(card.gameChanger),
     comboPiece: Number(partsOf(card).length > 0),

@@ -99,6 +99,56 @@ const TABLE: [Annoyance, number, string][] = [
     1.4,
     'Avacyn, Angel of Hope; Kaalia of the Vast; The Ur-Dragon; Chulane, Teller of Tales; Jodah, the Unifier; Miirym, Sentinel Wyrm; Doubling Season; Field of the Dead; Narset, Enlightened Master; Atraxa, Grand Unifier; Nekusar, the Mindrazer; Sliver Overlord; Scute Swarm; It That Betrays; Kozilek, the Great Distortion; Najeela, the Blade-Blossom; Thrasios, Triton Hero; Tymna the Weaver; Voja, Jaws of the Conclave',
   ],
+  [
+    'stax',
+    1.3,
+    "Mana Vortex; Storm Cauldron; Mana Web; Root Maze; Arcane Laboratory; Deafening Silence; Archon of Emeria; Thorn of Amethyst; Cursed Totem; Torpor Orb; Lodestone Golem; Storage Matrix; Damping Matrix; Possessed Portal; Sire of Insanity; Dovescape; Decree of Silence; Solemnity; Mindlock Orb; Uba Mask; Omen Machine; Teferi's Puzzle Box; Magus of the Tabernacle; Embargo; Mana Maze; In the Eye of Chaos; Counterbalance; Dragonlord Dromoka; Myrel, Shield of Argive; Linvala, Keeper of Silence; Teferi, Mage of Zhalfir; Urabrask the Hidden; Desolation; Lethal Vapors; Oppression",
+  ],
+  [
+    'stax',
+    1.05,
+    "Thalia, Guardian of Thraben; Aven Mindcensor; Rest in Peace; Leyline of the Void; Silence; Blind Obedience; Authority of the Consuls; Ethersworn Canonist; Hushbringer; Meekstone; Damping Sphere; Defense Grid; Platinum Angel; Constant Mists; Spore Frog; Propaganda; Ghostly Prison; Darksteel Forge; Kismet; Frozen Aether; Ashiok, Dream Render; Spirit of the Labyrinth; Vexing Bauble; Painful Quandary; Maze of Ith; Darksteel Mutation; Aura of Silence; God-Pharaoh's Statue",
+  ],
+  [
+    'landDenial',
+    1.7,
+    'Tectonic Break; Wildfire; Burning of Xinye; Destructive Force; Death Cloud; Boiling Seas; Tsunami; Acid Rain; Flashfires; Choke; Epicenter; Bend or Break; Keldon Firebombers; Desolation Angel; Thoughts of Ruin; Wake of Destruction; Boom // Bust; Restore Balance',
+  ],
+  [
+    'landDenial',
+    1.2,
+    'Wasteland; Price of Glory; Pox; Numot, the Devastator; Terastodon; Sinkhole; Zo-Zu the Punisher; From the Ashes; Wave of Vitriol',
+  ],
+  [
+    'theft',
+    1.1,
+    "Worst Fears; Praetor's Grasp; Treachery; Blatant Thievery; Memnarch; Hellkite Tyrant; Etali, Primal Storm; Sorin Markov; Commandeer; Villainous Wealth; Breach the Multiverse; Rise of the Dark Realms; Portal to Phyrexia",
+  ],
+  [
+    'suddenWin',
+    1.15,
+    "Sanguine Bond; Walking Ballista; Kiki-Jiki, Mirror Breaker; Laboratory Maniac; Jace, Wielder of Mysteries; Dramatic Reversal; Deadeye Navigator; Palinchron; Finale of Devastation; Felidar Sovereign; Revel in Riches; Exsanguinate; Enter the Infinite; Peer into the Abyss; Brain Freeze; Mikaeus, the Unhallowed; Moonshaker Cavalry; Akroma's Will; Krark-Clan Ironworks; Yawgmoth's Will; Hermit Druid; Bloodthirsty Conqueror; Bloodchief Ascension; Tainted Strike; Skithiryx, the Blight Dragon; Painter's Servant; Master of Cruelties; Mechanized Production; Splinter Twin; Simic Ascendancy; Rise of the Eldrazi; Thousand-Year Storm; Eye of the Storm; Hive Mind",
+  ],
+  [
+    'freeSpells',
+    1.1,
+    "Deadly Rollick; Mental Misstep; Counterspell; Flusterstorm; Daze; Flare of Denial; Dovin's Veto",
+  ],
+  [
+    'sweeper',
+    1.15,
+    'All Is Dust; Vandalblast; Massacre Wurm; The Meathook Massacre; Archon of Cruelty; Butcher of Malakir; Ruinous Ultimatum; Tidespout Tyrant; Capsize; Sheoldred // The True Scriptures',
+  ],
+  [
+    'fastMana',
+    1.15,
+    "Mox Opal; Mox Amber; Lotus Petal; Jeska's Will; Nyxbloom Ancient; The Great Henge; Cabal Coffers; Nykthos, Shrine to Nyx; Basalt Monolith; Candelabra of Tawnos; Timetwister; Urza's Saga; Old Gnawbone; Ancient Copper Dragon",
+  ],
+  [
+    'takesOver',
+    1.15,
+    "Krenko, Mob Boss; Lord Xander, the Collector; Prossh, Skyraider of Kher; Zur the Enchanter; Derevi, Empyrial Tactician; Oloro, Ageless Ascetic; Purphoros, God of the Forge; Muldrotha, the Gravetide; Kenrith, the Returned King; Niv-Mizzet, Parun; K'rrik, Son of Yawgmoth; Tivit, Seller of Secrets; Magda, Brazen Outlaw; Rograkh, Son of Rohgahh; Krark, the Thumbless; The First Sliver; Sliver Queen; Sliver Hivelord; Sliver Legion; Pantlaza, Sun-Favored; Baral, Chief of Compliance; Light-Paws, Emperor's Voice; Emrakul, the World Anew; Zhulodok, Void Gorger; Brago, King Eternal; Animar, Soul of Elements; Sisay, Weatherlight Captain; Esika, God of the Tree; Teferi, Master of Time; Teferi, Hero of Dominaria; Jace, the Mind Sculptor; Karn Liberated; Valgavoth, Terror Eater; Sephiroth, Fabled SOLDIER; Displacer Kitten; Skullclamp; Anointed Procession; Parallel Lives; Cathars' Crusade; Sylvan Library; Trouble in Pairs; Umezawa's Jitte; Sword of Feast and Famine; Eldrazi Conscription; Maha, Its Feathers Night; Roaming Throne",
+  ],
 ];
 
 export const NOTORIOUS = new Map(

@@ -39,12 +39,40 @@ export const TRAITS = {
     says('control', /control (?:of )?target (?:player|opponent) during/),
   ),
   annihilator: trait('takesOver', says('annihilator')),
-  forbids: trait(
+  forbidsAll: trait(
     'stax',
     says(
       "can't",
-      /(?:players?|opponents?) can't (?:cast|search|draw|activate|play|untap|win)|abilities[^.]* can't be activated\.|only any time/,
+      /(?:players|each player) can't (?:cast|search|draw|play|untap)|abilities of[^.]* can't be activated/,
     ),
+  ),
+  forbidsOpponents: trait(
+    'stax',
+    says(
+      "can't",
+      /(?:opponents?|target player|that player) can't (?:cast|search|draw|activate|play|win)/,
+    ),
+    says('only any time'),
+  ),
+  limitsSpells: trait('stax', says("can't cast more than")),
+  limitsAttacks: trait(
+    'stax',
+    says("can't attack", /creatures[^.]* can't attack/),
+    says('no more than one creature'),
+  ),
+  hitsEveryTurn: trait(
+    'stax',
+    says(
+      "each player's",
+      /beginning of each player's[^.]*(?:sacrifices|discards|destroy|exiles|returns)/,
+    ),
+    says("each opponent's", /beginning of each opponent's[^.]*(?:sacrifices|discards)/),
+  ),
+  punishesMana: trait(
+    'landDenial',
+    says('taps a land'),
+    says('land becomes tapped'),
+    says('nonbasic lands'),
   ),
   keepsTapped: trait('stax', says("don't untap"), says('skip', /(?:players?|opponents?) skips?/)),
   entersTapped: trait('stax', says('control enter tapped', /opponents control enter/)),
@@ -69,7 +97,7 @@ export const TRAITS = {
     'landDenial',
     says(
       ' land',
-      /destroy (?:\w+ |up to \w+ )?target (?:nonbasic )?lands?|sacrifices (?:a|two) lands?/,
+      /destroy (?:\w+ |up to \w+ )?target (?:nonbasic )?lands?\b|sacrifices (?:a|two) lands?/,
     ),
   ),
   steals: trait(
@@ -88,6 +116,8 @@ export const TRAITS = {
     'chaos',
     says('at random', /(?:targets?|player|permanents?) [^.]*at random/),
     says('each player shuffles'),
+    says('gains control of'),
+    says('until they reveal'),
   ),
   freeToCast: trait('freeSpells', says('rather than pay'), says('cast ~ without paying')),
   castsForFree: trait('freeSpells', says('without paying')),
@@ -106,6 +136,13 @@ export const TRAITS = {
   ),
   emptiesHands: trait('discard', says('discards their hand'), says('maximum hand size is')),
   discards: trait('discard', says('discards')),
+  searchesTheirs: trait(
+    'theft',
+    says('search target', /search target (?:player|opponent)'s/),
+    says('library for all cards'),
+    says('any number of cards with'),
+  ),
+  picksFromHand: trait('discard', says('reveals their hand')),
   mills: trait('mill', says('mills')),
   punishes: trait('takesOver', says('whenever an opponent'), says('whenever a player')),
   doubles: trait(
@@ -123,6 +160,16 @@ export const TRAITS = {
     says('protection from'),
     says("can't be countered"),
   ),
+  hitsEveryone: trait('takesOver', says('each player'), says('that player')),
+  addsBookkeeping: trait(
+    'chaos',
+    says('becomes day'),
+    says('daybound'),
+    says('the initiative'),
+    says('sticker'),
+    says('attraction'),
+  ),
+  evadesAll: trait('takesOver', says('horsemanship'), says('shadow', /^shadow$/m)),
   slivers: trait('takesOver', says('sliver')),
   tutors: trait(
     'tutor',
