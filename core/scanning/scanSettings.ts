@@ -1,4 +1,5 @@
 import {DEFAULT_TRAITS} from '../collection/entry';
+import type {AddTarget} from '../collection/target';
 import {defineSlot} from '../store/tables';
 import type {Transaction} from '../store/transaction';
 import type {RunSettings} from './trayRow';
@@ -22,3 +23,14 @@ export const runSlot = defineSlot<RunSettings>('scanRun', {
 /** The next pile must not inherit this one's condition or place. Only the set lock is remembered. */
 export const endRun = (tx: Transaction) =>
   tx.write(runSlot, {...runSlot.initial, setLock: tx.read(runSlot).setLock});
+
+export function trayIdOf(target: AddTarget): string {
+  switch (target.kind) {
+    case 'collection':
+      return target.kind;
+    case 'deck':
+      return `deck/${target.deckId}/${target.section ?? 'main'}`;
+    case 'trade':
+      return `trade/${target.tradeId}/${target.side}`;
+  }
+}

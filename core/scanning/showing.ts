@@ -1,4 +1,4 @@
-import {combineReadings, sameCard} from '../recognition/combine';
+import {combineReadings, LEGIBLE, sameCard} from '../recognition/combine';
 import type {Guess, Picture, Reading} from '../recognition/reading';
 import type {CameraFrame} from './cameraFrame';
 import {changeInPlace} from './difference';
@@ -13,7 +13,6 @@ const IDLE_GAP_MS = 1_500;
 const LOOKS_FOR_PRINTING = 2;
 const LOOKS_FOR_NAME = 4;
 const MAX_UNREAD = 2;
-const LEGIBLE = 0.9;
 const WORTH_ANOTHER_LOOK = 0.1;
 
 interface Look {

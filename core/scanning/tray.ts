@@ -5,13 +5,14 @@ import {sumOf} from '../shared/collections';
 import {newId} from '../shared/record';
 import type {Change, LocalStore} from '../store/localStore';
 import type {Transaction} from '../store/transaction';
-import {copiesOf, finishOf, type Scan, type TrayRow} from './trayRow';
+import {copiesOf, finishOf, needsChecking, type Scan, type TrayRow} from './trayRow';
 
 const UNDO_STEPS = 200;
 
 /** The scans that wait for Done. Every change is on disk before it shows. */
 export class Tray {
   private history: Change<'tray'>[][] = [];
+  private readonly listeners = new Set<() => void>();
   private listed?: {version: number; rows: TrayRow[]};
 
   constructor(
@@ -29,11 +30,16 @@ export class Tray {
     return this.listed.rows;
   };
 
-  subscribe = (listener: () => void) => this.store.subscribe(({tray}) => tray && listener());
+  subscribe = (listener: () => void) => {
+    this.listeners.add(listener);
+    const unsubscribe = this.store.subscribe(({tray}) => tray && listener());
+    return () => {
+      this.listeners.delete(listener);
+      unsubscribe();
+    };
+  };
 
-  get canUndo() {
-    return this.history.length > 0;
-  }
+  canUndo = () => this.history.length > 0;
 
   add(scans: Scan[]) {
     return this.edit(tx => {
@@ -72,7 +78,7 @@ export class Tray {
     try {
       await this.store.transact(tx => step.forEach(({id, before}) => tx.set('tray', id, before)));
     } catch (error) {
-      this.history.push(step);
+      this.remember([...this.history, step]);
       throw error;
     }
   }
@@ -85,13 +91,18 @@ export class Tray {
       for (const {id} of rows) tx.remove('tray', id);
       return sumOf(rows, row => row.quantity);
     });
-    this.history = [];
+    this.remember([]);
     return result;
   }
 
   private async edit(action: (tx: Transaction) => void) {
     const {changes} = await this.store.transact(action);
-    if (changes.tray) this.history = [...this.history.slice(1 - UNDO_STEPS), changes.tray];
+    if (changes.tray) this.remember([...this.history.slice(1 - UNDO_STEPS), changes.tray]);
+  }
+
+  private remember(history: Change<'tray'>[][]) {
+    this.history = history;
+    for (const listener of this.listeners) listener();
   }
 }
 
@@ -104,7 +115,7 @@ export function totalsOf(scans: readonly Scan[], currency: Currency) {
       scans,
       scan => scan.quantity * (priceOf(scan.card, finishOf(scan), currency) ?? 0),
     ),
-    toCheck: countOf(({standing}) => standing === 'doubtful' || standing === 'unmatched'),
+    toCheck: countOf(needsChecking),
     waiting: countOf(({standing}) => standing === 'waiting'),
   };
 }

@@ -51,6 +51,9 @@ export const subjectOf = ({card, reading}: Scan): Card | CardRef =>
     collectorNumber: reading.numbers[0]?.text ?? '',
   };
 
+export const needsChecking = ({standing}: Scan) =>
+  standing === 'doubtful' || standing === 'unmatched';
+
 export const finishOf = ({card, finish}: Scan) => (card ? nearestFinish(card, finish) : finish);
 
 export const copiesOf = (scan: Scan): Copies => ({

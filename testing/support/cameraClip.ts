@@ -1,6 +1,4 @@
 import {createHash} from 'node:crypto';
-import {createWriteStream} from 'node:fs';
-import {pipeline} from 'node:stream/promises';
 import sharp, {type OutputInfo, type OverlayOptions} from 'sharp';
 import {ensure, inChunks} from '@deckbuilder/core/shared/collections';
 
@@ -87,20 +85,14 @@ export async function drawShot({pictures, table = '#55606b', blur, brightness = 
     .toBuffer();
 }
 
-/** Writes a clip for Chromium's fake camera, which plays it in a loop. `path` ends in .mjpeg. */
-export async function writeClip(path: string, shots: Shot[]) {
-  async function* frames() {
-    for (const second of inChunks(shots, SHOTS_A_SECOND)) {
-      const drawn = new Map<Shot, Promise<Buffer>>();
-      const jpegs = second.map(shot => ensure(drawn, shot, () => drawShot(shot)));
-      for (const jpeg of await Promise.all(jpegs)) yield* Array(FRAMES_A_SHOT).fill(jpeg);
-    }
+/** An MJPEG clip for Chromium's fake camera, which plays it in a loop. */
+export async function clipOf(shots: Shot[]): Promise<Buffer> {
+  const drawn = new Map<Shot, Promise<Buffer>>();
+  const jpegs = [];
+  for (const second of inChunks(shots, SHOTS_A_SECOND)) {
+    jpegs.push(
+      ...(await Promise.all(second.map(shot => ensure(drawn, shot, () => drawShot(shot))))),
+    );
   }
-  await pipeline(frames, createWriteStream(path));
+  return Buffer.concat(jpegs.flatMap(jpeg => Array(FRAMES_A_SHOT).fill(jpeg)));
 }
-
-/** Launch arguments that make Chromium's camera play the clip. */
-export const fakeCameraArgs = (path: string) => [
-  '--use-fake-device-for-media-stream',
-  `--use-file-for-fake-video-capture=${path}`,
-];

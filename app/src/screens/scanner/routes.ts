@@ -1,6 +1,9 @@
 import type {AddTarget} from '@deckbuilder/core/collection/target';
 import type {PageTable} from '../../navigation/pages';
+import {ScannerPage} from './ScannerPage';
 
 export type ScannerRoutes = {Scanner: {target: AddTarget}};
 
-export const scannerPages: PageTable<ScannerRoutes> = {};
+export const scannerPages: PageTable<ScannerRoutes> = {
+  Scanner: {component: ScannerPage, title: 'scanner.title', options: {headerShown: false}},
+};

@@ -1,10 +1,9 @@
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {Images} from 'react-native-nitro-image';
 import type {Picture} from '@deckbuilder/core/recognition/reading';
-import {corruptPhoto, PHOTO_LONG_SIDE} from '@deckbuilder/core/scanning/photoLimits';
 import {Refusal} from '@deckbuilder/core/shared/refusal';
 import {pictureOf} from './nativePicture';
-import type {PhotoSource} from './photoSource';
+import {corruptPhoto, PHOTO_LONG_SIDE, type PhotoSource} from './photoSource';
 
 const PICKERS = {camera: launchCamera, library: launchImageLibrary};
 

@@ -1,12 +1,8 @@
+import {checkPictureSize} from '@deckbuilder/core/recognition/cardReader';
 import type {Picture} from '@deckbuilder/core/recognition/reading';
 import {shrunkTo} from '@deckbuilder/core/scanning/guide';
-import {
-  corruptPhoto,
-  PHOTO_LONG_SIDE,
-  refuseHugePhoto,
-} from '@deckbuilder/core/scanning/photoLimits';
 import {drawPicture} from './canvasPicture.web';
-import type {PhotoSource} from './photoSource';
+import {corruptPhoto, PHOTO_LONG_SIDE, type PhotoSource} from './photoSource';
 
 const chooseFile = (source: PhotoSource) =>
   new Promise<File | undefined>(resolve => {
@@ -27,11 +23,10 @@ const loadImage = (src: string) =>
 export async function takePhoto(source: PhotoSource): Promise<Picture | null> {
   const file = await chooseFile(source);
   if (!file) return null;
-  refuseHugePhoto({bytes: file.size});
   const url = URL.createObjectURL(file);
   try {
     const image = await loadImage(url);
-    refuseHugePhoto(image);
+    checkPictureSize(image.width, image.height);
     const {width, height} = shrunkTo(PHOTO_LONG_SIDE, image);
     const bitmap = await createImageBitmap(image, {
       resizeWidth: width,

@@ -1,0 +1,30 @@
+import type {Scan} from '@deckbuilder/core/scanning/trayRow';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../shared/AppText';
+import {Button} from '../shared/Button';
+import {Tag} from '../shared/Tag';
+import {ScanLine} from './ScanLine';
+
+/** The foot of the single scanner: the card that was just added. */
+export function LastSaved({scan, onUndo}: {scan: Scan | undefined; onUndo(): void}) {
+  const {t} = useTranslation();
+  const undo = <Button kind="plain" label={t('common.undo')} onPress={onUndo} />;
+  return (
+    <View aria-live="polite" style={styles.foot}>
+      {scan ? (
+        <ScanLine scan={scan} controls={undo}>
+          <Tag tone="money" label={t('scanner.added')} />
+        </ScanLine>
+      ) : (
+        <AppText variant="small" tone="muted" centered>
+          {t('scanner.singleHint')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: {justifyContent: 'center', minHeight: 96, paddingHorizontal: 12, paddingVertical: 8},
+});

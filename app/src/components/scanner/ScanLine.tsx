@@ -1,0 +1,46 @@
+import {priceOf} from '@deckbuilder/core/cards/money';
+import {finishOf, type Scan, subjectOf} from '@deckbuilder/core/scanning/trayRow';
+import {t} from 'i18next';
+import type {ReactNode} from 'react';
+import {useMoney} from '../../hooks/useMoney';
+import {Amount} from '../cards/Amount';
+import {CardLine} from '../cards/CardLine';
+import {GameChangerBadge} from '../cards/GameChangerBadge';
+import {detailText, printingText} from '../cards/printingText';
+import {Tag} from '../shared/Tag';
+
+interface Props {
+  scan: Scan;
+  /** More tags. */
+  children?: ReactNode;
+  controls?: ReactNode;
+  onPress?(): void;
+}
+
+export const scanName = (scan: Scan) => subjectOf(scan).name || t('scanner.confirm.unreadable');
+
+/** A scanned card with its printing, its price and whatever is still in doubt. */
+export function ScanLine({scan, children, ...rest}: Props) {
+  const {currency} = useMoney();
+  const {card, standing, condition, location} = scan;
+  const finish = finishOf(scan);
+  const detail = detailText(
+    printingText(subjectOf(scan)),
+    finish !== 'plain' && t(`cards.finishes.${finish}`),
+    condition,
+    location,
+  );
+  return (
+    <CardLine card={card} name={scanName(scan)} detail={detail} {...rest}>
+      {card && <Amount cents={priceOf(card, finish, currency)} />}
+      {standing !== 'settled' && (
+        <Tag
+          tone={standing === 'waiting' ? undefined : 'warning'}
+          label={t(`scanner.tray.standings.${standing}`)}
+        />
+      )}
+      <GameChangerBadge card={card} />
+      {children}
+    </CardLine>
+  );
+}

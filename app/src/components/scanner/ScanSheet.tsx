@@ -1,0 +1,89 @@
+import {type Match, matchesOf} from '@deckbuilder/core/scanning/lookUp';
+import type {Scan} from '@deckbuilder/core/scanning/trayRow';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useIdentification} from '../../hooks/scanner/useIdentification';
+import {PrintingSheet} from '../cards/PrintingSheet';
+import {Button} from '../shared/Button';
+import {Row} from '../shared/Layout';
+import {Notice} from '../shared/Notice';
+import {OwnedTag} from './OwnedTag';
+import {UnresolvedSheet} from './UnresolvedSheet';
+import {WhichCardSheet} from './WhichCardSheet';
+
+interface Props {
+  scan: Scan;
+  confirmLabel: string;
+  onConfirm(scan: Scan): unknown;
+  /** Given while the card may still be in front of the camera. */
+  onScanAgain?(): void;
+  onClose(): void;
+}
+
+/** Settles one scan with the user: which card it is, then which printing and finish. */
+export function ScanSheet({scan, confirmLabel, onConfirm, onScanAgain, onClose}: Props) {
+  const {t} = useTranslation();
+  const {found, error, isSlow, retry} = useIdentification(scan);
+  const [chosen, setChosen] = useState<Match | 'asking'>();
+  const [isKeeping, setKeeping] = useState(false);
+
+  const matches = matchesOf(scan.reading, found);
+  const card = scan.card ?? (matches.length === 1 || found?.nameSure ? found?.card : undefined);
+  const choice = chosen ?? (card && {name: card.name, card});
+  const again = onScanAgain && (
+    <Button kind="plain" icon="refresh" label={t('scanner.confirm.again')} onPress={onScanAgain} />
+  );
+
+  async function keep() {
+    if (isKeeping) return;
+    setKeeping(true);
+    await onConfirm(scan);
+    setKeeping(false);
+  }
+
+  if (choice && choice !== 'asking') {
+    const isInDoubt = !chosen && scan.standing !== 'settled' && found && !found.sure;
+    return (
+      <PrintingSheet
+        key={choice.name}
+        name={choice.name}
+        preselected={choice.card}
+        initialFinish={scan.finish}
+        confirmLabel={confirmLabel}
+        onConfirm={(printing, finish) =>
+          onConfirm({...scan, card: printing, finish, standing: 'settled'})
+        }
+        onClose={onClose}>
+        {isInDoubt && (
+          <Notice
+            tone="warning"
+            text={t(`scanner.confirm.${found.nameSure ? 'checkPrinting' : 'checkName'}`)}
+          />
+        )}
+        <Row wrap>
+          <Row grow>
+            <OwnedTag name={choice.name} />
+          </Row>
+          {again}
+          <Button
+            kind="plain"
+            label={t('scanner.confirm.otherCard')}
+            onPress={() => setChosen('asking')}
+          />
+        </Row>
+      </PrintingSheet>
+    );
+  }
+  if (choice || found !== undefined) {
+    const notice = found === null && <Notice tone="warning" text={t('scanner.confirm.noMatch')} />;
+    return (
+      <WhichCardSheet matches={matches} notice={notice} onChoose={setChosen} onClose={onClose}>
+        {again}
+      </WhichCardSheet>
+    );
+  }
+  if (!error && !isSlow) return null;
+  return (
+    <UnresolvedSheet scan={scan} error={error} onRetry={retry} onKeep={keep} onClose={onClose} />
+  );
+}

@@ -1,0 +1,73 @@
+import {runSlot, SCAN_MODES, scanModeSlot} from '@deckbuilder/core/scanning/scanSettings';
+import {useTranslation} from 'react-i18next';
+import {useSlot} from '../../hooks/useStore';
+import {defineLook, usePalette} from '../../theme/look';
+import {detailText} from '../cards/printingText';
+import {AppText} from '../shared/AppText';
+import {Glyph} from '../shared/Glyph';
+import {IconButton} from '../shared/IconButton';
+import {Row} from '../shared/Layout';
+import {Segments} from '../shared/Segments';
+import {Touchable} from '../shared/Touchable';
+
+interface Props {
+  onSettings(): void;
+  onPhoto(): void;
+  onSearch(): void;
+}
+
+export function ScanToolbar({onSettings, onPhoto, onSearch}: Props) {
+  const {t} = useTranslation();
+  const styles = useLook();
+  const {text} = usePalette();
+  const [mode, setMode] = useSlot(scanModeSlot);
+  const [{condition, finish, location, setLock}] = useSlot(runSlot);
+  const summary = detailText(
+    setLock.toUpperCase(),
+    finish !== 'plain' && t(`cards.finishes.${finish}`),
+    condition,
+    location,
+  );
+  return (
+    <Row gap={4} style={styles.bar}>
+      <Segments
+        label={t('scanner.mode')}
+        options={SCAN_MODES}
+        value={mode}
+        labelOf={option => t(`scanner.modes.${option}`)}
+        onChange={setMode}
+      />
+      <Touchable
+        aria-label={t('scanner.run.button', {summary})}
+        onPress={onSettings}
+        style={styles.settings}>
+        <Glyph name={setLock ? 'lock' : 'tune-variant'} size={18} color={text} />
+        <AppText variant="caption" tone="text" numberOfLines={2} style={styles.summary}>
+          {summary}
+        </AppText>
+      </Touchable>
+      <IconButton
+        icon="camera-image"
+        color={text}
+        label={t('scanner.photo.title')}
+        onPress={onPhoto}
+      />
+      <IconButton icon="magnify" color={text} label={t('scanner.search')} onPress={onSearch} />
+    </Row>
+  );
+}
+
+const useLook = defineLook(palette => ({
+  bar: {paddingLeft: 12, paddingRight: 6, paddingTop: 8},
+  settings: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginLeft: 4,
+    paddingHorizontal: 10,
+    borderRadius: 8,
+    backgroundColor: palette.well,
+  },
+  summary: {flex: 1, fontWeight: '600'},
+}));

@@ -1,0 +1,45 @@
+import type {Tray} from '@deckbuilder/core/scanning/tray';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useCatchUp, useTrayContents} from '../../hooks/scanner/useTray';
+import {Notice} from '../shared/Notice';
+import {OwnedTag} from './OwnedTag';
+import {ScanLine} from './ScanLine';
+
+const SHOWN_MS = 2_500;
+
+interface Props {
+  tray: Tray;
+  lookups: ReturnType<typeof useCatchUp>;
+}
+
+/** Over the preview: the card that has just been scanned, and what is holding lookups up. */
+export function TrayNews({tray, lookups: {holdUp, retry}}: Props) {
+  const {t} = useTranslation();
+  const {rows, totals} = useTrayContents(tray);
+  const [newest] = rows;
+  const [seenId, setSeenId] = useState(newest?.id);
+  useEffect(() => {
+    const timer = setTimeout(() => setSeenId(newest?.id), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [newest]);
+
+  return (
+    <>
+      {newest && newest.id !== seenId && (
+        <View aria-live="polite">
+          <ScanLine scan={newest}>{newest.card && <OwnedTag name={newest.card.name} />}</ScanLine>
+        </View>
+      )}
+      {holdUp && totals.waiting > 0 ? (
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          text={t('scanner.tray.waiting', {count: totals.waiting, cause: holdUp})}
+          action={retry && {label: t('common.retry'), onPress: retry}}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import {lookUpReading} from '@deckbuilder/core/scanning/lookUp';
+import type {Scan} from '@deckbuilder/core/scanning/trayRow';
+import {useQuery} from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
+import {useServices} from '../../context/services';
+import {useOnline} from '../useOnline';
+
+/** A quick answer is not worth a sheet that would only flash. */
+const SLOW_MS = 800;
+
+/** Looks a scan up for the user to confirm, and again when the network returns. */
+export function useIdentification({reading, setLock}: Scan) {
+  const {cards} = useServices();
+  const isOnline = useOnline();
+  const [isSlow, setSlow] = useState(false);
+  const {data, error, refetch} = useQuery({
+    queryKey: ['identification', reading, setLock, isOnline],
+    queryFn: ({signal}) => lookUpReading(reading, cards, {setLock: setLock || undefined, signal}),
+    placeholderData: earlier => earlier,
+    gcTime: 0,
+  });
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SLOW_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return {found: data, error, isSlow, retry: () => void refetch()};
+}

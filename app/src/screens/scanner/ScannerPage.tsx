@@ -1,0 +1,139 @@
+import {CARD_SHAPE} from '@deckbuilder/core/scanning/guide';
+import type {Scan, TrayRow} from '@deckbuilder/core/scanning/trayRow';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {LastSaved} from '../../components/scanner/LastSaved';
+import {PhotoSheet} from '../../components/scanner/PhotoSheet';
+import {RunSheet} from '../../components/scanner/RunSheet';
+import {ScanHeader} from '../../components/scanner/ScanHeader';
+import {ScanSheet} from '../../components/scanner/ScanSheet';
+import {ScanToolbar} from '../../components/scanner/ScanToolbar';
+import {TrayNews} from '../../components/scanner/TrayNews';
+import {TrayPanel} from '../../components/scanner/TrayPanel';
+import {TrayReview} from '../../components/scanner/TrayReview';
+import {Viewfinder} from '../../components/scanner/Viewfinder';
+import {Button} from '../../components/shared/Button';
+import {ErrorState} from '../../components/shared/States';
+import {showError} from '../../components/shared/ToastHost';
+import {useScanner} from '../../hooks/scanner/useScanner';
+import {useCatchUp, useTrayContents} from '../../hooks/scanner/useTray';
+import type {PageProps} from '../../navigation/pages';
+import {defineLook} from '../../theme/look';
+import {CAMERA} from '../../theme/palette';
+import {SchemeScope} from '../../theme/SchemeScope';
+
+const GUIDE_COLORS: Partial<Record<string, string>> = {
+  reading: CAMERA.reading,
+  behind: CAMERA.reading,
+  photo: CAMERA.reading,
+  counted: CAMERA.found,
+};
+
+function Scanner({route, navigation}: PageProps<'Scanner'>) {
+  const {target} = route.params;
+  const {t} = useTranslation();
+  const styles = useLook();
+  const {top, bottom} = useSafeAreaInsets();
+  const [sheet, setSheet] = useState<'settings' | 'photo'>();
+  const [opened, setOpened] = useState<TrayRow>();
+  const [isReviewing, setReviewing] = useState(false);
+  const scanner = useScanner(target, isReviewing || !!sheet || !!opened);
+  const {tray, isBulk, state, reader, offered} = scanner;
+  const lookups = useCatchUp(tray);
+  const showsTray = useTrayContents(tray).rows.length > 0 || isBulk || isReviewing;
+  const search = () => navigation.navigate('Search', {target});
+  const closeSheet = () => setSheet(undefined);
+
+  async function settle(id: string, {card, finish, standing}: Scan) {
+    if (card) await tray.change([id], {card, finish, standing}).catch(showError);
+    setOpened(undefined);
+  }
+
+  function body() {
+    if (isReviewing) {
+      return <TrayReview tray={tray} onOpenRow={setOpened} onClose={() => setReviewing(false)} />;
+    }
+    if (reader.error) return <ErrorState error={reader.error} onRetry={reader.retry} />;
+    return (
+      <Viewfinder
+        shape={CARD_SHAPE}
+        color={GUIDE_COLORS[state] ?? CAMERA.searching}
+        status={t(`scanner.states.${state}`)}
+        isOff={scanner.isCameraLent}
+        onFrame={scanner.onFrame}
+        fallback={
+          <Button kind="outlined" icon="magnify" label={t('scanner.manual')} onPress={search} />
+        }>
+        <TrayNews tray={tray} lookups={lookups} />
+      </Viewfinder>
+    );
+  }
+
+  return (
+    <View style={[styles.page, {paddingTop: top}]}>
+      <ScanHeader target={target} tray={tray} onClose={navigation.goBack} />
+      <View style={styles.body}>{body()}</View>
+      <View style={[styles.dock, {paddingBottom: bottom}]}>
+        {!isReviewing && (
+          <ScanToolbar
+            onSettings={() => setSheet('settings')}
+            onPhoto={() => setSheet('photo')}
+            onSearch={search}
+          />
+        )}
+        {showsTray ? (
+          <TrayPanel
+            tray={tray}
+            isBulk={isBulk}
+            isReviewing={isReviewing}
+            onOpenRow={setOpened}
+            onReview={() => setReviewing(!isReviewing)}
+            onDone={async () => (await scanner.saveTray()) && navigation.goBack()}
+          />
+        ) : (
+          <LastSaved scan={scanner.lastSaved} onUndo={scanner.undoLastSaved} />
+        )}
+      </View>
+      {sheet === 'settings' && <RunSheet target={target} tray={tray} onClose={closeSheet} />}
+      {sheet === 'photo' && (
+        <PhotoSheet isBulk={isBulk} onChoose={scanner.scanPhoto} onClose={closeSheet} />
+      )}
+      {opened && (
+        <ScanSheet
+          scan={opened}
+          confirmLabel={t('common.save')}
+          onConfirm={scan => settle(opened.id, scan)}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+      {offered && !opened && !sheet && (
+        <ScanSheet
+          key={offered.key}
+          scan={offered.scan}
+          confirmLabel={t(
+            isBulk ? 'scanner.confirm.addToTray' : `cards.search.addTo.${target.kind}`,
+          )}
+          onConfirm={scanner.accept}
+          onScanAgain={scanner.scanAgain}
+          onClose={scanner.dismiss}
+        />
+      )}
+    </View>
+  );
+}
+
+export function ScannerPage(props: PageProps<'Scanner'>) {
+  return (
+    <SchemeScope appearance="dark">
+      <Scanner {...props} />
+    </SchemeScope>
+  );
+}
+
+const useLook = defineLook(palette => ({
+  page: {flex: 1, backgroundColor: palette.page},
+  body: {flex: 1},
+  dock: {borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.surface},
+}));
