@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {test} from 'node:test';
+import {setTimeout as sleep} from 'node:timers/promises';
+import pg from 'pg';
+import {spawnServer} from '../testing/support/serverProcess';
+import {numberedNames, openDevice} from '../testing/support/syncDevice';
+import {createTestDatabase} from '../testing/support/testServer';
+
+const hasPostgres = Boolean(process.env.TEST_DATABASE_URL);
+
+test('bad settings stop the server with the cause', async () => {
+  await assert.rejects(spawnServer({PORT: 'eighty'}), /could not start[^]*PORT/);
+});
+
+test(
+  'the embedded database admits one process, and keeps its data over a clean stop',
+  {skip: hasPostgres && 'needs PGlite'},
+  async t => {
+    const env = {DATA_DIR: mkdtempSync(join(tmpdir(), 'server-'))};
+    let server = await spawnServer(env);
+    t.after(async () => {
+      await server.stop();
+      rmSync(env.DATA_DIR, {recursive: true});
+    });
+    const {token} = await server.signIn('owner');
+    const phone = await openDevice(server.address, token);
+    await phone.add('Card');
+    await phone.client.sync();
+    await assert.rejects(spawnServer(env), /Another process is using the database/);
+    assert.equal(await server.stop(), 0);
+
+    server = await spawnServer(env);
+    const tablet = await openDevice(server.address, token);
+    await tablet.client.sync();
+    assert.deepEqual(tablet.records(), phone.records());
+  },
+);
+
+test(
+  'two processes share one Postgres, and killing one in mid-sync loses and doubles nothing',
+  {skip: !hasPostgres && 'needs TEST_DATABASE_URL'},
+  async t => {
+    const database = await createTestDatabase();
+    const env = {DATABASE_URL: database.url};
+    const [doomed, survivor] = await Promise.all([spawnServer(env), spawnServer(env)]);
+    const observer = new pg.Client(database.url);
+    await observer.connect();
+    t.after(async () => {
+      await Promise.all([doomed.stop(), survivor.stop(), observer.end()]);
+      await database.drop();
+    });
+    const count = async query =>
+      Number((await observer.query(`select count(*) ${query}`)).rows[0].count);
+
+    const {token} = await doomed.signIn('owner');
+    const phone = await openDevice(doomed.address, token);
+    const tablet = await openDevice(survivor.address, token);
+    await phone.add(...numberedNames(5_000, 'Phone'));
+    await tablet.add(...numberedNames(5_000, 'Tablet'));
+
+    // After the first page, a table lock holds the second inside its transaction for the kill.
+    let pages = 0;
+    phone.backend.interceptors.request.use(async request => {
+      if (request.method === 'put' && ++pages === 2)
+        await observer.query('begin; lock records in share mode');
+      return request;
+    });
+    const interrupted = assert.rejects(phone.client.sync());
+    const blocked = `from pg_locks where relation = 'records'::regclass and not granted`;
+    while ((await count(blocked)) === 0) await sleep(20);
+    await doomed.stop('SIGKILL');
+    await interrupted;
+    await observer.query('rollback');
+    const stored = await count('from records');
+    assert.ok(stored > 0 && stored < 5_000);
+
+    phone.backend.defaults.baseURL = survivor.address;
+    await Promise.all([phone.client.sync(), tablet.client.sync()]);
+    await Promise.all([phone.client.sync(), tablet.client.sync()]);
+    assert.equal(phone.store.all('entries').size, 10_000);
+    assert.deepEqual(phone.records(), tablet.records());
+    assert.equal(await count('from records'), 10_000);
+    assert.equal(await count('from sync_heads where sequence = 10000'), 1);
+  },
+);
