@@ -123,7 +123,7 @@ export function ExportPage({route}: PageProps<'Export'>) {
           <Column gap={2}>
             {file.text.split(/\r?\n/, SAMPLE_LINES).map((line, index) => (
               <AppText key={index} variant="caption" numberOfLines={1} style={styles.sample}>
-                {line || ' '}
+                {line || '\u00a0'}
               </AppText>
             ))}
           </Column>
