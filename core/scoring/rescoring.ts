@@ -1,6 +1,7 @@
 import type {Card} from '../cards/card';
 import type {Deck} from '../decks/deck';
 import {rescoreDeck} from '../decks/edits';
+import {ensure} from '../shared/collections';
 import type {Change, Changes, LocalStore} from '../store/localStore';
 import {defineSlot} from '../store/tables';
 import type {Transaction} from '../store/transaction';
@@ -44,7 +45,12 @@ function newsOf(before: Card, {name, gameChanger, legality}: Card): CardNews[] {
 const topicOf = ({name, status}: CardNews) =>
   `${name}/${status === 'gameChanger' || status === 'notGameChanger'}`;
 
-function rescore(tx: Transaction, deckId: string, cards: CardNews[], isByRatings: boolean) {
+interface Causes {
+  cards: CardNews[];
+  isByRatings: boolean;
+}
+
+function rescore(tx: Transaction, deckId: string, {cards, isByRatings}: Causes) {
   const old = tx.get('decks', deckId);
   if (!old) return;
   // A deck from another device keeps that device's scores until its cards have arrived.
@@ -82,14 +88,24 @@ export interface Rescoring {
  */
 export function startRescoring(store: LocalStore, onError: (error: unknown) => void): Rescoring {
   let queue = Promise.resolve();
-  let isStopped = false;
+  // Causes gather until a deck's turn comes, so that its new scores and their news go together.
+  const waiting = new Map<string, Causes>();
+
+  const takeTurn = (tx: Transaction, deckId: string) => {
+    const causes = waiting.get(deckId);
+    waiting.delete(deckId);
+    if (causes) rescore(tx, deckId, causes);
+  };
 
   // One deck at a time, with a turn of the event loop between, so that no frame waits for them all.
   const enqueue = (deckId: string, cards: CardNews[] = [], isByRatings = false) => {
+    const causes = ensure(waiting, deckId, (): Causes => ({cards: [], isByRatings: false}));
+    causes.cards.push(...cards);
+    causes.isByRatings ||= isByRatings;
     queue = queue
       .then(async () => {
         await new Promise<void>(resolve => setTimeout(resolve, 0));
-        if (!isStopped) await store.transact(tx => rescore(tx, deckId, cards, isByRatings));
+        await store.transact(tx => takeTurn(tx, deckId));
       })
       .catch(onError);
   };
@@ -111,7 +127,7 @@ export function startRescoring(store: LocalStore, onError: (error: unknown) => v
   return {
     settled: () => queue,
     stop() {
-      isStopped = true;
+      waiting.clear();
       unsubscribe();
     },
   };

@@ -44,10 +44,9 @@ export function scoreDeck(
   const crispi = crispiOf(lines);
   const reasons = bracketReasons(gameChangers, combos);
   const bracket = bracketFor(reasons, intent);
-  const playsLikeReasons = [
-    ...officialReasons(cards, combos),
-    ...powerReasons(cards, crispi.score),
-  ].filter(reason => reason.bracket > bracket);
+  const playsLikeReasons = [...officialReasons(cards, combos), ...powerReasons(cards, crispi.score)]
+    .filter(reason => reason.bracket > bracket)
+    .sort((a, b) => b.bracket - a.bracket);
   return {
     bracket,
     reasons,

@@ -1,26 +1,13 @@
-import {type Deck, type DeckLine, linesOf} from '@deckbuilder/core/decks/deck';
-import type {Ratings} from '@deckbuilder/core/scoring/ratings/ratings';
+import type {Deck} from '@deckbuilder/core/decks/deck';
 import {ratingsOf} from '@deckbuilder/core/scoring/ratings/storedRatings';
-import {type DeckScore, scoreDeck} from '@deckbuilder/core/scoring/scoreDeck';
-import {useMemo} from 'react';
 import {useServices} from '../context/services';
-import {useStoreValue, useVersion} from './useStore';
+import {useDeckSurvey} from './useDeckSurvey';
 
-export interface ScoredDeck {
-  deck: Deck;
-  lines: DeckLine[];
-  ratings: Ratings;
-  score: DeckScore;
-}
-
-/** A deck's scores by the newest card data and ratings on the device. */
-export function useDeckScore(deck: Deck): ScoredDeck {
+/** A deck's scores, with the cards and the ratings that they were worked out from. */
+export function useDeckScore(deck: Deck) {
   const {store} = useServices();
-  const ratings = useStoreValue(() => ratingsOf(store));
-  const cardsVersion = useVersion('cards');
-  return useMemo(() => {
-    const lines = linesOf(deck.cards, id => store.get('cards', id));
-    return {deck, lines, ratings, score: scoreDeck(lines, {intent: deck.intent, ratings})};
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- the version stands for the cards read
-  }, [store, deck, ratings, cardsVersion]);
+  const {played, lines, score} = useDeckSurvey(deck);
+  return {deck, played, lines, score, ratings: ratingsOf(store)};
 }
+
+export type ScoredDeck = ReturnType<typeof useDeckScore>;

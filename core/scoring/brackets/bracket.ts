@@ -1,7 +1,7 @@
 import type {Card} from '../../cards/card';
 import type {Deck} from '../../decks/deck';
 import type {Combo} from '../combos/findCombos';
-import {canChainTurns, repeatsExtraTurns} from './extraTurns';
+import {canChainTurns, givesExtraTurn, repeatsExtraTurns} from './extraTurns';
 import {isMassLandDenial} from './landDenial';
 
 export const BRACKETS = [1, 2, 3, 4, 5] as const;
@@ -12,7 +12,8 @@ export const MAX_UPGRADED_GAME_CHANGERS = 3;
 
 /** Something in the deck that puts it in `bracket` or above, with the cards at fault. */
 export interface Reason {
-  kind: 'gameChangers' | 'combo' | 'earlyCombo' | 'landDenial' | 'extraTurns' | 'power';
+  kind:
+    'gameChangers' | 'combo' | 'earlyCombo' | 'landDenial' | 'extraTurns' | 'extraTurn' | 'power';
   bracket: Bracket;
   cards: Card[];
 }
@@ -44,6 +45,9 @@ export function officialReasons(cards: readonly Card[], combos: readonly Combo[]
     if (loopsTurns(combo)) reasons.push({kind: 'extraTurns', bracket: 4, cards: combo.cards});
     else if (combo.isEarly) reasons.push({kind: 'earlyCombo', bracket: 4, cards: combo.cards});
   }
+  const anyTurns = cards.filter(givesExtraTurn);
+  if (anyTurns.length > 0 && !chainsTurns(turns))
+    reasons.push({kind: 'extraTurn', bracket: 2, cards: anyTurns});
   return reasons;
 }
 

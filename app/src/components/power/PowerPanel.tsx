@@ -5,7 +5,6 @@ import {useDeckScore} from '../../hooks/useDeckScore';
 import {Button} from '../shared/Button';
 import {Notice} from '../shared/Notice';
 import {Panel} from '../shared/Panel';
-import {DeckNewsNotice} from './DeckNewsNotice';
 import {reasonLine, saltText, verdictText} from './powerText';
 import {ScoreFigures} from './ScoreFigures';
 
@@ -17,7 +16,6 @@ export function PowerPanel({deck}: {deck: Deck}) {
   const [mainReason] = score.playsLikeReasons;
   return (
     <Panel title={verdictText(score)}>
-      <DeckNewsNotice deckId={deck.id} />
       {mainReason && <Notice tone="warning" text={reasonLine(mainReason)} />}
       <ScoreFigures
         figures={[

@@ -14,6 +14,7 @@ const ICONS: Record<Reason['kind'], GlyphName> = {
   earlyCombo: 'infinity',
   landDenial: 'image-filter-hdr',
   extraTurns: 'timer-sand',
+  extraTurn: 'timer-sand',
   power: 'speedometer',
 };
 

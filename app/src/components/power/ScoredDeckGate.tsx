@@ -2,7 +2,7 @@ import type {Deck} from '@deckbuilder/core/decks/deck';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type ScoredDeck, useDeckScore} from '../../hooks/useDeckScore';
-import {useRow} from '../../hooks/useStore';
+import {WithDeck} from '../decks/WithDeck';
 import {Page} from '../shared/Page';
 import {EmptyState} from '../shared/States';
 
@@ -10,21 +10,16 @@ type Render = (scored: ScoredDeck) => ReactNode;
 
 /** Scores a deck for a page, or says why there is nothing to score. */
 export function ScoredDeckGate({deckId, children}: {deckId: string; children: Render}) {
-  const {t} = useTranslation();
-  const deck = useRow('decks', deckId);
-  if (deck?.cards.some(row => row.section !== 'maybe'))
-    return <Scored deck={deck} render={children} />;
-  return (
-    <Page>
-      {deck ? (
-        <EmptyState icon="gauge-empty" title={t('power.emptyTitle')} hint={t('power.emptyHint')} />
-      ) : (
-        <EmptyState icon="delete-outline" title={t('power.deckGone')} />
-      )}
-    </Page>
-  );
+  return <WithDeck deckId={deckId}>{deck => <Scored deck={deck} render={children} />}</WithDeck>;
 }
 
 function Scored({deck, render}: {deck: Deck; render: Render}) {
-  return render(useDeckScore(deck));
+  const {t} = useTranslation();
+  const scored = useDeckScore(deck);
+  if (scored.played.length > 0) return render(scored);
+  return (
+    <Page>
+      <EmptyState icon="gauge-empty" title={t('power.emptyTitle')} hint={t('power.emptyHint')} />
+    </Page>
+  );
 }

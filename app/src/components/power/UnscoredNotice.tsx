@@ -2,8 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {ScoredDeck} from '../../hooks/useDeckScore';
 import {Notice} from '../shared/Notice';
 
-export const unscoredCount = ({deck, lines}: ScoredDeck) =>
-  deck.cards.filter(row => row.section !== 'maybe').length - lines.length;
+export const unscoredCount = ({played, lines}: ScoredDeck) => played.length - lines.length;
 
 /** A card that is not known yet could be a Game Changer, so the verdict must not look final. */
 export function UnscoredNotice(scored: ScoredDeck) {

@@ -12,6 +12,7 @@ import {Figures} from '../../components/decks/Figures';
 import {LandPanel} from '../../components/decks/LandPanel';
 import {ManaPanel} from '../../components/decks/ManaPanel';
 import {WithDeck} from '../../components/decks/WithDeck';
+import {DeckNewsNotice} from '../../components/power/DeckNewsNotice';
 import {PowerPanel} from '../../components/power/PowerPanel';
 import {Button} from '../../components/shared/Button';
 import {IconButton} from '../../components/shared/IconButton';
@@ -125,6 +126,7 @@ function Editor({
           labelOf={option => t(`decks.editor.views.${option}`)}
           onChange={setView}
         />
+        <DeckNewsNotice deckId={deck.id} />
       </Figures>
       {view === 'cards' ? (
         <DeckCardList survey={survey} />

@@ -1,0 +1,122 @@
+import {leader, line, makeBasic} from '../../testing/support/deckLines';
+import {makeCard} from '../../testing/support/makeCard';
+import {
+  artifact,
+  EARLY_PAIR,
+  extraTurn,
+  gameChanger,
+  LATE_PAIR,
+  sorcery,
+} from '../../testing/support/scoringCards';
+import {bracketRise} from './brackets/bracketRise';
+import {scoreDeck} from './scoreDeck';
+
+const linesOf = cards => cards.map(card => line(card));
+const score = (cards, intent = 'normal') => scoreDeck(linesOf(cards), {intent});
+const changers = count => Array.from({length: count}, (_, at) => gameChanger(`Changer ${at}`));
+const armageddon = sorcery('Armageddon', 'Destroy all lands.');
+
+describe('the bracket', () => {
+  test.each([
+    [0, 'normal', 2],
+    [0, 'casual', 1],
+    [0, 'cedh', 5],
+    [1, 'casual', 3],
+    [2, 'normal', 3],
+    [3, 'normal', 3],
+    [4, 'normal', 4],
+    [4, 'cedh', 5],
+  ])('with %i Game Changers and the intent %s is %i', (count, intent, bracket) => {
+    expect(score(changers(count), intent).bracket).toBe(bracket);
+  });
+
+  test('counts a commander, and two printings of a card once', () => {
+    const [first, ...rest] = changers(3);
+    const reprint = makeCard(rest[0].name, {set: 'old', game_changer: true});
+    const result = scoreDeck([leader(first), ...linesOf([...rest, reprint])], {intent: 'normal'});
+    expect([result.bracket, result.gameChangers.length]).toEqual([3, 3]);
+  });
+
+  test('is 3 with a combo and no Game Changer, and names its cards', () => {
+    expect(score(LATE_PAIR, 'casual')).toMatchObject({
+      bracket: 3,
+      playsLike: 3,
+      reasons: [{kind: 'combo', cards: LATE_PAIR}],
+    });
+  });
+});
+
+describe('plays like', () => {
+  test('4 with Armageddon, while the bracket stays 2', () => {
+    expect(score([armageddon])).toMatchObject({
+      bracket: 2,
+      playsLike: 4,
+      playsLikeReasons: [{kind: 'landDenial', cards: [armageddon]}],
+    });
+  });
+
+  test('4 with an early combo', () => {
+    expect(score(EARLY_PAIR)).toMatchObject({bracket: 3, playsLike: 4});
+  });
+
+  test('4 when extra turns can be chained, and not before', () => {
+    const [a, b, c] = ['A', 'B', 'C'].map(extraTurn);
+    const engine = artifact('Engine', '{5}, {T}: Take an extra turn after this one.');
+    const gamble = sorcery(
+      'Gamble',
+      "Take an extra turn after this one. At the beginning of that turn's end step, you lose the game.",
+    );
+    const decks = [
+      [a, b],
+      [a, b, gamble],
+      [a, b, c],
+      [a, engine],
+    ];
+    expect(decks.map(cards => score(cards).playsLike)).toEqual([2, 2, 4, 4]);
+  });
+
+  test('2 for a casual deck with an extra turn, which bracket 1 forbids', () => {
+    expect(score([extraTurn('A')], 'casual')).toMatchObject({bracket: 1, playsLike: 2});
+  });
+
+  test('higher for a deck whose CRISPI is high, naming its strongest cards', () => {
+    const texts = [
+      'Counter target spell.',
+      'Search your library for a card, put it into your hand, then shuffle.',
+      'Add {B}{B}{B}.',
+    ];
+    const cards = Array.from({length: 60}, (_, at) =>
+      sorcery(`Spell ${at}`, texts[at % 3], 1, {edhrec_rank: 50}),
+    );
+    const {bracket, playsLike, playsLikeReasons} = score(cards);
+    expect([bracket, playsLike, playsLikeReasons[0].kind]).toEqual([2, 4, 'power']);
+    expect(playsLikeReasons[0].cards).toHaveLength(5);
+  });
+
+  test('the bracket, with no reasons, when that is already as high', () => {
+    expect(score([...changers(4), armageddon])).toMatchObject({playsLike: 4, playsLikeReasons: []});
+  });
+});
+
+describe('adding a card', () => {
+  const rise = (cards, added) =>
+    bracketRise(linesOf(cards), linesOf([...cards, added]), {intent: 'normal'});
+
+  test('is flagged when it raises the bracket or what the deck plays like', () => {
+    expect(rise(changers(3), gameChanger('Fourth'))).toMatchObject({
+      measure: 'bracket',
+      from: 3,
+      to: 4,
+    });
+    expect(rise([LATE_PAIR[0]], LATE_PAIR[1])).toMatchObject({
+      to: 3,
+      reasons: [{cards: LATE_PAIR}],
+    });
+    expect(rise([], armageddon)).toMatchObject({measure: 'playsLike', from: 2, to: 4});
+  });
+
+  test('is not flagged otherwise', () => {
+    expect(rise(changers(1), gameChanger('Second'))).toBeNull();
+    expect(rise([], makeBasic('Forest', 'G'))).toBeNull();
+  });
+});
