@@ -125,6 +125,13 @@ describe('history', () => {
     expect(rows()).toEqual(['1 Sol Ring main']);
   });
 
+  test('a new stamp from sync is no step', async () => {
+    const {history, store, deck, rows} = await recording();
+    await store.transact(tx => tx.set('decks', deck().id, {...deck(), updatedAt: 1}));
+    await history.undo();
+    expect(rows()).toEqual(['1 Sol Ring main']);
+  });
+
   test('never steps back over another device’s edit', async () => {
     const {history, store, deck} = await recording();
     const theirs = {...deck(), name: 'Theirs', updatedAt: deck().updatedAt + 1};

@@ -1,9 +1,13 @@
 import type {Changes, LocalStore} from '../store/localStore';
 import {outboxId} from '../store/tables';
 import type {Deck} from './deck';
-import {putDeck, requireDeck} from './edits';
+import {putDeck, requireDeck, rowKey} from './edits';
 
 const MAX_STEPS = 100;
+
+/** What a user can edit. Rescoring and sync change the rest. */
+const contentOf = ({name, theme, intent, cards}: Deck) =>
+  JSON.stringify([name, theme, intent, cards.map(row => `${row.qty} ${rowKey(row)}`)]);
 
 /** The versions that a deck had before each edit on this device, whichever screen made it. */
 export class DeckHistory {
@@ -37,10 +41,13 @@ export class DeckHistory {
 
   private note({decks, outbox}: Changes) {
     const {before, after} = decks?.find(({id}) => id === this.deckId) ?? {};
-    if (!before || !after || before.updatedAt === after.updatedAt) return;
-    const isLocal = outbox?.some(sent => sent.after?.id === outboxId('decks', this.deckId));
-    if (after === this.restored) this.steps.pop();
-    // Stepping back past another device's edit would discard it unseen.
-    else this.steps = isLocal ? [...this.steps, before].slice(-MAX_STEPS) : [];
+    if (!before || !after) return;
+    if (after === this.restored) {
+      this.steps.pop();
+    } else if (contentOf(before) !== contentOf(after)) {
+      const isLocal = outbox?.some(unsent => unsent.after?.id === outboxId('decks', this.deckId));
+      // Stepping back past another device's edit would discard it unseen.
+      this.steps = isLocal ? [...this.steps, before].slice(-MAX_STEPS) : [];
+    }
   }
 }

@@ -49,6 +49,7 @@ test('a holding adds up printings and places, less what other decks use', async 
     otherDecks: decks.slice(0, 2),
   });
   expect(holdingOf(foilOnly).owned).toBe(0);
+  expect(holdingFinder(stacks, decks.slice(1))(ring).free).toBe(2);
 });
 
 test('the missing cards are priced as printed, and one copy covers one row', async () => {

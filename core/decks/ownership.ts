@@ -29,15 +29,16 @@ export const ownedByName = (stacks: readonly Stack[]) =>
     ),
   );
 
-const copiesOf = (deck: Deck) =>
-  ensure(copiesByName, deck, () => {
-    const copies = new Map<string, number>();
-    for (const row of deck.cards) {
-      const name = frontName(row.name);
-      if (row.section !== 'maybe') copies.set(name, (copies.get(name) ?? 0) + row.qty);
-    }
-    return copies;
-  });
+function countCopies(deck: Deck) {
+  const copies = new Map<string, number>();
+  for (const row of deck.cards) {
+    const name = frontName(row.name);
+    if (row.section !== 'maybe') copies.set(name, (copies.get(name) ?? 0) + row.qty);
+  }
+  return copies;
+}
+
+const copiesOf = (deck: Deck) => ensure(copiesByName, deck, () => countCopies(deck));
 
 /** Copies of a card, in any printing, outside the deck's maybe section. */
 export const copiesInDeck = (deck: Deck, card: {name: string}) =>
@@ -45,28 +46,36 @@ export const copiesInDeck = (deck: Deck, card: {name: string}) =>
 
 const quantityOf = (stacks: readonly Stack[]) => sumOf(stacks, stack => stack.quantity);
 
-/** Answers what the collection holds of a card, and how much of that `otherDecks` have claimed. */
+function holdingOf(name: string, stacks: readonly Stack[], decks: readonly Deck[]): Holding {
+  const held = ownedByName(stacks).get(name);
+  if (!held) return NOT_OWNED;
+  const places = Array.from(
+    groupBy(held, stack => stack.location),
+    ([location, stored]) => ({location, quantity: quantityOf(stored)}),
+  ).sort((a, b) => b.quantity - a.quantity);
+  const otherDecks = decks.filter(deck => copiesOf(deck).has(name));
+  const free = quantityOf(held) - sumOf(otherDecks, deck => copiesOf(deck).get(name) ?? 0);
+  return {owned: quantityOf(held), places, free: Math.max(free, 0), otherDecks};
+}
+
+const lastAnswers = new WeakMap<
+  readonly Stack[],
+  {otherDecks: readonly Deck[]; holdings: Map<string, Holding>}
+>();
+
+/**
+ * Answers what the collection holds of a card, and how much of that `otherDecks` have claimed.
+ * Editing a deck changes neither, so the answers are kept from one edit to the next.
+ */
 export function holdingFinder(stacks: readonly Stack[], otherDecks: readonly Deck[]) {
-  const owned = ownedByName(stacks);
-  const claims = otherDecks.map(copiesOf);
-  return (card: {name: string}): Holding => {
-    const name = frontName(card.name);
-    const held = owned.get(name);
-    if (!held) return NOT_OWNED;
-    const places = Array.from(
-      groupBy(held, stack => stack.location),
-      ([location, stored]) => ({location, quantity: quantityOf(stored)}),
-    ).sort((a, b) => b.quantity - a.quantity);
-    const claimants: Deck[] = [];
-    let free = quantityOf(held);
-    for (let index = 0; index < claims.length; index++) {
-      const claimed = claims[index]?.get(name);
-      if (!claimed) continue;
-      free -= claimed;
-      claimants.push(otherDecks[index] as Deck);
-    }
-    return {owned: quantityOf(held), places, free: Math.max(free, 0), otherDecks: claimants};
-  };
+  const last = lastAnswers.get(stacks);
+  const isSame =
+    last?.otherDecks.length === otherDecks.length &&
+    last.otherDecks.every((deck, index) => deck === otherDecks[index]);
+  const holdings = isSame ? last.holdings : new Map<string, Holding>();
+  lastAnswers.set(stacks, {otherDecks, holdings});
+  return ({name}: {name: string}) =>
+    ensure(holdings, name, () => holdingOf(frontName(name), stacks, otherDecks));
 }
 
 /** A deck names no finish, so a card costs its plain price unless it was only printed in foil. */

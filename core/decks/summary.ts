@@ -1,7 +1,6 @@
 import type {Currency} from '../cards/card';
 import {cardFor} from '../cards/cardCache';
 import type {StoreReader} from '../store/transaction';
-import {identityOf} from './commanders';
 import {type Deck, sizeOf} from './deck';
 import {billOf} from './ownership';
 
@@ -16,7 +15,6 @@ export function summaryOf(reader: StoreReader, deck: Deck, currency: Currency) {
     size: sizeOf(deck),
     leaders,
     commanders,
-    colors: identityOf(commanders),
     cents: billOf(played, currency).cents,
   };
 }

@@ -1,3 +1,4 @@
+import type {Card} from '@deckbuilder/core/cards/card';
 import {addCopies} from '@deckbuilder/core/collection/edits';
 import type {Page} from '@playwright/test';
 import {SAMPLE_CARDS} from '../scryfall/sample/sampleCards';
@@ -8,6 +9,11 @@ import {checkScreen} from './support/looks';
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', {name, exact: true});
 const figure = (page: Page, name: string) => page.getByRole('group', {name, exact: true});
 const view = (page: Page, name: string) => page.getByRole('radio', {name}).click();
+
+const allForests = (card: (name: string) => Card): Listed[] => [
+  [card('Maelis, Grove Warden'), 1, 'commander'],
+  [card('Forest'), 99],
+];
 
 async function chooseFromMenu(page: Page, name: string) {
   await button(page, 'Deck actions').click();
@@ -110,7 +116,7 @@ test('cards show where they are kept and what is free, and owned ones are added 
     ]);
     seedDeck(tx, 'Other', [[ring]]);
   });
-  await expect(page.getByText('1 not owned, $10.00 to buy')).toBeVisible();
+  await expect(page.getByText('1 not owned: $10.00')).toBeVisible();
   await button(page, /^Meridian Ring Own 3 · 2 free · Red binder/).click();
   await expect(page.getByText('Also in Other')).toBeVisible();
   await checkScreen(page, 'deck-card');
@@ -158,10 +164,7 @@ test('a deck is renamed, duplicated and deleted, and typed text is not lost unas
   page,
   card,
 }) => {
-  await openDeck(page, [
-    [card('Maelis, Grove Warden'), 1, 'commander'],
-    [card('Forest'), 99],
-  ]);
+  await openDeck(page, allForests(card));
   await expect(page.getByText('Follows the Commander rules')).toBeVisible();
   await chooseFromMenu(page, 'Name and theme');
   await page.getByLabel('Name', {exact: true}).fill('Woods');
@@ -182,10 +185,7 @@ test('the playtester mulligans, plays a turn and carries on after a restart', as
   page,
   card,
 }) => {
-  await openDeck(page, [
-    [card('Maelis, Grove Warden'), 1, 'commander'],
-    [card('Forest'), 99],
-  ]);
+  await openDeck(page, allForests(card));
   await button(page, 'Playtest').click();
   await button(page, 'Mulligan (free)').click();
   await checkScreen(page, 'playtest-hand');
@@ -210,4 +210,16 @@ test('the playtester mulligans, plays a turn and carries on after a restart', as
   await expect(button(page, 'Tap Forest')).toBeVisible();
   await button(page, 'New hand').click();
   await expect(button(page, 'Keep 7')).toBeVisible();
+});
+
+test('a new deck starts from a pasted list', async ({page}) => {
+  await openTab(page, 'Decks');
+  await button(page, 'Add a deck').click();
+  await button(page, 'Paste or import a list').click();
+  await page
+    .getByLabel('Or type a list')
+    .fill('Commander\n1 Maelis, Grove Warden\n\nDeck\n99 Forest');
+  await button(page, 'Preview').click();
+  await button(page, 'Import 100 cards').click();
+  await expect(page.getByText('Follows the Commander rules')).toBeVisible();
 });

@@ -1,21 +1,23 @@
 import type {Deck} from '@deckbuilder/core/decks/deck';
 import {holdingFinder} from '@deckbuilder/core/decks/ownership';
 import {type DeckSurvey, surveyDeck} from '@deckbuilder/core/decks/survey';
+import type {Ratings} from '@deckbuilder/core/scoring/ratings/ratings';
+import {ratingsOf} from '@deckbuilder/core/scoring/ratings/storedRatings';
 import {useMemo} from 'react';
 import {useServices} from '../context/services';
-import {useRows, useStacks, useVersion} from './useStore';
+import {useRows, useStacks, useStoreValue, useVersion} from './useStore';
 
 /** The editor stays mounted under the pages that it opens, and they share one survey. */
-const surveys = new WeakMap<Deck, {version: number; survey: DeckSurvey}>();
+const surveys = new WeakMap<Deck, {version: number; ratings: Ratings; survey: DeckSurvey}>();
 
 export function useDeckSurvey(deck: Deck): DeckSurvey {
   const {store} = useServices();
-  // Slots hold the operator's ratings.
-  const version = useVersion('cards', 'slots');
+  const version = useVersion('cards');
+  const ratings = useStoreValue(() => ratingsOf(store));
   const known = surveys.get(deck);
-  if (known?.version === version) return known.survey;
+  if (known?.version === version && known.ratings === ratings) return known.survey;
   const survey = surveyDeck(store, deck);
-  surveys.set(deck, {version, survey});
+  surveys.set(deck, {version, ratings, survey});
   return survey;
 }
 

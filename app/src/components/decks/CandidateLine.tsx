@@ -1,6 +1,5 @@
 import {type Card, typeLineOf} from '@deckbuilder/core/cards/card';
-import type {Holding} from '@deckbuilder/core/decks/ownership';
-import {deckPriceOf} from '@deckbuilder/core/decks/ownership';
+import {deckPriceOf, type Holding} from '@deckbuilder/core/decks/ownership';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useMoney} from '../../hooks/useMoney';

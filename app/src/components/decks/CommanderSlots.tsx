@@ -13,6 +13,7 @@ import {Button} from '../shared/Button';
 import {Glyph} from '../shared/Glyph';
 import {Column, Row} from '../shared/Layout';
 import {Touchable} from '../shared/Touchable';
+import {identitySymbols} from './deckText';
 
 interface Props {
   survey: DeckSurvey;
@@ -39,9 +40,7 @@ export function CommanderSlots({survey: {deck, leaders}, onOpen}: Props) {
               {row.name}
             </AppText>
             <Row gap={6}>
-              {card && (
-                <ManaPips symbols={card.colorIdentity.length > 0 ? card.colorIdentity : ['C']} />
-              )}
+              {card && <ManaPips symbols={identitySymbols([card])} />}
               <GameChangerBadge card={card} />
             </Row>
           </Column>

@@ -1,3 +1,4 @@
+import {isBasicLand} from '@deckbuilder/core/cards/card';
 import {CARDS_TO_JUDGE, type Crispi} from '@deckbuilder/core/scoring/crispi';
 import {AXES, type Axis} from '@deckbuilder/core/scoring/crispiWeight';
 import {useState} from 'react';
@@ -47,6 +48,7 @@ export function CrispiPanel({crispi: {score, axes, isComplete}}: {crispi: Crispi
             </View>
             <AppText variant="caption" numberOfLines={1}>
               {axes[axis].cards
+                .filter(({card}) => !isBasicLand(card))
                 .slice(0, NAMED_CARDS)
                 .map(({card}) => card.name)
                 .join(' · ') || t('decks.noCards')}

@@ -10,6 +10,7 @@ import {FlatList, StyleSheet} from 'react-native';
 import {useServices} from '../../context/services';
 import {useDeckEdits} from '../../hooks/useDeckEdits';
 import {useHoldings} from '../../hooks/useDeckSurvey';
+import {DeckNewsNotice} from '../power/DeckNewsNotice';
 import {AppText} from '../shared/AppText';
 import {Button} from '../shared/Button';
 import {Column} from '../shared/Layout';
@@ -66,6 +67,7 @@ export function DeckCardList({survey}: {survey: DeckSurvey}) {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Column gap={12}>
+            <DeckNewsNotice deckId={deck.id} />
             <Panel>
               <CommanderSlots survey={survey} onOpen={setOpened} />
               {deck.theme ? (

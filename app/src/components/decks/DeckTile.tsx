@@ -14,7 +14,7 @@ import {AppText} from '../shared/AppText';
 import {Column, Row} from '../shared/Layout';
 import {Tag} from '../shared/Tag';
 import {Touchable} from '../shared/Touchable';
-import {sizeTone} from './deckText';
+import {identitySymbols, sizeTone} from './deckText';
 
 /** One deck in the list. Its scores are the stored ones, so showing it scores nothing. */
 export const DeckTile = memo(({deck}: {deck: Deck}) => {
@@ -22,7 +22,7 @@ export const DeckTile = memo(({deck}: {deck: Deck}) => {
   const styles = useLook();
   const navigation = useNavigation();
   useVersion('cards');
-  const {size, leaders, commanders, colors, cents} = summaryOf(
+  const {size, leaders, commanders, cents} = summaryOf(
     useServices().store,
     deck,
     useMoney().currency,
@@ -40,7 +40,7 @@ export const DeckTile = memo(({deck}: {deck: Deck}) => {
           <Amount cents={cents} />
         </Row>
         <Row gap={6}>
-          {commanders.length > 0 && <ManaPips symbols={colors.length > 0 ? colors : ['C']} />}
+          {commanders.length > 0 && <ManaPips symbols={identitySymbols(commanders)} />}
           <AppText variant="small" tone="muted" numberOfLines={1} style={styles.words}>
             {leaders.map(row => row.name).join(' + ') || t('decks.list.noCommander')}
           </AppText>

@@ -1,30 +1,16 @@
 import type {ReactNode} from 'react';
 import {defineLook} from '../../theme/look';
-import type {Tone} from '../../theme/palette';
-import {AppText} from '../shared/AppText';
+import {Figure, type FigureProps} from '../shared/Figure';
 import {Column, Row} from '../shared/Layout';
 
-interface Figure {
-  label: string;
-  value: string | number;
-  tone?: Tone | 'muted';
-}
-
 /** A bar of labelled numbers that stays under a page's header. */
-export function Figures({figures, children}: {figures: Figure[]; children?: ReactNode}) {
+export function Figures({figures, children}: {figures: FigureProps[]; children?: ReactNode}) {
   const styles = useLook();
   return (
     <Column style={styles.bar}>
       <Row wrap style={styles.figures}>
-        {figures.map(({label, value, tone}) => (
-          <Column key={label} gap={0} accessible role="group" aria-label={`${label} ${value}`}>
-            <AppText variant="heading" tone={tone} centered style={styles.value}>
-              {value}
-            </AppText>
-            <AppText variant="caption" centered>
-              {label}
-            </AppText>
-          </Column>
+        {figures.map(figure => (
+          <Figure key={figure.label} variant="heading" {...figure} />
         ))}
       </Row>
       {children}
@@ -41,5 +27,4 @@ const useLook = defineLook(palette => ({
     backgroundColor: palette.surface,
   },
   figures: {justifyContent: 'space-around'},
-  value: {fontWeight: '700', fontVariant: ['tabular-nums']},
 }));

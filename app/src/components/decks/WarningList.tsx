@@ -30,12 +30,14 @@ export function WarningList({warnings}: {warnings: RuleWarning[]}) {
   const {t} = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   if (warnings.length === 0) return <Verdict tone="money" text={t('decks.summary.legal')} />;
+  // The button takes the room of a warning, so it never hides just one.
+  const isLong = warnings.length > AT_FIRST + 1;
   return (
     <Column gap={4}>
-      {warnings.slice(0, showsAll ? undefined : AT_FIRST).map((warning, index) => (
+      {warnings.slice(0, isLong && !showsAll ? AT_FIRST : undefined).map((warning, index) => (
         <Verdict key={index} tone="danger" text={warningText(warning)} />
       ))}
-      {warnings.length > AT_FIRST && (
+      {isLong && (
         <Button
           kind="plain"
           label={

@@ -1,5 +1,6 @@
 import type {Card} from '@deckbuilder/core/cards/card';
 import type {SliceKind} from '@deckbuilder/core/decks/colorPie';
+import {identityOf} from '@deckbuilder/core/decks/commanders';
 import {COMMANDER_DECK_CARDS} from '@deckbuilder/core/decks/deck';
 import type {Holding} from '@deckbuilder/core/decks/ownership';
 import type {RuleWarning} from '@deckbuilder/core/decks/warnings';
@@ -20,6 +21,11 @@ export const colorText = (kind: SliceKind) =>
 
 export const costSymbols = (card: Card | undefined) =>
   card?.faces[0].manaCost.match(/[^{}]+(?=\})/g) ?? [];
+
+export function identitySymbols(cards: readonly Card[]): string[] {
+  const colors = identityOf(cards);
+  return colors.length > 0 ? colors : ['C'];
+}
 
 export function warningText({rule, card, count = 0, limit = 0, banned}: RuleWarning): string {
   if (rule === 'size') {

@@ -14,6 +14,7 @@ import {ManaPanel} from '../../components/decks/ManaPanel';
 import {WithDeck} from '../../components/decks/WithDeck';
 import {DeckNewsNotice} from '../../components/power/DeckNewsNotice';
 import {PowerPanel} from '../../components/power/PowerPanel';
+import {saltText} from '../../components/power/powerText';
 import {Button} from '../../components/shared/Button';
 import {IconButton} from '../../components/shared/IconButton';
 import {Row} from '../../components/shared/Layout';
@@ -116,7 +117,7 @@ function Editor({
             tone: crispi.isComplete ? undefined : 'muted',
           },
           {label: t('decks.figures.bracket'), value: bracket},
-          {label: t('decks.figures.salt'), value: salt.total.toFixed(1)},
+          {label: t('decks.figures.salt'), value: saltText(salt.total)},
           {label: t('decks.figures.gameChangers'), value: gameChangers.length},
         ]}>
         <Segments

@@ -12,6 +12,8 @@ import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useRow, useSave} from '../../hooks/useStore';
 import type {PageProps} from '../../navigation/pages';
 
+const isValid = (name: string) => deckNameSchema.safeParse(name).success;
+
 export function DeckFormPage({route, navigation}: PageProps<'DeckForm'>) {
   const {deckId} = route.params;
   const {t} = useTranslation();
@@ -23,14 +25,13 @@ export function DeckFormPage({route, navigation}: PageProps<'DeckForm'>) {
   const [isSaving, setSaving] = useState(false);
   const allowLeaving = useLeaveGuard(name !== (deck?.name ?? '') || theme !== (deck?.theme ?? ''));
   useHeader({title: deckId ? undefined : t('decks.details.newTitle')});
-  const isNamed = deckNameSchema.safeParse(name).success;
 
   /** Saves, then goes back to an old deck or on to a new one. */
-  async function submit() {
+  async function submit(deckName: string) {
     setTried(true);
-    if (!isNamed || isSaving) return undefined;
+    if (!isValid(deckName) || isSaving) return undefined;
     setSaving(true);
-    const details = {name, theme: theme.trim()};
+    const details = {name: deckName, theme: theme.trim()};
     const saved = await save(tx =>
       deckId ? changeDetails(tx, deckId, details) : startDeck(tx, details),
     );
@@ -42,7 +43,7 @@ export function DeckFormPage({route, navigation}: PageProps<'DeckForm'>) {
   }
 
   async function startFromList() {
-    const started = await submit();
+    const started = await submit(name.trim() || t('decks.details.newTitle'));
     if (started) navigation.navigate('Import', {deckId: started.id});
   }
 
@@ -53,7 +54,7 @@ export function DeckFormPage({route, navigation}: PageProps<'DeckForm'>) {
           grow
           label={t(deckId ? 'common.save' : 'decks.details.create')}
           busy={isSaving}
-          onPress={submit}
+          onPress={() => submit(name)}
         />
       }>
       <Panel>
@@ -62,9 +63,9 @@ export function DeckFormPage({route, navigation}: PageProps<'DeckForm'>) {
           label={t('decks.details.name')}
           value={name}
           onChangeText={setName}
-          onSubmitEditing={submit}
+          onSubmitEditing={() => submit(name)}
           error={
-            !isNamed && (wasTried || name.trim())
+            !isValid(name) && (wasTried || name.trim())
               ? t('decks.refusals.deckName', {limit: MAX_DECK_NAME_LENGTH})
               : undefined
           }
