@@ -19,7 +19,7 @@ module.exports = {
       ],
       transform,
       transformIgnorePatterns: [
-        'node_modules/(?!((jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@d11|standard-navigation|nanoid|axios)/)',
+        'node_modules/(?!((jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@d11|standard-navigation|nanoid|axios|@exodus)/)',
       ],
     },
   ],

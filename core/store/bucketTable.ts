@@ -1,4 +1,6 @@
 /* eslint-disable no-bitwise -- hashing */
+import {ensure} from '../shared/collections';
+import type {Pacer} from '../shared/pace';
 
 const MAX_ROWS = 48;
 /** Far below Android's 2 MB limit on one value. */
@@ -17,6 +19,14 @@ export function hashOf(id: string): number {
 }
 
 const bitAt = (hash: number, depth: number) => (hash >>> (HASH_BITS - 1 - depth)) & 1;
+
+/** Undefined for a bucket that has to be split. */
+function textIfItFits(path: string, bucket: unknown[]): string | undefined {
+  if (bucket.length <= 1 || path.length === HASH_BITS) return JSON.stringify(bucket);
+  if (bucket.length > MAX_ROWS) return undefined;
+  const text = JSON.stringify(bucket);
+  return text.length <= MAX_CHARS ? text : undefined;
+}
 
 export interface BucketPlan {
   /** Bucket path to stored text. */
@@ -56,35 +66,40 @@ export class BucketTable<Row> {
   }
 
   /** Works out the writes for some changes, where `undefined` removes a row. */
-  plan(changes: ReadonlyMap<string, Row | undefined>): BucketPlan {
+  async plan(changes: ReadonlyMap<string, Row | undefined>, pacer: Pacer): Promise<BucketPlan> {
+    const hashes = new Map<Row, number>();
     const touched = new Map<string, Row[]>();
-    for (const [id, row] of changes) {
-      const path = this.pathOf(id);
-      const bucket =
-        touched.get(path) ??
-        (this.buckets.get(path) ?? []).filter(old => !changes.has(this.idOf(old)));
-      if (row) bucket.push(row);
-      touched.set(path, bucket);
-    }
+    await pacer.map([...changes], ([id, row]) => {
+      const hash = hashOf(id);
+      const path = this.pathOf(hash);
+      const bucket = ensure(touched, path, () =>
+        (this.buckets.get(path) ?? []).filter(old => !changes.has(this.idOf(old))),
+      );
+      if (!row) return;
+      bucket.push(row);
+      hashes.set(row, hash);
+    });
 
     const writes = new Map<string, string>();
     const leaves = new Map<string, Row[]>();
-    const place = (path: string, bucket: Row[], knownHashes?: Map<Row, number>) => {
-      const canSplit = bucket.length > 1 && path.length < HASH_BITS;
-      const text = canSplit && bucket.length > MAX_ROWS ? undefined : JSON.stringify(bucket);
-      if (text && (!canSplit || text.length <= MAX_CHARS)) {
+    const unplaced = [...touched];
+    for (const [path, bucket] of unplaced) {
+      await pacer.rest();
+      const text = textIfItFits(path, bucket);
+      if (text) {
         writes.set(path, text);
         leaves.set(path, bucket);
-        return;
+        continue;
       }
       // Only a bucket that is already on disk needs its old rows written over.
       if (this.buckets.has(path)) writes.set(path, EMPTY_BUCKET);
-      const hashes = knownHashes ?? new Map(bucket.map(row => [row, hashOf(this.idOf(row))]));
-      const halves: Row[][] = [[], []];
-      for (const row of bucket) halves[bitAt(hashes.get(row) ?? 0, path.length)]?.push(row);
-      halves.forEach((half, bit) => place(`${path}${bit}`, half, hashes));
-    };
-    for (const [path, bucket] of touched) place(path, bucket);
+      const [low, high]: [Row[], Row[]] = [[], []];
+      for (const row of bucket) {
+        const hash = hashes.get(row) ?? hashOf(this.idOf(row));
+        (bitAt(hash, path.length) ? high : low).push(row);
+      }
+      unplaced.push([`${path}0`, low], [`${path}1`, high]);
+    }
 
     const apply = () => {
       for (const path of touched.keys()) this.buckets.delete(path);
@@ -108,8 +123,7 @@ export class BucketTable<Row> {
     }
   }
 
-  private pathOf(id: string): string {
-    const hash = hashOf(id);
+  private pathOf(hash: number): string {
     let path = '';
     while (this.splitPaths.has(path)) path += bitAt(hash, path.length);
     return path;

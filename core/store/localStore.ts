@@ -1,6 +1,7 @@
 import {ensure} from '../shared/collections';
+import {Pacer} from '../shared/pace';
 import {Refusal} from '../shared/refusal';
-import {BucketTable, EMPTY_BUCKET} from './bucketTable';
+import {type BucketPlan, BucketTable, EMPTY_BUCKET} from './bucketTable';
 import type {KeyValue} from './keyValue';
 import {idFieldOf, type Slot, TABLE_NAMES, type TableName, type Tables} from './tables';
 import {type StoreReader, Transaction} from './transaction';
@@ -96,16 +97,19 @@ export class LocalStore implements StoreReader {
     if (tx.pending.size === 0) return {};
     const writes: Record<string, string> = {};
     const changes: Record<string, Change<TableName>[]> = {};
-    const plans = [...tx.pending].map(([table, rows]) => {
-      const plan = (this.tables[table] as BucketTable<unknown>).plan(rows);
+    const plans: BucketPlan[] = [];
+    // A large import would otherwise freeze the screen. No other transaction can start meanwhile.
+    const pacer = new Pacer();
+    for (const [table, rows] of tx.pending) {
+      const plan = await (this.tables[table] as BucketTable<unknown>).plan(rows, pacer);
       for (const [path, text] of plan.writes) writes[`${table}:${path}`] = text;
-      changes[table] = Array.from(rows.keys(), id => ({
+      plans.push(plan);
+      changes[table] = await pacer.map([...rows.keys()], id => ({
         id,
         before: this.get(table, id),
         after: tx.get(table, id),
       }));
-      return plan;
-    });
+    }
     await this.save(writes);
     for (const plan of plans) plan.apply();
     for (const table of tx.pending.keys()) {
