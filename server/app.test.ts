@@ -66,6 +66,10 @@ test('local mode refuses a foreign Host or Origin, and anything proxied', async 
   }
 });
 
+test('no other page may frame the app', async () => {
+  assert.equal((await server.call('GET', '/')).headers['x-frame-options'], 'DENY');
+});
+
 test('a bad or oversized body gets a reason', async () => {
   const post = payload =>
     server.app.inject({

@@ -2,6 +2,7 @@ import type {CardsConfig, ServerConfig} from '@deckbuilder/core/api/config';
 import fastifyStatic from '@fastify/static';
 import {sql} from 'drizzle-orm';
 import fastify, {type FastifyInstance} from 'fastify';
+import {appleEventRoute} from './accounts/appleEvents';
 import {appleGateway} from './accounts/appleGateway';
 import {serveLocalIssuer} from './accounts/localIssuer';
 import {accountRoutes, removeExpiredSecrets, signInRoutes} from './accounts/routes';
@@ -48,6 +49,7 @@ export async function buildApp(settings: Settings, options: AppOptions = {}) {
     requestTimeout: 60_000,
   });
   app.setErrorHandler(replyWithError);
+  app.addHook('onRequest', async (_, reply) => void reply.header('x-frame-options', 'DENY'));
   if (!settings.apple) app.addHook('onRequest', refuseForeignRequest);
 
   const connection = await openDatabase(settings, options.migrationsFolder);
@@ -90,6 +92,7 @@ async function addRoutes(app: FastifyInstance, options: AppOptions) {
       });
       signInRoutes(api, context, issuer);
       if (apple) await api.register(webReturnRoute);
+      if (apple) appleEventRoute(api, context, issuer);
       notificationRoutes(api, context, stores);
     },
     async signedIn(api) {

@@ -98,6 +98,23 @@ test('signing out ends that session and no other', async () => {
   assert.equal((await second.call('GET', '/account')).statusCode, 200);
 });
 
+test("revoking consent at Apple ends the user's sessions, and keeps their account", async () => {
+  const [user, bystander] = [await server.signIn({sub: 'revoker'}), await server.signIn()];
+  const announce = async (type, key) => {
+    const events = JSON.stringify({type, sub: 'revoker'});
+    const {identityToken: payload} = await server.appleId.authorize({sub: undefined, events}, key);
+    return (await server.call('POST', '/auth/apple/events', {payload})).statusCode;
+  };
+  const forgerKey = generateKeyPairSync('rsa', {modulusLength: 2048}).privateKey;
+  assert.equal(await announce('consent-revoked', forgerKey), 401);
+  assert.equal(await announce('email-disabled'), 200);
+  assert.equal((await user.call('GET', '/account')).statusCode, 200);
+  await announce('consent-revoked');
+  assert.equal((await user.call('GET', '/account')).json().code, 'signedOut');
+  assert.equal((await bystander.call('GET', '/account')).statusCode, 200);
+  assert.equal((await server.signIn({sub: 'revoker'})).id, user.id);
+});
+
 test('a session lasts while it is used, and ends after 90 idle days', async () => {
   const [busy, idle] = [await server.signIn(), await server.signIn()];
   server.world.daysAhead = 60;

@@ -1,6 +1,6 @@
 import {errors, jwtVerify, type JWTVerifyGetKey} from 'jose';
 import {z} from 'zod';
-import {ApiError} from '../http/apiError';
+import {ApiError, firstProblem} from '../http/apiError';
 
 /** Who vouches for users: Apple, or local mode's stand-in. */
 export interface Issuer {
@@ -28,17 +28,23 @@ const isTokenFault = (error: unknown): error is errors.JOSEError =>
   !['ERR_JOSE_GENERIC', 'ERR_JWKS_TIMEOUT', 'ERR_JWKS_INVALID'].includes(error.code);
 
 /** Checks the signature, issuer, audience and expiry. */
-export async function verifyIdentity(issuer: Issuer, token: string, now: number) {
+export async function verifyToken(issuer: Issuer, token: string, now: number) {
   const {payload} = await jwtVerify(token, issuer.keys, {
     algorithms: ['RS256'],
     issuer: issuer.url,
     audience: issuer.audiences,
-    requiredClaims: ['exp', 'sub', 'nonce'],
+    requiredClaims: ['exp'],
     currentDate: new Date(now),
   }).catch(error => {
     throw isTokenFault(error)
       ? signInRefused(error.message)
       : new ApiError(503, 'appleUnreachable', "Apple's signing keys could not be fetched.");
   });
-  return identitySchema.parse(payload);
+  return payload;
+}
+
+export async function verifyIdentity(issuer: Issuer, token: string, now: number) {
+  const {data, error} = identitySchema.safeParse(await verifyToken(issuer, token, now));
+  if (error) throw signInRefused(firstProblem(error));
+  return data;
 }

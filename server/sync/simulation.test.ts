@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {addCopies} from '@deckbuilder/core/collection/edits';
 import {seededRandom} from '@deckbuilder/core/shared/random';
 import {MemoryDisk} from '../../testing/support/memoryDisk';
 import {openDevice} from '../../testing/support/syncDevice';
@@ -63,11 +64,16 @@ test('three devices end equal after 10,000 operations on a bad network with wron
   }
 
   let serial = 0;
-  async function editOn({store, add}) {
+  async function editOn({store}) {
     // The newest few are fought over.
     const entry = pick(store.list('entries').slice(-12));
     const roll = random();
-    if (!entry || roll < 0.35) return added.add((await add(`Card ${serial++}`))[0].id);
+    if (!entry || roll < 0.35) {
+      const id = `entry-${serial++}`;
+      const card = {scryfallId: null, name: id, setCode: '', collectorNumber: ''};
+      added.add(id);
+      return store.transact(tx => addCopies(tx, [{card, quantity: 1}], () => id));
+    }
     if (roll < 0.9)
       return store.transact(tx => tx.put('entries', {...entry, notes: `Edit ${serial++}`}));
     removed.add(entry.id);
