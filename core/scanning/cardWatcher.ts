@@ -1,10 +1,10 @@
 import {sameCard} from '../recognition/combine';
 import type {Picture, Reading} from '../recognition/reading';
 import type {CameraFrame} from './cameraFrame';
-import {isPartlyCovered} from './difference';
-import {FrameTracker} from './frameTracker';
+import {FrameTracker, type Stay} from './frameTracker';
 import {glimpseOf} from './glimpse';
-import {Showing, type Sighting} from './showing';
+import {isPartlyCovered} from './sceneChange';
+import {isComplete, Showing, type Sighting} from './showing';
 
 const STRUGGLE_MS = 5_000;
 /** Nothing with less contrast than this has text on it. */
@@ -18,6 +18,8 @@ export type WatchState = 'searching' | 'struggling' | 'reading' | 'counted' | 'b
 export interface WatcherOptions {
   read(picture: Picture): Promise<Reading | null>;
   onCard(reading: Reading): void;
+  /** The card last reported has since been read in full. */
+  onBetterReading(earlier: Reading, better: Reading): void;
   onState(state: WatchState): void;
   onError(error: unknown): void;
 }
@@ -30,7 +32,8 @@ export class CardWatcher {
   private readonly tracker = new FrameTracker();
   /** Oldest first. The one in the guide, if any, is last. */
   private showings: Showing[] = [];
-  private lastCounted?: Sighting;
+  private lastCounted?: Sighting & Stay;
+  private hasRead = false;
   private isReading = false;
   private isPaused = false;
   private searchingSince?: number;
@@ -40,13 +43,13 @@ export class CardWatcher {
 
   watch(frame: CameraFrame) {
     const view = glimpseOf(frame.thumbnail);
-    const {showing: id, isSteady} = this.tracker.observe(view, frame.at);
-    const showing = this.follow(id);
+    const {stay, isSteady} = this.tracker.observe(view, frame.at);
+    const showing = this.follow(stay);
     if (this.isPaused) return;
     const isBehind = this.showings.length > MAX_BACKLOG;
     if (isSteady && !isBehind && view.contrast >= BLANK_CONTRAST) showing?.offer(frame, view);
-    void this.readBacklog();
     this.report(isBehind ? 'behind' : this.stateOf(showing, frame.at));
+    void this.readBacklog();
   }
 
   /** While paused, frames are followed but not read, so a counted card stays counted. */
@@ -58,16 +61,16 @@ export class CardWatcher {
   /** Reads the card in the guide again, though it has been counted. */
   lookAgain() {
     this.lastCounted = undefined;
-    this.showings = this.showings.map(each => (each.isOver ? each : new Showing(each.id)));
+    this.showings = this.showings.map(each => (each.isOver ? each : new Showing(each.stay)));
   }
 
-  private follow(id: number | null): Showing | undefined {
+  private follow(stay: Stay | null): Showing | undefined {
     const latest = this.showings.at(-1);
-    if (latest?.id === id) return latest;
+    if (latest?.stay === stay) return latest;
     if (latest) latest.isOver = true;
-    if (id === null) return undefined;
+    if (!stay) return undefined;
     this.showings = this.showings.filter(each => !each.isSpent);
-    const showing = new Showing(id);
+    const showing = new Showing(stay);
     this.showings.push(showing);
     return showing;
   }
@@ -90,26 +93,38 @@ export class CardWatcher {
     if (!showing) return false;
     const sighting = showing.conclude();
     if (sighting) {
-      this.count(sighting);
+      this.count({...sighting, ...showing.stay});
       return true;
     }
-    return showing.readNext(this.options.read);
+    const didRead = await showing.readNext(this.options.read);
+    this.hasRead ||= didRead;
+    return didRead;
   }
 
-  private count(sighting: Sighting) {
+  private count(sighting: Sighting & Stay) {
     const last = this.lastCounted;
-    const isSame = last && sameCard(last.reading, sighting.reading);
+    const {reading} = sighting;
+    const isSame = last && sameCard(last.reading, reading);
+    // With no swap seen, only a title that is plainly another one makes another card.
+    if (last?.swaps === sighting.swaps && (isSame || !reading.nameSure)) {
+      if (!isComplete(reading) || isComplete(last.reading)) return;
+      this.lastCounted = sighting;
+      return this.options.onBetterReading(last.reading, reading);
+    }
     // The last card's title can still show while the next one is being laid on it.
     if (isSame && isPartlyCovered(last.view, sighting.view)) return;
     this.lastCounted = sighting;
-    this.options.onCard(sighting.reading);
+    this.report('counted');
+    this.options.onCard(reading);
   }
 
   private stateOf(showing: Showing | undefined, at: number): WatchState {
-    if (showing?.counted || this.showings.some(each => each.hasText)) {
+    if (showing?.isCounted || this.showings.some(each => each.hasText)) {
       this.searchingSince = undefined;
-      return showing?.counted ? 'counted' : 'reading';
+      return showing?.isCounted ? 'counted' : 'reading';
     }
+    // The first reading waits for the model to load, which is no fault of the light.
+    if (this.isReading && !this.hasRead) this.searchingSince = at;
     this.searchingSince ??= at;
     return at - this.searchingSince >= STRUGGLE_MS ? 'struggling' : 'searching';
   }

@@ -49,13 +49,14 @@ export class CatchUp {
     this.isBusy = false;
   }
 
-  private async resolve({id, reading, setLock}: TrayRow) {
+  private async resolve(row: TrayRow) {
+    const {id, reading, setLock} = row;
     const {signal} = this.stopped;
     try {
       const options = {setLock: setLock || undefined, signal, background: true};
       const found = await lookUpReading(reading, this.source, options);
       const standing = !found ? 'unmatched' : found.sure ? 'settled' : 'doubtful';
-      await this.tray.answer(id, {card: found?.card, standing});
+      await this.tray.answer(row, {card: found?.card, standing});
       if (this.failed.size === 0) this.onFailure(null);
     } catch (error) {
       if (signal.aborted) return;

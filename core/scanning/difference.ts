@@ -3,9 +3,11 @@ import {CELLS, COLUMNS, type Glimpse, ROWS} from './glimpse';
 /** How many cells a shaking hand may move the view between two comparisons. */
 const REACH = 3;
 const NOISE = 6;
-const CONTRAST_SHARE = 0.25;
+const CONTRAST_SHARE = 0.2;
 /** The most that exposure, or a torch, is believed to change the light. */
 const MAX_GAIN = 1.8;
+const HUE_STEP = 0.03;
+const TOO_DARK_FOR_HUE = 40;
 
 export interface Shift {
   x: number;
@@ -76,11 +78,31 @@ export function changedCells(before: Glimpse, after: Glimpse, shift: Shift): num
 export const changeInPlace = (before: Glimpse, after: Glimpse) =>
   changedCells(before, after, NO_SHIFT).length / CELLS;
 
-const TITLE_AND_ART = 0.4 * CELLS;
+/**
+ * Roughly how many cells the edges have moved, up to one. It sees shifts far smaller than a cell,
+ * and leaves out what has changed altogether.
+ */
+export function driftBetween(before: Glimpse, after: Glimpse): number {
+  const gain = gainBetween(before, after, 0);
+  const changed = new Set(changedCells(before, after, NO_SHIFT));
+  const drifts = [];
+  for (let cell = 0; cell < CELLS; cell++) {
+    const edge = before.lightest[cell]! - before.darkest[cell]!;
+    if (edge < before.contrast / 2 || changed.has(cell)) continue;
+    drifts.push(Math.abs(after.light[cell]! / gain - before.light[cell]!) / edge);
+  }
+  return drifts.length > 0 ? middleOf(drifts) : 1;
+}
 
-/** Whether the top of a card lies exactly as it did while much of what is below it has changed. */
-export function isPartlyCovered(before: Glimpse, after: Glimpse) {
-  const changed = changedCells(before, after, NO_SHIFT);
-  const above = changed.filter(cell => cell < TITLE_AND_ART).length;
-  return above < 0.02 * CELLS && changed.length > 0.12 * CELLS;
+/** The share of the view whose colour differs, which light alone does not show. */
+export function changeOfHue(before: Glimpse, after: Glimpse): number {
+  let changed = 0;
+  for (let cell = 0; cell < CELLS; cell++) {
+    const isFlat = before.lightest[cell]! - before.darkest[cell]! < before.contrast / 2;
+    const red = after.red[cell]! - before.red[cell]!;
+    const green = after.green[cell]! - before.green[cell]!;
+    const isLit = before.light[cell]! > TOO_DARK_FOR_HUE;
+    if (isFlat && isLit && red * red + green * green > HUE_STEP * HUE_STEP) changed++;
+  }
+  return changed / CELLS;
 }

@@ -1,44 +1,69 @@
-import {changedCells, shiftBetween} from './difference';
+import {changedCells, changeOfHue, driftBetween, shiftBetween} from './difference';
 import {CELLS, type Glimpse} from './glimpse';
-import {NEGLIGIBLE, sceneChange} from './sceneChange';
+import {NEGLIGIBLE, type SceneChange, sceneChange} from './sceneChange';
 
 const STEADY_MS = 90;
-/** More change than this, a hand aside, means that something else has come into the guide. */
-const REPLACED_SHARE = 0.14;
+/** A trembling hand moves a card less than this many cells, and no card is laid so exactly. */
+const SAME_PLACE = 0.3;
+const ALIKE = 0.12;
+
+/** One stay of something in the guide. */
+export interface Stay {
+  /** Counts the times that a card has been seen to come or go. Equal for stays of the same copy. */
+  swaps: number;
+}
 
 export interface Observation {
-  /** Numbers each stay of one thing in the guide. Null between two of them. */
-  showing: number | null;
+  /** The same object for as long as the stay lasts, and null between two stays. */
+  stay: Stay | null;
   isSteady: boolean;
 }
 
 const hasMoved = (before: Glimpse, after: Glimpse) =>
   changedCells(before, after, shiftBetween(before, after, 1)).length > NEGLIGIBLE * CELLS;
 
+/** A card may be arriving, or it may be only a hand and its shadow. */
+const isDisturbance = ({total, unexplained}: SceneChange) => total > 0.14 && unexplained > 0.075;
+
+/** Reading again may find a look-alike card, or text that a hand was hiding. */
+const looksDifferent = (before: Glimpse, after: Glimpse, {total}: SceneChange) =>
+  total > 0.1 || changeOfHue(before, after) > 0.1;
+
+const isSwap = ({total, unexplained}: SceneChange) => unexplained > Math.max(0.16, total / 2);
+
 /**
- * Cuts a stream of frames into showings without reading any text. Shaking, refocusing and a
- * passing hand stay within one showing. A card sliding in or out ends it, whatever is printed on
- * that card, which is how a second copy is told from the first.
+ * Cuts a stream of frames into stays without reading any text. Shaking, refocusing and a passing
+ * hand are not swaps. A card sliding in or out is one, whatever is printed on that card, which is
+ * how a second copy is told from the first.
  */
 export class FrameTracker {
-  private showings = 0;
-  /** How the present showing last looked. */
+  private stay: Stay | null = null;
+  private swaps = 0;
+  /** How the latest stay last looked. */
   private shown?: Glimpse;
+  private sawDisturbance = false;
+  private sawSwap = false;
   private resting?: {view: Glimpse; since: number};
 
   observe(view: Glimpse, at: number): Observation {
     if (!this.resting || hasMoved(this.resting.view, view)) this.resting = {view, since: at};
     const isSteady = at - this.resting.since >= STEADY_MS;
-    if (this.shown) {
-      const {total, unexplained} = sceneChange(this.shown, view);
-      if (unexplained > REPLACED_SHARE) this.shown = undefined;
+    const before = this.shown ?? view;
+    const change = sceneChange(before, view);
+    this.sawSwap ||= isSwap(change);
+    this.sawDisturbance ||= isDisturbance(change);
+    if (this.sawDisturbance || (isSteady && looksDifferent(before, view, change))) this.stay = null;
+
+    if (this.stay) {
       // Following every frame would let a second card creep in unnoticed.
-      else if (isSteady || total <= NEGLIGIBLE) this.shown = view;
-    }
-    if (!this.shown && isSteady) {
+      if (isSteady || change.total <= NEGLIGIBLE) this.shown = view;
+    } else if (isSteady) {
+      const liesElsewhere = change.total <= ALIKE && driftBetween(before, view) > SAME_PLACE;
+      if (this.sawSwap || (this.sawDisturbance && liesElsewhere)) this.swaps++;
+      this.stay = {swaps: this.swaps};
       this.shown = view;
-      this.showings++;
+      this.sawSwap = this.sawDisturbance = false;
     }
-    return {showing: this.shown ? this.showings : null, isSteady};
+    return {stay: this.stay, isSteady};
   }
 }

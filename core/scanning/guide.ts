@@ -9,17 +9,35 @@ export interface Rect extends Size {
 }
 
 export const CARD_SHAPE = 63 / 88;
-const GUIDE_SHARE = 0.94;
+const GUIDE_SHARE = 0.96;
 
-/** The guide that is drawn on a preview. `shape` is its width over its height. */
-export function guideIn(preview: Size, shape: number): Rect {
-  const width = GUIDE_SHARE * Math.min(preview.width, preview.height * shape);
+export interface Framing {
+  preview: Size;
+  /** Within the preview. It is both what is drawn and what is read. */
+  guide: Rect;
+}
+
+/**
+ * The largest preview of the guide's shape (width over height) that fits in `room`. Having that
+ * shape, it spends the camera's pixels on the guide, and the same ones on every screen.
+ */
+export function framingIn(room: Size, shape: number): Framing {
+  const width = Math.min(room.width, room.height * shape);
   const height = width / shape;
-  return {x: (preview.width - width) / 2, y: (preview.height - height) / 2, width, height};
+  const margin = (1 - GUIDE_SHARE) / 2;
+  return {
+    preview: {width, height},
+    guide: {
+      x: margin * width,
+      y: margin * height,
+      width: GUIDE_SHARE * width,
+      height: GUIDE_SHARE * height,
+    },
+  };
 }
 
 /** The pixels under the guide, in a camera frame that is centred on the preview and covers it. */
-export function cropUnder(guide: Rect, preview: Size, frame: Size): Rect {
+export function cropUnder({guide, preview}: Framing, frame: Size): Rect {
   'worklet';
   const scale = Math.min(frame.width / preview.width, frame.height / preview.height);
   return {

@@ -1,4 +1,4 @@
-import {changedCells, middleOf, offsetOf, shiftBetween} from './difference';
+import {changedCells, middleOf, NO_SHIFT, offsetOf, shiftBetween} from './difference';
 import {CELLS, COLUMNS, type Glimpse, ROWS} from './glimpse';
 
 /** A change in this share of the view, or less, is noise. */
@@ -6,12 +6,13 @@ export const NEGLIGIBLE = 0.05;
 const HUE_TOLERANCE = 0.025;
 const SHADE_TOLERANCE = 0.3;
 const BARE_SHARE = 0.85;
+const GLARE = 248;
 
 /** Each figure is a share of the view. */
 export interface SceneChange {
   /** All that differs, after allowing for a shaking camera. */
   total: number;
-  /** What one hand arriving, leaving or moving does not explain. */
+  /** What neither glare nor one hand arriving, leaving or moving explains. */
   unexplained: number;
 }
 
@@ -65,13 +66,24 @@ export function sceneChange(before: Glimpse, after: Glimpse): SceneChange {
   const changed = changedCells(before, after, shift);
   const total = changed.length / CELLS;
   if (total <= NEGLIGIBLE || isBareTable(before, after)) return {total, unexplained: total};
+  const unlit = changed.filter(
+    cell => before.light[cell]! < GLARE && after.light[cell + offset]! < GLARE,
+  );
   const leftBy = (spots: Spot[]) => {
     const hand = usualColour(spots.filter(couldBeSkin));
-    return changed.filter(
+    return unlit.filter(
       cell => !touches(before, cell, hand) && !touches(after, cell + offset, hand),
     ).length;
   };
   const arriving = leftBy(changed.map(cell => [after, cell + offset]));
   const leaving = leftBy(changed.map(cell => [before, cell]));
   return {total, unexplained: Math.min(arriving, leaving) / CELLS};
+}
+
+const TITLE_AND_ART = 0.4 * CELLS;
+
+/** Whether the top of a card lies as it did, while something other than a hand hides the rest. */
+export function isPartlyCovered(before: Glimpse, after: Glimpse) {
+  const above = changedCells(before, after, NO_SHIFT).filter(cell => cell < TITLE_AND_ART);
+  return above.length < 0.02 * CELLS && sceneChange(before, after).unexplained > 0.12;
 }

@@ -2,8 +2,9 @@ import {combineReadings, LEGIBLE, sameCard} from '../recognition/combine';
 import type {Guess, Picture, Reading} from '../recognition/reading';
 import type {CameraFrame} from './cameraFrame';
 import {changeInPlace} from './difference';
+import type {Stay} from './frameTracker';
 import type {Glimpse} from './glimpse';
-import {NEGLIGIBLE, sceneChange} from './sceneChange';
+import {NEGLIGIBLE} from './sceneChange';
 
 /** The collector line needs about this many pixels of card. */
 const LOOK_LONG_SIDE = 1_200;
@@ -13,7 +14,6 @@ const IDLE_GAP_MS = 1_500;
 const LOOKS_FOR_PRINTING = 2;
 const LOOKS_FOR_NAME = 4;
 const MAX_UNREAD = 2;
-const WORTH_ANOTHER_LOOK = 0.1;
 
 interface Look {
   picture: Picture;
@@ -27,17 +27,20 @@ export interface Sighting {
 
 const isLegible = ([best]: Guess[]) => (best?.confidence ?? 0) >= LEGIBLE;
 
-/** One stay of something in the guide: which of its frames to read, and what they add up to. */
+export const isComplete = ({nameSure, setCodes, numbers}: Reading) =>
+  nameSure && isLegible(setCodes) && isLegible(numbers);
+
+/** The reading of one stay: which of its frames to read, and what they add up to. */
 export class Showing {
   isOver = false;
-  counted?: Sighting;
+  isCounted = false;
   private readonly unread: Look[] = [];
   private isReading = false;
   private found: Sighting[] = [];
   private reads = 0;
   private last?: {view: Glimpse; at: number};
 
-  constructor(readonly id: number) {}
+  constructor(readonly stay: Stay) {}
 
   get hasText() {
     return this.found.length > 0;
@@ -62,7 +65,9 @@ export class Showing {
     if (!look) return false;
     this.isReading = true;
     try {
-      this.note(await read(look.picture), look.view);
+      const reading = await read(look.picture);
+      this.reads++;
+      if (reading) this.found.push({reading, view: look.view});
     } finally {
       this.isReading = false;
     }
@@ -77,35 +82,22 @@ export class Showing {
     const reading = combineReadings(
       readings.filter(other => other === best.reading || sameCard(other, best.reading)),
     );
-    const isComplete =
-      reading.nameSure && isLegible(reading.setCodes) && isLegible(reading.numbers);
     const hasTried = reading.nameSure
       ? this.reads >= LOOKS_FOR_PRINTING
       : this.reads >= LOOKS_FOR_NAME && this.found.length > 1;
-    if (!isComplete && !hasTried && !(this.isOver && this.unread.length === 0)) return undefined;
+    if (!isComplete(reading) && !hasTried && !(this.isOver && this.unread.length === 0))
+      return undefined;
     this.found = [];
     this.unread.length = 0;
-    return (this.counted = {reading, view: best.view});
-  }
-
-  private note(reading: Reading | null, view: Glimpse) {
-    this.reads++;
-    if (!reading) return;
-    if (this.counted) {
-      // Two cards can look so alike that only their titles show that one replaced the other.
-      const before = this.counted.reading;
-      if (!reading.nameSure || !before.nameSure || sameCard(before, reading)) return;
-      this.counted = undefined;
-      this.reads = 1;
-    }
-    this.found.push({reading, view});
+    this.isCounted = true;
+    return {reading, view: best.view};
   }
 
   private wants(view: Glimpse, at: number) {
+    if (this.isCounted) return false;
     if (!this.last) return true;
     const waited = at - this.last.at;
     if (waited < LOOK_GAP_MS) return false;
-    if (this.counted) return sceneChange(this.last.view, view).total > WORTH_ANOTHER_LOOK;
     if (this.hasText || this.reads < LOOKS_FOR_PRINTING) return true;
     return waited >= IDLE_GAP_MS || changeInPlace(this.last.view, view) > NEGLIGIBLE;
   }

@@ -1,6 +1,7 @@
 import type {Currency} from '../cards/card';
 import {priceOf} from '../cards/money';
 import type {Copies} from '../collection/edits';
+import type {Reading} from '../recognition/reading';
 import {sumOf} from '../shared/collections';
 import {newId} from '../shared/record';
 import type {Change, LocalStore} from '../store/localStore';
@@ -64,10 +65,19 @@ export class Tray {
   }
 
   /** Records a lookup's answer, unless the user has removed or settled the row meanwhile. */
-  async answer(id: string, answer: Pick<Scan, 'card' | 'standing'>) {
+  async answer({id, reading}: TrayRow, answer: Pick<Scan, 'card' | 'standing'>) {
     await this.store.transact(tx => {
       const row = tx.get('tray', id);
-      if (row?.standing === 'waiting') tx.put('tray', {...row, ...answer});
+      if (row?.standing === 'waiting' && row.reading === reading)
+        tx.put('tray', {...row, ...answer});
+    });
+  }
+
+  /** Looks a row up again from a better reading, unless it is settled or gone. */
+  async reread(earlier: Reading, reading: Reading) {
+    await this.store.transact(tx => {
+      const row = this.rows().find(each => each.reading === earlier);
+      if (row && row.standing !== 'settled') tx.put('tray', {...row, reading, standing: 'waiting'});
     });
   }
 

@@ -1,8 +1,9 @@
 import {createHash} from 'node:crypto';
 import sharp, {type OutputInfo, type OverlayOptions} from 'sharp';
+import type {Size} from '@deckbuilder/core/scanning/guide';
 import {ensure, inChunks} from '@deckbuilder/core/shared/collections';
 
-export const CLIP_SIZE = {width: 840, height: 1200};
+const FULL_SIZE = {width: 840, height: 1176};
 /** Chromium plays an .mjpeg file at 30 frames a second, and each shot is written twice. */
 export const SHOTS_A_SECOND = 15;
 const FRAMES_A_SHOT = 2;
@@ -21,7 +22,7 @@ export interface Placed {
 export interface Shot {
   pictures: Placed[];
   table?: string;
-  /** In pixels. */
+  /** In pixels of a full-sized frame. */
   blur?: number;
   /** 1 leaves the light as it is. */
   brightness?: number;
@@ -38,29 +39,29 @@ const KEPT_POSES = 12;
 const poses = new Map<string, Promise<{data: Buffer; info: OutputInfo}>>();
 
 /** Turning a picture is the slow part, and neighbouring shots share their poses. */
-function posed({picture, width = DEFAULT_WIDTH, degrees = 0}: Placed) {
+function posed({picture, width = DEFAULT_WIDTH, degrees = 0}: Placed, frame: Size) {
   if (poses.size > KEPT_POSES) poses.clear();
   const digest = createHash('sha1').update(picture).digest('hex');
-  return ensure(poses, `${digest} ${width} ${degrees}`, () =>
+  return ensure(poses, `${digest} ${width * frame.width} ${degrees}`, () =>
     sharp(picture)
       .ensureAlpha()
-      .resize(Math.round(width * CLIP_SIZE.width))
+      .resize(Math.round(width * frame.width))
       .rotate(degrees, {background: CLEAR})
       .raw()
       .toBuffer({resolveWithObject: true}),
   );
 }
 
-async function overlayOf(placed: Placed): Promise<OverlayOptions[]> {
+async function overlayOf(placed: Placed, frame: Size): Promise<OverlayOptions[]> {
   const {x = 0, y = 0} = placed;
-  const {data, info} = await posed(placed);
-  const left = Math.round((0.5 + x) * CLIP_SIZE.width - info.width / 2);
-  const top = Math.round((0.5 + y) * CLIP_SIZE.height - info.height / 2);
+  const {data, info} = await posed(placed, frame);
+  const left = Math.round((0.5 + x) * frame.width - info.width / 2);
+  const top = Math.round((0.5 + y) * frame.height - info.height / 2);
   const visible = {
     left: Math.max(0, -left),
     top: Math.max(0, -top),
-    width: Math.min(CLIP_SIZE.width, left + info.width) - Math.max(0, left),
-    height: Math.min(CLIP_SIZE.height, top + info.height) - Math.max(0, top),
+    width: Math.min(frame.width, left + info.width) - Math.max(0, left),
+    height: Math.min(frame.height, top + info.height) - Math.max(0, top),
   };
   if (visible.width <= 0 || visible.height <= 0) return [];
   const input = await sharp(data, {raw: {...info, premultiplied: false}})
@@ -71,15 +72,18 @@ async function overlayOf(placed: Placed): Promise<OverlayOptions[]> {
 }
 
 /** One shot as a JPEG. */
-export async function drawShot({pictures, table = '#55606b', blur, brightness = 1}: Shot) {
-  const overlays = (await Promise.all(pictures.map(overlayOf))).flat();
-  const scene = await sharp({create: {...CLIP_SIZE, channels: 4, background: table}})
+export async function drawShot(
+  {pictures, table = '#55606b', blur, brightness = 1}: Shot,
+  frame = FULL_SIZE,
+) {
+  const overlays = (await Promise.all(pictures.map(placed => overlayOf(placed, frame)))).flat();
+  const scene = await sharp({create: {...frame, channels: 4, background: table}})
     .composite(overlays)
     .removeAlpha()
     .raw()
     .toBuffer();
-  return sharp(scene, {raw: {...CLIP_SIZE, channels: 3}})
-    .blur(blur ?? false)
+  return sharp(scene, {raw: {...frame, channels: 3}})
+    .blur(blur ? Math.max(0.3, (blur * frame.width) / FULL_SIZE.width) : false)
     .linear(brightness)
     .jpeg({quality: 82})
     .toBuffer();

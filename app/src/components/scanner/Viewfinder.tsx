@@ -1,5 +1,5 @@
 import type {CameraFrame} from '@deckbuilder/core/scanning/cameraFrame';
-import {guideIn, type Size} from '@deckbuilder/core/scanning/guide';
+import {framingIn, type Rect, type Size} from '@deckbuilder/core/scanning/guide';
 import {useIsFocused} from '@react-navigation/native';
 import {type ReactNode, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -26,6 +26,8 @@ interface Props {
   children?: ReactNode;
 }
 
+const placeOf = ({x, y, width, height}: Rect) => ({left: x, top: y, width, height});
+
 /** The camera's preview with a guide on it, or help when the camera cannot be had. */
 export function Viewfinder({shape, color, status, isOff, onFrame, fallback, children}: Props) {
   const {t} = useTranslation();
@@ -34,7 +36,7 @@ export function Viewfinder({shape, color, status, isOff, onFrame, fallback, chil
   const [camera, setCamera] = useState<{hasTorch: boolean}>();
   const [fault, setFault] = useState<CameraFault>();
   const [torch, setTorch] = useState(false);
-  const guide = useMemo(() => size && guideIn(size, shape), [size, shape]);
+  const framing = useMemo(() => size && framingIn(size, shape), [size, shape]);
   const retry = useCallback(() => setFault(undefined), []);
 
   function measure({nativeEvent: {layout}}: LayoutChangeEvent) {
@@ -49,19 +51,14 @@ export function Viewfinder({shape, color, status, isOff, onFrame, fallback, chil
     );
   }
   return (
-    <View style={styles.preview} onLayout={measure}>
-      {size && guide && isFocused && !isOff && (
-        <CameraPreview {...{size, guide, torch, onFrame}} onStart={setCamera} onFail={setFault} />
-      )}
-      {guide && (
-        <View
-          testID="guide"
-          style={[
-            styles.guide,
-            {left: guide.x, top: guide.y, width: guide.width, height: guide.height},
-            {borderColor: color},
-          ]}
-        />
+    <View style={styles.room} onLayout={measure}>
+      {framing && (
+        <View style={[styles.preview, framing.preview]}>
+          {isFocused && !isOff && (
+            <CameraPreview {...{framing, torch, onFrame}} onStart={setCamera} onFail={setFault} />
+          )}
+          <View style={[styles.guide, placeOf(framing.guide), {borderColor: color}]} />
+        </View>
       )}
       <AppText role="status" aria-live="polite" variant="label" style={[styles.status, {color}]}>
         {camera ? status : t('scanner.camera.starting')}
@@ -83,13 +80,14 @@ export function Viewfinder({shape, color, status, isOff, onFrame, fallback, chil
 }
 
 const styles = StyleSheet.create({
-  preview: {flex: 1, overflow: 'hidden', backgroundColor: CAMERA.backdrop},
+  room: {flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: CAMERA.backdrop},
+  preview: {overflow: 'hidden', borderRadius: 20},
   guide: {position: 'absolute', borderWidth: 2.5, borderRadius: 14, pointerEvents: 'none'},
   status: {
-    alignSelf: 'center',
+    position: 'absolute',
+    top: 6,
     overflow: 'hidden',
     maxWidth: '72%',
-    marginTop: 6,
     paddingHorizontal: 12,
     paddingVertical: 5,
     borderRadius: 14,

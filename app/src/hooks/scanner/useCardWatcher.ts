@@ -1,24 +1,27 @@
 import type {Reading} from '@deckbuilder/core/recognition/reading';
 import type {CameraFrame} from '@deckbuilder/core/scanning/cameraFrame';
 import {CardWatcher, type WatchState} from '@deckbuilder/core/scanning/cardWatcher';
+import type {Tray} from '@deckbuilder/core/scanning/tray';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {showError} from '../../components/shared/ToastHost';
 import type {Reads} from './useCardReader';
 
 interface Options {
   reads: Reads;
+  tray: Tray;
   isPaused: boolean;
   /** Returns whether the card is going to be put to the user, so that the next one must wait. */
   onCard(reading: Reading): boolean;
 }
 
-export function useCardWatcher({reads, isPaused, onCard}: Options) {
+export function useCardWatcher({reads, tray, isPaused, onCard}: Options) {
   const [state, setState] = useState<WatchState>('searching');
   const listener = useRef(onCard);
   const [watcher] = useState(() => {
     const made: CardWatcher = new CardWatcher({
       read: reads.readOne,
       onCard: reading => listener.current(reading) && made.setPaused(true),
+      onBetterReading: (earlier, better) => tray.reread(earlier, better).catch(showError),
       onState: setState,
       onError: showError,
     });

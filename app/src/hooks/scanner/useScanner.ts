@@ -40,6 +40,7 @@ export function useScanner(target: AddTarget, isCovered: boolean) {
 
   const watcher = useCardWatcher({
     reads: reader.reads,
+    tray,
     isPaused: isCovered || offers.length > 0 || photo.stage !== undefined || !!reader.error,
     onCard(reading: Reading) {
       const asks = !(isBulk && handsFree);

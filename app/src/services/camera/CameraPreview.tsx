@@ -23,7 +23,7 @@ const DEVICE_WAIT_MS = 3_000;
 
 const ignoreDroppedFrame = () => {};
 
-function useGuideFrames({size, guide, onFrame}: PreviewProps) {
+function useGuideFrames({framing, onFrame}: PreviewProps) {
   const [waiting] = useState(() => createSynchronizable(0));
   const [lastAt] = useState(() => createSynchronizable(0));
 
@@ -48,7 +48,7 @@ function useGuideFrames({size, guide, onFrame}: PreviewProps) {
         if (waiting.getBlocking() >= MAX_WAITING) return;
         lastAt.setBlocking(at);
         const whole = HybridFrameConverter.convertFrameToImage(frame);
-        const {x, y, width, height} = cropUnder(guide, size, whole);
+        const {x, y, width, height} = cropUnder(framing, whole);
         const crop = whole.crop(x, y, x + width, y + height);
         const small = crop.resize(THUMBNAIL_SIZE.width, THUMBNAIL_SIZE.height);
         const thumbnail = small.toRawPixelData();
@@ -60,7 +60,7 @@ function useGuideFrames({size, guide, onFrame}: PreviewProps) {
         frame.dispose();
       }
     },
-    [deliver, guide, lastAt, size, waiting],
+    [deliver, framing, lastAt, waiting],
   );
 
   return useFrameOutput({

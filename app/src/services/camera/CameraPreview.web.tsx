@@ -35,7 +35,7 @@ function useCameraStream({onStart, onFail}: PreviewProps) {
 }
 
 export function CameraPreview(props: PreviewProps) {
-  const {size, guide, torch, onFrame} = props;
+  const {framing, torch, onFrame} = props;
   const videoRef = useRef<HTMLVideoElement>(null);
   const stream = useCameraStream(props);
 
@@ -56,7 +56,7 @@ export function CameraPreview(props: PreviewProps) {
       request = video.requestVideoFrameCallback(deliver);
       if (at - lastAt < FRAME_GAP_MS) return;
       lastAt = at;
-      const crop = cropUnder(guide, size, {width: video.videoWidth, height: video.videoHeight});
+      const crop = cropUnder(framing, {width: video.videoWidth, height: video.videoHeight});
       onFrame({
         at,
         thumbnail: drawPicture(video, crop, THUMBNAIL_SIZE),
@@ -65,7 +65,7 @@ export function CameraPreview(props: PreviewProps) {
     };
     let request = video.requestVideoFrameCallback(deliver);
     return () => video.cancelVideoFrameCallback(request);
-  }, [guide, onFrame, size]);
+  }, [framing, onFrame]);
 
   return <video ref={videoRef} style={COVER} autoPlay muted playsInline aria-hidden />;
 }
