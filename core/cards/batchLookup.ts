@@ -1,12 +1,12 @@
 import type {Card} from './card';
 import {CardCatalog} from './cardCatalog';
+import {SCRYFALL_ID} from './cardQuery';
 import type {CardIdentifier} from './cardSource';
 import {fromScryfall, type RawCard} from './fromScryfall';
 import {frontName, foldText} from './names';
 
 export const CARDS_PER_BATCH = 75;
 
-export const isUuid = (text: string) => /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i.test(text);
 export const isSetCode = (text: string) => /^[a-z\d]{3,6}$/i.test(text);
 
 /** Equal for two identifiers that must get the same answer. */
@@ -22,7 +22,7 @@ export function identifierKey(identifier: CardIdentifier): string {
 export function batchIdentifier(identifier: CardIdentifier): object | null {
   if ('scryfallId' in identifier) {
     const id = identifier.scryfallId.toLowerCase();
-    return isUuid(id) && id[14] === '4' ? {id} : null;
+    return SCRYFALL_ID.test(id) && id[14] === '4' ? {id} : null;
   }
   if ('mtgoId' in identifier) {
     const {mtgoId} = identifier;

@@ -1,12 +1,11 @@
 import {ensure, inChunks} from '../shared/collections';
 import {Pacer, stopIfCancelled} from '../shared/pace';
+import {CARDS_PER_BATCH} from './batchLookup';
 import type {Card} from './card';
 import {type CardQuery, inquire, type Inquiry, type Match, type Question} from './cardQuery';
 import type {BatchOptions, CardIdentifier, CardSource} from './cardSource';
 import {SetDirectory} from './setDirectory';
 
-/** The most that Scryfall takes in one request. */
-const BATCH = 75;
 /** Each search for a card's printings is a slow request of its own. */
 const MAX_SEARCHES = 60;
 
@@ -116,7 +115,7 @@ class Resolver {
       this.options.onProgress?.(this.asked, total);
       await this.pacer.rest();
     };
-    for (const batch of inChunks(questions.filter(isIdentifier), BATCH)) {
+    for (const batch of inChunks(questions.filter(isIdentifier), CARDS_PER_BATCH)) {
       const cards = await this.source.lookUp(batch, this.lookup);
       await record(
         batch,

@@ -7,12 +7,12 @@ import {
   CARDS_PER_BATCH,
   identifierKey,
   isSetCode,
-  isUuid,
   matchBatch,
 } from './batchLookup';
 import type {Card} from './card';
 import {isFresh} from './cardCache';
 import {CardCatalog} from './cardCatalog';
+import {SCRYFALL_ID} from './cardQuery';
 import type {
   BatchOptions,
   CardFinder,
@@ -30,8 +30,6 @@ import {RequestQueue} from './requestQueue';
 import {SavedList} from './savedList';
 import {isMiss, type Miss, ScryfallHttp, type ScryfallRequest} from './scryfallHttp';
 import {idChangeOf, type RawList, type RawMigration, type RawSet, setOf} from './scryfallLists';
-
-export const SCRYFALL_URL = 'https://api.scryfall.com';
 
 const SLOW_PATHS = ['/cards/search', '/cards/named', '/cards/collection'];
 const REMEMBERED_CARDS = 5_000;
@@ -184,7 +182,7 @@ export class ScryfallGateway implements CardSource, CardFinder {
 
   /** An id of a kind that a batch would refuse is asked for by itself. */
   private async alone(identifier: CardIdentifier, options: LookupOptions) {
-    if (!('scryfallId' in identifier) || !isUuid(identifier.scryfallId)) return null;
+    if (!('scryfallId' in identifier) || !SCRYFALL_ID.test(identifier.scryfallId)) return null;
     const path = `/cards/${identifier.scryfallId.toLowerCase()}`;
     return this.ask(identifierKey(identifier), {path}, cardOf, options);
   }

@@ -5,7 +5,7 @@ import {groupBy} from '../shared/collections';
 import {Refusal} from '../shared/refusal';
 import type {Transaction} from '../store/transaction';
 import {putTrade, requireOpenTrade} from './edits';
-import type {TradeItem} from './trade';
+import {itemName, type TradeItem} from './trade';
 
 const stockKey = (copies: TradeItem | Stack) =>
   `${refKey(copies)}\0${copies.finish}${copies.condition}`;
@@ -44,8 +44,9 @@ export function planGiving(items: readonly TradeItem[], stacks: readonly Stack[]
 export function completeTrade(tx: Transaction, stacks: StackIndex, tradeId: string) {
   const trade = requireOpenTrade(tx, tradeId);
   const {taken, short} = planGiving(trade.items, stacks.all());
-  for (const [{name, qty, condition}, missing] of short) {
-    const details = {name, condition, needed: qty, owned: qty - missing};
+  for (const [item, missing] of short) {
+    const name = itemName(item);
+    const details = {name, condition: item.condition, needed: item.qty, owned: item.qty - missing};
     throw new Refusal('stockShort', `The collection is short of ${name}.`, details);
   }
   for (const [stack, count] of taken) takeCopies(tx, stack, count);

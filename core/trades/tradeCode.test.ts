@@ -4,7 +4,7 @@ import {CONDITIONS} from '../collection/entry';
 import {scoreCode} from '../play/pod';
 import {Refusal} from '../shared/refusal';
 import {SIDES} from './trade';
-import {PAGE_LENGTHS, pagesRead, receivedItems, tradeCodes, withPage} from './tradeCode';
+import {pagesRead, receivedItems, tradeCodes, withPage} from './tradeCode';
 
 fc.configureGlobal({seed: 11, numRuns: 100});
 
@@ -35,28 +35,24 @@ const refusalOf = codes => {
 test('any trade arrives whole with its sides swapped, in any order and with repeats', () => {
   const trades = fc.array(itemArbitrary, {minLength: 1, maxLength: 80, size: 'max'});
   fc.assert(
-    fc.property(
-      trades,
-      fc.constantFrom(...Object.values(PAGE_LENGTHS)),
-      fc.nat(),
-      (items, pageLength, start) => {
-        const codes = tradeCodes(items, pageLength);
-        const scanned = [...codes.slice(start % codes.length), ...codes].reverse();
-        expect(read(scanned)).toEqual(
-          items.map(item => ({
-            ...item,
-            scryfallId: null,
-            unitValue: null,
-            side: item.side === 'give' ? 'get' : 'give',
-          })),
-        );
-      },
-    ),
+    fc.property(trades, fc.boolean(), fc.nat(), (items, withNames, start) => {
+      const codes = tradeCodes(items, {withNames});
+      const scanned = [...codes.slice(start % codes.length), ...codes].reverse();
+      expect(read(scanned)).toEqual(
+        items.map(item => ({
+          ...item,
+          name: withNames || !item.setCode || !item.collectorNumber ? item.name : '',
+          scryfallId: null,
+          unitValue: null,
+          side: item.side === 'give' ? 'get' : 'give',
+        })),
+      );
+    }),
   );
 });
 
 test('a code that is cut short or has a changed character is refused', () => {
-  const [code] = tradeCodes(ITEMS.slice(0, 5), PAGE_LENGTHS.fewest);
+  const [code] = tradeCodes(ITEMS.slice(0, 5), {withNames: true});
   const places = fc.integer({min: 'DKB1:'.length, max: code.length - 1});
   fc.assert(
     fc.property(places, fc.constantFrom(...'AZ27:/x'), (at, character) => {
@@ -70,8 +66,8 @@ test('a code that is cut short or has a changed character is refused', () => {
 });
 
 test('each kind of wrong code has its own refusal', () => {
-  const [code] = tradeCodes(ITEMS.slice(0, 1), PAGE_LENGTHS.fewest);
-  const codesFor = items => tradeCodes(items, PAGE_LENGTHS.fewest);
+  const [code] = tradeCodes(ITEMS.slice(0, 1), {withNames: true});
+  const codesFor = items => tradeCodes(items, {withNames: true});
   expect(refusalOf(['https://example.com/menu'])).toBe('foreignCode');
   expect(refusalOf([code.replace('DKB1', 'DKB2')])).toBe('newerCode');
   expect(refusalOf([scoreCode({crispi: 5, name: 'Elves'})])).toBe('notTradeCode');
@@ -82,7 +78,7 @@ test('each kind of wrong code has its own refusal', () => {
 });
 
 test('pages of two trades are never mixed', () => {
-  const [first] = tradeCodes(ITEMS, PAGE_LENGTHS.simple);
-  const [, second] = tradeCodes([...ITEMS].reverse(), PAGE_LENGTHS.simple);
+  const [first] = tradeCodes(ITEMS, {withNames: true});
+  const [, second] = tradeCodes([...ITEMS].reverse(), {withNames: true});
   expect(pagesRead(withPage(withPage(undefined, first), second))).toBe(1);
 });

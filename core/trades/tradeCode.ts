@@ -1,29 +1,26 @@
 import {base32nopad} from '@scure/base';
 import {deflateSync, inflateSync, strFromU8, strToU8} from 'fflate';
 import {z} from 'zod';
+import {FINISHES} from '../cards/card';
+import {CONDITIONS} from '../collection/entry';
 import {damagedCode, readCode, writeCode} from '../shared/appCode';
 import {hashOf} from '../store/bucketTable';
 import {tradeTooLarge} from './edits';
-import {MAX_TRADE_LINES, type TradeItem, tradeItemSchema} from './trade';
+import {MAX_TRADE_LINES, SIDES, type TradeItem, tradeItemSchema} from './trade';
 
-/** Characters of the trade in one code. `fewest` holds about 60 lines; `simple` suits a poor camera. */
-export const PAGE_LENGTHS = {fewest: 1_800, simple: 500};
-
+/** Makes a QR code of version 17 at most. Denser ones often fail from a hand-held camera. */
+const PAGE_LENGTH = 900;
 const MAX_PAGES = 200;
 const MAX_UNPACKED_BYTES = 512 * 1024;
 const PAGE = /^([A-Z\d]{1,7}):([1-9]\d*)\/([1-9]\d*):([A-Z2-7]+)$/;
 
-/** Ids are left out: they would double the code's size, and a set and number say as much. */
-const FIELDS = [
-  'name',
-  'setCode',
-  'collectorNumber',
-  'qty',
-  'side',
-  'finish',
-  'condition',
-  'language',
-] as const;
+/** Each travels as its place in this list, so the order is part of the format. */
+const KINDS = SIDES.flatMap(side =>
+  FINISHES.flatMap(finish => CONDITIONS.map(condition => ({side, finish, condition}))),
+);
+
+/** Ids are left out: they would not fit, and a set and number say as much. */
+const FIELDS = ['name', 'setCode', 'collectorNumber', 'qty', 'language', 'kind'] as const;
 const columnsSchema = z.array(z.array(z.unknown())).length(FIELDS.length);
 
 /** The pages of one trade that have been read so far. */
@@ -35,12 +32,27 @@ export interface Pages {
 
 const checksumOf = (packed: string) => Math.abs(hashOf(packed)).toString(36).toUpperCase();
 
-/** The texts of the QR codes that carry a trade. It travels in columns, which compress best. */
-export function tradeCodes(items: readonly TradeItem[], pageLength: number): string[] {
-  const columns = FIELDS.map(field => items.map(item => item[field]));
+/**
+ * The texts of the QR codes that carry a trade. Names take most of the room, and only a receiver
+ * who is offline needs them.
+ */
+export function tradeCodes(
+  items: readonly TradeItem[],
+  {withNames}: {withNames: boolean},
+): string[] {
+  const rows = items.map(item => ({
+    ...item,
+    name: withNames || !item.setCode || !item.collectorNumber ? item.name : '',
+    kind: KINDS.findIndex(
+      ({side, finish, condition}) =>
+        side === item.side && finish === item.finish && condition === item.condition,
+    ),
+  }));
+  // Columns compress better than rows.
+  const columns = FIELDS.map(field => rows.map(row => row[field]));
   const packed = base32nopad.encode(deflateSync(strToU8(JSON.stringify(columns)), {level: 9}));
   const checksum = checksumOf(packed);
-  const count = Math.ceil(packed.length / pageLength);
+  const count = Math.ceil(packed.length / PAGE_LENGTH);
   const length = Math.ceil(packed.length / count);
   return Array.from({length: count}, (_, at) =>
     writeCode(
@@ -54,7 +66,7 @@ export function tradeCodes(items: readonly TradeItem[], pageLength: number): str
 export function withPage(pages: Pages | undefined, text: string): Pages {
   const [checksum = '', number, total, part = ''] = readCode('TRADE', text, PAGE);
   const count = Number(total);
-  if (count > MAX_PAGES || part.length > PAGE_LENGTHS.fewest) throw tradeTooLarge();
+  if (count > MAX_PAGES || part.length > PAGE_LENGTH) throw tradeTooLarge();
   if (Number(number) > count) throw damagedCode();
   const earlier = pages?.checksum === checksum && pages.count === count ? pages.parts : {};
   return {checksum, count, parts: {...earlier, [Number(number)]: part}};
@@ -82,8 +94,15 @@ export function receivedItems({checksum, parts}: Pages): TradeItem[] {
   const length = Math.max(...columns.map(column => column.length));
   if (length > MAX_TRADE_LINES) throw tradeTooLarge();
   return Array.from({length}, (_, line) => {
-    const fields = Object.fromEntries(FIELDS.map((field, at) => [field, columns[at]?.[line]]));
-    const {data: item} = tradeItemSchema.safeParse({...fields, scryfallId: null, unitValue: null});
+    const {kind, ...row} = Object.fromEntries(
+      FIELDS.map((field, at) => [field, columns[at]?.[line]]),
+    );
+    const {data: item} = tradeItemSchema.safeParse({
+      ...row,
+      ...KINDS[kind as number],
+      scryfallId: null,
+      unitValue: null,
+    });
     if (!item) throw damagedCode();
     return {...item, side: item.side === 'give' ? 'get' : 'give'};
   });

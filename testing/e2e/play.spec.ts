@@ -1,7 +1,8 @@
 import {startDeck} from '@deckbuilder/core/decks/edits';
 import {startGame} from '@deckbuilder/core/play/liveGame';
 import {drawShot} from '../support/cameraClip';
-import {seed} from './support/deviceStore';
+import {openDeck} from './support/decks';
+import {savedStore, seed} from './support/deviceStore';
 import {expect, openTab, test} from './support/fixtures';
 import {checkScreen} from './support/looks';
 
@@ -97,37 +98,42 @@ test('dice and the coin', async ({page}) => {
 
 test('a pod is matched from typed and scanned scores, which follow the game into History', async ({
   page,
+  card,
   openProfile,
   showToCamera,
 }) => {
-  const openPodWith = async (device, name) => {
-    await seed(device, tx => startDeck(tx, {name}));
-    await openTab(device, 'Play');
-    await tap(device, 'Pod matcher');
-    await tap(device, 'Choose a deck');
-    await device.getByRole('button', {name: new RegExp(name)}).click();
-  };
   const rival = await openProfile();
-  await openPodWith(rival, 'Goblins');
+  await openDeck(rival, [
+    [card('Meridian Ring')],
+    [card('Midnight Bargain')],
+    [card('Mistveil Denial')],
+  ]);
+  const score = (await savedStore(rival)).list('decks')[0].crispi;
+  expect(score).toBeGreaterThan(0);
+  await rival.getByRole('radio', {name: 'Power'}).click();
   await tap(rival, 'Show CRISPI code');
   await checkScreen(rival, 'score-code');
   const picture = await rival.getByRole('img', {name: /QR code/}).screenshot();
   await showToCamera(page, await drawShot({pictures: [{picture, width: 0.6}], table: '#ddd'}));
 
-  await openPodWith(page, 'Elves');
-  const type = async score => {
-    await page.getByLabel('Their CRISPI score').fill(score);
+  await seed(page, tx => startDeck(tx, {name: 'Elves'}));
+  await openTab(page, 'Play');
+  await tap(page, 'Pod matcher');
+  await tap(page, 'Choose a deck');
+  await page.getByRole('button', {name: /Elves/}).click();
+  const type = async typed => {
+    await page.getByLabel('Their CRISPI score').fill(typed);
     await tap(page, 'Add');
   };
   await type('12');
   await expect(page.getByText('Type a score from 0 to 10')).toBeVisible();
   await type('2,0');
   await expect(page.getByText(/^Balanced/)).toBeVisible();
-  await tap(page, 'Scan a deck’s code');
-  await expect(page.getByText('Goblins · CRISPI 0.0')).toBeVisible();
   await type('2.1');
   await expect(page.getByText('Spread 2.1')).toBeVisible();
   await expect(page.getByText(/^Unbalanced/)).toBeVisible();
+  await tap(page, 'Scan a deck’s code');
+  await expect(page.getByText(`Test deck · CRISPI ${score.toFixed(1)}`)).toBeVisible();
   await checkScreen(page, 'pod');
 
   await tap(page, 'Start a game with this pod');
@@ -137,7 +143,7 @@ test('a pod is matched from typed and scanned scores, which follow the game into
   await expect(page.getByTestId('past-player')).toContainText([
     'Elves · CRISPI 0.0',
     'CRISPI 2.0',
-    'Goblins',
     'CRISPI 2.1',
+    'Test deck',
   ]);
 });

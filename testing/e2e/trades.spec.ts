@@ -1,8 +1,9 @@
 import {addCopies} from '@deckbuilder/core/collection/edits';
 import {addToTrade, startTrade} from '@deckbuilder/core/trades/edits';
 import QRCode from 'qrcode';
-import {SAMPLE_CARDS} from '../scryfall/sample/sampleCards';
+import {SAMPLE_CARDS, sampleRaw} from '../scryfall/sample/sampleCards';
 import {drawShot} from '../support/cameraClip';
+import {cardPng} from '../support/cardPhoto';
 import {savedStore, seed} from './support/deviceStore';
 import {expect, openTab, test} from './support/fixtures';
 import {checkScreen} from './support/looks';
@@ -132,7 +133,10 @@ test('a 60-line trade scans as one code, with both devices offline', async ({
   await tap(partner, 'Accept');
   await expect(partner.getByLabel('Trading with')).toBeVisible();
   const received = async () => (await savedStore(partner)).list('trades')[0].items;
-  expect((await received()).map(({name}) => name)).toEqual(cards.map(({name}) => name));
+  expect((await received()).map(item => item.collectorNumber)).toEqual(
+    cards.map(each => each.collectorNumber),
+  );
+  await checkScreen(partner, 'trade-unnamed');
 
   await partner.context().setOffline(false);
   await expect
@@ -146,9 +150,9 @@ test('a trade in several codes is put together, and a foreign code between them 
   openProfile,
   showToCamera,
 }) => {
-  await openTradeOf(page, manyCards(card, 24));
+  await openTradeOf(page, manyCards(card, 60));
   await tap(page, 'Share QR');
-  await page.getByRole('switch', {name: /Simpler codes/}).click();
+  await page.getByRole('switch', {name: /Include card names/}).click();
   await expect(page.getByText('Code 1 of 2')).toBeVisible();
   const first = await photoOfCode(page);
   await tap(page, 'Next code');
@@ -161,12 +165,38 @@ test('a trade in several codes is put together, and a foreign code between them 
     partner,
     Buffer.concat([first, foreign, second].flatMap(photo => Array(90).fill(photo))),
   );
+  await partner.context().setOffline(true);
   await startReceiving(partner);
   await expect(partner.getByText('Read 1 of 2 codes')).toBeVisible();
   await expect(partner.getByText('That code was not made by this app.')).toBeVisible();
   expect((await savedStore(partner)).list('trades')).toEqual([]);
+  await expect(lines(partner, 'get').first()).toContainText('Cinder Volley');
   await tap(partner, 'Accept');
   await expect
     .poll(async () => (await savedStore(partner)).list('trades')[0]?.items.length)
-    .toBe(24);
+    .toBe(60);
+});
+
+test('a card is scanned straight into a trade, and a cancelled trade changes no collection', async ({
+  page,
+  showToCamera,
+}) => {
+  await showToCamera(
+    page,
+    await drawShot({pictures: [{picture: await cardPng(sampleRaw('Gilded Phoenix'))}]}),
+  );
+  await openTab(page, 'Trades');
+  await tap(page, 'Add trade');
+  await tap(page, 'Add cards I get');
+  await tap(page, 'Scan cards');
+  await page.getByRole('button', {name: 'Add to trade'}).click({timeout: 60_000});
+  await expect.poll(async () => (await savedStore(page)).list('trades')[0].items).toHaveLength(1);
+
+  await page.reload();
+  await openTab(page, 'Trades');
+  await page.getByRole('button', {name: /Draft/}).click();
+  await expect(lines(page, 'get')).toHaveText([/Gilded Phoenix.*Foil.*\$40\.00/]);
+  await tap(page, 'Cancel');
+  await expect(page.getByText(/^Cancelled on/)).toBeVisible();
+  expect((await savedStore(page)).list('entries')).toEqual([]);
 });

@@ -36,11 +36,8 @@ interface WorkerFixtures {
 export const openTab = (page: Page, name: string) => page.getByRole('tab', {name}).click();
 
 export async function signIn(page: Page) {
-  const button = page.getByRole('button', {name: 'Sign in with Apple'});
-  const home = page.getByRole('tab', {name: 'Collection'});
-  await expect(button.or(home)).toBeVisible();
-  if (await button.isVisible()) await button.click();
-  await expect(home).toBeVisible();
+  await page.getByRole('button', {name: 'Sign in with Apple'}).click();
+  await expect(page.getByRole('tab', {name: 'Collection'})).toBeVisible();
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({

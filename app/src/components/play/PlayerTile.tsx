@@ -21,8 +21,8 @@ interface Props {
   playerCount: number;
   /** Turned to face a player across the table. */
   isFar: boolean;
-  /** Has the screen's whole width. */
-  isWide: boolean;
+  /** Has the screen's whole width and at least half of its height. */
+  isLarge: boolean;
   onOpenCounters(seat: number): void;
 }
 
@@ -40,7 +40,7 @@ export const PlayerTile = memo(function Tile({
   seat,
   playerCount,
   isFar,
-  isWide,
+  isLarge,
   onOpenCounters,
 }: Props) {
   const {t} = useTranslation();
@@ -51,12 +51,12 @@ export const PlayerTile = memo(function Tile({
   const [settledLife] = useDebounce(life, CHANGE_SHOWN_MS);
   const change = life - settledLife;
   const out = isOut(player, playerCount);
-  const fontSize = (isWide ? 96 : 54) * Math.min(1, 2 / String(life).length);
+  const fontSize = (isLarge ? 96 : 54) * Math.min(1, 2 / String(life).length);
 
   const lifeButton = (sign: 1 | -1) => (
     <IconButton
       icon={sign > 0 ? 'plus' : 'minus'}
-      size={isWide ? 36 : 26}
+      size={isLarge ? 36 : 26}
       color={palette[sign > 0 ? 'money' : 'danger']}
       label={t(sign > 0 ? 'play.life.gain' : 'play.life.lose', {name})}
       accessibilityHint={t('play.life.holdHint')}
@@ -72,13 +72,6 @@ export const PlayerTile = memo(function Tile({
       <Row grow gap={0} style={styles.lifeRow}>
         {lifeButton(-1)}
         <View style={styles.middle}>
-          <AppText
-            aria-hidden
-            variant="label"
-            tone={change < 0 ? 'danger' : 'money'}
-            style={styles.change}>
-            {change === 0 ? '' : `${change > 0 ? '+' : ''}${change}`}
-          </AppText>
           <AppText
             testID="life"
             aria-live="polite"
@@ -97,6 +90,9 @@ export const PlayerTile = memo(function Tile({
         <AppText variant="label" numberOfLines={1} style={styles.name}>
           {name}
         </AppText>
+        {change !== 0 && (
+          <Tag tone={change < 0 ? 'danger' : 'money'} label={`${change > 0 ? '+' : ''}${change}`} />
+        )}
         {out ? (
           <Tag tone="danger" label={t('play.life.out')} />
         ) : (
@@ -125,7 +121,6 @@ const useLook = defineLook(palette => ({
   lifeRow: {alignItems: 'stretch'},
   lifeButton: {width: '27%', borderRadius: 10},
   middle: {flex: 1, alignItems: 'center', justifyContent: 'center'},
-  change: {position: 'absolute', top: 0},
   life: {fontWeight: '800', fontVariant: ['tabular-nums']},
   footer: {flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 8},
   name: {flex: 1},

@@ -1,5 +1,5 @@
 import type {Currency} from '@deckbuilder/core/cards/card';
-import type {TradeItem} from '@deckbuilder/core/trades/trade';
+import {itemName, type TradeItem} from '@deckbuilder/core/trades/trade';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {moneyText} from '../../hooks/useMoney';
@@ -21,7 +21,8 @@ interface Props {
 export function TradeLine({item, currency, missing, onPress}: Props) {
   const {t} = useTranslation();
   const styles = useLook();
-  const {qty, name, finish, condition, language, unitValue} = item;
+  const name = itemName(item);
+  const {qty, finish, condition, language, unitValue} = item;
   const Frame = onPress ? Touchable : View;
   return (
     <Frame testID={`${item.side}-line`} onPress={onPress} style={styles.line}>

@@ -9,6 +9,7 @@ export const play = {
     title: 'New game',
     players: 'Players',
     startingLife: 'Starting life',
+    deck: 'Deck',
     deckOf: 'Deck of {{name}}',
     start: 'Start game',
   },

@@ -49,8 +49,8 @@ export const trades = {
     page: 'Code {{page}} of {{count}}',
     previous: 'Previous code',
     next: 'Next code',
-    simple: 'Simpler codes',
-    simpleHint: 'More codes with larger squares, if the camera struggles.',
+    names: 'Include card names',
+    namesHint: 'Takes {{count}} codes. Useful if the other phone is offline.',
   },
   receive: {
     action: 'Receive',

@@ -12,6 +12,7 @@ import {Figures} from '../../components/decks/Figures';
 import {LandPanel} from '../../components/decks/LandPanel';
 import {ManaPanel} from '../../components/decks/ManaPanel';
 import {WithDeck} from '../../components/decks/WithDeck';
+import {ScoreCodeButton} from '../../components/play/ScoreCodeButton';
 import {DeckNewsNotice} from '../../components/power/DeckNewsNotice';
 import {PowerPanel} from '../../components/power/PowerPanel';
 import {saltText} from '../../components/power/powerText';
@@ -136,6 +137,7 @@ function Editor({
           {view === 'colors' && <ColorsView survey={survey} />}
           {view === 'power' && <CrispiPanel crispi={crispi} />}
           {view === 'power' && <PowerPanel deck={deck} />}
+          {view === 'power' && <ScoreCodeButton deck={deck} />}
         </ScrollView>
       )}
       {isMenuOpen && (

@@ -50,7 +50,7 @@ function Table({game: {players, moves}, onEnded}: {game: LiveGame; onEnded(): vo
                 seat={seat}
                 playerCount={players.length}
                 isFar={at < Math.floor(rows.length / 2)}
-                isWide={row.length === 1}
+                isLarge={row.length === 1 && rows.length <= 2}
                 onOpenCounters={setSheet}
               />
             ))}

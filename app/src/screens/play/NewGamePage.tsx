@@ -13,7 +13,6 @@ import {deckText, seatName} from '../../components/play/seatText';
 import {AppText} from '../../components/shared/AppText';
 import {Button} from '../../components/shared/Button';
 import {Field} from '../../components/shared/Field';
-import {IconButton} from '../../components/shared/IconButton';
 import {Column, Row} from '../../components/shared/Layout';
 import {Page} from '../../components/shared/Page';
 import {Panel} from '../../components/shared/Panel';
@@ -22,14 +21,12 @@ import {Stepper} from '../../components/shared/Stepper';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useSave} from '../../hooks/useStore';
 import type {PageProps} from '../../navigation/pages';
-import {usePalette} from '../../theme/look';
 
 const USUAL_PLAYERS = 4;
 const USUAL_LIFE = 40;
 
 export function NewGamePage({route, navigation}: PageProps<'NewGame'>) {
   const {t} = useTranslation();
-  const palette = usePalette();
   const save = useSave();
   const given = route.params.seats;
   const [count, setCount] = useState(given?.length ?? USUAL_PLAYERS);
@@ -87,10 +84,10 @@ export function NewGamePage({route, navigation}: PageProps<'NewGame'>) {
               />
               {deckText(seat) ? <AppText variant="caption">{deckText(seat)}</AppText> : null}
             </Column>
-            <IconButton
-              icon="cards-variant"
-              color={seat.deckId ? palette.accent : palette.muted}
-              label={t('play.setup.deckOf', {name: seatName(at)})}
+            <Button
+              kind="plain"
+              label={t('play.setup.deck')}
+              aria-label={t('play.setup.deckOf', {name: seatName(at)})}
               onPress={() => setChoosingFor(at)}
             />
           </Row>

@@ -77,7 +77,7 @@ export function BinderPage({route, navigation}: PageProps<'Binder'>) {
         card={card}
         name={stack.name}
         detail={detailText(
-          `${stack.quantity} ×`,
+          t('trades.owned', {count: stack.quantity}),
           printingText(stack),
           stack.condition,
           stack.location,

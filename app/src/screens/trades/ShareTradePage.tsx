@@ -1,4 +1,4 @@
-import {PAGE_LENGTHS, tradeCodes} from '@deckbuilder/core/trades/tradeCode';
+import {tradeCodes} from '@deckbuilder/core/trades/tradeCode';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -16,19 +16,24 @@ import type {PageProps} from '../../navigation/pages';
 export function ShareTradePage({route, navigation}: PageProps<'ShareTrade'>) {
   const {t} = useTranslation();
   const items = useRow('trades', route.params.tradeId)?.items;
-  const [isSimple, setSimple] = useState(false);
+  const [wantsNames, setWantsNames] = useState(false);
   const [turns, setTurns] = useState(0);
-  const codes = useMemo(
-    () => tradeCodes(items ?? [], isSimple ? PAGE_LENGTHS.simple : PAGE_LENGTHS.fewest),
-    [items, isSimple],
+  const [named, bare] = useMemo(
+    () =>
+      [
+        tradeCodes(items ?? [], {withNames: true}),
+        tradeCodes(items ?? [], {withNames: false}),
+      ] as const,
+    [items],
   );
+  const areNamesFree = named.length === bare.length;
+  const codes = wantsNames || areNamesFree ? named : bare;
   const count = codes.length;
   const page = turns % count;
-  const code = codes[page] ?? '';
 
   return (
     <Page footer={<Button grow label={t('common.done')} onPress={() => navigation.goBack()} />}>
-      <QrPicture text={code} label={t('trades.code.label')} />
+      <QrPicture text={codes[page] ?? ''} label={t('trades.code.label')} />
       {count > 1 && (
         <Row style={styles.pager}>
           <IconButton
@@ -51,13 +56,13 @@ export function ShareTradePage({route, navigation}: PageProps<'ShareTrade'>) {
       <AppText tone="muted" centered>
         {t('trades.code.hint')}
       </AppText>
-      {(isSimple || code.length > PAGE_LENGTHS.simple) && (
+      {!areNamesFree && (
         <Panel>
           <Toggle
-            label={t('trades.code.simple')}
-            hint={t('trades.code.simpleHint')}
-            value={isSimple}
-            onChange={setSimple}
+            label={t('trades.code.names')}
+            hint={t('trades.code.namesHint', {count: named.length})}
+            value={wantsNames}
+            onChange={setWantsNames}
           />
         </Panel>
       )}
