@@ -31,10 +31,10 @@ export class CardReader {
     return new CardReader(models as Models);
   }
 
-  /** Null when the picture shows no card. */
-  async readOne(picture: Picture, lexicon: Lexicon): Promise<Reading | null> {
+  /** Null when the picture shows no card. `quick` suits live frames of a card in the guide. */
+  async readOne(picture: Picture, lexicon: Lexicon, {quick = false} = {}): Promise<Reading | null> {
     const lens = this.lensOn(picture);
-    return lens && readOneCard(lens, lexicon);
+    return lens && readOneCard(lens, lexicon, quick);
   }
 
   /** Every readable card of a fan, a spread or a binder page, from top to bottom. */

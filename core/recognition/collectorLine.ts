@@ -1,6 +1,7 @@
 import {SYMBOLS} from './alphabet';
+import type {Box} from './geometry';
 import type {Guess} from './reading';
-import type {Strip} from './strip';
+import {distanceTo, type Strip} from './strip';
 
 /** Printed language codes, and Scryfall's for them. */
 const LANGUAGES = Object.entries({
@@ -57,40 +58,64 @@ const ranked = (costs: [string, number][]): Guess[] =>
 export interface SetLine {
   setCodes: Guess[];
   language: string;
+  box: Box;
+  /** From the start of the box to the first letter of the code and the last of the language. */
+  from: number;
+  to: number;
 }
 
-/** Reads "M21 • EN": a known set code followed by a language. */
-export function parseSetLine(strip: Strip, setCodes: readonly string[]): SetLine | undefined {
-  const letters = [...strip.text.matchAll(/[A-Za-z0-9]/g)].slice(0, 8);
-  const glyphs = letters.map(letter => glyphAt(strip, letter.index));
-  let best = {cost: 6, start: -1, language: ''};
+const WORST_LANGUAGE_FIT = 6;
+const WORST_CODE_FIT = 8;
+/** For a code that the lexicon lacks: it may be a new set, or a misreading. */
+const UNKNOWN_CODE = 4;
+/** Lower-case letters that cannot be mistaken for their capitals. */
+const PLAINLY_SMALL = /[abd-hjkmnqrty]/;
+
+/** Where the code and the language stand among a line's first characters. */
+function findLanguage(characters: string[], glyphs: Glyph[]) {
+  let best;
   for (let start = 0; start <= 2; start++) {
     // The dot or star between the two is sometimes read as a letter.
     for (let at = start + 3; at <= start + 4 && at + 1 < glyphs.length; at++) {
-      const lowerCase = [0, 1, 2]
-        .map(n => start + n)
-        .concat(at, at + 1)
-        .filter(n => /[abd-hjkmnqrty]/.test(letters[n]![0]));
+      const smallLetters = characters
+        .slice(start, at + 2)
+        .filter(character => PLAINLY_SMALL.test(character));
+      const oddness = 0.7 * start + 1.2 * (at - start - 3) + 1.5 * smallLetters.length;
       for (const [code, language] of LANGUAGES) {
         const cost =
+          oddness +
           glyphs[at]![code[0]!]! +
           glyphs[at + 1]![code[1]!]! +
-          0.7 * start +
-          1.2 * (at - start - 3) +
-          1.5 * lowerCase.length +
           (language === 'en' ? 0 : 2);
-        if (cost < best.cost) best = {cost, start, language};
+        if (cost < (best?.cost ?? WORST_LANGUAGE_FIT)) best = {cost, start, end: at + 1, language};
       }
     }
   }
-  if (best.start < 0) return undefined;
-  const [a, b, c] = glyphs.slice(best.start) as [Glyph, Glyph, Glyph];
+  return best;
+}
+
+/** Reads "M21 • EN": a set code followed by a language. */
+export function parseSetLine(strip: Strip, setCodes: readonly string[]): SetLine | undefined {
+  const places = [...strip.text.matchAll(/[A-Za-z0-9]/g)].slice(0, 8).map(match => match.index);
+  const characters = places.map(place => strip.text[place]!);
+  const glyphs = places.map(place => glyphAt(strip, place));
+  const found = findLanguage(characters, glyphs);
+  if (!found) return undefined;
+  const {start, end, language} = found;
+  const [a, b, c] = glyphs.slice(start) as [Glyph, Glyph, Glyph];
   const costs: [string, number][] = [];
   for (const code of setCodes) {
     const cost = a[code[0]!]! + b[code[1]!]! + c[code[2]!]!;
-    if (cost < 8) costs.push([code, cost]);
+    if (cost < WORST_CODE_FIT) costs.push([code, cost]);
   }
-  return costs.length > 0 ? {setCodes: ranked(costs), language: best.language} : undefined;
+  const asRead = characters
+    .slice(start, start + 3)
+    .join('')
+    .toLowerCase();
+  if (found.cost < 1 && !setCodes.includes(asRead)) costs.push([asRead, UNKNOWN_CODE]);
+  if (costs.length === 0) return undefined;
+  const [from, to] = [distanceTo(strip, places[start]!), distanceTo(strip, places[end]!)];
+  return {setCodes: ranked(costs), language, box: strip.box, from, to};
 }
 
 const AS_DIGIT: Record<string, string> = {
@@ -109,8 +134,8 @@ const AS_DIGIT: Record<string, string> = {
 const asDigits = (text: string) => text.replace(/[OoDQIliSBZ]/g, letter => AS_DIGIT[letter]!);
 
 /** The likeliest values of the digits at these places of the text. */
-function numberGuesses(strip: Strip, from: number, count: number): Guess[] {
-  let guesses: Guess[] = [{text: '', confidence: 1}];
+function numberGuesses(strip: Strip, from: number, count: number, trust: number): Guess[] {
+  let guesses: Guess[] = [{text: '', confidence: trust}];
   for (let at = from; at < from + count; at++) {
     const glyph = glyphAt(strip, at);
     const total = DIGITS.reduce((sum, digit) => sum + Math.exp(-glyph[digit]!), 0);
@@ -129,45 +154,38 @@ function numberGuesses(strip: Strip, from: number, count: number): Guess[] {
 
 export interface NumberLine {
   numbers: Guess[];
-  setSize?: number;
+  /** Shaped like nothing else on a card, so it counts even without a set code below it. */
+  isDistinct: boolean;
 }
 
+/** The groups are what precedes the number, and the number. `trust` allows for a lost digit. */
 const NUMBER_FORMS = [
-  /^(.{0,3}?)(\d{3}) ?[/17] ?(\d{3})/, // 141/269 R
-  /^(.{0,3}?)(\d{2,3}) ?\/ ?(\d{2,3})?/,
-  /^(.{0,3}?)(0\d{3})(?!\d)/, // R 0141
-  /^(.{0,3}?)(\d{4})(?!\d)/,
-  /^(\D{0,3}?)(\d{3})(?!\d)/, // 341 R
+  {pattern: /^(.{0,3}?)(\d{3}) ?\/ ?\d{2}/, trust: 1, isDistinct: true}, // 141/269 R
+  {pattern: /^(\W?[CURMLPT] ?)([0-2]\d{3})/, trust: 1, isDistinct: true}, // R 0141
+  {pattern: /^(.{0,2}?)(\d{3})[17]?[0-4]\d{2}(?!\d)/, trust: 0.9, isDistinct: false},
+  {pattern: /^(.{0,3}?)(0\d{3})(?!\d)/, trust: 0.9, isDistinct: false},
+  {pattern: /^(\W?)(\d{3})(?!\d)/, trust: 0.9, isDistinct: false}, // 341 R
+  {pattern: /^(\D{0,3}?)(\d{1,4})(?!\d)/, trust: 0.4, isDistinct: false},
 ];
 
 /** Reads the line above the set code. */
 export function parseNumberLine(strip: Strip): NumberLine | undefined {
   const text = asDigits(strip.text);
-  for (const form of NUMBER_FORMS) {
-    const [, before = '', digits, size] = form.exec(text) ?? [];
+  for (const {pattern, trust, isDistinct} of NUMBER_FORMS) {
+    const [, before = '', digits] = pattern.exec(text) ?? [];
     if (!digits || !/\d/.test(strip.text.slice(before.length, before.length + digits.length)))
       continue;
-    return {
-      numbers: numberGuesses(strip, before.length, digits.length),
-      setSize: size ? Number(size) : undefined,
-    };
+    return {numbers: numberGuesses(strip, before.length, digits.length, trust), isDistinct};
   }
   return undefined;
 }
 
-export interface CopyrightLine extends NumberLine {
-  year?: number;
-}
-
-/** Reads "™ & © 1993-2009 Wizards of the Coast LLC 141/249", the footer of cards before 2015. */
-export function parseCopyrightLine(strip: Strip): CopyrightLine | undefined {
-  const year = [...strip.text.matchAll(/199[3-9]|20[0-4]\d/g)].at(-1)?.[0];
-  const number = /(\d{1,3})\/(\d{2,3})\D{0,2}$/.exec(strip.text);
-  const isNumber = number && Number(number[2]) > 20;
-  if (!year && !isNumber) return undefined;
+/** Reads any part of "™ & © 1993-2009 Wizards of the Coast LLC 141/249". */
+export function parseCopyrightLine(strip: Strip): {numbers: Guess[]; year?: number} {
+  const year = [...strip.text.matchAll(/199[4-9]|20[0-3]\d/g)].at(-1)?.[0];
+  const number = /(\d{1,3})\/\d{2,3}\D{0,2}$/.exec(strip.text);
   return {
-    numbers: isNumber ? numberGuesses(strip, number.index, number[1]!.length) : [],
-    setSize: isNumber ? Number(number[2]) : undefined,
-    year: year && year !== '1993' ? Number(year) : undefined,
+    numbers: number ? numberGuesses(strip, number.index, number[1]!.length, 0.9) : [],
+    year: year ? Number(year) : undefined,
   };
 }

@@ -1,10 +1,7 @@
 import {nameKey} from '../cards/names';
 import {ensure} from '../shared/collections';
 import {similarityOf} from './nameIndex';
-import type {Guess, Reading} from './reading';
-
-/** A guess from here up was plainly legible. */
-export const LEGIBLE = 0.8;
+import {type Guess, LEGIBLE, type Reading} from './reading';
 
 const legible = ([best]: Guess[]) => (best && best.confidence >= LEGIBLE ? best.text : undefined);
 
@@ -53,6 +50,7 @@ export function combineReadings(readings: readonly Reading[]): Reading {
   const latest = readings.at(-1)!;
   if (readings.length === 1) return latest;
   const sure = readings.filter(reading => reading.nameSure);
+  const marks = new Set(readings.flatMap(reading => reading.listMark ?? []));
   const names = pooled((sure.length > 0 ? sure : readings).map(reading => reading.names));
   return {
     names,
@@ -60,7 +58,7 @@ export function combineReadings(readings: readonly Reading[]): Reading {
     title: (sure.at(-1) ?? latest).title,
     setCodes: pooled(readings.map(reading => reading.setCodes)),
     numbers: pooled(readings.map(reading => reading.numbers)),
-    setSize: commonest(readings.map(reading => reading.setSize)),
+    listMark: marks.size === 1 ? [...marks][0] : undefined,
     language: commonest(readings.map(reading => reading.language)),
     year: commonest(readings.map(reading => reading.year)),
     place: latest.place,

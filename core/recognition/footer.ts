@@ -1,54 +1,37 @@
-import {parseCopyrightLine, parseNumberLine, parseSetLine} from './collectorLine';
-import {type Box, facing, moved, offsetFrom, type Pose, skew, startOf, stretchOf} from './geometry';
-import {neighboursOf} from './layout';
-import {CAREFUL, type Lens} from './lens';
+import {
+  type NumberLine,
+  parseCopyrightLine,
+  parseNumberLine,
+  parseSetLine,
+  type SetLine,
+} from './collectorLine';
+import type {Corner} from './corner';
+import {type Box, clamp, facing, moved, offsetFrom, skew, startOf, stretchOf} from './geometry';
+import {CAREFUL, QUICK, type Lens} from './lens';
 import type {Lexicon} from './lexicon';
-import type {Reading} from './reading';
-import type {Title} from './title';
-
-export type Footer = Pick<Reading, 'setCodes' | 'numbers' | 'setSize' | 'language' | 'year'>;
-
-export const NO_FOOTER: Footer = {setCodes: [], numbers: []};
-
-// Distances on a card, as shares of its width.
-const TITLE_TO_TYPE = 0.715;
-const TITLE_TO_FOOTER = 1.225;
-const CODE_LENGTH = 0.23;
-const LINE_PITCH = 0.027;
-
-/** Where the collector lines should start, and the card's width there. */
-interface Corner extends Pose {
-  cardWidth: number;
-}
-
-/** The type line gives the card's scale and, under perspective, the direction of its left edge. */
-function expectedCorner({place, line}: Title, lines: readonly Box[]): Corner {
-  const typeLine = neighboursOf(line, lines)
-    .map(other => startOf(facing(other.line, line.angle)))
-    .map(start => ({start, ...offsetFrom(place, start)}))
-    .filter(
-      ({along, down}) =>
-        down > 0.45 * place.cardWidth && down < place.cardWidth && Math.abs(along) < 0.35 * down,
-    )
-    .sort((a, b) => a.down - b.down)[0];
-  if (!typeLine)
-    return {...place, ...moved(place, -0.03 * place.cardWidth, TITLE_TO_FOOTER * place.cardWidth)};
-  const reach = TITLE_TO_FOOTER / TITLE_TO_TYPE;
-  return {
-    ...moved(place, typeLine.along * reach, typeLine.down * reach),
-    angle: typeLine.start.angle,
-    cardWidth: typeLine.down / TITLE_TO_TYPE,
-  };
-}
+import {hasListMark} from './listMark';
+import {type Footer, type Guess, LEGIBLE, NO_FOOTER} from './reading';
+import type {Strip} from './strip';
 
 /** Where to look, around the corner and in card widths: first just there, then generously. */
 const WINDOWS = [
-  {along: 0.15, down: 0, length: 0.48, height: 0.24, pixels: 256 * 128},
-  {along: 0.3, down: 0, length: 1, height: 0.6, pixels: 480 * 288},
+  {along: 0.13, length: 0.44, height: 0.22, pixels: 256 * 128},
+  {along: 0.36, length: 1.05, height: 0.56, pixels: 480 * 256},
 ];
+// In card widths.
+const LINE_PITCH = 0.027;
+const TALLEST_LINE = 0.07;
+const CODE_LENGTH = 0.19;
+/** In line heights. The recogniser loses small print in longer strips. */
+const COPYRIGHT_STRETCH = 13;
 
-class FooterSearch {
-  footer: Footer = NO_FOOTER;
+/** Repeated digits merge unless a step falls between them. */
+const DIGIT_WIDENING = 1.45;
+
+const confidenceOf = (guesses: Guess[] | undefined) => guesses?.[0]?.confidence ?? 0;
+
+class FooterReader {
+  private year?: number;
 
   constructor(
     private readonly lens: Lens,
@@ -56,91 +39,103 @@ class FooterSearch {
     private readonly corner: Corner,
   ) {}
 
-  async smallLinesIn(window: (typeof WINDOWS)[number]): Promise<Box[]> {
+  /** The small lines in a window, lowest first. */
+  async linesIn({along, length, height, pixels}: (typeof WINDOWS)[number]): Promise<Box[]> {
     const {corner} = this;
-    const width = corner.cardWidth;
-    const middle = moved(corner, window.along * width, window.down * width);
+    const {cardWidth, angle, slant} = corner;
     const region = {
-      ...middle,
-      angle: corner.angle,
-      length: window.length * width,
-      height: window.height * width,
+      ...moved(corner, along * cardWidth, 0),
+      angle,
+      length: length * cardWidth,
+      height: height * cardWidth,
     };
-    const lines = await this.lens.findLines(region, window.pixels);
-    return lines
-      .filter(line => line.length > 1.5 * line.height && line.height < 0.075 * width)
-      .filter(line => Math.abs(skew(corner.angle, line.angle)) < 0.35)
-      .map(line => facing(line, corner.angle))
+    return (await this.lens.findLines(region, pixels))
+      .filter(line => line.length > 1.5 * line.height && line.height < TALLEST_LINE * cardWidth)
+      .filter(line => Math.abs(skew(angle, line.angle)) < 0.35)
+      .map(line => ({...facing(line, angle), slant}))
       .sort((a, b) => offsetFrom(corner, b).down - offsetFrom(corner, a).down);
   }
 
   /** Tries the lowest lines on the left until one is the set code or the number. */
-  async readCodes(lines: Box[]): Promise<boolean> {
+  async codesIn(lines: Box[]): Promise<Footer | 'old frame' | undefined> {
     const {corner} = this;
     const onLeft = lines.filter(
-      line => offsetFrom(corner, startOf(line)).along < 0.2 * corner.cardWidth,
+      line => offsetFrom(corner, startOf(line)).along < 0.25 * corner.cardWidth,
     );
     for (const line of onLeft.slice(0, 3)) {
       const strip = await this.lens.read(this.codeBox(line));
-      const set = parseSetLine(strip, this.lexicon.setCodes);
-      const number = set ? undefined : parseNumberLine(strip);
-      if (!set && !number) continue;
-      if (number && parseCopyrightLine(strip)?.year) continue;
-      const partner = this.partnerOf(line, onLeft, set ? -1 : 1);
-      const [setBox, numberBox] = set ? [line, partner] : [partner, line];
-      const found = {
-        ...(await this.settle(
-          setBox,
-          set,
-          s => parseSetLine(s, this.lexicon.setCodes),
-          p => p.setCodes[0]?.confidence ?? 0,
-        )),
-        ...(await this.settle(
-          numberBox,
-          number,
-          parseNumberLine,
-          p => p.numbers[0]?.confidence ?? 0,
-        )),
-      };
-      this.footer = {...this.footer, ...found};
-      return found.setCodes !== undefined;
+      const set = this.parseSet(strip);
+      if (set)
+        return this.codesFrom(
+          await this.settleSet(line, set),
+          await this.settleNumber(this.partnerOf(line, onLeft, -1)),
+        );
+      this.year ??= parseCopyrightLine(strip).year;
+      if (/199\d|llus|Wiz/.test(strip.text)) return 'old frame';
+      const number = parseNumberLine(strip);
+      if (!number) continue;
+      const setBelow = await this.settleSet(this.partnerOf(line, onLeft, 1));
+      if (setBelow || number.isDistinct)
+        return this.codesFrom(setBelow, await this.settleNumber(line, number));
     }
-    return false;
+    return undefined;
   }
 
-  async readCopyright(lines: Box[]) {
-    const long = lines.filter(line => line.length > 0.3 * this.corner.cardWidth);
+  /** The year stands near the start of the copyright line, and an old card's number at its end. */
+  async copyrightIn(lines: Box[]): Promise<Footer> {
+    const long = lines.filter(
+      line => line.length > Math.max(0.25 * this.corner.cardWidth, 7 * line.height),
+    );
     for (const line of long.slice(0, 2)) {
-      const found = parseCopyrightLine(
-        await this.lens.read(stretchOf(line, 0, line.length + line.height)),
-      );
-      if (!found) continue;
-      this.footer =
-        this.footer.numbers.length > 0
-          ? {...this.footer, year: found.year}
-          : {...this.footer, ...found};
-      return;
+      const read = async (from: number, to: number) =>
+        parseCopyrightLine(await this.lens.read(stretchOf(line, from, to), CAREFUL));
+      const stretch = Math.min(line.length, COPYRIGHT_STRETCH * line.height);
+      const year = (await read(0, stretch)).year ?? this.year;
+      const {numbers} = await read(line.length - 0.6 * stretch, line.length + line.height);
+      if (year || numbers.length > 0) return {setCodes: [], numbers, year};
     }
+    return {...NO_FOOTER, year: this.year};
   }
 
+  private async codesFrom(set?: SetLine, number?: NumberLine): Promise<Footer> {
+    const numbers = number?.numbers ?? [];
+    if (!set) return {setCodes: [], numbers};
+    const listMark = await hasListMark(this.lens, set);
+    return {setCodes: set.setCodes, numbers, language: set.language, listMark};
+  }
+
+  private parseSet = (strip: Strip) => parseSetLine(strip, this.lexicon.setCodes);
+
+  private settleSet = (line: Box, first?: SetLine) =>
+    this.settle(line, first, this.parseSet, set => set?.setCodes);
+
+  private settleNumber = (line: Box, first?: NumberLine) =>
+    this.settle(line, first, parseNumberLine, number => number?.numbers);
+
+  /** Reads a line quickly, and again with care unless that was plainly legible. */
   private async settle<T>(
     line: Box,
-    first: T | undefined,
-    parse: (strip: Awaited<ReturnType<Lens['read']>>) => T | undefined,
-    confidenceOf: (parsed: T) => number,
-  ) {
+    first: T,
+    parse: (strip: Strip) => T,
+    guessesOf: (parsed: T) => Guess[] | undefined,
+  ): Promise<T> {
     const box = this.codeBox(line);
-    const quick = first ?? parse(await this.lens.read(box));
-    if (quick && confidenceOf(quick) > 0.8) return quick;
-    const careful = parse(await this.lens.read(box, CAREFUL, 1));
-    return careful && (!quick || confidenceOf(careful) > confidenceOf(quick)) ? careful : quick;
+    const tight = stretchOf(
+      box,
+      0,
+      clamp(line.length + 0.6 * line.height, 3.5 * line.height, box.length),
+    );
+    const quick = first ?? parse(await this.lens.read(tight, QUICK, DIGIT_WIDENING));
+    if (confidenceOf(guessesOf(quick)) >= LEGIBLE) return quick;
+    const careful = parse(
+      await this.lens.read(stretchOf(box, -0.3 * box.height, box.length + box.height), CAREFUL),
+    );
+    return confidenceOf(guessesOf(careful)) > confidenceOf(guessesOf(quick)) ? careful : quick;
   }
 
+  /** The start of a line, without the artist's name. */
   private codeBox(line: Box): Box {
-    const length = Math.min(
-      CODE_LENGTH * this.corner.cardWidth,
-      Math.max(line.length + 0.5 * line.height, 0.17 * this.corner.cardWidth),
-    );
+    const length = clamp(CODE_LENGTH * this.corner.cardWidth, 5 * line.height, 8 * line.height);
     return stretchOf(line, -0.3 * line.height, length);
   }
 
@@ -157,19 +152,17 @@ class FooterSearch {
   }
 }
 
-/** Finds and reads the small print at the foot of the card that a title belongs to. */
-export async function readFooter(
-  lens: Lens,
-  lexicon: Lexicon,
-  title: Title,
-  lines: readonly Box[],
-): Promise<Footer> {
-  const search = new FooterSearch(lens, lexicon, expectedCorner(title, lines));
-  let small: Box[] = [];
+/** Finds and reads the small print at the foot of a card. */
+export async function readFooter(lens: Lens, lexicon: Lexicon, corner: Corner): Promise<Footer> {
+  if (!lens.shows(moved(corner, 0.1 * corner.cardWidth, -0.2 * corner.cardWidth))) return NO_FOOTER;
+  const reader = new FooterReader(lens, lexicon, corner);
+  let lines: Box[] = [];
+  let codes: Footer | 'old frame' | undefined;
   for (const window of WINDOWS) {
-    small = await search.smallLinesIn(window);
-    if (await search.readCodes(small)) return search.footer;
+    lines = await reader.linesIn(window);
+    if (codes !== 'old frame') codes = (await reader.codesIn(lines)) ?? codes;
+    if (typeof codes === 'object' && codes.language) return codes;
   }
-  await search.readCopyright(small);
-  return search.footer;
+  const copyright = await reader.copyrightIn(lines);
+  return typeof codes === 'object' ? {...codes, year: copyright.year} : copyright;
 }

@@ -12,6 +12,8 @@ export interface Pose extends Point {
 export interface Box extends Pose {
   length: number;
   height: number;
+  /** How far perspective leans the upright strokes, clockwise. */
+  slant?: number;
 }
 
 /** The point that lies `along` the reading direction and `down` across it. */
@@ -64,6 +66,11 @@ export function boxAround(lines: readonly Box[], angle: number): Box {
   const [top, bottom] = [Math.min(...downs), Math.max(...downs)];
   const middle = moved(origin, (left + right) / 2, (top + bottom) / 2);
   return {...middle, angle, length: right - left, height: bottom - top};
+}
+
+export function holds(box: Box, point: Point): boolean {
+  const {along, down} = offsetFrom(box, point);
+  return Math.abs(along) < box.length / 2 && Math.abs(down) < box.height / 2;
 }
 
 export const clamp = (value: number, least: number, most: number) =>

@@ -6,7 +6,7 @@ const PARALLEL = 0.3;
 const MOST_LINES = 40;
 
 /** Long enough for its direction to be trusted; mana symbols and specks of art are not. */
-export const isLine = (box: Box) => box.length > 2.2 * box.height;
+const isLine = (box: Box) => box.length > 2.2 * box.height;
 
 export interface Neighbour {
   line: Box;
@@ -30,6 +30,15 @@ export function neighboursOf(line: Box, lines: readonly Box[]): Neighbour[] {
   }
   return neighbours;
 }
+
+/** Rules text has another line right above or below it; titles, even in a tight fan, do not. */
+export const isInParagraph = (line: Box, lines: readonly Box[]) =>
+  neighboursOf(line, lines).some(
+    other =>
+      Math.abs(other.drop) < 1.4 &&
+      other.indent < line.length / line.height &&
+      other.line.length > 4 * line.height,
+  );
 
 /** A title has nothing above it, the picture below it, and then lines that start where it does. */
 function titleLikeness(line: Box, lines: readonly Box[]): number {

@@ -1,4 +1,6 @@
-import {type Box, clamp, moved} from './geometry';
+import {EDGE_SPAN, edgesFrom, sidesOf} from './edges';
+import {type Box, clamp, moved, type Point} from './geometry';
+import {distinctOutlines, type Outline, outlinesAmong} from './outlines';
 import type {Picture} from './reading';
 import type {Model, ModelName, Tensor} from './runtime';
 import {decodeStrip, type Strip} from './strip';
@@ -31,6 +33,20 @@ function ramp(count: number, x: number, y: number, stepX: number, stepY: number)
   return values;
 }
 
+/** `count` × `count` overlapping parts of a region, each `share` of its size, from the middle outwards. */
+export function tilesOf(region: Box, share: number, count: number): Box[] {
+  const offsets = Array.from({length: count}, (_, at) => (at / (count - 1) - 0.5) * (1 - share));
+  return offsets
+    .flatMap(down => offsets.map(along => ({along, down})))
+    .sort((a, b) => Math.hypot(a.along, a.down) - Math.hypot(b.along, b.down))
+    .map(({along, down}) => ({
+      ...moved(region, along * region.length, down * region.height),
+      angle: region.angle,
+      length: share * region.length,
+      height: share * region.height,
+    }));
+}
+
 /** Points the text model at parts of one picture. All boxes are in the picture's pixels. */
 export class Lens {
   readonly whole: Box;
@@ -48,6 +64,8 @@ export class Lens {
     };
     this.whole = {x: width / 2, y: height / 2, angle: 0, length: width, height};
   }
+
+  shows = ({x, y}: Point) => x >= 0 && y >= 0 && x < this.picture.width && y < this.picture.height;
 
   /** The lines of text in a region, looked at with about `pixels` pixels. */
   async findLines(region: Box, pixels: number): Promise<Box[]> {
@@ -70,17 +88,39 @@ export class Lens {
   }
 
   /** `widen` stretches the letters, which gives narrow ones a step each. */
-  async read(box: Box, height = QUICK, widen = 1.15): Promise<Strip> {
+  async read(box: Box, height = QUICK, widen = 1.2): Promise<Strip> {
     const aspect = clamp((widen * box.length) / box.height, 1, LONGEST_STRIP);
     const x = await this.sample(box, onGrid(aspect * height, STRIP_GRID), height);
     const {best, costs} = await this.models.recognizer.run({x});
     return decodeStrip(box, best!.data as Int32Array, costs!.data as Float32Array);
   }
 
-  private async sample(box: Box, width: number, height: number): Promise<Tensor> {
+  /** The outlines that may be a card's, the best first. */
+  async findOutlines(region: Box, limit: number): Promise<Outline[]> {
+    const scale = Math.hypot(region.length, region.height) / (EDGE_SPAN - 8);
+    const [width, height] = [Math.ceil(region.length / scale), Math.ceil(region.height / scale)];
+    const x = await this.sample(
+      {...region, length: width * scale, height: height * scale},
+      width,
+      height,
+    );
+    const found = await this.models.edges.run({x});
+    const [angles, distances, support] = [found.angles, found.distances, found.support].map(
+      tensor => tensor!.data as Float32Array,
+    );
+    const edges = [...edgesFrom(angles!, distances!, support!), ...sidesOf(width, height)];
+    return distinctOutlines(outlinesAmong(edges), limit).map(outline => ({
+      ...outline,
+      corners: outline.corners.map(corner => moved(region, corner.x * scale, corner.y * scale)),
+    }));
+  }
+
+  /** The brightness in a box, row by row, around 0. */
+  async patch(box: Box, width: number, height: number): Promise<Float32Array> {
     const {picture} = this;
     const [cos, sin] = [Math.cos(box.angle), Math.sin(box.angle)];
     const [along, down] = [box.length / width, box.height / height];
+    const rowStep = moved({x: 0, y: 0, angle: box.angle}, -Math.tan(box.slant ?? 0) * down, down);
     const {patch} = await this.models.sampler.run({
       pixels: this.pixels,
       size: floats([picture.width, picture.height], [2, 1, 1]),
@@ -89,8 +129,12 @@ export class Lens {
         data: ramp(width, box.x - 0.5, box.y - 0.5, cos * along, sin * along),
         dims: [2, 1, width],
       },
-      rows: {data: ramp(height, 0, 0, -sin * down, cos * down), dims: [2, height, 1]},
+      rows: {data: ramp(height, 0, 0, rowStep.x, rowStep.y), dims: [2, height, 1]},
     });
-    return {data: patch!.data, dims: [1, 1, height, width]};
+    return patch!.data as Float32Array;
+  }
+
+  private async sample(box: Box, width: number, height: number): Promise<Tensor> {
+    return {data: await this.patch(box, width, height), dims: [1, 1, height, width]};
   }
 }

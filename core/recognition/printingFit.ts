@@ -44,6 +44,8 @@ function yearSupport(year: number | undefined, card: Card): number {
   return delay === 0 ? 1 : delay === 1 ? 0.3 : 0.03;
 }
 
+const listChance = ({listMark}: Reading) => (listMark === undefined ? 0.1 : listMark ? 20 : 0.001);
+
 /** The relative likelihood that a reading of this card's name was made from this printing. */
 export function printingFit(reading: Reading, card: Card, setLock?: string): number {
   const print = printOn(card);
@@ -52,8 +54,10 @@ export function printingFit(reading: Reading, card: Card, setLock?: string): num
   return (
     (hasCode && !printsCode ? 0.002 : support(reading.setCodes, print.setCode)) *
     support(reading.numbers, print.number) *
-    (card.setCode === THE_LIST ? 0.5 : yearSupport(reading.year, card)) *
-    (print.borrowed ? 0.02 : 1) *
+    (card.setCode === THE_LIST
+      ? 0.1 ** Number(reading.year !== undefined)
+      : yearSupport(reading.year, card)) *
+    (card.setCode === THE_LIST ? listChance(reading) : print.borrowed ? 0.015 : 1) *
     (card.setCode === setLock ? 200 : 1)
   );
 }

@@ -28,22 +28,36 @@ export interface NameGuess extends Guess {
   name: string;
 }
 
+/** A guess from this confidence up was plainly legible. */
+export const LEGIBLE = 0.8;
+
+/** The small print at the foot of a card. */
+export interface Footer {
+  /** Lower case, best first. */
+  setCodes: Guess[];
+  /** Without leading zeros, best first. */
+  numbers: Guess[];
+  /** Scryfall's code for the printed language. */
+  language?: string;
+  /** The last year of the copyright line. Read only when there is no set code. */
+  year?: number;
+  /** Whether The List's symbol stands beside the set code. Absent when that could not be seen. */
+  listMark?: boolean;
+}
+
+export const NO_FOOTER: Footer = {setCodes: [], numbers: []};
+
+export const hasCodes = ({setCodes, numbers}: Footer) => setCodes.length > 0 && numbers.length > 0;
+
+export const isBlank = ({setCodes, numbers, year}: Footer) =>
+  setCodes.length + numbers.length === 0 && !year;
+
 /** What a picture says about one card. Plain JSON, so it can wait in the tray for the network. */
-export interface Reading {
-  /** Best first. Empty when only the collector line was legible, as on a non-English card. */
+export interface Reading extends Footer {
+  /** Best first. Empty when the title is in another language or newer than the lexicon. */
   names: NameGuess[];
   nameSure: boolean;
   /** The title as read, before any correction. */
   title: string;
-  /** Lower case, best first, and only codes of known sets. */
-  setCodes: Guess[];
-  /** Without leading zeros, best first. */
-  numbers: Guess[];
-  /** The printed size of the set: 269 in "141/269". */
-  setSize?: number;
-  /** Scryfall's code for the printed language. */
-  language?: string;
-  /** The last year of the copyright line. */
-  year?: number;
   place: TitlePlace;
 }

@@ -1,5 +1,5 @@
 /** `npm run model` writes each of these to app/assets/models/NAME.onnx. */
-export const MODEL_NAMES = ['sampler', 'detector', 'recognizer'] as const;
+export const MODEL_NAMES = ['sampler', 'edges', 'detector', 'recognizer'] as const;
 export type ModelName = (typeof MODEL_NAMES)[number];
 
 export interface Tensor {

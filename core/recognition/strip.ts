@@ -1,5 +1,5 @@
 import {CHARACTERS, SYMBOLS} from './alphabet';
-import type {Box} from './geometry';
+import {type Box, stretchOf} from './geometry';
 
 /** One line of text as the recogniser saw it, in steps from left to right. */
 export interface Strip {
@@ -27,6 +27,24 @@ export const stepCount = (strip: Strip) => strip.costs.length / SYMBOLS.length;
 /** How far from the strip's start a character of its text lies. */
 export const distanceTo = (strip: Strip, character: number) =>
   ((strip.steps[character]! + 0.5) / stepCount(strip)) * strip.box.length;
+
+/** The strip without what follows its first wide gap, such as the mana cost after a title. */
+export function firstPhrase(strip: Strip): Strip {
+  const {box, text, steps, costs} = strip;
+  const stepLength = box.length / stepCount(strip);
+  const marks = steps.filter((_, at) => text[at] !== ' ');
+  const last = marks.find(
+    (step, at) => at >= 2 && ((marks[at + 1] ?? 0) - step) * stepLength > 1.5 * box.height,
+  );
+  if (last === undefined) return strip;
+  const kept = steps.filter(step => step <= last);
+  return {
+    box: stretchOf(box, 0, (last + 3) * stepLength),
+    text: text.slice(0, kept.length),
+    steps: kept,
+    costs: costs.subarray(0, (last + 3) * SYMBOLS.length),
+  };
+}
 
 /** The price of skipping a step before or after the name: a set symbol, a mana cost, a border. */
 const STRAY_LETTER = 3;

@@ -1,10 +1,9 @@
-import {nameKey} from '../cards/names';
 import {sumOf} from '../shared/collections';
 import {type Box, moved, stretchOf} from './geometry';
 import {CAREFUL, type Lens} from './lens';
 import type {NameIndex, NameMatch} from './nameIndex';
-import type {NameGuess, TitlePlace} from './reading';
-import {distanceTo, spellingCosts, type Strip} from './strip';
+import type {Footer, NameGuess, Reading, TitlePlace} from './reading';
+import {distanceTo, firstPhrase, spellingCosts, type Strip} from './strip';
 
 export interface Title {
   text: string;
@@ -27,7 +26,7 @@ const CLEAR_LEAD = 4;
 const LEAST_EVIDENCE = -4;
 /** As shares of the card's width. */
 const LETTER_WIDTH = 0.026;
-export const TITLE_HEIGHT = 0.066;
+const TITLE_HEIGHT = 0.066;
 
 function placeOf(line: Box, strip: Strip): TitlePlace {
   const {text, box} = strip;
@@ -59,8 +58,9 @@ function judge(line: Box, strips: Strip[], index: NameIndex): Title {
       const costs = pricers.map(costOf => costOf(match.key));
       // A good reading is not undone by a poor one, which more often means a badly placed strip.
       const cost = (Math.min(...costs) + sumOf(costs, Number) / costs.length) / 2;
-      const evidence = TOLERANCE_PER_LETTER * match.key.length - CHANCE_FIT - cost;
-      return {...match, cost, evidence, strip: strips[costs.indexOf(Math.min(...costs))]!};
+      const letters = match.key.replace(/_/g, '').length;
+      const evidence = TOLERANCE_PER_LETTER * letters - CHANCE_FIT - cost;
+      return {...match, cost, letters, evidence, strip: strips[costs.indexOf(Math.min(...costs))]!};
     })
     .filter(fit => fit.evidence > LEAST_EVIDENCE)
     .sort((a, b) => a.cost - b.cost);
@@ -80,19 +80,47 @@ function judge(line: Box, strips: Strip[], index: NameIndex): Title {
     evidence: best.evidence,
     clear:
       best.evidence > 0 &&
-      best.cost <= CLEAR_COST_PER_LETTER * best.key.length &&
+      best.cost <= CLEAR_COST_PER_LETTER * best.letters &&
       (second?.cost ?? Infinity) - best.cost >= CLEAR_LEAD,
   };
+}
+
+/** Worth offering unasked. A short name needs a closer fit, since stray text often spells one. */
+export const isPlausible = ({clear, evidence, text}: Title) =>
+  clear || evidence > (text.length >= 12 ? 0 : 3);
+
+export function readingOf({names, text, place}: Title, nameSure: boolean, footer: Footer): Reading {
+  return {names, nameSure, title: text, place, ...footer};
 }
 
 /** The detector often clips a first or last letter, so strips reach past the line's ends. */
 const withMargins = (line: Box, before: number, after: number) =>
   stretchOf(line, -before * line.height, line.length + after * line.height);
 
+/** Reads on when the text runs up to the strip's end: "Dead" may be "Dead Reveler". */
+async function readToEnd(lens: Lens, line: Box): Promise<Strip> {
+  const strip = await lens.read(withMargins(line, 0.5, 0.8));
+  const phrase = firstPhrase(strip);
+  const isCut =
+    phrase === strip &&
+    strip.box.length - distanceTo(strip, strip.text.length - 1) < 0.55 * line.height;
+  return isCut && line.length < 14 * line.height
+    ? firstPhrase(await lens.read(withMargins(line, 0.5, 4)))
+    : phrase;
+}
+
 /** Reads a line as a title, and takes a second, closer look at a near miss. */
-export async function readTitle(lens: Lens, line: Box, index: NameIndex): Promise<Title> {
-  const quick = await lens.read(withMargins(line, 0.4, 0.7));
+export async function readTitle(
+  lens: Lens,
+  line: Box,
+  index: NameIndex,
+  isWorthEffort = false,
+): Promise<Title> {
+  const quick = await readToEnd(lens, line);
   const title = judge(line, [quick], index);
-  if (title.clear || title.names.length === 0 || nameKey(quick.text).length < 3) return title;
-  return judge(line, [quick, await lens.read(withMargins(line, 1, 2), CAREFUL, 1)], index);
+  if (title.clear || (title.names.length === 0 && !isWorthEffort)) return title;
+  const isBlurred = title.names.length === 0;
+  const text = isBlurred ? line : stretchOf(quick.box, 0, distanceTo(quick, quick.text.length - 1));
+  const careful = firstPhrase(await lens.read(withMargins(text, 0.6, 1), CAREFUL, 1.1));
+  return judge(line, [quick, careful], index);
 }

@@ -1,5 +1,5 @@
-import {combineReadings, LEGIBLE, sameCard} from '../recognition/combine';
-import type {Guess, Picture, Reading} from '../recognition/reading';
+import {combineReadings, sameCard} from '../recognition/combine';
+import {type Guess, LEGIBLE, type Picture, type Reading} from '../recognition/reading';
 import type {CameraFrame} from './cameraFrame';
 import {changeInPlace} from './difference';
 import type {Stay} from './frameTracker';

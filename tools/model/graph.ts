@@ -18,6 +18,12 @@ export const ints = (name: string, values: number[]) => ({
 });
 export const float = (name: string, f: number) => ({name, f, type: AttributeType.FLOAT});
 
+export const text = (name: string, value: string) => ({
+  name,
+  s: Buffer.from(value),
+  type: AttributeType.STRING,
+});
+
 const valueInfo = (name: string, elemType: number) => ({name, type: {tensorType: {elemType}}});
 
 /** An ONNX graph under construction. Nodes stay in the order in which they run. */

@@ -2,6 +2,7 @@ import {mkdirSync, readFileSync, renameSync, existsSync, writeFileSync} from 'no
 import {join, resolve} from 'node:path';
 import {MODEL_NAMES, type ModelName} from '@deckbuilder/core/recognition/runtime';
 import {buildDetector} from './detector';
+import {buildEdgeFinder} from './edgeFinder';
 import type {Graph} from './graph';
 import {buildRecognizer} from './recognizer';
 import {buildSampler} from './sampler';
@@ -12,6 +13,7 @@ const asset = (name: string) => readFileSync(join('node_modules/@gutenye/ocr-mod
 
 const BUILDERS: Record<ModelName, () => Graph> = {
   sampler: buildSampler,
+  edges: buildEdgeFinder,
   detector: () => buildDetector(asset('ch_PP-OCRv4_det_infer.onnx')),
   recognizer: () =>
     buildRecognizer(asset('ch_PP-OCRv4_rec_infer.onnx'), asset('ppocr_keys_v1.txt').toString()),

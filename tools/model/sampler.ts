@@ -1,7 +1,7 @@
 import {FLOAT, Graph, INT32, int, UINT8} from './graph';
 
 /** The spread of values that a patch is stretched to. */
-const CONTRAST = 0.55;
+const CONTRAST = 0.45;
 /** Keeps the stretch from turning a blank patch's noise into strokes. In levels of 255. */
 const NOISE_FLOOR = 6;
 
