@@ -12,7 +12,7 @@ const MAX_SALT_ROWS = 100_000;
 const MAX_COMBO_ROWS = 50_000;
 const MAX_LINE_LENGTH = 300;
 
-const nameSchema = z.string().trim().max(300).refine(ratingKey, 'is not a card name');
+const nameSchema = z.string().trim().min(1, 'It has no name.').max(300);
 
 /** Commander Spellbook's bracket tags. `B` marks a combo with a banned card. */
 const tagSchema = z.enum(['R', 'S', 'P', 'O', 'C', 'E', 'B', 'PA']);

@@ -102,7 +102,7 @@ for (const [name, text, cause] of [
   ['word.csv', 'name,salt\n"Two\nlines",1\n\nOrb,high\n', /line 5: the salt of Orb is "high"/],
   ['range.csv', 'name,salt\nOrb,4.5\n', /line 2: .*outside 0 to 4/],
   ['comma.csv', 'name,salt\nOrb,1,5\n', /line 2: more cells than the header/],
-  ['nameless.csv', 'name,salt\n,1\n', /line 2: .*not a card name/],
+  ['nameless.csv', 'name,salt\n,1\n', /line 2: .*It has no name/],
   ['quote.csv', 'name,salt\nLamp,1\n"Orb,1\nRing,2\n', /line 3: Quoted field unterminated/],
   ['headless.csv', 'Orb,1\n', /line 1: no header/],
   ['empty.csv', 'name,salt\n', /holds no salt ratings/],

@@ -129,9 +129,9 @@ test("the operator's ratings are preferred, also once the server is out of reach
   await openTab(page, 'Decks');
   await page.getByRole('button', {name: 'Test deck'}).click();
   await openReasons(page);
-  await expect(page.getByText('1 of these 2 ratings are from a player survey')).toBeVisible();
+  await expect(page.getByText('A player survey rates 1 of these 2 cards')).toBeVisible();
   await expect(page.getByText('Mossback Colossus')).toBeVisible();
   await expect(page.getByText('Cinder Volley')).toBeHidden();
-  await page.getByText('1 of these 2 ratings').scrollIntoViewIfNeeded();
+  await page.getByText('A player survey rates').scrollIntoViewIfNeeded();
   await checkScreen(page, 'power-salt');
 });

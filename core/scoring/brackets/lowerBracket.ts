@@ -3,7 +3,11 @@ import {changeDetails, changeRows} from '../../decks/edits';
 import type {Transaction} from '../../store/transaction';
 import {cardKey} from '../ratings/cardKey';
 import {ratingKey} from '../ratings/ratings';
+import type {Intent} from './bracket';
 import type {CutTarget} from './cuts';
+
+export const intentFor = (target: CutTarget, intent: Intent): Intent =>
+  target === 1 || intent === 'casual' ? 'casual' : 'normal';
 
 /** Moves every copy of the cut cards to the maybe section, and sets the intent that `target` needs. */
 export function lowerBracket(
@@ -13,8 +17,8 @@ export function lowerBracket(
   cuts: readonly Card[],
 ) {
   const keys = new Set(cuts.map(cardKey));
-  changeRows(tx, deckId, rows =>
+  const {intent} = changeRows(tx, deckId, rows =>
     rows.map(row => (keys.has(ratingKey(row.name)) ? {...row, section: 'maybe'} : row)),
   );
-  changeDetails(tx, deckId, {intent: target === 1 ? 'casual' : 'normal'});
+  changeDetails(tx, deckId, {intent: intentFor(target, intent)});
 }

@@ -1,6 +1,6 @@
 import type {Card} from '@deckbuilder/core/cards/card';
 import {type CutTarget, fewestCuts} from '@deckbuilder/core/scoring/brackets/cuts';
-import {lowerBracket} from '@deckbuilder/core/scoring/brackets/lowerBracket';
+import {intentFor, lowerBracket} from '@deckbuilder/core/scoring/brackets/lowerBracket';
 import {scoreDeck} from '@deckbuilder/core/scoring/scoreDeck';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -65,7 +65,7 @@ function CutList({deck, lines, ratings, score, target, onApplied}: ListProps) {
     lines.some(line => line.isCommander && line.card.name === card.name);
   const after = scoreDeck(
     lines.filter(line => !isCut(line.card)),
-    {intent: target === 1 ? 'casual' : 'normal', ratings},
+    {intent: intentFor(target, deck.intent), ratings},
   );
   const power = after.playsLikeReasons.find(
     reason => reason.kind === 'power' && reason.bracket > target,

@@ -1,19 +1,12 @@
 import {StyleSheet} from 'react-native';
-import {Column, Row} from '../shared/Layout';
-import {AppText} from '../shared/AppText';
+import {Figure, type FigureProps} from '../shared/Figure';
+import {Row} from '../shared/Layout';
 
-export function ScoreFigures({figures}: {figures: {label: string; value: string | number}[]}) {
+export function ScoreFigures({figures}: {figures: FigureProps[]}) {
   return (
     <Row style={styles.row}>
-      {figures.map(({label, value}) => (
-        <Column key={label} grow gap={0} accessible role="group" aria-label={`${label} ${value}`}>
-          <AppText variant="figure" centered>
-            {value}
-          </AppText>
-          <AppText variant="caption" centered>
-            {label}
-          </AppText>
-        </Column>
+      {figures.map(figure => (
+        <Figure key={figure.label} grow {...figure} />
       ))}
     </Row>
   );

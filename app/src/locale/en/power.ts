@@ -28,7 +28,7 @@ export const power = {
     casual: 'Casual',
     normal: 'Regular',
     cedh: 'cEDH',
-    hint: 'Casual makes a bracket 2 deck a 1. cEDH makes any deck a 5.',
+    hint: 'Casual turns bracket 2 into 1. cEDH sets bracket 5.',
   },
   cuts: {
     title: 'Lower the bracket',
@@ -74,7 +74,7 @@ export const power = {
       estimated:
         'Salt is how much a card annoys, from 0 to 4. These ratings are the app’s estimates.',
       mixed:
-        'Salt is how much a card annoys, from 0 to 4. {{surveyed}} of these {{total}} ratings are from a player survey, and the rest are estimates.',
+        'Salt is how much a card annoys, from 0 to 4. A player survey rates {{surveyed}} of these {{total}} cards, and the rest are estimates.',
       surveyed:
         'Salt is how much a card annoys, from 0 to 4. These ratings are from a player survey.',
     },
