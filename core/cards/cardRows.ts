@@ -40,14 +40,16 @@ export function repointRows(tx: Transaction, store: LocalStore, found: Map<strin
   }
 
   for (const card of found.values()) keepCard(tx, card);
-  for (const entry of store.all('entries').values()) {
-    if (isFound(entry)) tx.put('entries', repointed(entry));
-  }
-  for (const deck of store.all('decks').values()) {
-    if (deck.cards.some(isFound)) changeRows(tx, deck.id, rows => rows.map(repointed));
-  }
-  for (const trade of store.all('trades').values()) {
-    if (refsIn(trade).some(isFound))
-      tx.put('trades', {...trade, items: trade.items.map(repointed)});
-  }
+  tx.asUpkeep(() => {
+    for (const entry of store.all('entries').values()) {
+      if (isFound(entry)) tx.put('entries', repointed(entry));
+    }
+    for (const deck of store.all('decks').values()) {
+      if (deck.cards.some(isFound)) changeRows(tx, deck.id, rows => rows.map(repointed));
+    }
+    for (const trade of store.all('trades').values()) {
+      if (refsIn(trade).some(isFound))
+        tx.put('trades', {...trade, items: trade.items.map(repointed)});
+    }
+  });
 }

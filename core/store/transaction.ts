@@ -26,6 +26,7 @@ export class Transaction implements StoreReader {
   readonly pending = new Map<TableName, Map<string, unknown>>();
   /** The time by the server's clock, as near as this device knows it. */
   readonly now: number;
+  private isUpkeep = false;
 
   constructor(
     private readonly committed: StoreReader,
@@ -68,11 +69,21 @@ export class Transaction implements StoreReader {
     ensure(this.pending, table, () => new Map<string, unknown>()).set(id, row);
   }
 
+  /**
+   * For changes that the user did not make. They are stamped just after the version that they
+   * replace, so they never win over a real edit that has yet to arrive from another device.
+   */
+  asUpkeep(work: () => void) {
+    this.isUpkeep = true;
+    work();
+    this.isUpkeep = false;
+  }
+
   /** An edit is always stamped later than the version that it replaces, whatever the clock says. */
   private enqueue(table: SyncedTable, recordId: string): number {
     const id = outboxId(table, recordId);
     const replaced = this.get(table, recordId) ?? this.get('outbox', id);
-    const updatedAt = Math.max(this.now, (replaced?.updatedAt ?? 0) + 1);
+    const updatedAt = Math.max(this.isUpkeep ? 0 : this.now, (replaced?.updatedAt ?? 0) + 1);
     this.set('outbox', id, {id, updatedAt});
     return updatedAt;
   }

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {MAX_PAGE_CHANGES} from '@deckbuilder/core/api/sync';
+import {refKey} from '@deckbuilder/core/cards/cardRef';
+import {repointRows} from '@deckbuilder/core/cards/cardRows';
 import {undoChanges} from '@deckbuilder/core/store/undo';
 import {and, eq, gt, sql} from 'drizzle-orm';
+import {makeCard} from '../../testing/support/makeCard';
 import {numberedNames, openDevice} from '../../testing/support/syncDevice';
 import {startTestServer} from '../../testing/support/testServer';
 import {records, syncHeads} from './schema';
@@ -68,6 +71,22 @@ test('a deletion beats an older edit, and undoing it brings the record back ever
   await a.store.transact(tx => undoChanges(tx, changes));
   await sync(a, b);
   assert.deepEqual(names(b), ['Card']);
+});
+
+test("a background lookup on a stale copy undoes no other device's edit or deletion", async () => {
+  const {a, b} = await account();
+  const entries = await a.add('Edited', 'Removed', 'Untouched');
+  await sync(a, b);
+  wait(10);
+  await edit(a, entries[0].id, {quantity: 4});
+  await remove(a, entries[1].id);
+  wait(10);
+  const found = new Map(entries.map(entry => [refKey(entry), makeCard(entry.name)]));
+  await b.store.transact(tx => repointRows(tx, b.store, found));
+  await sync(b, a, b);
+  assert.deepEqual(names(b), ['Edited', 'Untouched']);
+  assert.equal(b.store.get('entries', entries[0].id).quantity, 4);
+  assert.ok(a.store.get('entries', entries[2].id).scryfallId);
 });
 
 test('a clock that is a year fast does not win for ever, and a slow one hides nothing', async () => {
