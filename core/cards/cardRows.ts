@@ -10,9 +10,10 @@ import {nearestFinish} from './money';
 
 export const TABLES_WITH_CARDS = ['entries', 'decks', 'trades'] as const;
 
-/** A past trade is a record, so its rows are left as they were. */
+/** A past trade is a record, so only a row that still lacks its name is looked up. */
 export function refsIn(record: Tables[(typeof TABLES_WITH_CARDS)[number]]): readonly CardRef[] {
-  if ('items' in record) return isOpen(record) ? record.items : [];
+  if ('items' in record)
+    return isOpen(record) ? record.items : record.items.filter(item => !item.name);
   return 'cards' in record ? record.cards : [record];
 }
 

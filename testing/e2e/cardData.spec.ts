@@ -1,7 +1,7 @@
 import {refOf} from '@deckbuilder/core/cards/cardRef';
 import {addCopies} from '@deckbuilder/core/collection/edits';
 import {savedStore, seed} from './support/deviceStore';
-import {expect, test} from './support/fixtures';
+import {expect, openTab, test} from './support/fixtures';
 
 test('the page says that its cards are a sample', async ({page}) => {
   await expect(page.getByText('Demo: invented sample cards')).toBeVisible();
@@ -21,4 +21,15 @@ test('missing cards and day-old prices are fetched in the background', async ({p
     return [ring, stale].map(({scryfallId}) => store.get('cards', scryfallId)?.prices.usd.plain);
   };
   await expect.poll(prices).toEqual([200, 120]);
+});
+
+test('a search during a lockout says why it waits, and then answers', async ({page, scryfall}) => {
+  await openTab(page, 'Trades');
+  for (const name of ['Add trade', 'Add cards I get', 'Search']) {
+    await page.getByRole('button', {name, exact: true}).last().click();
+  }
+  scryfall.lockOut(8);
+  await page.getByLabel('Card name or search').fill('meridian');
+  await expect(page.getByText('Scryfall asked the app to slow down')).toBeVisible();
+  await expect(page.getByRole('button', {name: /Meridian Ring.*Artifact/})).toBeVisible();
 });

@@ -7,6 +7,7 @@ import {keepCardsCurrent, needsUpkeep} from '@deckbuilder/core/cards/upkeep';
 import {addCopies} from '@deckbuilder/core/collection/edits';
 import {startDeck} from '@deckbuilder/core/decks/edits';
 import {LocalStore} from '@deckbuilder/core/store/localStore';
+import {addToTrade, markTrade, startTrade} from '@deckbuilder/core/trades/edits';
 import {uuidFor} from '../support/makeCard';
 import {MemoryDisk} from '../support/memoryDisk';
 import {SAMPLE_CARDS, sampleCard} from './sample/sampleCards';
@@ -149,4 +150,17 @@ test('names scanned offline wait out a failure, then resolve, but never to a gue
   service.standIn.reset();
   await upkeep();
   assert.deepEqual(service.standIn.visits, []);
+});
+
+test('a trade received and closed offline gets its names later, and keeps its values', async () => {
+  const {
+    result: {id},
+  } = await store.transact(tx => startTrade(tx));
+  await store.transact(tx =>
+    addToTrade(tx, id, 'get', [{card: scanned('', 'smp', '1'), quantity: 1}]),
+  );
+  await store.transact(tx => markTrade(tx, id, 'cancelled'));
+  await upkeep();
+  const [{name, unitValue}] = store.get('trades', id).items;
+  assert.deepEqual([name, unitValue], ['Cinder Volley', null]);
 });

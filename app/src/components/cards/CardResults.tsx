@@ -3,7 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {useCardSearch} from '../../hooks/useCardSearch';
-import {EmptyState, ErrorState, LoadingState} from '../shared/States';
+import {EmptyState, ErrorState} from '../shared/States';
+import {CardLoading} from './CardLoading';
 
 interface Props {
   /** In Scryfall's search syntax. */
@@ -23,7 +24,7 @@ export function SearchStatus({search}: {search: ReturnType<typeof useCardSearch>
       />
     );
   }
-  if (search.isLoading) return <LoadingState label={t('cards.search.searching')} />;
+  if (search.isLoading) return <CardLoading label={t('cards.search.searching')} />;
   if (search.error) return <ErrorState error={search.error} onRetry={search.retry} />;
   if (search.cards.length > 0) return null;
   return (

@@ -12,7 +12,7 @@ import {Row} from '../shared/Layout';
 import {Notice} from '../shared/Notice';
 import {SearchField} from '../shared/SearchField';
 import {Sheet} from '../shared/Sheet';
-import {LoadingState} from '../shared/States';
+import {CardLoading} from './CardLoading';
 import {FinishChoice} from './FinishChoice';
 import {GameChangerBadge} from './GameChangerBadge';
 import {PrintingStrip} from './PrintingStrip';
@@ -93,7 +93,7 @@ export function PrintingSheet({
           onChoose={setPicked}
         />
       )}
-      {!chosen && loaded.isPending && <LoadingState label={t('cards.printings.loading')} />}
+      {!chosen && loaded.isPending && <CardLoading label={t('cards.printings.loading')} />}
       {!chosen && loaded.isSuccess && <AppText tone="muted">{t('cards.printings.none')}</AppText>}
       {loaded.isError && (
         <Notice

@@ -1,6 +1,7 @@
 export const cards = {
   count_one: '{{count, number}} card',
   count_other: '{{count, number}} cards',
+  paused: 'Scryfall asked the app to slow down. This goes on by itself, usually within a minute.',
   noPrice: 'No price',
   gameChanger: 'Game Changer',
   unresolved: 'Unresolved',
