@@ -13,7 +13,6 @@ import {LandPanel} from '../../components/decks/LandPanel';
 import {ManaPanel} from '../../components/decks/ManaPanel';
 import {WithDeck} from '../../components/decks/WithDeck';
 import {ScoreCodeButton} from '../../components/play/ScoreCodeButton';
-import {DeckNewsNotice} from '../../components/power/DeckNewsNotice';
 import {PowerPanel} from '../../components/power/PowerPanel';
 import {saltText} from '../../components/power/powerText';
 import {Button} from '../../components/shared/Button';
@@ -128,7 +127,6 @@ function Editor({
           labelOf={option => t(`decks.editor.views.${option}`)}
           onChange={setView}
         />
-        <DeckNewsNotice deckId={deck.id} />
       </Figures>
       {view === 'cards' ? (
         <DeckCardList survey={survey} />
