@@ -7,6 +7,8 @@ import {appleGateway} from './accounts/appleGateway';
 import {serveLocalIssuer} from './accounts/localIssuer';
 import {accountRoutes, removeExpiredSecrets, signInRoutes} from './accounts/routes';
 import {webReturnRoute} from './accounts/webReturn';
+import {startAiQueue} from './ai/queue';
+import {aiRoutes} from './ai/routes';
 import type {ServerContext} from './context';
 import {openDatabase} from './db/database';
 import {repeatJob, startJobs} from './db/jobs';
@@ -83,6 +85,8 @@ async function addRoutes(app: FastifyInstance, options: AppOptions) {
     cards: options.cards ?? LIVE_CARDS,
   };
 
+  const aiQueue = await startAiQueue(app, config.cards.apiUrl);
+
   await mountApi(app, context, {
     async open(api) {
       api.get('/config', async () => config);
@@ -98,6 +102,7 @@ async function addRoutes(app: FastifyInstance, options: AppOptions) {
     async signedIn(api) {
       accountRoutes(api, context, issuer);
       syncRoutes(api, context);
+      aiRoutes(api, context, aiQueue);
       ratingRoutes(api, context);
       purchaseRoutes(api, context, stores);
     },

@@ -1,4 +1,5 @@
 import type {z} from 'zod';
+import {aiJobSchema} from '../ai/job';
 import {recommendationSchema} from '../ai/recommendation';
 import type {Card} from '../cards/card';
 import {entrySchema} from '../collection/entry';
@@ -13,6 +14,7 @@ export const SYNCED_SCHEMAS = {
   decks: deckSchema,
   trades: tradeSchema,
   games: gameSchema,
+  aiJobs: aiJobSchema,
   recommendations: recommendationSchema,
 };
 export type SyncedTable = keyof typeof SYNCED_SCHEMAS;

@@ -6,7 +6,6 @@ import {scoreVerb} from './score';
 
 const program = new Command('cards').description("Runs the app's own code without a screen.");
 program.addCommand(readVerb);
-
 program.addCommand(scoreVerb);
 program.addCommand(rateVerb);
 program.addCommand(scanVerb);

@@ -1,4 +1,5 @@
 import {useAccountUpkeep} from '../hooks/useAccountUpkeep';
+import {useAiJobWatch} from '../hooks/useAiJobs';
 import {useCardUpkeep} from '../hooks/useCardUpkeep';
 import {useScoreUpkeep} from '../hooks/useScoreUpkeep';
 
@@ -7,5 +8,6 @@ export function BackgroundWork() {
   useAccountUpkeep();
   useCardUpkeep();
   useScoreUpkeep();
+  useAiJobWatch();
   return null;
 }

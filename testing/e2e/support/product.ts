@@ -3,7 +3,7 @@ import {require as requireTypeScript} from 'tsx/cjs/api';
 import type {ScryfallStandIn} from '../../scryfall/standIn';
 
 /** The whole product on a free port, with an empty database. `CARDS_FILE` replaces the sample. */
-export async function startProduct() {
+export async function startProduct(env: Record<string, string> = {}) {
   // Playwright's own loader cannot run the server's `import.meta`.
   const {assembleProduct}: typeof import('../../../tools/launch/product') = requireTypeScript(
     '../../../tools/launch/product.ts',
@@ -11,7 +11,7 @@ export async function startProduct() {
   );
   const {app, standIn, cardsPath} = await assembleProduct(
     {demo: true, cards: process.env.CARDS_FILE},
-    {DATA_DIR: ':memory:', LOG_LEVEL: 'error', REQUESTS_PER_MINUTE: '100000'},
+    {DATA_DIR: ':memory:', LOG_LEVEL: 'error', REQUESTS_PER_MINUTE: '100000', ...env},
     {webRoot: join(__dirname, '../../../app/dist')},
   );
   const url = await app.listen({host: '127.0.0.1', port: 0});

@@ -1,4 +1,7 @@
 import type {PageTable} from '../../navigation/pages';
+import {AiAnalysisPage} from './AiAnalysisPage';
+import {AiBuildPage} from './AiBuildPage';
+import {AiPackagePage} from './AiPackagePage';
 
 export type AiRoutes = {
   AiBuild: undefined;
@@ -6,4 +9,8 @@ export type AiRoutes = {
   AiPackage: {deckId?: string};
 };
 
-export const aiPages: PageTable<AiRoutes> = {};
+export const aiPages: PageTable<AiRoutes> = {
+  AiBuild: {component: AiBuildPage, title: 'ai.build.title'},
+  AiAnalysis: {component: AiAnalysisPage, title: 'ai.analysis.title'},
+  AiPackage: {component: AiPackagePage, title: 'ai.package.title'},
+};

@@ -4,15 +4,18 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
+import {PackageButton} from '../../components/ai/PackageButton';
 import {DeckTile} from '../../components/decks/DeckTile';
 import {Button} from '../../components/shared/Button';
 import {FLOATING_CLEARANCE, FloatingButton} from '../../components/shared/FloatingButton';
 import {Page} from '../../components/shared/Page';
 import {SearchField} from '../../components/shared/SearchField';
 import {EmptyState} from '../../components/shared/States';
+import {useHeader} from '../../hooks/useHeader';
 import {useRows} from '../../hooks/useStore';
 
 const SEARCH_FROM = 8;
+const HEADER_BUTTONS = <PackageButton />;
 
 function matching(decks: readonly Deck[], text: string) {
   const wanted = foldText(text.trim());
@@ -27,6 +30,7 @@ export function DecksPage() {
   const navigation = useNavigation();
   const decks = useRows('decks');
   const [text, setText] = useState('');
+  useHeader({buttons: HEADER_BUTTONS});
   const add = () => navigation.navigate('DeckForm', {});
 
   if (decks.length === 0) {

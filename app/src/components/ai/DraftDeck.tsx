@@ -1,0 +1,96 @@
+import {closeJob} from '@deckbuilder/core/ai/edits';
+import {frontName} from '@deckbuilder/core/cards/names';
+import {MAX_DECK_NAME_LENGTH, sizeOf} from '@deckbuilder/core/decks/deck';
+import {startDeck} from '@deckbuilder/core/decks/edits';
+import {billOf} from '@deckbuilder/core/decks/ownership';
+import {typeGroupsOf} from '@deckbuilder/core/decks/typeGroups';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SectionList, StyleSheet} from 'react-native';
+import {useMoney} from '../../hooks/useMoney';
+import {useSave} from '../../hooks/useStore';
+import {Figures} from '../decks/Figures';
+import {AppText} from '../shared/AppText';
+import {Button} from '../shared/Button';
+import {Column} from '../shared/Layout';
+import {Page} from '../shared/Page';
+import {AnswerNotes} from './AnswerNotes';
+import type {AnswerProps} from './LookedUpAnswer';
+import {SuggestedCard} from './SuggestedCard';
+
+export function DraftDeck({job, result, cardOf, onSaved}: AnswerProps & {onSaved(id: string): void}) {
+  const {t} = useTranslation();
+  const save = useSave();
+  const {currency, money} = useMoney();
+  const [isSaving, setSaving] = useState(false);
+  const items = result.cards.map(row => ({row, card: cardOf(row)}));
+  const leaders = items.filter(({row}) => row.section === 'commander');
+  const sections = [
+    {title: t('ai.build.commander'), data: leaders},
+    ...typeGroupsOf(items).map(({kind, count, items: data}) => ({
+      title: t('ai.build.group', {group: t(`decks.groups.${kind}`), size: count}),
+      data,
+    })),
+  ];
+
+  async function keep() {
+    setSaving(true);
+    const name = leaders.map(({row}) => frontName(row.name)).join(' & ');
+    const theme = job.request.kind === 'build' ? job.request.input.theme : '';
+    const additions = items.map(({row, card}) => ({...row, card: card ?? row}));
+    const saved = await save(tx => {
+      closeJob(tx, job.id);
+      return startDeck(tx, {name: name.slice(0, MAX_DECK_NAME_LENGTH), theme}, additions);
+    });
+    if (saved) onSaved(saved.result.id);
+    else setSaving(false);
+  }
+
+  const discard = () =>
+    save(tx => closeJob(tx, job.id), {done: t('ai.build.discarded'), undoable: true});
+
+  const footer = (
+    <>
+      <Button grow kind="outlined" label={t('common.discard')} onPress={discard} />
+      <Button grow label={t('ai.build.save')} busy={isSaving} onPress={keep} />
+    </>
+  );
+  return (
+    <Page scroll={false} footer={footer}>
+      <Figures
+        figures={[
+          {label: t('ai.build.cards'), value: sizeOf(result)},
+          {label: t('ai.build.value'), value: money(billOf(items, currency).cents), tone: 'money'},
+        ]}
+      />
+      <SectionList
+        tabIndex={0}
+        sections={sections}
+        keyExtractor={({row}) => row.name}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <Column>
+            <AnswerNotes result={result} />
+          </Column>
+        }
+        renderSectionHeader={({section}) => (
+          <AppText variant="overline" role="heading" style={styles.title}>
+            {section.title}
+          </AppText>
+        )}
+        renderItem={({item: {row, card}}) => (
+          <SuggestedCard
+            card={card}
+            name={row.qty > 1 ? t('ai.build.copies', {qty: row.qty, name: row.name}) : row.name}
+          />
+        )}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {gap: 8, padding: 16},
+  title: {marginTop: 8},
+});

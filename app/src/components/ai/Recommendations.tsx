@@ -1,0 +1,79 @@
+import {
+  acceptRecommendation,
+  closeJob,
+  recommendationIds,
+  rejectRecommendation,
+} from '@deckbuilder/core/ai/edits';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useRow, useSave} from '../../hooks/useStore';
+import {AppText} from '../shared/AppText';
+import {Button} from '../shared/Button';
+import {Row} from '../shared/Layout';
+import {Page} from '../shared/Page';
+import {Panel} from '../shared/Panel';
+import {EmptyState} from '../shared/States';
+import {Tag} from '../shared/Tag';
+import {AnswerNotes} from './AnswerNotes';
+import type {AnswerProps} from './LookedUpAnswer';
+import {SuggestedCard} from './SuggestedCard';
+
+function SwapPanel({id, cardOf}: {id: string} & Pick<AnswerProps, 'cardOf'>) {
+  const {t} = useTranslation();
+  const save = useSave();
+  const recommendation = useRow('recommendations', id);
+  if (!recommendation?.add || !recommendation.cut) return null;
+  const {add, cut, reason, state} = recommendation;
+  const swap = t('ai.analysis.swap', {add: add.name, cut: cut.name});
+  const accept = () =>
+    save(tx => acceptRecommendation(tx, id, cardOf(add)), {done: swap, undoable: true});
+  const reject = () =>
+    save(tx => rejectRecommendation(tx, id), {done: t('ai.analysis.rejected'), undoable: true});
+  return (
+    <Panel role="group" aria-label={swap}>
+      <SuggestedCard card={cardOf(add)} name={add.name} style={styles.card}>
+        <Tag tone="money" label={t('ai.analysis.add')} />
+      </SuggestedCard>
+      <SuggestedCard card={cardOf(cut)} name={cut.name} style={styles.card} aside={null}>
+        <Tag tone="danger" label={t('ai.analysis.cut')} />
+      </SuggestedCard>
+      <AppText variant="small">{reason}</AppText>
+      {state === 'pending' ? (
+        <Row>
+          <Button grow kind="outlined" label={t('ai.analysis.reject')} onPress={reject} />
+          <Button grow label={t('ai.analysis.accept')} onPress={accept} />
+        </Row>
+      ) : (
+        <AppText variant="label" tone={state === 'accepted' ? 'money' : 'muted'}>
+          {t(`ai.analysis.${state}`)}
+        </AppText>
+      )}
+    </Panel>
+  );
+}
+
+export function Recommendations({job, result, cardOf}: AnswerProps) {
+  const {t} = useTranslation();
+  const save = useSave();
+  const close = () =>
+    save(tx => closeJob(tx, job.id), {done: t('ai.analysis.closed'), undoable: true});
+  return (
+    <Page footer={<Button grow kind="outlined" label={t('ai.analysis.again')} onPress={close} />}>
+      <AnswerNotes result={result} />
+      {result.swaps.length === 0 && (
+        <EmptyState
+          icon="swap-horizontal"
+          title={t('ai.analysis.noneTitle')}
+          hint={t('ai.analysis.noneHint')}
+        />
+      )}
+      {recommendationIds(job).map(id => (
+        <SwapPanel key={id} id={id} cardOf={cardOf} />
+      ))}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {margin: -4, borderWidth: 0},
+});

@@ -1,0 +1,36 @@
+import {COLORS, type Currency} from '../../cards/card';
+import {commandersOf, deckIdentity} from '../../decks/commanders';
+import type {DeckLine} from '../../decks/deck';
+import type {DeckList} from '../request';
+import {type CardPool, lowestPrice, type PoolCard} from './cardPool';
+import type {Brief} from './ranking';
+
+export interface HeldLine extends DeckLine {
+  entry: PoolCard;
+  /** For one copy. */
+  cents: number;
+}
+
+/** The rows of a user's deck that are in the pool, and those that are not. */
+export function resolveDeck(pool: CardPool, deck: DeckList | undefined, currency: Currency = 'usd') {
+  const lines: HeldLine[] = [];
+  const unknown: DeckList['cards'] = [];
+  for (const row of deck?.cards ?? []) {
+    const entry = pool.named(row.name);
+    if (entry) {
+      const cents = row.cents ?? lowestPrice(entry, currency) ?? 0;
+      lines.push({entry, card: entry.card, qty: row.qty, isCommander: row.isCommander, cents});
+    } else {
+      unknown.push(row);
+    }
+  }
+  return {lines, unknown};
+}
+
+/** Without a commander, any colour will do. */
+export const briefOf = (lines: readonly DeckLine[], theme: string): Brief => ({
+  commanders: commandersOf(lines),
+  colors: deckIdentity(lines)?.colors ?? COLORS,
+  theme,
+  deck: lines.filter(line => !line.isCommander).map(line => line.card),
+});

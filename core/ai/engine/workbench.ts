@@ -1,0 +1,104 @@
+import {type Currency, isBasicLand, isLand} from '../../cards/card';
+import {refOf} from '../../cards/cardRef';
+import type {DeckLine} from '../../decks/deck';
+import type {Ratings} from '../../scoring/ratings/ratings';
+import {scoreDeck} from '../../scoring/scoreDeck';
+import {MAX_REASON_LENGTH} from '../recommendation';
+import type {AiResult} from '../job';
+import {lowestPrice, type PoolCard, printingOf} from './cardPool';
+import type {Duty} from './duties';
+import type {HeldLine} from './heldDeck';
+import type {LandJudge} from './lands';
+import type {Ranking} from './ranking';
+
+export interface Swap {
+  add: PoolCard;
+  cut: HeldLine;
+}
+
+const MOST_SWAPS = 100;
+
+/**
+ * A deck with the swaps so far made on it. Only the user's own cards are cut, and none twice, so
+ * each swap can be accepted without the others.
+ */
+export class Workbench {
+  readonly swaps: AiResult['swaps'] = [];
+  lines: HeldLine[];
+  private readonly cuttable: Set<HeldLine>;
+
+  constructor(
+    lines: HeldLine[],
+    readonly ranking: Ranking,
+    private readonly landUseOf: LandJudge,
+    readonly ratings: Ratings | undefined,
+    private readonly currency: Currency = 'usd',
+  ) {
+    this.lines = lines;
+    const isKept = ({isCommander, card, entry}: HeldLine) =>
+      isCommander || isBasicLand(card) || ranking.universe?.includes(entry);
+    this.cuttable = new Set(lines.filter(line => !isKept(line)));
+  }
+
+  /** The cards that may still be cut. */
+  get spare(): HeldLine[] {
+    return this.swaps.length < MOST_SWAPS ? [...this.cuttable] : [];
+  }
+
+  /** Null is "no price". */
+  priceOf(entry: PoolCard) {
+    return lowestPrice(entry, this.currency);
+  }
+
+  canAdd(entry: PoolCard): boolean {
+    return this.ranking.allows(entry) && !this.lines.some(line => line.entry === entry);
+  }
+
+  after({add, cut}: Swap): HeldLine[] {
+    const cents = this.priceOf(add) ?? 0;
+    const rest = this.lines.flatMap(line => {
+      if (line !== cut) return [line];
+      return line.qty > 1 ? [{...line, qty: line.qty - 1}] : [];
+    });
+    return [...rest, {entry: add, card: add.card, qty: 1, isCommander: false, cents}];
+  }
+
+  make(swap: Swap, reason: string) {
+    this.lines = this.after(swap);
+    this.cuttable.delete(swap.cut);
+    this.swaps.push({
+      add: refOf(printingOf(swap.add, this.currency)),
+      cut: refOf(swap.cut.card),
+      reason: reason.slice(0, MAX_REASON_LENGTH),
+    });
+  }
+
+  /** The bracket by the app's rule, and by the official criteria too. Neither reads CRISPI. */
+  bracketsOf(lines: readonly DeckLine[] = this.lines) {
+    const score = scoreDeck(lines, {intent: 'normal', ratings: this.ratings});
+    const reasons = score.playsLikeReasons.filter(reason => reason.kind !== 'power');
+    return {own: score.bracket, official: reasons[0]?.bracket ?? score.bracket};
+  }
+
+  /** Whether the swap leaves both brackets at or below where they are. */
+  keepsBracket(swap: Swap): boolean {
+    const [before, after] = [this.bracketsOf(), this.bracketsOf(this.after(swap))];
+    return after.own <= before.own && after.official <= before.official;
+  }
+
+  /** The first of `ranked` that can do `duty` in place of `cut` and that `suits`. */
+  replacement(
+    cut: HeldLine,
+    ranked: readonly PoolCard[],
+    suits: (swap: Swap) => boolean,
+    duty: Duty = cut.entry.duty,
+  ): Swap | undefined {
+    const use = isLand(cut.card) && this.landUseOf(cut.card);
+    const doesDuty = (entry: PoolCard) =>
+      entry.duty === duty && (duty !== 'land' || this.landUseOf(entry.card) === (use || 'utility'));
+    const add = ranked.find(
+      entry => doesDuty(entry) && this.canAdd(entry) && suits({add: entry, cut}),
+    );
+    return add && {add, cut};
+  }
+}

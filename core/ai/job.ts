@@ -1,0 +1,61 @@
+import {z} from 'zod';
+import {CURRENCIES} from '../cards/card';
+import {cardRefSchema} from '../cards/cardRef';
+import {deckCardSchema} from '../decks/deck';
+import {idSchema, instantSchema, recordSchema} from '../shared/record';
+import {MAX_REASON_LENGTH} from './recommendation';
+import {aiRequestSchema} from './request';
+
+/** What the user must be told about an answer. The app has a sentence for each code. */
+const noteSchema = z.discriminatedUnion('code', [
+  z.object({code: z.literal('overBudget'), cents: z.number(), currency: z.enum(CURRENCIES)}),
+  z.object({code: z.literal('bracketMissed'), bracket: z.number()}),
+  z.object({code: z.literal('bracketByOwner'), bracket: z.number()}),
+  z.object({code: z.literal('universe'), name: z.string().max(200)}),
+  z.object({code: z.enum(['dropped', 'fewCards', 'unknownCards']), count: z.number()}),
+]);
+export type Note = z.infer<typeof noteSchema>;
+
+const resultSchema = z.object({
+  engine: z.enum(['builtIn', 'model']),
+  /** A built deck or a package. */
+  cards: z.array(deckCardSchema).max(100),
+  /** An analysis. */
+  swaps: z
+    .array(
+      z.object({add: cardRefSchema, cut: cardRefSchema, reason: z.string().max(MAX_REASON_LENGTH)}),
+    )
+    .max(100),
+  notes: z.array(noteSchema).max(10),
+});
+export type AiResult = z.infer<typeof resultSchema>;
+
+export const JOB_STATUSES = ['queued', 'running', 'done', 'failed'] as const;
+
+const jobErrorSchema = z.object({
+  code: z.string().max(64),
+  message: z.string().max(1_000),
+  details: z.record(z.string(), z.union([z.string(), z.number()])),
+});
+export type JobError = z.infer<typeof jobErrorSchema>;
+
+/** The reply to `POST /ai/jobs` and `GET /ai/jobs/:id`. */
+export const jobReplySchema = z.object({
+  id: idSchema,
+  status: z.enum(JOB_STATUSES),
+  result: resultSchema.nullable(),
+  error: jobErrorSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type JobReply = z.infer<typeof jobReplySchema>;
+
+/** The user's own record of a job. */
+export const aiJobSchema = recordSchema.extend({
+  ...jobReplySchema.shape,
+  request: aiRequestSchema,
+  /** The user has saved or discarded the answer, so its page starts afresh. */
+  isClosed: z.boolean(),
+});
+export type AiJob = z.infer<typeof aiJobSchema>;
+
+export const isUnfinished = ({status}: JobReply) => status === 'queued' || status === 'running';
