@@ -62,7 +62,7 @@ function camera(read = async shot => topCardOf(shot)) {
     }
     return seen;
   }
-  return {watcher, seen, play};
+  return {watcher, seen, play, wait: ms => (at += ms)};
 }
 
 test('a card held still counts once, and is read once', async () => {
@@ -119,12 +119,16 @@ test('a new card in the same place counts without any movement', async () => {
   expect(cards).toEqual([SENTINEL, STUDY, COLOSSUS]);
 });
 
-test('a card that pauses halfway does not count the one beneath it again', async () => {
-  const halfway = held({pictures: [lying(SENTINEL), lying(STUDY, {y: 0.55})]}, 1);
-  const read = async shot => (shot === halfway[0] ? makeReading(SENTINEL, 'smp') : topCardOf(shot));
-  const {cards} = await camera(read).play(still(SENTINEL, 1), halfway, still(STUDY, 1));
-  expect(cards).toEqual([SENTINEL, STUDY]);
-});
+test.each([{y: 0.55}, {x: 0.5}])(
+  'a card that pauses at %j does not recount the one beneath',
+  async pose => {
+    const halfway = held({pictures: [lying(SENTINEL), lying(STUDY, pose)]}, 1);
+    const read = async shot =>
+      shot === halfway[0] ? makeReading(SENTINEL, 'smp') : topCardOf(shot);
+    const {cards} = await camera(read).play(still(SENTINEL, 1), halfway, still(STUDY, 1));
+    expect(cards).toEqual([SENTINEL, STUDY]);
+  },
+);
 
 test('an empty table is never read, and brings the hint after five seconds', async () => {
   const {play, seen} = camera();
@@ -183,6 +187,14 @@ test('a pause holds back the next card, and looking again repeats the last', asy
   watcher.lookAgain();
   await play(still(STUDY, 1));
   expect(seen.cards).toEqual([SENTINEL, STUDY, STUDY]);
+});
+
+test('a card still in the guide when the camera restarts is not counted again', async () => {
+  const {play, wait} = camera();
+  await play(still(STUDY, 1));
+  wait(20_000);
+  const fadingIn = [0, 0.1, 0.3, 0.6].map(brightness => ({pictures: [lying(STUDY)], brightness}));
+  expect((await play(fadingIn, still(STUDY, 2))).cards).toEqual([STUDY]);
 });
 
 test('a reader that fails once is reported, and the card is still counted', async () => {

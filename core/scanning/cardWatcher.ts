@@ -7,6 +7,8 @@ import {isPartlyCovered} from './sceneChange';
 import {isComplete, Showing, type Sighting} from './showing';
 
 const STRUGGLE_MS = 5_000;
+const RESTART_GAP_MS = 1_500;
+const WARM_UP_MS = 500;
 /** Nothing with less contrast than this has text on it. */
 const BLANK_CONTRAST = 3;
 /** Cards that may wait for a slow reader, at up to 8 MB each. */
@@ -37,11 +39,14 @@ export class CardWatcher {
   private isReading = false;
   private isPaused = false;
   private searchingSince?: number;
+  private lastFrameAt?: number;
+  private warmAt = 0;
   private state?: WatchState;
 
   constructor(private readonly options: WatcherOptions) {}
 
   watch(frame: CameraFrame) {
+    if (this.isWarmingUp(frame.at)) return;
     const view = glimpseOf(frame.thumbnail);
     const {stay, isSteady} = this.tracker.observe(view, frame.at);
     const showing = this.follow(stay);
@@ -62,6 +67,13 @@ export class CardWatcher {
   lookAgain() {
     this.lastCounted = undefined;
     this.showings = this.showings.map(each => (each.isOver ? each : new Showing(each.stay)));
+  }
+
+  /** A restarted camera fades in, which would look like the counted card leaving and returning. */
+  private isWarmingUp(at: number) {
+    if (at - (this.lastFrameAt ?? at) > RESTART_GAP_MS) this.warmAt = at + WARM_UP_MS;
+    this.lastFrameAt = at;
+    return at < this.warmAt;
   }
 
   private follow(stay: Stay | null): Showing | undefined {
@@ -91,7 +103,7 @@ export class CardWatcher {
   private async advance(): Promise<boolean> {
     const showing = this.showings.find(each => !each.isSpent);
     if (!showing) return false;
-    const sighting = showing.conclude();
+    const sighting = showing.conclude(this.showings.length > MAX_BACKLOG / 2);
     if (sighting) {
       this.count({...sighting, ...showing.stay});
       return true;

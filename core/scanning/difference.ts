@@ -6,6 +6,8 @@ const NOISE = 6;
 const CONTRAST_SHARE = 0.2;
 /** The most that exposure, or a torch, is believed to change the light. */
 const MAX_GAIN = 1.8;
+/** In cells. No second card is laid this exactly on the first. */
+const TREMBLE = 0.3;
 const HUE_STEP = 0.03;
 const TOO_DARK_FOR_HUE = 40;
 
@@ -79,10 +81,10 @@ export const changeInPlace = (before: Glimpse, after: Glimpse) =>
   changedCells(before, after, NO_SHIFT).length / CELLS;
 
 /**
- * Roughly how many cells the edges have moved, up to one. It sees shifts far smaller than a cell,
- * and leaves out what has changed altogether.
+ * Whether the edges have moved further than a trembling hand moves them. It sees shifts far smaller
+ * than a cell, and leaves out what has changed altogether.
  */
-export function driftBetween(before: Glimpse, after: Glimpse): number {
+export function hasDrifted(before: Glimpse, after: Glimpse): boolean {
   const gain = gainBetween(before, after, 0);
   const changed = new Set(changedCells(before, after, NO_SHIFT));
   const drifts = [];
@@ -91,7 +93,7 @@ export function driftBetween(before: Glimpse, after: Glimpse): number {
     if (edge < before.contrast / 2 || changed.has(cell)) continue;
     drifts.push(Math.abs(after.light[cell]! / gain - before.light[cell]!) / edge);
   }
-  return drifts.length > 0 ? middleOf(drifts) : 1;
+  return drifts.length === 0 || middleOf(drifts) > TREMBLE;
 }
 
 /** The share of the view whose colour differs, which light alone does not show. */

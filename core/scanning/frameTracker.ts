@@ -1,10 +1,8 @@
-import {changedCells, changeOfHue, driftBetween, shiftBetween} from './difference';
+import {changedCells, changeOfHue, hasDrifted, shiftBetween} from './difference';
 import {CELLS, type Glimpse} from './glimpse';
 import {NEGLIGIBLE, type SceneChange, sceneChange} from './sceneChange';
 
 const STEADY_MS = 90;
-/** A trembling hand moves a card less than this many cells, and no card is laid so exactly. */
-const SAME_PLACE = 0.3;
 const ALIKE = 0.12;
 
 /** One stay of something in the guide. */
@@ -58,7 +56,7 @@ export class FrameTracker {
       // Following every frame would let a second card creep in unnoticed.
       if (isSteady || change.total <= NEGLIGIBLE) this.shown = view;
     } else if (isSteady) {
-      const liesElsewhere = change.total <= ALIKE && driftBetween(before, view) > SAME_PLACE;
+      const liesElsewhere = change.total <= ALIKE && hasDrifted(before, view);
       if (this.sawSwap || (this.sawDisturbance && liesElsewhere)) this.swaps++;
       this.stay = {swaps: this.swaps};
       this.shown = view;

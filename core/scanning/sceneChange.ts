@@ -1,5 +1,5 @@
-import {changedCells, middleOf, NO_SHIFT, offsetOf, shiftBetween} from './difference';
-import {CELLS, COLUMNS, type Glimpse, ROWS} from './glimpse';
+import {changedCells, hasDrifted, middleOf, NO_SHIFT, offsetOf, shiftBetween} from './difference';
+import {CELLS, COLUMNS, type Glimpse} from './glimpse';
 
 /** A change in this share of the view, or less, is noise. */
 export const NEGLIGIBLE = 0.05;
@@ -49,10 +49,9 @@ const touches = (glimpse: Glimpse, cell: number, colour: Colour) =>
   hasColour(glimpse, cell - COLUMNS, colour) ||
   hasColour(glimpse, cell + COLUMNS, colour);
 
-const EDGE = Array.from({length: ROWS}, (_, row) => [
-  row * COLUMNS,
-  (row + 1) * COLUMNS - 1,
-]).flat();
+const EDGE = Array.from({length: CELLS}, (_, cell) => cell).filter(
+  cell => cell < COLUMNS || cell >= CELLS - COLUMNS || (cell + 1) % COLUMNS < 2,
+);
 
 /** Whether `after` shows only what lay around the card. A wooden table has the colour of a hand. */
 function isBareTable(before: Glimpse, after: Glimpse) {
@@ -80,10 +79,11 @@ export function sceneChange(before: Glimpse, after: Glimpse): SceneChange {
   return {total, unexplained: Math.min(arriving, leaving) / CELLS};
 }
 
-const TITLE_AND_ART = 0.4 * CELLS;
-
-/** Whether the top of a card lies as it did, while something other than a hand hides the rest. */
+/** Whether a card lies where it did, while something other than a hand reaches over it. */
 export function isPartlyCovered(before: Glimpse, after: Glimpse) {
-  const above = changedCells(before, after, NO_SHIFT).filter(cell => cell < TITLE_AND_ART);
-  return above.length < 0.02 * CELLS && sceneChange(before, after).unexplained > 0.12;
+  const changed = new Set(changedCells(before, after, NO_SHIFT));
+  const comesFromOutside = EDGE.filter(cell => changed.has(cell)).length >= COLUMNS / 3;
+  return (
+    comesFromOutside && !hasDrifted(before, after) && sceneChange(before, after).unexplained > 0.12
+  );
 }

@@ -14,6 +14,7 @@ const IDLE_GAP_MS = 1_500;
 const LOOKS_FOR_PRINTING = 2;
 const LOOKS_FOR_NAME = 4;
 const MAX_UNREAD = 2;
+const FIRST_YEAR_OF_SET_CODES = 2014;
 
 interface Look {
   picture: Picture;
@@ -26,6 +27,8 @@ export interface Sighting {
 }
 
 const isLegible = ([best]: Guess[]) => (best?.confidence ?? 0) >= LEGIBLE;
+
+const predatesSetCodes = ({year = Infinity}: Reading) => year < FIRST_YEAR_OF_SET_CODES;
 
 export const isComplete = ({nameSure, setCodes, numbers}: Reading) =>
   nameSure && isLegible(setCodes) && isLegible(numbers);
@@ -75,7 +78,7 @@ export class Showing {
   }
 
   /** The card, once and as soon as further frames are unlikely to say more about it. */
-  conclude(): Sighting | undefined {
+  conclude(isHurried: boolean): Sighting | undefined {
     const best = this.found.find(({reading}) => reading.nameSure) ?? this.found.at(-1);
     if (!best) return undefined;
     const readings = this.found.map(({reading}) => reading);
@@ -83,7 +86,7 @@ export class Showing {
       readings.filter(other => other === best.reading || sameCard(other, best.reading)),
     );
     const hasTried = reading.nameSure
-      ? this.reads >= LOOKS_FOR_PRINTING
+      ? this.reads >= LOOKS_FOR_PRINTING || isHurried || predatesSetCodes(reading)
       : this.reads >= LOOKS_FOR_NAME && this.found.length > 1;
     if (!isComplete(reading) && !hasTried && !(this.isOver && this.unread.length === 0))
       return undefined;

@@ -24,8 +24,8 @@ export function ScanToolbar({onSettings, onPhoto, onSearch}: Props) {
   const [{condition, finish, location, setLock}] = useSlot(runSlot);
   const summary = detailText(
     setLock.toUpperCase(),
-    finish !== 'plain' && t(`cards.finishes.${finish}`),
     condition,
+    t(`cards.finishes.${finish}`),
     location,
   );
   return (

@@ -2,7 +2,7 @@ import type {Tray} from '@deckbuilder/core/scanning/tray';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useCatchUp, useTrayContents} from '../../hooks/scanner/useTray';
+import {type useCatchUp, useTrayContents} from '../../hooks/scanner/useTray';
 import {Notice} from '../shared/Notice';
 import {OwnedTag} from './OwnedTag';
 import {ScanLine} from './ScanLine';
@@ -19,15 +19,16 @@ export function TrayNews({tray, lookups: {holdUp, retry}}: Props) {
   const {t} = useTranslation();
   const {rows, totals} = useTrayContents(tray);
   const [newest] = rows;
-  const [seenId, setSeenId] = useState(newest?.id);
+  const [seenCount, setSeenCount] = useState(rows.length);
+  const isNews = rows.length > seenCount;
   useEffect(() => {
-    const timer = setTimeout(() => setSeenId(newest?.id), SHOWN_MS);
+    const timer = setTimeout(() => setSeenCount(rows.length), isNews ? SHOWN_MS : 0);
     return () => clearTimeout(timer);
-  }, [newest]);
+  }, [isNews, rows]);
 
   return (
     <>
-      {newest && newest.id !== seenId && (
+      {newest && isNews && (
         <View aria-live="polite">
           <ScanLine scan={newest}>{newest.card && <OwnedTag name={newest.card.name} />}</ScanLine>
         </View>

@@ -7,6 +7,7 @@ import {FlatList, StyleSheet} from 'react-native';
 import {useBackButton} from '../../hooks/useBackButton';
 import {useTrayContents} from '../../hooks/scanner/useTray';
 import {defineLook, usePalette} from '../../theme/look';
+import {AppText} from '../shared/AppText';
 import {Button} from '../shared/Button';
 import {Chip} from '../shared/Chip';
 import {IconButton} from '../shared/IconButton';
@@ -64,14 +65,20 @@ export function TrayReview({tray, onOpenRow, onClose}: Props & {onClose(): void}
 
   const header = (
     <Row style={styles.header}>
-      {totals.toCheck > 0 && (
-        <Chip
-          label={t('scanner.tray.onlyToCheck')}
-          selected={showsDoubts}
-          onPress={() => setWantsDoubts(!showsDoubts)}
-        />
+      {totals.toCheck > 0 ? (
+        <Row grow>
+          {' '}
+          <Chip
+            label={t('scanner.tray.onlyToCheck')}
+            selected={showsDoubts}
+            onPress={() => setWantsDoubts(!showsDoubts)}
+          />
+        </Row>
+      ) : (
+        <AppText variant="caption" style={styles.hint}>
+          {t('scanner.tray.hint')}
+        </AppText>
       )}
-      <Row grow />
       <Button
         kind="plain"
         tone="danger"
@@ -106,5 +113,6 @@ const useLook = defineLook(palette => ({page: {flex: 1, backgroundColor: palette
 const styles = StyleSheet.create({
   list: {flexGrow: 1, gap: 8, paddingHorizontal: 12, paddingBottom: 12},
   header: {marginBottom: -4},
+  hint: {flex: 1},
   controls: {alignItems: 'flex-end'},
 });

@@ -45,6 +45,8 @@ export function useCardReader() {
     }
     const reader = () => client.ensureQueryData(readerQuery);
     return {
+      readFrame: async (picture: Picture) =>
+        (await reader()).readOne(picture, await lexicon(), {quick: true}),
       readOne: async (picture: Picture) => (await reader()).readOne(picture, await lexicon()),
       readMany: async (picture: Picture) => (await reader()).readMany(picture, await lexicon()),
     };

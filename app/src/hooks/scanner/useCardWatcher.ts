@@ -19,7 +19,7 @@ export function useCardWatcher({reads, tray, isPaused, onCard}: Options) {
   const listener = useRef(onCard);
   const [watcher] = useState(() => {
     const made: CardWatcher = new CardWatcher({
-      read: reads.readOne,
+      read: reads.readFrame,
       onCard: reading => listener.current(reading) && made.setPaused(true),
       onBetterReading: (earlier, better) => tray.reread(earlier, better).catch(showError),
       onState: setState,

@@ -69,6 +69,7 @@ export const scanner = {
     unreadable: 'Unread title',
   },
   tray: {
+    hint: 'Tap a card to change its printing or finish.',
     resume: 'Keep scanning',
     review: 'Review',
     handsFree: 'Hands-free',

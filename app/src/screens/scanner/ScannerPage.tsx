@@ -1,8 +1,9 @@
 import {CARD_SHAPE} from '@deckbuilder/core/scanning/guide';
 import type {Scan, TrayRow} from '@deckbuilder/core/scanning/trayRow';
-import {useState} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {LastSaved} from '../../components/scanner/LastSaved';
 import {PhotoSheet} from '../../components/scanner/PhotoSheet';
@@ -20,9 +21,9 @@ import {showError} from '../../components/shared/ToastHost';
 import {useScanner} from '../../hooks/scanner/useScanner';
 import {useCatchUp, useTrayContents} from '../../hooks/scanner/useTray';
 import type {PageProps} from '../../navigation/pages';
-import {defineLook} from '../../theme/look';
+import {keepAwake} from '../../services/keepAwake';
+import {defineLook, SchemeContext} from '../../theme/look';
 import {CAMERA} from '../../theme/palette';
-import {SchemeScope} from '../../theme/SchemeScope';
 
 const GUIDE_COLORS: Partial<Record<string, string>> = {
   reading: CAMERA.reading,
@@ -41,6 +42,7 @@ function Scanner({route, navigation}: PageProps<'Scanner'>) {
   const [isReviewing, setReviewing] = useState(false);
   const scanner = useScanner(target, isReviewing || !!sheet || !!opened);
   const {tray, isBulk, state, reader, offered} = scanner;
+  useEffect(keepAwake, []);
   const lookups = useCatchUp(tray);
   const showsTray = useTrayContents(tray).rows.length > 0 || isBulk || isReviewing;
   const search = () => navigation.navigate('Search', {target});
@@ -126,9 +128,10 @@ function Scanner({route, navigation}: PageProps<'Scanner'>) {
 
 export function ScannerPage(props: PageProps<'Scanner'>) {
   return (
-    <SchemeScope appearance="dark">
+    <SchemeContext value="dark">
+      {useIsFocused() && <StatusBar barStyle="light-content" />}
       <Scanner {...props} />
-    </SchemeScope>
+    </SchemeContext>
   );
 }
 

@@ -52,7 +52,7 @@ export function CameraPreview(props: PreviewProps) {
   useEffect(() => {
     const video = videoRef.current!;
     let lastAt = 0;
-    const deliver = (at: number) => {
+    const deliver = (now: number, {captureTime: at = now}: VideoFrameCallbackMetadata) => {
       request = video.requestVideoFrameCallback(deliver);
       if (at - lastAt < FRAME_GAP_MS) return;
       lastAt = at;
