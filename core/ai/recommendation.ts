@@ -12,4 +12,3 @@ export const recommendationSchema = recordSchema.extend({
   reason: z.string().max(MAX_REASON_LENGTH),
   state: z.enum(['pending', 'accepted', 'rejected']),
 });
-export type Recommendation = z.infer<typeof recommendationSchema>;

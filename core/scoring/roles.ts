@@ -28,7 +28,7 @@ const DETECTORS = {
 };
 
 export type Role = keyof typeof DETECTORS;
-export const ROLES = Object.keys(DETECTORS) as Role[];
+const ROLES = Object.keys(DETECTORS) as Role[];
 
 /** The jobs that a card does in a deck, read from its text. */
 export const rolesOf = perCard((card: Card) => ROLES.filter(role => DETECTORS[role](card)));

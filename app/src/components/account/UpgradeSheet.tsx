@@ -1,3 +1,4 @@
+import {DAILY_REQUESTS} from '@deckbuilder/core/ai/allowance';
 import {type Billing, redeem} from '@deckbuilder/core/account/billing';
 import {Refusal} from '@deckbuilder/core/shared/refusal';
 import {useMutation, useQuery} from '@tanstack/react-query';
@@ -27,7 +28,7 @@ export function UpgradeSheet({reason, onClose}: Props) {
       title={t(isPremium ? 'account.plan.premium' : 'account.upgrade.title')}
       onClose={onClose}>
       {reason ? <Notice tone="warning" text={reason} /> : null}
-      <AppText>{t('account.upgrade.offer')}</AppText>
+      <AppText>{t('account.upgrade.offer', DAILY_REQUESTS)}</AppText>
       {billing ? (
         <Checkout billing={billing} canBuy={!isPremium} onDone={onClose} />
       ) : (

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {type StyleProp, View, type ViewStyle} from 'react-native';
 import {defineLook} from '../../theme/look';
 import {AppText} from '../shared/AppText';
+import {Glyph} from '../shared/Glyph';
 import {Column, Row} from '../shared/Layout';
 import {Touchable} from '../shared/Touchable';
 import {CardPicture} from './CardPicture';
@@ -44,6 +45,7 @@ export function CardLine({
   return (
     <View style={[styles.line, selected && styles.selected, style]}>
       <Body {...presses} {...choice} style={styles.body}>
+        {choice && <Glyph name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'} />}
         <CardPicture card={card} width={46} />
         <Column grow gap={2} style={styles.words}>
           <AppText variant="label" numberOfLines={1}>

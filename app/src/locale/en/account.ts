@@ -29,15 +29,16 @@ export const account = {
   plan: {
     title: 'Subscription',
     free: 'Free plan',
-    freeHint: '3 AI requests a day',
+    freeHint: '{{free}} AI requests a day',
     premium: 'Premium',
-    premiumHint: '100 AI requests a day. Paid until {{until, datetime(dateStyle: medium)}}.',
+    premiumHint:
+      '{{premium}} AI requests a day. Paid until {{until, datetime(dateStyle: medium)}}.',
     upgrade: 'Upgrade',
   },
   upgrade: {
     title: 'Upgrade to Premium',
     offer:
-      'Premium gives you 100 AI requests a day, in place of 3, for building decks, analysing them and making packages. Everything else is free.',
+      'Premium gives you {{premium}} AI requests a day, in place of {{free}}, for building decks, analysing them and making packages. Everything else is free.',
     buy: 'Subscribe for {{price}} a month',
     restore: 'Restore purchase',
     terms: "Renews each month until you cancel it in your store's subscription settings.",

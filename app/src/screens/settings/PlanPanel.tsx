@@ -1,3 +1,4 @@
+import {DAILY_REQUESTS} from '@deckbuilder/core/ai/allowance';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
@@ -21,14 +22,17 @@ export function PlanPanel() {
         <ListRow
           icon="crown"
           title={t('account.plan.premium')}
-          subtitle={t('account.plan.premiumHint', {until: new Date(renewsAt ?? 0)})}
+          subtitle={t('account.plan.premiumHint', {
+            ...DAILY_REQUESTS,
+            until: new Date(renewsAt ?? 0),
+          })}
           onPress={manageUrl ? () => Linking.openURL(manageUrl).catch(showError) : undefined}
         />
       ) : (
         <ListRow
           icon="crown-outline"
           title={t('account.plan.free')}
-          subtitle={t('account.plan.freeHint')}
+          subtitle={t('account.plan.freeHint', DAILY_REQUESTS)}
           trailing={<Button label={t('account.plan.upgrade')} onPress={() => setUpgrading(true)} />}
         />
       )}
