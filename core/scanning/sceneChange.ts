@@ -79,11 +79,14 @@ export function sceneChange(before: Glimpse, after: Glimpse): SceneChange {
   return {total, unexplained: Math.min(arriving, leaving) / CELLS};
 }
 
-/** Whether a card lies where it did, while something other than a hand reaches over it. */
+/**
+ * Whether a card lies where it did while another reaches over it. A different picture in the very
+ * same place, as with two Forests in a scanning stand, changes the art and leaves the edge alone.
+ */
 export function isPartlyCovered(before: Glimpse, after: Glimpse) {
-  const changed = new Set(changedCells(before, after, NO_SHIFT));
-  const comesFromOutside = EDGE.filter(cell => changed.has(cell)).length >= COLUMNS / 3;
-  return (
-    comesFromOutside && !hasDrifted(before, after) && sceneChange(before, after).unexplained > 0.12
-  );
+  if (hasDrifted(before, after) || sceneChange(before, after).unexplained < 0.12) return false;
+  const changed = changedCells(before, after, NO_SHIFT);
+  const crossesEdge = changed.filter(cell => EDGE.includes(cell)).length >= COLUMNS / 3;
+  const sparesArt = changed.filter(cell => cell < 0.4 * CELLS).length < 0.02 * CELLS;
+  return crossesEdge || sparesArt;
 }

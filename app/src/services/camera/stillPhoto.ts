@@ -19,7 +19,7 @@ export async function takePhoto(source: PhotoSource): Promise<Picture | null> {
     assetRepresentationMode: 'compatible',
   });
   if (didCancel) return null;
-  if (errorCode === 'permission' || errorCode === 'camera_unavailable') {
+  if (errorCode && source === 'camera') {
     throw new Refusal('noCamera', 'The camera cannot be opened.');
   }
   const uri = assets?.[0]?.uri;

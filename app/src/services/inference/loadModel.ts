@@ -1,4 +1,6 @@
 import {CachesDirectoryPath, copyFileAssets, MainBundlePath} from '@dr.pogodin/react-native-fs';
+// Metro's inline requires put this off, and so the native bindings, until a model is first loaded.
+import {InferenceSession, Tensor} from 'onnxruntime-react-native';
 import {Platform} from 'react-native';
 import {type LoadModel, onnxModel, SESSION_OPTIONS} from '@deckbuilder/core/recognition/runtime';
 
@@ -11,8 +13,6 @@ async function bundledPath(file: string) {
 }
 
 export const loadModel: LoadModel = async name => {
-  // Importing the runtime installs its native bindings, which the rest of the app can do without.
-  const {InferenceSession, Tensor} = await import('onnxruntime-react-native');
   const session = await InferenceSession.create(await bundledPath(`${name}.onnx`), SESSION_OPTIONS);
   return onnxModel(session, Tensor);
 };
