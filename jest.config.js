@@ -16,6 +16,7 @@ module.exports = {
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
         '<rootDir>/testing/support/jestSetup.js',
+        '<rootDir>/testing/support/nativeFakes.js',
       ],
       transform,
       transformIgnorePatterns: [

@@ -1,7 +1,7 @@
 import {SessionKeeper} from '@deckbuilder/core/account/sessionKeeper';
 import {type Plan, planAt} from '@deckbuilder/core/api/account';
 import {useSyncExternalStore} from 'react';
-import {accountDatabase} from '../database/openDatabase';
+import {eraseAccount} from '../database/openDatabase';
 import {readSecret, writeSecret} from '../services/secretStore';
 import {DEFAULT_SERVER_URL} from '../services/serverUrl';
 
@@ -9,7 +9,7 @@ export const sessionKeeper = new SessionKeeper({
   defaultServerUrl: DEFAULT_SERVER_URL,
   readSecret,
   writeSecret,
-  eraseAccount: accountId => accountDatabase(accountId).clear(),
+  eraseAccount,
 });
 
 export const useSessionState = () =>

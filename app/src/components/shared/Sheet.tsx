@@ -7,7 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import {type ReactNode, useContext, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {Keyboard, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackButton} from '../../hooks/useBackButton';
 import {defineLook, SchemeContext} from '../../theme/look';
@@ -25,6 +25,8 @@ interface Props {
 }
 
 const SLIDE = {duration: 220};
+/** A drag that starts sideways belongs to a row that scrolls, not to the sheet. */
+const DRAG_SLOP: [number, number] = [-10, 10];
 
 const Backdrop = (props: BottomSheetBackdropProps) => (
   <BottomSheetBackdrop
@@ -53,6 +55,8 @@ export function Sheet({title, onClose, flush, children}: Props) {
   const isRendered = useRef(true);
   useBackButton(onClose);
   useEffect(() => {
+    // A keyboard left open by the page would cover the sheet.
+    Keyboard.dismiss();
     modal.current?.present();
     return () => {
       isRendered.current = false;
@@ -66,6 +70,8 @@ export function Sheet({title, onClose, flush, children}: Props) {
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
+      activeOffsetY={DRAG_SLOP}
+      failOffsetX={DRAG_SLOP}
       enableOverDrag={false}
       overDragResistanceFactor={0}
       animationConfigs={SLIDE}

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {describeError} from '../../locale/describeError';
@@ -7,6 +7,8 @@ import {Notice, type NoticeProps} from './Notice';
 
 /** High enough to clear the tab bar, a page's footer and the floating button. */
 const BOTTOM_CLEARANCE = 140;
+/** Low enough to clear the header. */
+const TOP_CLEARANCE = 64;
 
 export function showToast({action, ...notice}: NoticeProps) {
   const dismissing = action && {
@@ -18,6 +20,8 @@ export function showToast({action, ...notice}: NoticeProps) {
   };
   Toast.show({
     type: 'notice',
+    // The library lifts a toast above the keyboard only on iOS.
+    position: Keyboard.isVisible() ? 'top' : 'bottom',
     visibilityTime: action || notice.tone === 'danger' ? 6_000 : 2_500,
     props: {...notice, action: dismissing},
   });
@@ -40,10 +44,16 @@ const config: ToastConfig = {
 
 /** Toasts are dark in both schemes. */
 export function ToastHost() {
-  const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE;
+  const {top, bottom} = useSafeAreaInsets();
   return (
     <SchemeContext value="dark">
-      <Toast config={config} position="bottom" bottomOffset={bottomOffset} swipeable={false} />
+      <Toast
+        config={config}
+        position="bottom"
+        topOffset={top + TOP_CLEARANCE}
+        bottomOffset={bottom + BOTTOM_CLEARANCE}
+        swipeable={false}
+      />
     </SchemeContext>
   );
 }
