@@ -183,7 +183,8 @@ export function parseNumberLine(strip: Strip): NumberLine | undefined {
 /** Reads any part of "™ & © 1993-2009 Wizards of the Coast LLC 141/249". */
 export function parseCopyrightLine(strip: Strip): {numbers: Guess[]; year?: number} {
   const year = [...strip.text.matchAll(/199[4-9]|20[0-3]\d/g)].at(-1)?.[0];
-  const number = /(\d{1,3})\/\d{2,3}\D{0,2}$/.exec(strip.text);
+  const number =
+    /(\d{1,3})\/\d{2,3}\D{0,2}$/.exec(strip.text) ?? /(?<=Coa\D{1,3})(\d{3})$/.exec(strip.text);
   return {
     numbers: number ? numberGuesses(strip, number.index, number[1]!.length, 0.9) : [],
     year: year ? Number(year) : undefined,

@@ -11,7 +11,7 @@ export interface Corner extends Pose {
 
 // Distances on a card, in card widths.
 export const TITLE_TO_TYPE = 0.715;
-const TITLE_TO_FOOTER = 1.225;
+export const TITLE_TO_FOOTER = 1.225;
 const FOOTER = {left: 0.06, length: 0.3, y: 1.325, height: 0.03};
 
 export function cornerOf(plane: CardPlane): Corner {
@@ -22,7 +22,7 @@ export function cornerOf(plane: CardPlane): Corner {
 /** The type line gives the card's scale and, under perspective, the direction of its left edge. */
 export function cornerBelow({place, line}: Title, lines: readonly Box[]): Corner {
   const {cardWidth} = place;
-  const [typeLine] = neighboursOf(line, lines)
+  const starts = neighboursOf(line, lines)
     .map(other => startOf(facing(other.line, line.angle)))
     .map(start => ({angle: start.angle, ...offsetFrom(place, start)}))
     .filter(
@@ -30,10 +30,15 @@ export function cornerBelow({place, line}: Title, lines: readonly Box[]): Corner
         down > 0.45 * cardWidth && down < cardWidth && Math.abs(along) < 0.35 * down,
     )
     .sort((a, b) => a.down - b.down);
+  const [typeLine] = starts;
   if (!typeLine) return {...place, ...moved(place, -0.03 * cardWidth, TITLE_TO_FOOTER * cardWidth)};
-  const reach = TITLE_TO_FOOTER / TITLE_TO_TYPE;
+  // The type line may have been found in pieces, so the left edge is the straightest of all starts.
+  const [lean] = starts
+    .map(({along, down}) => along / down)
+    .sort((a, b) => Math.abs(a) - Math.abs(b));
+  const down = (typeLine.down * TITLE_TO_FOOTER) / TITLE_TO_TYPE;
   return {
-    ...moved(place, typeLine.along * reach, typeLine.down * reach),
+    ...moved(place, lean! * down, down),
     angle: typeLine.angle,
     cardWidth: typeLine.down / TITLE_TO_TYPE,
   };

@@ -1,7 +1,5 @@
-import {clamp, type Point} from './geometry';
+import type {Point} from './geometry';
 
-/** Steps of a full turn in which the edge finder tries directions. */
-export const EDGE_ANGLES = 288;
 /** In pixels. The edge finder's picture must have a shorter diagonal. */
 export const EDGE_SPAN = 352;
 
@@ -45,13 +43,32 @@ export function crossing(a: Edge, b: Edge): Point {
   };
 }
 
-/** How far along an edge a point on it lies. */
-export const placeOn = (edge: Edge, point: Point) => edge.x * point.y - edge.y * point.x;
+/**
+ * For each edge `a` and each edge `b` across it, at `a * edges.length + b`: how far along `a` they
+ * cross, and the support of `a` up to there. Thousands of outlines are then scored by subtraction.
+ */
+export interface Crossings {
+  count: number;
+  places: Float32Array;
+  supports: Float32Array;
+}
 
-const stepAt = (place: number) => clamp(Math.round(place + EDGE_SPAN / 2), 0, EDGE_SPAN - 1);
-
-/** The number of pixels between two places that are really on the edge. */
-export const supportBetween = ({support}: Edge, from: number, to: number) =>
-  support
-    ? Math.abs(support[stepAt(to)]! - support[stepAt(from)]!)
-    : SIDE_SUPPORT * Math.abs(to - from);
+export function crossingsOf(edges: Edge[]): Crossings {
+  const count = edges.length;
+  const places = new Float32Array(count * count);
+  const supports = new Float32Array(count * count);
+  edges.forEach(({x, y, distance, support}, a) => {
+    for (let b = 0; b < count; b++) {
+      const other = edges[b]!;
+      const sine = x * other.y - y * other.x;
+      if (sine * sine < 0.25) continue;
+      const place = (other.distance - distance * (x * other.x + y * other.y)) / sine;
+      const step = Math.round(place + EDGE_SPAN / 2);
+      places[a * count + b] = place;
+      supports[a * count + b] = support
+        ? support[step < 0 ? 0 : step < EDGE_SPAN ? step : EDGE_SPAN - 1]!
+        : SIDE_SUPPORT * place;
+    }
+  });
+  return {count, places, supports};
+}

@@ -33,7 +33,7 @@ export async function leadsByOutline(
       if (bar.contrast < leastContrast) continue;
       const corner = cornerOf(plane);
       leads.push({
-        likeness: 4 * bar.contrast + 2 * standing + 0.4 * Math.cos(corner.angle) - 2,
+        likeness: 4 * bar.contrast + 2 * standing + 0.6 * Math.cos(corner.angle) - 2.1,
         line: () => titleLineIn(lens, bar),
         corner: () => corner,
       });

@@ -1,6 +1,6 @@
 import {EDGE_SPAN, edgesFrom, sidesOf} from './edges';
 import {type Box, clamp, moved, type Point} from './geometry';
-import {distinctOutlines, type Outline, outlinesAmong} from './outlines';
+import {type Outline, outlinesAmong} from './outlines';
 import type {Picture} from './reading';
 import type {Model, ModelName, Tensor} from './runtime';
 import {decodeStrip, type Strip} from './strip';
@@ -109,7 +109,7 @@ export class Lens {
       tensor => tensor!.data as Float32Array,
     );
     const edges = [...edgesFrom(angles!, distances!, support!), ...sidesOf(width, height)];
-    return distinctOutlines(outlinesAmong(edges), limit).map(outline => ({
+    return outlinesAmong(edges, limit).map(outline => ({
       ...outline,
       corners: outline.corners.map(corner => moved(region, corner.x * scale, corner.y * scale)),
     }));

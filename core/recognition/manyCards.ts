@@ -7,6 +7,7 @@ import {type Lens, tilesOf} from './lens';
 import type {Lexicon} from './lexicon';
 import {NO_FOOTER, type Reading} from './reading';
 import {readingOf, readTitle, type Title} from './title';
+import {isTypeLine} from './typeLine';
 
 // Pixels given to the detector.
 const GLANCE = 512 * 512;
@@ -14,9 +15,6 @@ const TILE = 640 * 640;
 /** Cards narrower than this share of the picture have titles that a glance can miss. */
 const SMALL_CARD = 0.42;
 const LEAST_EVIDENCE = 3;
-
-const TYPE_LINE =
-  /^\W*(legendary|basic|snow|tribal|kindred|token|summon|(creature|artifact|enchant(ment)?|instant|sorcery|interrupt|land|planeswalker|battle)(\b|creature|artifact))/i;
 
 /** The end of a sentence, a word from its middle, or a copyright line. */
 const NO_TITLE = /[a-z]{3}\.$|^[a-z]+\W*$|(19|20)\d\d\W*[wW]/;
@@ -95,7 +93,7 @@ class Table {
     )
       return true;
     const title = await readTitle(this.lens, line, this.lexicon.names);
-    if (TYPE_LINE.test(title.text) && !title.clear) return this.typeLines.push(line) > 0;
+    if (isTypeLine(title.text) && !title.clear) return this.typeLines.push(line) > 0;
     if (!title.clear && title.evidence < LEAST_EVIDENCE) return false;
     if (NO_TITLE.test(title.text)) return true;
     if (!this.finds.some(find => isAt(find) && find.title.evidence >= title.evidence)) {

@@ -51,7 +51,7 @@ export class NameIndex {
   /** The cards whose names are spelled most like the text, best first. */
   nearest(text: string, limit: number): NameMatch[] {
     const key = nameKey(text).slice(0, LONGEST_QUERY);
-    if (key.length < LEAST_LETTERS) return [];
+    if (key.replace(/_/g, '').length < LEAST_LETTERS) return [];
     const matches = this.shortlist(key)
       .map(id => ({id, similarity: similarityOf(key, this.keys[id]!)}))
       .sort((a, b) => b.similarity - a.similarity || a.id - b.id);

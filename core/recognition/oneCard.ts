@@ -1,4 +1,6 @@
 import {nameKey} from '../cards/names';
+import {type CardPlane, planesIn} from './cardPlane';
+import {cornerOf} from './corner';
 import {readFooter} from './footer';
 import type {Box} from './geometry';
 import {cardRegions} from './layout';
@@ -7,17 +9,18 @@ import {type Lens, tilesOf} from './lens';
 import type {Lexicon} from './lexicon';
 import {type Footer, hasCodes, isBlank, NO_FOOTER, type Reading} from './reading';
 import {isPlausible, readingOf, readTitle, type Title} from './title';
+import {showsTypeLine} from './typeLine';
 
 // Pixels given to the detector.
 const GLANCE = 288 * 384;
 const CLOSE_UP = 320 * 576;
-const SURVEY = 576 * 768;
+const SURVEY = 448 * 608;
 
 const LEADS_TRIED = 4;
 const LEADS_WORTH_EFFORT = 2;
 /** The views that suit a card which fills most of the picture. */
 const QUICK_VIEWS = 2;
-/** A name with less evidence is short enough to be a word of the rules, such as "Flash". */
+/** A name with less evidence is short enough to turn up in other text. */
 const LONG_NAME = 9;
 
 /** Ever costlier ways to find a title. */
@@ -52,6 +55,94 @@ const worthOf = ({title, likeness}: Find) =>
 const isNamed = ({title, likeness}: Find) =>
   title.clear && (likeness >= TITLE_LIKE || title.evidence > LONG_NAME);
 
+class Search {
+  /** The likeliest title so far that is not certainly a name. */
+  private best?: Find;
+  /** A name with no card around it, such as the keyword "Flash" in a text box. */
+  private stray?: Title;
+
+  constructor(
+    private readonly lens: Lens,
+    private readonly lexicon: Lexicon,
+  ) {}
+
+  get hasSomething() {
+    return this.stray !== undefined || !isBlank(this.best?.footer ?? NO_FOOTER);
+  }
+
+  /** A reading, as soon as one of the leads settles the card. */
+  async follow(leads: Lead[]): Promise<Reading | undefined> {
+    for (const [rank, lead] of leads.slice(0, LEADS_TRIED).entries()) {
+      const isWorthEffort = rank < LEADS_WORTH_EFFORT && lead.likeness >= TITLE_LIKE;
+      const title = await readTitle(
+        this.lens,
+        await lead.line(),
+        this.lexicon.names,
+        isWorthEffort,
+      );
+      const find = {...lead, title};
+      if (isNamed(find)) {
+        if (await this.isOnCard(find)) return readingOf(title, true, await this.footerOf(find));
+        this.stray ??= title;
+      } else if (!this.best || worthOf(find) > worthOf(this.best)) {
+        this.best = find;
+        const isForeign =
+          title.names.length === 0 &&
+          /^[A-Z][a-z]{2}/.test(title.text) &&
+          lead.likeness >= 2 * TITLE_LIKE;
+        if (isForeign && ((await this.footerOf(find)).language ?? 'en') !== 'en') break;
+      }
+    }
+    // A title that is hidden or in another language matches no name, but the collector line tells the card.
+    const {best} = this;
+    if (!best || best.likeness < (best.title.text.length >= 4 ? 1 : 2) * TITLE_LIKE)
+      return undefined;
+    const footer = await this.footerOf(best);
+    return hasCodes(footer) ? readingOf(best.title, false, footer) : undefined;
+  }
+
+  /** Glare or a finger can hide the title entirely and leave the collector line. */
+  private async footOfOutline(): Promise<Reading | undefined> {
+    const [outline] = await this.lens.findOutlines(this.lens.whole, 1);
+    const uprightness = (plane: CardPlane) => Math.cos(cornerOf(plane).angle);
+    const [plane] = outline
+      ? planesIn(outline).sort((a, b) => uprightness(b) - uprightness(a))
+      : [];
+    if (!plane) return undefined;
+    const corner = cornerOf(plane);
+    const footer = await readFooter(this.lens, this.lexicon, corner);
+    const place = {...plane.at(0.1, 0.1), angle: corner.angle, cardWidth: corner.cardWidth};
+    return hasCodes(footer) ? {names: [], nameSure: false, title: '', place, ...footer} : undefined;
+  }
+
+  /** What there is to show for a search that settled nothing. */
+  async bestGuess(): Promise<Reading | null> {
+    const {best, stray} = this;
+    if (best && isPlausible(best.title) && best.title.evidence > (stray?.evidence ?? 0)) {
+      return readingOf(best.title, false, await this.footerOf(best));
+    }
+    const byFooter = await this.footOfOutline();
+    if (byFooter) return byFooter;
+    if (stray) return readingOf(stray, false, NO_FOOTER);
+    return best?.title.text && best.footer && !isBlank(best.footer)
+      ? readingOf(best.title, false, best.footer)
+      : null;
+  }
+
+  private async isOnCard(find: Find): Promise<boolean> {
+    const {title} = find;
+    if (title.evidence > LONG_NAME && title.names[0]!.text.includes(' ')) return true;
+    return (
+      !isBlank(await this.footerOf(find)) ||
+      showsTypeLine(this.lens, title.place, find.corner(title))
+    );
+  }
+
+  private async footerOf(find: Find): Promise<Footer> {
+    return (find.footer ??= await readFooter(this.lens, this.lexicon, find.corner(find.title)));
+  }
+}
+
 /**
  * Reads the one card that a picture shows. A quick search gives up after the views that suit a
  * card in the scanner's guide, because the next frame is a better bet than a longer look.
@@ -61,40 +152,13 @@ export async function readOneCard(
   lexicon: Lexicon,
   isQuick: boolean,
 ): Promise<Reading | null> {
-  const footerOf = async (find: Find) =>
-    (find.footer ??= await readFooter(lens, lexicon, find.corner(find.title)));
-  const isConfirmed = async (find: Find) =>
-    find.title.evidence > LONG_NAME ||
-    find.likeness >= 2 * TITLE_LIKE ||
-    !isBlank(await footerOf(find));
-
-  let best: Find | undefined;
-  for (const [viewsTried, view] of viewsOf(lens).entries()) {
-    const hasAnswer = best && (isNamed(best) || !isBlank(best.footer ?? NO_FOOTER));
-    if (viewsTried >= QUICK_VIEWS && (isQuick || (hasAnswer && viewsTried > QUICK_VIEWS))) break;
-    for (const [rank, lead] of (await view()).slice(0, LEADS_TRIED).entries()) {
-      const isWorthEffort = rank < LEADS_WORTH_EFFORT && lead.likeness >= TITLE_LIKE;
-      const find = {
-        ...lead,
-        title: await readTitle(lens, await lead.line(), lexicon.names, isWorthEffort),
-      };
-      if (isNamed(find) && (await isConfirmed(find)))
-        return readingOf(find.title, true, await footerOf(find));
-      if (!best || worthOf(find) > worthOf(best)) best = find;
-      if (isNamed(find)) break;
-    }
-    // A title in another language matches no name, but its collector line still tells the card.
-    const isLegible =
-      best &&
-      best.likeness >= TITLE_LIKE &&
-      (best.title.text.length >= 4 || best.likeness > 2 * TITLE_LIKE);
-    if (best && isLegible && hasCodes(await footerOf(best))) break;
+  const search = new Search(lens, lexicon);
+  for (const [at, view] of viewsOf(lens)
+    .slice(0, isQuick ? QUICK_VIEWS : undefined)
+    .entries()) {
+    if (at > QUICK_VIEWS && search.hasSomething) break;
+    const reading = await search.follow(await view());
+    if (reading) return reading;
   }
-  if (!best) return null;
-  const footer = best.title.evidence > 0 ? await footerOf(best) : (best.footer ?? NO_FOOTER);
-  const isCard =
-    isNamed(best) ||
-    isPlausible(best.title) ||
-    (!isBlank(footer) && (best.title.text !== '' || hasCodes(footer)));
-  return isCard ? readingOf(best.title, isNamed(best), footer) : null;
+  return search.bestGuess();
 }

@@ -1,4 +1,4 @@
-import {crossing, type Edge, placeOn, supportBetween} from './edges';
+import {crossing, type Crossings, crossingsOf, type Edge} from './edges';
 import type {Point} from './geometry';
 
 /** Four edges that may be a card's. */
@@ -18,85 +18,107 @@ const SHORTEST_SIDE = 18;
 const LEAST_SUPPORT = 0.45;
 export const CARD_ASPECT = 88 / 63;
 
-/** Two edges that face each other. (x, y) points from the second to the first. */
+const CANDIDATES = 150;
+
+/** Two edges that face each other, by their places in the list. (x, y) points from second to first. */
 interface Pair extends Point {
-  first: Edge;
-  second: Edge;
+  first: number;
+  second: number;
   gap: number;
+}
+
+interface Candidate {
+  narrow: Pair;
+  wide: Pair;
+  isOuter: boolean;
+  score: number;
 }
 
 export const lengthOf = (a: Point, b: Point) => Math.hypot(a.x - b.x, a.y - b.y);
 
-function pairsOf(edges: Edge[], sign: number): Pair[] {
-  const pairs = [];
-  for (let at = 0; at < edges.length; at++) {
-    const first = edges[at]!;
-    for (let other = 0; other < at; other++) {
-      const second = edges[other]!;
-      if (first.x * second.x + first.y * second.y > -OPPOSITE) continue;
-      const gap = sign * (first.distance + second.distance);
-      if (gap < SHORTEST_SIDE) continue;
+/** The pairs that are both darker, or both brighter, on the inside; narrowest first. */
+function pairsOf(edges: Edge[], isOuter: boolean): Pair[] {
+  const sign = isOuter ? 1 : -1;
+  const pairs: Pair[] = [];
+  edges.forEach(({x, y, distance}, first) => {
+    for (let second = 0; second < first; second++) {
+      const other = edges[second]!;
+      const gap = sign * (distance + other.distance);
+      if (gap < SHORTEST_SIDE || x * other.x + y * other.y > -OPPOSITE) continue;
       pairs.push({
         first,
         second,
         gap,
-        x: (sign * (first.x - second.x)) / 2,
-        y: (sign * (first.y - second.y)) / 2,
+        x: (sign * (x - other.x)) / 2,
+        y: (sign * (y - other.y)) / 2,
       });
     }
-  }
-  return pairs;
+  });
+  return pairs.sort((a, b) => a.gap - b.gap);
 }
 
-/** Rewards the length that is on an edge and punishes the rest, as well as an unlikely shape. */
-function outlineOf(sides: Edge[], isOuter: boolean): Outline | undefined {
-  const corners = [crossing(sides[3]!, sides[0]!)];
-  const lengths = [];
-  let score = 0;
-  for (let at = 0; at < 4; at++) {
-    const side = sides[at]!;
-    const end = crossing(side, sides[(at + 1) % 4]!);
-    const from = placeOn(side, corners[at]!);
-    const to = placeOn(side, end);
-    const length = Math.abs(to - from);
-    const support = supportBetween(side, from, to);
-    if (length < SHORTEST_SIDE || support < LEAST_SUPPORT * length) return undefined;
-    if (at < 3) corners.push(end);
-    lengths.push(length);
-    score += support - (length - support);
-  }
-  const aspect = (lengths[0]! + lengths[2]!) / (lengths[1]! + lengths[3]!);
+/** Rewards a side for the length that is on an edge and punishes it for the rest. */
+function sideScore({count, places, supports}: Crossings, side: number, ends: Pair): number {
+  const from = side * count + ends.first;
+  const to = side * count + ends.second;
+  const length = Math.abs(places[to]! - places[from]!);
+  const support = Math.abs(supports[to]! - supports[from]!);
+  return length < SHORTEST_SIDE || support < LEAST_SUPPORT * length
+    ? -Infinity
+    : 2 * support - length;
+}
+
+function sideLength({count, places}: Crossings, side: number, ends: Pair): number {
+  return Math.abs(places[side * count + ends.first]! - places[side * count + ends.second]!);
+}
+
+/** 1 for a card's shape. Perspective squares a card more often than it stretches one. */
+function shapeFit(crossings: Crossings, narrow: Pair, wide: Pair): number {
+  const aspect =
+    (sideLength(crossings, narrow.first, wide) + sideLength(crossings, narrow.second, wide)) /
+    (sideLength(crossings, wide.first, narrow) + sideLength(crossings, wide.second, narrow));
   const oddness = Math.abs(Math.log(aspect)) - Math.log(CARD_ASPECT);
-  return {corners, isOuter, score: score / (1 + (oddness / (oddness < 0 ? 0.6 : 0.25)) ** 2)};
+  return 1 / (1 + (oddness / (oddness < 0 ? 0.6 : 0.25)) ** 2);
 }
 
-/** Every plausible card outline among the edges, the best first. */
-export function outlinesAmong(edges: Edge[]): Outline[] {
-  const outlines = [];
-  for (const isOuter of [true, false]) {
-    const pairs = pairsOf(edges, isOuter ? 1 : -1).sort((a, b) => a.gap - b.gap);
-    for (let at = 0; at < pairs.length; at++) {
-      const narrow = pairs[at]!;
-      for (let other = at + 1; other < pairs.length; other++) {
-        const wide = pairs[other]!;
-        if (wide.gap > 2 * narrow.gap) break;
-        if (Math.abs(narrow.x * wide.x + narrow.y * wide.y) > SQUARE) continue;
-        const sides =
-          narrow.x * wide.y > narrow.y * wide.x
-            ? [narrow.first, wide.first, narrow.second, wide.second]
-            : [narrow.first, wide.second, narrow.second, wide.first];
-        const outline = outlineOf(sides, isOuter);
-        if (outline) outlines.push(outline);
-      }
+function candidatesOf(pairs: Pair[], crossings: Crossings, isOuter: boolean): Candidate[] {
+  const candidates: Candidate[] = [];
+  pairs.forEach((narrow, at) => {
+    const {x, y, gap, first, second} = narrow;
+    for (let other = at + 1; other < pairs.length; other++) {
+      const wide = pairs[other]!;
+      if (wide.gap > 2 * gap) break;
+      const cosine = x * wide.x + y * wide.y;
+      if (cosine > SQUARE || cosine < -SQUARE) continue;
+      let score = sideScore(crossings, first, wide);
+      if (score > -Infinity) score += sideScore(crossings, second, wide);
+      if (score > -Infinity) score += sideScore(crossings, wide.first, narrow);
+      if (score > -Infinity) score += sideScore(crossings, wide.second, narrow);
+      if (score > 0)
+        candidates.push({narrow, wide, isOuter, score: score * shapeFit(crossings, narrow, wide)});
     }
-  }
-  return outlines.sort((a, b) => b.score - a.score);
+  });
+  return candidates;
 }
 
-/** The best outlines that differ by more than a border's width. */
-export function distinctOutlines(outlines: Outline[], limit: number): Outline[] {
+function outlineOf({narrow, wide, isOuter, score}: Candidate, edges: Edge[]): Outline {
+  const sides =
+    narrow.x * wide.y > narrow.y * wide.x
+      ? [narrow.first, wide.first, narrow.second, wide.second]
+      : [narrow.first, wide.second, narrow.second, wide.first];
+  const corners = sides.map((side, at) => crossing(edges[sides.at(at - 1)!]!, edges[side]!));
+  return {corners, isOuter, score};
+}
+
+/** The likeliest card outlines among the edges that differ by more than a border's width. */
+export function outlinesAmong(edges: Edge[], limit: number): Outline[] {
+  const crossings = crossingsOf(edges);
+  const candidates = [true, false]
+    .flatMap(isOuter => candidatesOf(pairsOf(edges, isOuter), crossings, isOuter))
+    .sort((a, b) => b.score - a.score);
   const kept: Outline[] = [];
-  for (const outline of outlines.slice(0, 150)) {
+  for (const candidate of candidates.slice(0, CANDIDATES)) {
+    const outline = outlineOf(candidate, edges);
     const near = 0.055 * lengthOf(outline.corners[0]!, outline.corners[2]!);
     const repeats = (other: Outline) =>
       outline.corners.every(corner => other.corners.some(twin => lengthOf(corner, twin) < near));

@@ -23,6 +23,8 @@ type OnnxTensorClass = new (data: never, dims: readonly number[]) => unknown;
 export const SESSION_OPTIONS = {
   intraOpNumThreads: 1,
   interOpNumThreads: 1,
+  // Strips come in many widths, and a memory plan would be kept for each.
+  enableMemPattern: false,
   graphOptimizationLevel: 'all',
 } as const;
 

@@ -67,7 +67,11 @@ function judge(line: Box, strips: Strip[], index: NameIndex): Title {
 
   const [best, second] = fits;
   const strip = best?.strip ?? strips.at(-1)!;
-  const title = {text: strip.text.trim(), line, place: placeOf(line, strip)};
+  const title = {
+    text: strip.text.replace(/^[^A-Za-z0-9]+/, '').trim(),
+    line,
+    place: placeOf(line, strip),
+  };
   if (!best) return {...title, names: [], evidence: LEAST_EVIDENCE, clear: false};
   const total = sumOf(fits, fit => Math.exp(best.cost - fit.cost)) + Math.exp(-best.evidence);
   return {

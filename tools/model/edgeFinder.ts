@@ -1,29 +1,137 @@
-import {EDGE_ANGLES, EDGE_SPAN} from '@deckbuilder/core/recognition/edges';
-import {FLOAT, Graph, INT64, int, ints, text} from './graph';
+import {EDGE_SPAN} from '@deckbuilder/core/recognition/edges';
+import {arithmeticOf} from './arithmetic';
+import {FLOAT, Graph, INT64, ints, text} from './graph';
 
 const EDGES = 56;
+/** Steps of a full turn in which directions are tried. */
+const ANGLES = 288;
+const ANGLE_STEP = (2 * Math.PI) / ANGLES;
+/** A pixel votes for the angles this many steps to either side of its own. */
+const ANGLE_DOUBT = 4;
 /** Slopes of the evened-out picture, per pixel: the faintest edge, and one that counts in full. */
 const FAINT = 0.025;
 const STRONG = 0.1;
-/** A pixel votes for the angles this many steps to either side of its own. */
-const ANGLE_DOUBT = 4;
 
 const range = (from: number, count: number) => Array.from({length: count}, (_, at) => from + at);
 
-/** The picture's slopes to the right and downwards, each [1, 1, height, width]. */
-function slopesOf(graph: Graph, picture: string): [string, string] {
+/** The picture's slopes to the right and downwards, its size, and its middle. */
+function slopesOf(graph: Graph, picture: string) {
+  const {op, longs, cast, mul, sub} = arithmeticOf(graph);
   const across = [-1, -3, 0, 3, 1].map(weight => weight / 10);
   const along = [1, 4, 6, 4, 1].map(weight => weight / 16);
-  const padded = graph.op(
-    'Pad',
-    [picture, graph.longs(0, 0, 2, 2, 0, 0, 2, 2)],
-    text('mode', 'edge'),
-  );
+  const padded = op('Pad', [picture, longs(0, 0, 2, 2, 0, 0, 2, 2)], text('mode', 'edge'));
   const filtered = (rows: number[], columns: number[]) => {
     const kernel = rows.flatMap(row => columns.map(column => row * column));
-    return graph.op('Conv', [padded, graph.floats(kernel, [1, 1, 5, 5])]);
+    return op('Conv', [padded, graph.floats(kernel, [1, 1, 5, 5])]);
   };
-  return [filtered(along, across), filtered(across, along)];
+  const sizes = cast(op('Shape', [picture]), FLOAT);
+  const [height, width] = [op('Gather', [sizes, longs(2)]), op('Gather', [sizes, longs(3)])];
+  const [middleX, middleY] = [mul(sub(width, 1), 0.5), mul(sub(height, 1), 0.5)];
+  return {
+    dx: filtered(along, across),
+    dy: filtered(across, along),
+    width,
+    height,
+    middleX,
+    middleY,
+  };
+}
+
+type Slopes = ReturnType<typeof slopesOf>;
+
+/** The largest value within this many rows and columns of each cell. */
+function largestNear(graph: Graph, map: string, rows: number, columns: number) {
+  const window = ints('kernel_shape', [2 * rows + 1, 2 * columns + 1]);
+  return graph.op('MaxPool', [map], window, ints('pads', [rows, columns, rows, columns]));
+}
+
+/** The pixels that are steeper than their neighbours across the edge, one to a row. */
+function edgePixelsOf(graph: Graph, {dx, dy, width, middleX, middleY}: Slopes) {
+  const {op, scalar, add, sub, mul, div, cast, flat, column} = arithmeticOf(graph);
+  const steepness = op('Sqrt', [add(mul(dx, dx), mul(dy, dy))]);
+  const isUpright = op('Greater', [op('Abs', [dx]), op('Abs', [dy])]);
+  const crest = op('Where', [
+    isUpright,
+    largestNear(graph, steepness, 0, 1),
+    largestNear(graph, steepness, 1, 0),
+  ]);
+  const isEdge = op('GreaterOrEqual', [steepness, op('Max', [crest, scalar(FAINT)])]);
+  const found = flat(op('NonZero', [flat(isEdge)]));
+  const picked = (map: string) => column(op('GatherElements', [flat(map), found]));
+  const index = column(cast(found, FLOAT));
+  const row = op('Floor', [div(add(index, 0.5), width)]);
+  const strength = picked(steepness);
+  // The half-angle form of atan2, which ONNX lacks. The small terms settle 0 / 0 as half a turn.
+  const halfAngle = op('Atan', [
+    div(add(picked(dy), 1e-4), add(op('Relu', [add(strength, picked(dx))]), 1e-7)),
+  ]);
+  return {
+    x: sub(sub(index, mul(row, width)), middleX),
+    y: sub(row, middleY),
+    strength,
+    angle: mul(halfAngle, 2),
+  };
+}
+
+/** Each pixel votes for the lines through it at about its own angle. Gives [1, 1, angles, distances]. */
+function votesOf(graph: Graph, {x, y, strength, angle}: ReturnType<typeof edgePixelsOf>) {
+  const {op, scalar, longs, add, sub, mul, div, cast, flat, withinUnit} = arithmeticOf(graph);
+  const nearby = graph.floats(range(ANGLES - ANGLE_DOUBT, 2 * ANGLE_DOUBT + 1));
+  const unwrapped = add(op('Round', [div(angle, ANGLE_STEP)]), nearby);
+  const bin = sub(unwrapped, mul(op('Floor', [div(add(unwrapped, 0.5), ANGLES)]), ANGLES));
+  const tried = mul(bin, ANGLE_STEP);
+  const distance = add(mul(x, op('Cos', [tried])), mul(y, op('Sin', [tried])));
+  const cell = add(mul(bin, EDGE_SPAN), op('Round', [add(distance, EDGE_SPAN / 2)]));
+  const weight = op('Expand', [withinUnit(div(strength, STRONG)), op('Shape', [cell])]);
+  const empty = op('Expand', [scalar(0), longs(ANGLES * EDGE_SPAN)]);
+  const tally = op(
+    'ScatterElements',
+    [empty, flat(cast(cell, INT64)), flat(weight)],
+    text('reduction', 'add'),
+  );
+  const grid = op('Reshape', [tally, longs(1, 1, ANGLES, EDGE_SPAN)]);
+  return op('Conv', [grid, graph.floats([0.6, 1, 0.6], [1, 1, 1, 3])], ints('pads', [0, 1, 0, 1]));
+}
+
+function winnersOf(graph: Graph, votes: string) {
+  const {op, longs, add, sub, mul, div, cast, flat, column} = arithmeticOf(graph);
+  const isPeak = op('GreaterOrEqual', [
+    votes,
+    largestNear(graph, largestNear(graph, votes, 2, 0), 0, 2),
+  ]);
+  const input = [flat(mul(votes, cast(isPeak, FLOAT))), longs(EDGES)];
+  graph.nodes.push({opType: 'TopK', input, output: ['tallies', 'cells'], attribute: []});
+  const cells = column(cast('cells', FLOAT));
+  const bins = op('Floor', [div(add(cells, 0.5), EDGE_SPAN)]);
+  return {
+    angles: mul(bins, ANGLE_STEP),
+    distances: sub(sub(cells, mul(bins, EDGE_SPAN)), EDGE_SPAN / 2),
+  };
+}
+
+/** Walks along each line and totals the pixels that slope straight across it. */
+function supportOf(
+  graph: Graph,
+  slopes: Slopes,
+  {angles, distances}: ReturnType<typeof winnersOf>,
+) {
+  const {op, longs, add, sub, mul, div, cast, flat, withinUnit} = arithmeticOf(graph);
+  const [cos, sin] = [op('Cos', [angles]), op('Sin', [angles])];
+  const walk = graph.floats(range(-EDGE_SPAN / 2, EDGE_SPAN));
+  // Outside the picture the walk lands on a frame of zeros.
+  const framed = (place: string, size: string) =>
+    op('Min', [op('Relu', [op('Round', [add(place, 1)])]), add(size, 1)]);
+  const x = framed(add(sub(mul(distances, cos), mul(walk, sin)), slopes.middleX), slopes.width);
+  const y = framed(add(add(mul(distances, sin), mul(walk, cos)), slopes.middleY), slopes.height);
+  const visited = flat(cast(add(mul(y, add(slopes.width, 2)), x), INT64));
+  const walked = (map: string) => {
+    const padded = flat(op('Pad', [map, longs(0, 0, 1, 1, 0, 0, 1, 1)]));
+    return op('Reshape', [op('GatherElements', [padded, visited]), longs(EDGES, EDGE_SPAN)]);
+  };
+  const [dx, dy] = [walked(slopes.dx), walked(slopes.dy)];
+  const across = add(mul(dx, cos), mul(dy, sin));
+  const astray = op('Abs', [sub(mul(dy, cos), mul(dx, sin))]);
+  return op('CumSum', [withinUnit(div(sub(across, mul(astray, 2)), STRONG / 2)), longs(1)]);
 }
 
 /**
@@ -36,108 +144,10 @@ function slopesOf(graph: Graph, picture: string): [string, string] {
  */
 export function buildEdgeFinder(): Graph {
   const graph = new Graph(16);
-  const {scalar, longs} = graph;
-  const op = graph.op.bind(graph);
-  const binary = (type: string) => (a: string, b: string | number) =>
-    op(type, [a, typeof b === 'number' ? scalar(b) : b]);
-  const [add, sub, mul, div] = [binary('Add'), binary('Sub'), binary('Mul'), binary('Div')];
-  const cast = (value: string, type: number) => op('Cast', [value], int('to', type));
-  const flat = (value: string) => op('Reshape', [value, longs(-1)]);
-  const column = (value: string) => op('Reshape', [value, longs(-1, 1)]);
-  const unit = (value: string) => op('Clip', [value, scalar(0), scalar(1)]);
-  const peak = (value: string, rows: number, columns: number) => {
-    const pads = [rows, columns, rows, columns];
-    return op(
-      'MaxPool',
-      [value],
-      ints('kernel_shape', [2 * rows + 1, 2 * columns + 1]),
-      ints('pads', pads),
-    );
-  };
-
-  const picture = graph.input('x', FLOAT, 4);
-  const sizes = cast(op('Shape', [picture]), FLOAT);
-  const [height, width] = [2, 3].map(axis => op('Gather', [sizes, longs(axis)])) as [
-    string,
-    string,
-  ];
-  const [middleX, middleY] = [mul(sub(width, 1), 0.5), mul(sub(height, 1), 0.5)];
-  const [dx, dy] = slopesOf(graph, picture);
-
-  // Edge pixels: those steeper than their neighbours across the edge.
-  const steepness = op('Sqrt', [add(mul(dx, dx), mul(dy, dy))]);
-  const isUpright = op('Greater', [op('Abs', [dx]), op('Abs', [dy])]);
-  const crest = op('Where', [isUpright, peak(steepness, 0, 1), peak(steepness, 1, 0)]);
-  const isEdge = op('GreaterOrEqual', [steepness, op('Max', [crest, scalar(FAINT)])]);
-  const found = flat(op('NonZero', [flat(isEdge)]));
-  const atEdges = (map: string) => column(op('GatherElements', [flat(map), found]));
-  const row = op('Floor', [div(add(column(cast(found, FLOAT)), 0.5), width)]);
-  const x = sub(sub(column(cast(found, FLOAT)), mul(row, width)), middleX);
-  const y = sub(row, middleY);
-  const strength = atEdges(steepness);
-  // The half-angle form of atan2, which ONNX lacks.
-  const direction = mul(
-    op('Atan', [div(add(atEdges(dy), 1e-4), add(add(strength, atEdges(dx)), 1e-7))]),
-    2,
-  );
-
-  // Each votes for the lines through it at about its own angle.
-  const step = (2 * Math.PI) / EDGE_ANGLES;
-  const nearby = graph.floats(range(EDGE_ANGLES - ANGLE_DOUBT, 2 * ANGLE_DOUBT + 1));
-  const unwrapped = add(op('Round', [div(direction, step)]), nearby);
-  const bin = sub(
-    unwrapped,
-    mul(op('Floor', [div(add(unwrapped, 0.5), EDGE_ANGLES)]), EDGE_ANGLES),
-  );
-  const distance = add(mul(x, op('Cos', [mul(bin, step)])), mul(y, op('Sin', [mul(bin, step)])));
-  const cell = add(mul(bin, EDGE_SPAN), op('Round', [add(distance, EDGE_SPAN / 2)]));
-  const weight = op('Expand', [unit(div(strength, STRONG)), op('Shape', [cell])]);
-  const empty = op('Expand', [scalar(0), longs(EDGE_ANGLES * EDGE_SPAN)]);
-  const tally = op(
-    'ScatterElements',
-    [empty, flat(cast(cell, INT64)), flat(weight)],
-    text('reduction', 'add'),
-  );
-  const grid = op('Reshape', [tally, longs(1, 1, EDGE_ANGLES, EDGE_SPAN)]);
-  const votes = op(
-    'Conv',
-    [grid, graph.floats([0.6, 1, 0.6], [1, 1, 1, 3])],
-    ints('pads', [0, 1, 0, 1]),
-  );
-  const peaks = mul(
-    votes,
-    cast(op('GreaterOrEqual', [votes, peak(peak(votes, 2, 0), 0, 2)]), FLOAT),
-  );
-  graph.nodes.push({
-    opType: 'TopK',
-    input: [flat(peaks), longs(EDGES)],
-    output: ['tallies', 'cells'],
-    attribute: [],
-  });
-  const cells = column(cast('cells', FLOAT));
-  const bins = op('Floor', [div(add(cells, 0.5), EDGE_SPAN)]);
-  const angles = mul(bins, step);
-  const distances = sub(sub(cells, mul(bins, EDGE_SPAN)), EDGE_SPAN / 2);
-
-  // Walk along each winner. Outside the picture the walk lands on a frame of zeros.
-  const [cos, sin] = [op('Cos', [angles]), op('Sin', [angles])];
-  const walk = graph.floats(range(-EDGE_SPAN / 2, EDGE_SPAN));
-  const framed = (place: string, size: string) =>
-    op('Min', [op('Relu', [op('Round', [add(place, 1)])]), add(size, 1)]);
-  const walkX = framed(add(sub(mul(distances, cos), mul(walk, sin)), middleX), width);
-  const walkY = framed(add(add(mul(distances, sin), mul(walk, cos)), middleY), height);
-  const visited = flat(cast(add(mul(walkY, add(width, 2)), walkX), INT64));
-  const alongWalk = (map: string) => {
-    const padded = flat(op('Pad', [map, longs(0, 0, 1, 1, 0, 0, 1, 1)]));
-    return op('Reshape', [op('GatherElements', [padded, visited]), longs(EDGES, EDGE_SPAN)]);
-  };
-  const [walkDx, walkDy] = [alongWalk(dx), alongWalk(dy)];
-  const across = add(mul(walkDx, cos), mul(walkDy, sin));
-  const astray = op('Abs', [sub(mul(walkDy, cos), mul(walkDx, sin))]);
-  const support = unit(div(sub(across, mul(astray, 2)), STRONG / 2));
-
-  graph.output('angles', FLOAT, angles);
-  graph.output('distances', FLOAT, distances);
-  graph.output('support', FLOAT, op('CumSum', [support, longs(1)]));
+  const slopes = slopesOf(graph, graph.input('x', FLOAT, 4));
+  const winners = winnersOf(graph, votesOf(graph, edgePixelsOf(graph, slopes)));
+  graph.output('angles', FLOAT, winners.angles);
+  graph.output('distances', FLOAT, winners.distances);
+  graph.output('support', FLOAT, supportOf(graph, slopes, winners));
   return graph;
 }

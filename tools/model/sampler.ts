@@ -1,4 +1,5 @@
-import {FLOAT, Graph, INT32, int, UINT8} from './graph';
+import {arithmeticOf} from './arithmetic';
+import {FLOAT, Graph, INT32, UINT8} from './graph';
 
 /** The spread of values that a patch is stretched to. */
 const CONTRAST = 0.45;
@@ -16,51 +17,37 @@ const NOISE_FLOOR = 6;
  */
 export function buildSampler(): Graph {
   const graph = new Graph(13);
-  const op = graph.op.bind(graph);
-  const {scalar, longs} = graph;
+  const {op, scalar, longs, add, sub, mul, div, cast, flat} = arithmeticOf(graph);
   const pixels = graph.input('pixels', UINT8, 1);
   const size = graph.input('size', FLOAT, 3);
   const reach = graph.input('reach', FLOAT, 1);
-  const places = op('Add', [graph.input('columns', FLOAT, 3), graph.input('rows', FLOAT, 3)]);
+  const places = add(graph.input('columns', FLOAT, 3), graph.input('rows', FLOAT, 3));
 
-  const part = (pair: string, at: number) =>
-    op('Slice', [pair, longs(at), longs(at + 1), longs(0)]);
-  const toInt = (value: string) => op('Cast', [value], int('to', INT32));
-  const inside = (place: string) =>
-    toInt(op('Min', [op('Relu', [place]), op('Sub', [size, scalar(1)])]));
+  const part = (pair: string, axis: number) =>
+    op('Slice', [pair, longs(axis), longs(axis + 1), longs(0)]);
+  const whole = (value: string) => cast(value, INT32);
+  const inside = (place: string) => whole(op('Min', [op('Relu', [place]), sub(size, 1)]));
 
-  const slack = op('Mul', [op('Sub', [reach, scalar(1)]), scalar(0.5)]);
-  const low = op('Floor', [op('Sub', [places, slack])]);
-  const share = op('Div', [op('Sub', [places, low]), reach]);
-  const corners = [inside(low), inside(op('Add', [low, reach]))];
-  const times = (value: string, factor: string) => op('Mul', [value, toInt(factor)]);
-  const rowBytes = op('Mul', [part(size, 0), scalar(4)]);
+  const low = op('Floor', [sub(places, mul(sub(reach, 1), 0.5))]);
+  const share = div(sub(places, low), reach);
+  const corners = [inside(low), inside(add(low, reach))];
   const greens = corners.map(corner =>
-    op('Add', [times(part(corner, 0), scalar(4)), toInt(scalar(1))]),
+    add(mul(part(corner, 0), whole(scalar(4))), whole(scalar(1))),
   );
-  const rowStarts = corners.map(corner => times(part(corner, 1), rowBytes));
+  const rowStarts = corners.map(corner => mul(part(corner, 1), whole(mul(part(size, 0), 4))));
 
-  const levelAt = (rowStart: string, green: string) => {
-    const index = op('Reshape', [op('Add', [rowStart, green]), longs(-1)]);
-    return op('Cast', [op('GatherElements', [pixels, index])], int('to', FLOAT));
-  };
-  const blend = ([from, to]: string[], axis: number) => {
-    const weight = op('Reshape', [part(share, axis), longs(-1)]);
-    return op('Add', [from!, op('Mul', [op('Sub', [to!, from!]), weight])]);
-  };
-  const patch = blend(
-    rowStarts.map(start =>
-      blend(
-        greens.map(green => levelAt(start, green)),
-        0,
-      ),
-    ),
-    1,
-  );
+  const levelAt = (index: string) => cast(op('GatherElements', [pixels, flat(index)]), FLOAT);
+  const blend = ([from, to]: string[], axis: number) =>
+    add(from!, mul(sub(to!, from!), flat(part(share, axis))));
+  const rowAt = (start: string) =>
+    blend(
+      greens.map(green => levelAt(add(start, green))),
+      0,
+    );
+  const patch = blend(rowStarts.map(rowAt), 1);
 
-  const centred = op('Sub', [patch, op('ReduceMean', [patch])]);
-  const deviation = op('Sqrt', [op('ReduceMean', [op('Mul', [centred, centred])])]);
-  const gain = op('Div', [scalar(CONTRAST), op('Add', [deviation, scalar(NOISE_FLOOR)])]);
-  graph.output('patch', FLOAT, op('Mul', [centred, gain]));
+  const centred = sub(patch, op('ReduceMean', [patch]));
+  const deviation = op('Sqrt', [op('ReduceMean', [mul(centred, centred)])]);
+  graph.output('patch', FLOAT, mul(centred, div(scalar(CONTRAST), add(deviation, NOISE_FLOOR))));
   return graph;
 }
