@@ -1,11 +1,18 @@
 import {appleAuth} from '@invertase/react-native-apple-authentication';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import {act, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import axios, {AxiosError} from 'axios';
+import {InferenceSession} from 'onnxruntime-react-native';
 import stored from '../testing/fixtures/device-format-1.json';
+import {answerBatch} from '../testing/scryfall/cardBatch';
+import {runSearch} from '../testing/scryfall/cardSearch';
+import {CardShelf} from '../testing/scryfall/cardShelf';
+import {SAMPLE_CARDS} from '../testing/scryfall/sample/sampleCards';
 import {App} from './App';
 import {HomeTabs} from './src/navigation/HomeTabs';
-import {FailurePage} from './src/screens/startup/FailurePage';
+
+const STORED_AT = Date.UTC(2026, 0, 1, 1);
+const TEXT_HOSTS = ['Text', 'TextInput', 'RNSVGTSpan'];
 
 const account = {
   id: '00000000-0000-4000-8000-000000000001',
@@ -14,18 +21,28 @@ const account = {
   planRenewsAt: null,
 };
 
-/** Any other request finds the network down. */
-const REPLIES = {
-  '/config': {
-    localMode: false,
-    apple: {servicesId: 'web', redirectUrl: 'https://cards.example.com/auth/apple/return'},
-    cards: {kind: 'live', apiUrl: '/cards'},
-  },
-  '/auth/nonce': {nonce: 'raw', hashedNonce: 'hashed'},
-  '/auth/apple': {token: 'session-token', account},
-  '/account': account,
-  '/ai/usage': {used: 1, resetsAt: null},
-};
+/** The server and Scryfall. Any other request, such as a sync, finds the network down. */
+async function serveRequests() {
+  const shelf = await CardShelf.of(SAMPLE_CARDS);
+  const listOf = cards => ({object: 'list', data: cards.map(card => shelf.raw(card.scryfallId))});
+  const routes = {
+    '/config': () => ({
+      localMode: false,
+      apple: {servicesId: 'web', redirectUrl: 'https://cards.example.com/auth/apple/return'},
+      cards: {kind: 'live', apiUrl: '/cards'},
+    }),
+    '/auth/nonce': () => ({nonce: 'raw', hashedNonce: 'hashed'}),
+    '/auth/apple': () => ({token: 'session-token', account}),
+    '/account': () => account,
+    '/ai/usage': () => ({used: 1, resetsAt: null}),
+    '/cards/search': ({params}) => listOf(runSearch(shelf, params).cards),
+    '/cards/collection': ({data}) => listOf(answerBatch(shelf, JSON.parse(data)).found),
+  };
+  axios.defaults.adapter = async request => {
+    if (!routes[request.url]) throw new AxiosError('Network Error');
+    return {status: 200, data: routes[request.url](request)};
+  };
+}
 
 const rowsOf = table =>
   Object.entries(stored).flatMap(([key, text]) =>
@@ -33,98 +50,114 @@ const rowsOf = table =>
   );
 const deck = {deckId: rowsOf('decks')[0].id};
 const trade = {tradeId: rowsOf('trades').find(({status}) => status === 'draft').id};
+const entry = {entryId: rowsOf('entries').find(({finish}) => finish === 'etched').id};
 const target = {kind: 'collection'};
 
-/** Each page's parameters, and a text that shows that it has drawn its data. */
-const TABS = {Collection: /./, Decks: /./, Trades: /./, Play: /./, Settings: /./};
-const PAGES = {
-  AiBuild: [],
-  AiAnalysis: [deck],
-  AiPackage: [{}],
-  Search: [{target}],
-  Entry: [{entryId: rowsOf('entries').find(entry => entry.finish === 'etched').id}],
-  Locations: [],
-  Location: [{location: 'Binder 1'}],
-  Sets: [],
-  Set: [{code: 'smp', name: 'Sample Horizons'}],
-  Valuable: [],
-  DeckForm: [deck],
-  DeckEditor: [deck],
-  AddCards: [deck],
-  ChooseCommander: [{...deck, slot: 'commander'}],
-  Playtest: [deck],
-  Import: [{}],
-  Export: [deck],
-  Backup: [],
-  NewGame: [{}],
-  Life: [],
-  Pod: [],
-  ScanScore: [],
-  DeckPower: [deck],
-  TableSummary: [deck],
-  Scanner: [{target}],
-  Trade: [trade],
-  Binder: [{}],
-  ShareTrade: [trade],
-  ReceiveTrade: [],
+/** A text by which each tab shows that it has drawn its data. */
+const TABS = {
+  Collection: /1,524\.28/,
+  Decks: 'Dusk Court',
+  Trades: /Game store/,
+  Play: /Player 1 won/,
+  Settings: /116 changes/,
 };
 
-const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
-const texts = () =>
-  screen
-    .queryAllByText(/./)
-    .map(n =>
-      [n.props.children]
-        .flat()
-        .filter(x => typeof x !== 'object')
-        .join(''),
-    )
-    .join(' | ')
-    .slice(0, 420);
+/** The same for each page, and the page's parameters. */
+const PAGES = {
+  AiBuild: [/Plains/],
+  AiAnalysis: ['An early blocker.', deck],
+  AiPackage: ['Dawnspire Verdict', {}],
+  Search: ['Cinder Volley', {target, text: 'cinder'}],
+  Entry: ['Etched Reliquary', entry],
+  Locations: ['Bulk box'],
+  Location: [/33 cards/, {location: 'Binder 1'}],
+  Sets: ['Far Stars'],
+  Set: [/Meridian Ring/, {code: 'old', name: 'Elder Samples'}],
+  Valuable: ['Vault of Embers'],
+  DeckForm: ['Theme', deck],
+  DeckEditor: ['60/100', deck],
+  AddCards: ['Harbor Sentinel', {...deck, text: 'harbor'}],
+  ChooseCommander: [/Brakka/, {...deck, slot: 'commander'}],
+  Playtest: ['Keep 7', deck],
+  Import: ['box.txt', {}],
+  Export: ['dusk-court.csv', deck],
+  Backup: ['Choose a backup'],
+  NewGame: ['Starting life', {}],
+  Life: ['33'],
+  Pod: [/Tide Pool/],
+  ScanScore: [/camera/],
+  DeckPower: ['Salt the Earth', deck],
+  TableSummary: [/Salt the Earth/, deck],
+  Scanner: ['Tidewater Scholar', {target}],
+  Trade: [/Gilded Phoenix/, trade],
+  Binder: ['Crown of Ages Past', {}],
+  ShareTrade: [/tap Receive/, trade],
+  ReceiveTrade: [/camera/],
+};
 
-test('probe', async () => {
-  jest.useFakeTimers({now: Date.UTC(2026, 0, 1, 1)});
-  const out = [];
-  jest
-    .spyOn(console, 'error')
-    .mockImplementation((...a) =>
-      out.push('ERROR ' + a.map(x => String(x?.stack ?? x).slice(0, 500)).join(' ')),
-    );
-  const warns = new Set();
-  jest.spyOn(console, 'warn').mockImplementation((...a) => warns.add(String(a[0]).slice(0, 150)));
-  axios.defaults.adapter = async request => {
-    if (!REPLIES[request.url]) throw new AxiosError('Network Error');
-    return {status: 200, data: REPLIES[request.url]};
-  };
-  appleAuth.performRequest.mockResolvedValue({identityToken: 'jwt'});
+/** A phone cannot draw a string outside `Text`, though a browser can. */
+const looseStrings = (node, parent?) =>
+  typeof node === 'string'
+    ? [node].filter(() => !TEXT_HOSTS.includes(parent))
+    : (node?.children ?? []).flatMap(child => looseStrings(child, node.type));
+
+const settle = () => act(() => jest.advanceTimersByTimeAsync(1_000));
+
+let navigation;
+
+async function visit(name, params, text) {
+  act(() => navigation.navigate(name, params));
+  await settle();
+  await settle();
+  expect(screen.getAllByText(text)).not.toEqual([]);
+  expect(looseStrings(screen.toJSON())).toEqual([]);
+}
+
+async function leave() {
+  act(() => navigation.navigate('Home', undefined, {pop: true}));
+  await settle();
+}
+
+beforeAll(async () => {
+  // The bottom sheet passes Reanimated arguments that it warns about on every render.
+  jest.spyOn(console, 'warn').mockImplementation();
+  jest.useFakeTimers({now: STORED_AT});
+  await serveRequests();
   await createAsyncStorage(`account-${account.id}`).setMany(stored);
-  try {
-    render(<App />);
-    await settle();
-    fireEvent.press(screen.getByTestId('sign-in'));
-    await settle();
-    await settle();
-    const {navigation} = screen.UNSAFE_getByType(HomeTabs).props;
-    for (const name of Object.keys(TABS)) {
-      act(() => navigation.navigate('Home', {screen: name}));
-      await settle();
-      out.push(`${name}: ${texts()}`);
-    }
-    for (const [name, [params]] of Object.entries(PAGES)) {
-      const t0 = jest.getRealSystemTime();
-      act(() => navigation.navigate(name, params));
-      await settle();
-      out.push(`${name} ${jest.getRealSystemTime() - t0}ms: ${texts()}`);
-      act(() => navigation.popToTop());
-      await settle();
-    }
-    out.push(
-      navigation
-        .getState()
-        .routeNames.filter(n => !PAGES[n])
-        .join(),
-    );
-  } finally {
-    require('fs').writeFileSync('/tmp/phone/probe.txt', [...out, ...warns].join('\n'));
+  appleAuth.performRequest.mockResolvedValue({identityToken: 'jwt'});
+});
+
+test('on a phone, the user signs in and every tab and page draws its data', async () => {
+  const errors = jest.spyOn(console, 'error');
+  render(<App />);
+  await settle();
+  fireEvent.press(screen.getByTestId('sign-in'));
+  await settle();
+  ({navigation} = screen.UNSAFE_getByType(HomeTabs).props);
+  expect(new Set(navigation.getState().routeNames)).toEqual(
+    new Set(['Home', ...Object.keys(PAGES)]),
+  );
+
+  for (const [name, text] of Object.entries(TABS)) await visit('Home', {screen: name}, text);
+  expect(InferenceSession.create).not.toHaveBeenCalled();
+  for (const [name, [text, params]] of Object.entries(PAGES)) {
+    await visit(name, params, text);
+    await leave();
   }
-}, 400_000);
+
+  await visit('Scanner', {target}, /camera/);
+  const layout = {width: 390, height: 500};
+  fireEvent(screen.getByText(/camera/), 'layout', {nativeEvent: {layout}});
+  expect(screen.UNSAFE_getByType('Camera').props.isActive).toBe(true);
+  expect(InferenceSession.create).toHaveBeenCalledWith(
+    '/bundle/models/recognizer.onnx',
+    expect.anything(),
+  );
+  await leave();
+
+  await visit('Entry', entry, 'Change printing');
+  fireEvent.press(screen.getByText('Change printing'));
+  await settle();
+  expect(screen.getByLabelText('Close')).toBeTruthy();
+  expect(errors).not.toHaveBeenCalled();
+}, 300_000);

@@ -39,3 +39,7 @@ jest.mock('react-native-vision-camera', () => ({
 jest.mock('onnxruntime-react-native', () => ({
   InferenceSession: {create: jest.fn(async () => ({}))},
 }));
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  createSynchronizable: () => ({}),
+}));

@@ -5,16 +5,6 @@ import axios from 'axios';
 import EncryptedStorage from 'react-native-encrypted-storage';
 import {SignInPage} from './SignInPage';
 
-jest.mock('react-native-encrypted-storage', () => ({setItem: jest.fn(async () => {})}));
-jest.mock('@invertase/react-native-apple-authentication', () => ({
-  appleAuth: {
-    Operation: {LOGIN: 1},
-    Scope: {EMAIL: 0},
-    Error: {CANCELED: '1001'},
-    performRequest: jest.fn(),
-  },
-}));
-
 const REPLIES = {
   '/config': {
     localMode: false,
