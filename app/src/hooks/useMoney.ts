@@ -2,7 +2,8 @@ import type {Currency} from '@deckbuilder/core/cards/card';
 import {ensure} from '@deckbuilder/core/shared/collections';
 import {currencySlot} from '@deckbuilder/core/store/preferences';
 import {t} from 'i18next';
-import {useSlot} from './useStore';
+import {useServices} from '../context/services';
+import {useStoreValue} from './useStore';
 
 const formats = new Map<Currency, Intl.NumberFormat>();
 
@@ -17,6 +18,7 @@ export function moneyText(cents: number | null, currency: Currency): string {
 
 /** The user's currency, and a way to write amounts in it. */
 export function useMoney() {
-  const [currency] = useSlot(currencySlot);
+  const {store} = useServices();
+  const currency = useStoreValue(() => store.read(currencySlot));
   return {currency, money: (cents: number | null) => moneyText(cents, currency)};
 }

@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet} from 'react-native';
 import {SyncProgress} from '../components/account/SyncProgress';
+import {AfterFirstFrame} from '../components/shared/AfterFirstFrame';
 import {Glyph, type GlyphName} from '../components/shared/Glyph';
 import {CollectionPage} from '../screens/collection/CollectionPage';
 import {DecksPage} from '../screens/decks/DecksPage';
@@ -29,12 +30,12 @@ export function HomeTabs() {
   return (
     <Tabs.Navigator
       screenLayout={({children}) => (
-        <>
+        <AfterFirstFrame>
           <StatusStrip />
           <DamageNotice />
           <SyncProgress />
           {children}
-        </>
+        </AfterFirstFrame>
       )}
       screenOptions={({route}) => ({
         title: t(`common.tabs.${route.name}`),

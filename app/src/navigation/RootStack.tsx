@@ -4,6 +4,7 @@ import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/na
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useContext, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AfterFirstFrame} from '../components/shared/AfterFirstFrame';
 import {ConfirmHost} from '../components/shared/ConfirmHost';
 import {BackgroundWork} from '../context/BackgroundWork';
 import {useSlot} from '../hooks/useStore';
@@ -64,7 +65,9 @@ function Navigator() {
       <ConfirmHost>
         <BottomSheetModalProvider>
           <BackgroundWork />
-          <Stack.Navigator screenOptions={{headerBackButtonDisplayMode: 'minimal'}}>
+          <Stack.Navigator
+            screenLayout={({children}) => <AfterFirstFrame>{children}</AfterFirstFrame>}
+            screenOptions={{headerBackButtonDisplayMode: 'minimal'}}>
             <Stack.Screen name="Home" component={HomeTabs} options={{headerShown: false}} />
             {PAGES.map(([name, {component, title, options}]) => (
               <Stack.Screen

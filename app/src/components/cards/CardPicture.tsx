@@ -1,5 +1,5 @@
 import type {Card} from '@deckbuilder/core/cards/card';
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {View} from 'react-native';
 import {defineLook} from '../../theme/look';
 import {Glyph} from '../shared/Glyph';
@@ -21,7 +21,6 @@ interface Props {
 
 /** A whole card. Scryfall's terms forbid dimming or cropping it, or covering its bottom edge. */
 export function CardPicture({card, width, back, described}: Props) {
-  const {t} = useTranslation();
   const styles = useLook();
   const full = back ? card?.backImageUrl : card?.imageUrl;
   const uri = width <= SMALL_UP_TO ? full?.replace('/normal/', '/small/') : full;

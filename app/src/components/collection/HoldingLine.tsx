@@ -1,6 +1,6 @@
 import type {Holding} from '@deckbuilder/core/collection/holdings';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount} from '../cards/Amount';
 import {CardLine} from '../cards/CardLine';
@@ -19,7 +19,6 @@ export interface HoldingProps {
 
 export const HoldingLine = memo(
   ({holding: {stack, card, unitPrice}, selected, onPress, onLongPress}: HoldingProps) => {
-    const {t} = useTranslation();
     const language = stack.language !== 'en' && stack.language.toUpperCase();
     return (
       <CardLine

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {Amount} from '../cards/Amount';
 import {AppText} from '../shared/AppText';
 import {CardTile} from './CardTile';
@@ -7,7 +7,6 @@ import type {HoldingProps} from './HoldingLine';
 
 export const HoldingTile = memo(
   ({holding: {stack, card, unitPrice}, selected, onPress, onLongPress}: HoldingProps) => {
-    const {t} = useTranslation();
     const copies = t('collection.copies', {count: stack.quantity});
     return (
       <CardTile

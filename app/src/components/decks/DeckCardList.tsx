@@ -3,8 +3,9 @@ import {COMMANDER_DECK_CARDS, type DeckItem} from '@deckbuilder/core/decks/deck'
 import {rowKey} from '@deckbuilder/core/decks/edits';
 import type {DeckSurvey} from '@deckbuilder/core/decks/survey';
 import type {TypeGroup} from '@deckbuilder/core/decks/typeGroups';
+import {ensure} from '@deckbuilder/core/shared/collections';
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {useServices} from '../../context/services';
@@ -42,6 +43,8 @@ export function DeckCardList({survey}: {survey: DeckSurvey}) {
     return t(`decks.flags.${warning.banned ? 'banned' : warning.rule}`);
   }
 
+  // The list asks for every row again each time that it draws a few more.
+  const drawn = new Map<TypeGroup | DeckItem, ReactElement>();
   const renderEntry = (entry: TypeGroup | DeckItem) =>
     'row' in entry ? (
       <DeckLineItem
@@ -62,8 +65,11 @@ export function DeckCardList({survey}: {survey: DeckSurvey}) {
       <FlatList
         data={groups.flatMap(group => [group, ...group.items])}
         keyExtractor={entry => ('row' in entry ? rowKey(entry.row) : entry.kind)}
-        renderItem={({item}) => renderEntry(item)}
-        windowSize={7}
+        renderItem={({item}) => ensure(drawn, item, () => renderEntry(item))}
+        initialNumToRender={2}
+        maxToRenderPerBatch={3}
+        updateCellsBatchingPeriod={16}
+        windowSize={3}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Column gap={12}>

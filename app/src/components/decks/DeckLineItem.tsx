@@ -3,7 +3,7 @@ import {type DeckCard, type DeckItem, MAX_DECK_COPIES} from '@deckbuilder/core/d
 import {deckPriceOf} from '@deckbuilder/core/decks/ownership';
 import {copyLimit} from '@deckbuilder/core/decks/warnings';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import type {DeckEdits} from '../../hooks/useDeckEdits';
 import {useMoney} from '../../hooks/useMoney';
 import {Amount} from '../cards/Amount';
@@ -26,7 +26,6 @@ interface Props {
 }
 
 export const DeckLineItem = memo(({row, card, holding, fault, edits, onOpen}: Props) => {
-  const {t} = useTranslation();
   const {currency} = useMoney();
   const controls =
     row.qty > 1 || (card && copyLimit(card) > 1) ? (

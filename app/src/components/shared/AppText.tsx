@@ -1,5 +1,5 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
-import {usePalette} from '../../theme/look';
+import {defineLook} from '../../theme/look';
 import type {Tone} from '../../theme/palette';
 
 interface Props extends TextProps {
@@ -11,10 +11,8 @@ interface Props extends TextProps {
 const QUIET_VARIANTS = new Set(['caption', 'overline']);
 
 export function AppText({variant = 'body', tone, centered, style, ...rest}: Props) {
-  const color = usePalette()[tone ?? (QUIET_VARIANTS.has(variant) ? 'muted' : 'text')];
-  return (
-    <Text {...rest} style={[variants[variant], {color}, centered && styles.centered, style]} />
-  );
+  const ink = useInks()[tone ?? (QUIET_VARIANTS.has(variant) ? 'muted' : 'text')];
+  return <Text {...rest} style={[variants[variant], ink, centered && styles.centered, style]} />;
 }
 
 const variants = StyleSheet.create({
@@ -28,5 +26,15 @@ const variants = StyleSheet.create({
   caption: {fontSize: 12},
   overline: {fontSize: 11, fontWeight: '700', letterSpacing: 1.2, textTransform: 'uppercase'},
 });
+
+const useInks = defineLook(palette => ({
+  text: {color: palette.text},
+  muted: {color: palette.muted},
+  onAccent: {color: palette.onAccent},
+  accent: {color: palette.accent},
+  money: {color: palette.money},
+  danger: {color: palette.danger},
+  warning: {color: palette.warning},
+}));
 
 const styles = StyleSheet.create({centered: {textAlign: 'center'}});

@@ -11,6 +11,7 @@ import {Keyboard, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackButton} from '../../hooks/useBackButton';
 import {defineLook, SchemeContext} from '../../theme/look';
+import {AfterFirstFrame} from './AfterFirstFrame';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Row} from './Layout';
@@ -42,11 +43,7 @@ const Backdrop = (props: BottomSheetBackdropProps) => (
 
 const Background = ({style}: BottomSheetBackgroundProps) => <View style={style} />;
 
-/**
- * A bottom sheet, open for as long as it is rendered. It is drawn at the root of the app, so its
- * content sees the services and `useNavigation`, but no context of the page's own.
- */
-export function Sheet({title, onClose, flush, children}: Props) {
+function OpenSheet({title, onClose, flush, children}: Props) {
   const {t} = useTranslation();
   const styles = useLook();
   const scheme = useContext(SchemeContext);
@@ -103,6 +100,16 @@ export function Sheet({title, onClose, flush, children}: Props) {
     </BottomSheetModal>
   );
 }
+
+/**
+ * A bottom sheet, open for as long as it is rendered. It is drawn at the root of the app, so its
+ * content sees the services and `useNavigation`, but no context of the page's own.
+ */
+export const Sheet = (props: Props) => (
+  <AfterFirstFrame>
+    <OpenSheet {...props} />
+  </AfterFirstFrame>
+);
 
 const useLook = defineLook(palette => ({
   background: {borderTopLeftRadius: 20, borderTopRightRadius: 20, backgroundColor: palette.surface},

@@ -1,6 +1,6 @@
 import {COMMANDER_DECK_CARDS, type Deck} from '@deckbuilder/core/decks/deck';
 import type {DeckSurvey} from '@deckbuilder/core/decks/survey';
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {ColorPie} from '../../components/decks/ColorPie';
@@ -58,7 +58,8 @@ function Editor({
   const {t} = useTranslation();
   const survey = useDeckSurvey(deck);
   const {canUndo, undo} = useDeckHistory(deck.id);
-  const [view, setView] = useState<(typeof VIEWS)[number]>('cards');
+  const [chosenView, setView] = useState<(typeof VIEWS)[number]>('cards');
+  const view = useDeferredValue(chosenView);
   const [isMenuOpen, setMenuOpen] = useState(false);
   const buttons = useMemo(
     () => (
@@ -123,7 +124,7 @@ function Editor({
         <Segments
           label={t('decks.editor.view')}
           options={VIEWS}
-          value={view}
+          value={chosenView}
           labelOf={option => t(`decks.editor.views.${option}`)}
           onChange={setView}
         />
