@@ -4,7 +4,10 @@ import type {Card} from '../cards/card';
 export function perCard<T>(compute: (card: Card) => T): (card: Card) => T {
   const answers = new WeakMap<Card, T>();
   return card => {
-    if (!answers.has(card)) answers.set(card, compute(card));
-    return answers.get(card) as T;
+    const known = answers.get(card);
+    if (known !== undefined || answers.has(card)) return known as T;
+    const answer = compute(card);
+    answers.set(card, answer);
+    return answer;
   };
 }

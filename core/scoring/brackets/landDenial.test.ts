@@ -12,6 +12,12 @@ test.each([
   "Nonbasic lands don't untap during their controllers' untap steps.",
   "Players can't untap more than one land during their untap steps.",
   'Nonbasic lands are Swamps.',
+  'Lands your opponents control are Islands.',
+  'Destroy each nonbasic land.',
+  'Each opponent sacrifices all nonbasic lands they control.',
+  "At the beginning of each player's upkeep, that player sacrifices a land of their choice.",
+  "Whenever an opponent taps a land for mana, that land doesn't untap during its controller's next untap step.",
+  'Destroy all Forests. For each land destroyed this way, its controller loses 1 life.',
 ])('"%s" is mass land denial', text => {
   expect(isMassLandDenial(sorcery('Spell', text))).toBe(true);
 });

@@ -1,4 +1,4 @@
-import type {CardTest} from '../says';
+import {allOf, type CardTest} from '../says';
 
 /** One half of a combo: the cards named, and any other card that `fits`. */
 export interface Part {
@@ -19,7 +19,11 @@ export interface ComboRule {
 /** Card names hold commas, so lists of them are written with semicolons. */
 export const namesIn = (list: string) => list.split(';').map(name => name.trim());
 
-export const part = (names: string, fits?: CardTest): Part => ({names: namesIn(names), fits});
+/** The names are its best-known cards, which a deck that is one card short is pointed to. */
+export const part = (names: string, ...tests: CardTest[]): Part => ({
+  names: namesIn(names),
+  fits: tests.length > 0 ? allOf(...tests) : undefined,
+});
 
 type Half = Part | string;
 const asPart = (half: Half) => (typeof half === 'string' ? part(half) : half);

@@ -1,10 +1,19 @@
 import {leader, line} from '../../../testing/support/deckLines';
 import {makeCard} from '../../../testing/support/makeCard';
-import {creature, EARLY_PAIR, LATE_PAIR} from '../../../testing/support/scoringCards';
+import {
+  artifact,
+  creature,
+  EARLY_PAIR,
+  enchantment,
+  extraTurn,
+  LATE_PAIR,
+  sorcery,
+} from '../../../testing/support/scoringCards';
 import {indexRatings, NO_RATINGS} from '../ratings/ratings';
 import {findCombos} from './findCombos';
 import {nearCombos} from './nearCombos';
 
+const WAKES = 'When this creature enters, untap target permanent.';
 const linesOf = cards => cards.map(card => line(card));
 const loaded = (...combos) =>
   indexRatings({salt: [], combos: combos.map(row => ({does: 'Wins', ...row}))});
@@ -25,8 +34,76 @@ test('finds a famous pair by name, and new cards by their text, early ones first
 });
 
 test('a combo that costs too much for the first six turns is late', () => {
-  const giant = creature('Waking Giant', 'When this creature enters, untap target permanent.', 9);
+  const giant = creature('Waking Giant', WAKES, 9);
   expect(findCombos(linesOf([EARLY_PAIR[0], giant]), NO_RATINGS)).toMatchObject([{isEarly: false}]);
+});
+
+const combosOf = (...cards) => findCombos(linesOf(cards), NO_RATINGS);
+
+test('a permanent can be cast the turn before, but a spell is paid for on the turn', () => {
+  const echo = creature(
+    'Echo',
+    'When this creature enters, copy target instant or sorcery spell.',
+    7,
+  );
+  const twin = cost => sorcery('Twin', "Create a token that's a copy of target creature.", cost);
+  expect(combosOf(echo, twin(7))).toMatchObject([{isEarly: true}]);
+  expect(combosOf(echo, twin(8))).toMatchObject([{isEarly: false}]);
+});
+
+test('a card that discounts itself is early in spite of its mana value', () => {
+  const giant = creature('Waking Giant', `Affinity for creatures\n${WAKES}`, 9);
+  expect(combosOf(EARLY_PAIR[0], giant)).toMatchObject([{isEarly: true}]);
+});
+
+test('the cost of equipping counts', () => {
+  const raider = creature(
+    'Raider',
+    'Whenever this creature attacks, untap it. After this phase, there is an additional combat phase.',
+  );
+  const helm = equip =>
+    artifact(
+      'Helm',
+      `At the beginning of combat on your turn, create a token that's a copy of equipped creature. It gains haste.\nEquip {${equip}}`,
+    );
+  expect(combosOf(raider, helm(1))).toMatchObject([{isEarly: true}]);
+  expect(combosOf(raider, helm(5))).toMatchObject([{isEarly: false}]);
+});
+
+const grower = mana => creature('Grower', `{T}: Add ${mana}.`);
+const blueUntapper = enchantment(
+  'Tide Charm',
+  'Enchant creature\n{1}{U}: Untap enchanted creature.',
+);
+const scholar = extra => creature('Scholar', `Whenever you gain life, draw a card.${extra}`);
+const healer = creature('Healer', 'Whenever you draw a card, you gain 1 life.');
+const archivist = creature(
+  'Archivist',
+  'At the beginning of your upkeep, return target instant or sorcery card from your graveyard to your hand.',
+);
+
+test.each([
+  [
+    'mana that cannot pay for the untapping',
+    blueUntapper,
+    grower('X mana of any one color, where X is the number of Elves you control'),
+    grower('{G} for each Elf you control'),
+  ],
+  [
+    'a trigger that is limited',
+    healer,
+    scholar(''),
+    scholar(' This ability triggers only once each turn.'),
+  ],
+  [
+    'an extra turn that exiles itself',
+    archivist,
+    extraTurn('Long Day'),
+    sorcery('Last Day', 'Take an extra turn after this one. Exile Last Day.'),
+  ],
+])('a family leaves out %s', (_, card, partner, lookalike) => {
+  expect(combosOf(card, partner)).toHaveLength(1);
+  expect(combosOf(card, lookalike)).toEqual([]);
 });
 
 test('half a combo, or two of the same half, is none', () => {
@@ -42,7 +119,7 @@ test("the operator's verdict on a pair replaces ours, and ours stands on the res
     {cards: ['Red Harvest // Aftermath', 'Tithe of Veins'], pace: 'early'},
   );
   const combos = findCombos(linesOf([oracle, consultation, ...LATE_PAIR, ...EARLY_PAIR]), ratings);
-  expect(combos).toMatchObject([{does: 'Wins', isEarly: true}, {cards: EARLY_PAIR}]);
+  expect(combos).toMatchObject([{cards: EARLY_PAIR}, {does: 'Wins', isEarly: true}]);
 });
 
 test('a loaded combo that needs a commander counts only with that commander', () => {
@@ -63,5 +140,6 @@ test('names the cards that a deck is one short of, those with most partners firs
   expect(nearCombos(linesOf([LATE_PAIR[0], bond]), ratings)).toMatchObject([
     {missing: 'Exquisite Blood', partners: [LATE_PAIR[0], bond]},
     {missing: 'Lamp', partners: [LATE_PAIR[0]]},
+    {missing: 'Beacon of Immortality', partners: [bond]},
   ]);
 });

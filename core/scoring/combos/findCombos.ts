@@ -3,11 +3,9 @@ import type {DeckLine} from '../../decks/deck';
 import {ensure} from '../../shared/collections';
 import {cardKey} from '../ratings/cardKey';
 import {type ComboRow, ratingKey, type Ratings} from '../ratings/ratings';
-import type {ComboRule, Part} from './comboRule';
+import type {Part} from './comboRule';
 import {COMBO_RULES, partsOf} from './parts';
-
-/** About what a deck can spare by turn six, which is where the official rules end "early". */
-const EARLY_MANA = 11;
+import {isEarly} from './pace';
 
 export interface Combo {
   cards: [Card, Card];
@@ -31,9 +29,6 @@ export function cardsByPart(held: ReadonlyMap<string, DeckLine>): Map<Part, Card
 export const hasCommandersFor = (row: ComboRow, held: ReadonlyMap<string, DeckLine>) =>
   row.commanders?.every(name => held.get(ratingKey(name))?.isCommander) ?? true;
 
-const isEarly = ({needsHelp, mana = 0}: ComboRule, first: Card, second: Card) =>
-  !needsHelp && first.manaValue + second.manaValue + mana <= EARLY_MANA;
-
 const pairKey = (first: Card, second: Card) => [cardKey(first), cardKey(second)].sort().join('+');
 
 function ownCombos(held: ReadonlyMap<string, DeckLine>): Map<string, Combo> {
@@ -46,7 +41,7 @@ function ownCombos(held: ReadonlyMap<string, DeckLine>): Map<string, Combo> {
         ensure(found, pairKey(first, second), (): Combo => ({
           cards: [first, second],
           does: rule.does,
-          isEarly: isEarly(rule, first, second),
+          isEarly: isEarly(rule, [first, second]),
         }));
       }
     }

@@ -22,7 +22,10 @@ export const toHundredths = (value: number) => Math.round(value * 100) / 100;
 export function modelledSalt(card: Card): number {
   const features = saltFeatures(card);
   let sum = 0;
-  for (const name in features) sum += (features[name] ?? 0) * (WEIGHTS[name] ?? 0);
+  for (const name in features) {
+    const value = features[name];
+    if (value) sum += value * (WEIGHTS[name] ?? 0);
+  }
   return toHundredths(Math.min(MAX_SALT, Math.max(0, sum)));
 }
 

@@ -1,7 +1,7 @@
 import {givesExtraTurn} from '../brackets/extraTurns';
 import {isMassLandDenial} from '../brackets/landDenial';
 import {perCard} from '../perCard';
-import {anyOf, type CardTest, says} from '../says';
+import {anyOf, type CardTest, says, sieve} from '../says';
 
 export type Annoyance =
   | 'landDenial'
@@ -184,4 +184,4 @@ export type TraitName = keyof typeof TRAITS;
 
 const TRAIT_NAMES = Object.keys(TRAITS) as TraitName[];
 
-export const traitsOf = perCard(card => TRAIT_NAMES.filter(name => TRAITS[name].test(card)));
+export const traitsOf = perCard(sieve(TRAIT_NAMES, name => TRAITS[name].test));

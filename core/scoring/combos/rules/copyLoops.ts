@@ -1,0 +1,165 @@
+import {says} from '../../says';
+import {aided, part, unaided} from '../comboRule';
+import {
+  copiesArrivals,
+  isCreature,
+  isPlainCreature,
+  isSpell,
+  spellThatClones,
+  untapsAllOnEntering,
+} from '../sharedParts';
+
+const tapsToCopy = part(
+  'Kiki-Jiki, Mirror Breaker; Splinter Twin',
+  says(
+    "{t}: create a token that's a copy of",
+    /(?:^|"|\n)\{t\}: create a token that's a copy of (?:(?:~|(?:another )?target (?:nonlegendary )?creature)[^\n]*haste|target token)/,
+  ),
+);
+export const paysToCopy = part(
+  'Orthion, Hero of Lavabrink',
+  says(
+    "}, {t}: create a token that's a copy of",
+    /copy of (?:another )?target (?:nonlegendary )?creature/,
+  ),
+);
+const untapsOnEntering = part(
+  'Zealous Conscripts; Pestermite; Deceiver Exarch; Village Bell-Ringer; Coercive Recruiter',
+  says(
+    'untap',
+    /when ~ enters, [^\n]*untap (?:(?:another |up to one )?target (?:artifact or )?(?:creature|permanent)|all (?:other )?creatures|that (?:permanent|creature)|them)/,
+  ),
+  isPlainCreature,
+);
+const tapsToUntap = part(
+  'Fatestitcher',
+  says(
+    'untap',
+    /(?:^|\n)\{t\}: (?:you may tap or )?untap (?:another )?target (?:artifact or )?(?:permanent|creature)(?: you control)?\./,
+  ),
+  isPlainCreature,
+);
+const blinksOnEntering = part(
+  'Felidar Guardian; Restoration Angel',
+  says(
+    'then return',
+    /when ~ enters, (?:you may )?exile [^.]*target [^.]*(?:creature|permanent) you control, then return/,
+  ),
+  isPlainCreature,
+);
+const mutates = part('Gemrazer', says('mutate {'), isPlainCreature);
+const copiesSpellOnEntering = part(
+  'Dualcaster Mage; Naru Meha, Master Wizard',
+  says('when ~ enters, copy target instant or sorcery'),
+  isCreature,
+);
+const blinksAndDraws = part(
+  "Ghostly Flicker; Illusionist's Stratagem",
+  says('then return', /exile [^.]*target [^.]*you control, then return[^.]*\.\sdraw a card/),
+  isSpell,
+);
+const auraThatReanimates = part(
+  'Animate Dead; Dance of the Dead; Necromancy',
+  says('enchant creature put onto the battlefield with'),
+);
+
+const copiesEnchantment = part(
+  'Mirrormade',
+  says(
+    'a copy of',
+    /copy of (?:any|an|target) (?:artifact or )?enchantment|target enchantment you control[^.]*\. create a token that's a copy/,
+  ),
+);
+const makesAllCopies = part(
+  'Mirrorweave',
+  says('becomes a copy of', /each other (?:nontoken )?creature(?: you control)? becomes a copy/),
+);
+const doublesTokens = part('Parallel Lives', says('twice that many of those tokens'));
+
+/** Combos in which a copy or a returning creature sets up the next one. */
+export const COPY_LOOPS = [
+  unaided(tapsToCopy, untapsOnEntering, 'Each hasty copy untaps the copier: endless attackers.'),
+  unaided(
+    'Kiki-Jiki, Mirror Breaker',
+    tapsToUntap,
+    'Each hasty copy untaps Kiki-Jiki: endless tokens.',
+  ),
+  unaided(
+    'Kiki-Jiki, Mirror Breaker',
+    blinksOnEntering,
+    'Each hasty copy blinks Kiki-Jiki, which comes back untapped: endless attackers.',
+  ),
+  unaided(
+    'Kiki-Jiki, Mirror Breaker',
+    mutates,
+    'Mutated, Kiki-Jiki is no legend and can copy itself.',
+  ),
+  unaided(
+    tapsToCopy,
+    'Combat Celebrant; Fear of Missing Out',
+    'Each copy brings another combat and untaps the copier.',
+  ),
+  aided(tapsToCopy, 'Intruder Alarm', 'The copier is ready again after every copy.'),
+  aided(
+    paysToCopy,
+    untapsAllOnEntering,
+    'Each copy untaps the copier and the creatures that pay for it.',
+  ),
+  unaided('Saheeli Rai', 'Felidar Guardian', 'Each hasty Cat resets Saheeli, who makes another.'),
+  unaided(
+    copiesSpellOnEntering,
+    spellThatClones,
+    'The copied spell copies the creature, which copies the spell: endless tokens.',
+  ),
+  unaided(
+    copiesSpellOnEntering,
+    blinksAndDraws,
+    'The copied spell blinks the creature, which copies the spell again.',
+  ),
+  unaided(
+    "Worldgorger Dragon; Abdel Adrian, Gorion's Ward",
+    auraThatReanimates,
+    'The creature exiles the Aura that raised it, dies and returns, over and over.',
+  ),
+  unaided(
+    'Worldgorger Dragon',
+    copiesArrivals,
+    'The Dragon and its copy exile and return each other.',
+  ),
+  unaided(
+    'Terra, Magical Adept',
+    copiesEnchantment,
+    'A copy of the Saga that is no legend copies itself without end.',
+  ),
+  aided('Biovisionary', makesAllCopies, 'Four Biovisionaries win at the end step.'),
+  aided(
+    'Replication Technique',
+    doublesTokens,
+    'Each copy of the doubler multiplies the next: countless tokens.',
+  ),
+  aided(
+    'Enduring Scalelord',
+    'Spark Double; Clever Impersonator',
+    'The creature and its copy trigger each other without end.',
+  ),
+  aided(
+    'Felidar Guardian',
+    'Restoration Angel; Aminatou, the Fateshifter; Wispweaver Angel; Spark Double; Clever Impersonator',
+    'The two blink each other for as many arrivals as you like.',
+  ),
+  aided(
+    'Sharuum the Hegemon',
+    'Phyrexian Metamorph; Sculpting Steel',
+    'The two Sharuums return each other without end.',
+  ),
+  aided(
+    'Ratadrabik of Urborg',
+    'Boromir, Warden of the Tower',
+    'The Ring makes each copy legendary, so it dies and returns without end.',
+  ),
+  aided(
+    'Astral Dragon',
+    "Cursed Mirror; Machine God's Effigy; Parallel Lives; Dance of Many",
+    'The Dragon copies something that makes more Dragons.',
+  ),
+];
