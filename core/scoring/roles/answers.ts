@@ -1,4 +1,5 @@
 import type {Card} from '../../cards/card';
+import {perCard} from '../perCard';
 import {rulesText} from '../rulesText';
 import {union, mentions} from './pattern';
 
@@ -25,8 +26,9 @@ const sweepsOtherwise = mentions(
 );
 
 /** Prevented damage hurts nothing, and "for each" only counts. */
-const harmText = (card: Card) =>
-  rulesText(card).replace(/\bwould (?:deal|be dealt)[^.\n]*|for each /g, '');
+const harmText = perCard(card =>
+  rulesText(card).replace(/\bwould (?:deal|be dealt)[^.\n]*|for each /g, ''),
+);
 
 export const sweeps = (card: Card) =>
   aimsAtThreat(harmText(card), SWEEPS) ||

@@ -50,7 +50,7 @@ export function searchTarget(card: Card): string | null {
   if (/\btransmute \{|\btransfigure \{/.test(text)) return 'a card with the same mana value';
   if (/^partner with /m.test(text)) return 'a card named';
   if (/\blander tokens?|\btakes? the initiative/.test(text)) return 'a basic land card';
-  return CYCLING_SEARCH.exec(text)?.[1] ?? null;
+  return text.includes('cycling') ? (CYCLING_SEARCH.exec(text)?.[1] ?? null) : null;
 }
 
 export const recurs = mentions(

@@ -32,6 +32,7 @@ const NO_GAIN = /return an? [^.]*(?:land|plains|island|swamp|mountain|forest) yo
 
 /** The most mana that one use of the card gains. A land gains what it makes beyond the usual one. */
 export const manaGain = perCard((card: Card) => {
+  if (!rulesText(card).includes('add')) return 0;
   const gains = card.faces.flatMap(face => {
     const text = faceText(face);
     const usual = face.typeLine.includes('Land') ? 1 : 0;
