@@ -13,7 +13,8 @@ export class CardPlane {
   /** `corners` run clockwise from the top left. */
   constructor(
     private readonly corners: [Point, Point, Point, Point],
-    readonly isOuter: boolean,
+    private readonly isOuter: boolean,
+    private readonly isSideways = false,
   ) {
     const [a, b, c, d] = corners;
     const bend = {x: a.x - b.x + c.x - d.x, y: a.y - b.y + c.y - d.y};
@@ -24,7 +25,11 @@ export class CardPlane {
     this.tiltY = (right.x * bend.y - bend.x * right.y) / area;
   }
 
-  at(x: number, y: number): Point {
+  /** The same card turned a quarter clockwise, as split cards, rooms and battles are read. */
+  sideways = () => new CardPlane(this.corners, this.isOuter, true);
+
+  at(along: number, down: number): Point {
+    const [x, y] = this.isSideways ? [down, CARD_ASPECT - along] : [along, down];
     const rim = this.isOuter ? OUTER : INNER;
     const u = (x - rim.left) / rim.width;
     const v = (y - rim.top) / rim.height;

@@ -64,23 +64,28 @@ export interface SetLine {
   to: number;
 }
 
+const PLAIN_LANGUAGE_FIT = 2.2;
 const WORST_LANGUAGE_FIT = 6;
 const WORST_CODE_FIT = 8;
 /** For a code that the lexicon lacks: it may be a new set, or a misreading. */
 const UNKNOWN_CODE = 4;
-/** Lower-case letters that cannot be mistaken for their capitals. */
-const PLAINLY_SMALL = /[abd-hjkmnqrty]/;
+/** The line is in capitals, though the model takes an O or an S for a small one now and then. */
+const MOST_SMALL_LETTERS = 2;
 
 /** Where the code and the language stand among a line's first characters. */
-function findLanguage(characters: string[], glyphs: Glyph[]) {
+function findLanguage(characters: string[], glyphs: Glyph[], steps: number[]) {
   let best;
   for (let start = 0; start <= 2; start++) {
     // The dot or star between the two is sometimes read as a letter.
     for (let at = start + 3; at <= start + 4 && at + 1 < glyphs.length; at++) {
       const smallLetters = characters
         .slice(start, at + 2)
-        .filter(character => PLAINLY_SMALL.test(character));
-      const oddness = 0.7 * start + 1.2 * (at - start - 3) + 1.5 * smallLetters.length;
+        .filter(character => /[a-z]/.test(character));
+      if (smallLetters.length > MOST_SMALL_LETTERS) continue;
+      // In a word such as LEGENDARY no gap sets the language apart.
+      const isJoined = steps[at]! - steps[start + 2]! < 0.7 * (steps[start + 2]! - steps[start]!);
+      const oddness =
+        (isJoined ? 4 : 0) + 0.7 * start + 1.2 * (at - start - 3) + 0.5 * smallLetters.length;
       for (const [code, language] of LANGUAGES) {
         const cost =
           oddness +
@@ -99,14 +104,19 @@ export function parseSetLine(strip: Strip, setCodes: readonly string[]): SetLine
   const places = [...strip.text.matchAll(/[A-Za-z0-9]/g)].slice(0, 8).map(match => match.index);
   const characters = places.map(place => strip.text[place]!);
   const glyphs = places.map(place => glyphAt(strip, place));
-  const found = findLanguage(characters, glyphs);
+  const found = findLanguage(
+    characters,
+    glyphs,
+    places.map(place => strip.steps[place]!),
+  );
   if (!found) return undefined;
   const {start, end, language} = found;
   const [a, b, c] = glyphs.slice(start) as [Glyph, Glyph, Glyph];
+  const doubt = Math.max(0, found.cost - PLAIN_LANGUAGE_FIT);
   const costs: [string, number][] = [];
   for (const code of setCodes) {
     const cost = a[code[0]!]! + b[code[1]!]! + c[code[2]!]!;
-    if (cost < WORST_CODE_FIT) costs.push([code, cost]);
+    if (cost < WORST_CODE_FIT) costs.push([code, cost + doubt]);
   }
   const asRead = characters
     .slice(start, start + 3)

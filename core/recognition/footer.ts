@@ -100,7 +100,9 @@ class FooterReader {
   private async codesFrom(set?: SetLine, number?: NumberLine): Promise<Footer> {
     const numbers = number?.numbers ?? [];
     if (!set) return {setCodes: [], numbers};
-    const listMark = await hasListMark(this.lens, set);
+    // A misread code may have lost a letter, and then the symbol's place is not known.
+    const listMark =
+      confidenceOf(set.setCodes) >= LEGIBLE ? await hasListMark(this.lens, set) : undefined;
     return {setCodes: set.setCodes, numbers, language: set.language, listMark};
   }
 

@@ -23,13 +23,14 @@ export async function leadsByOutline(
   region: Box,
   limit: number,
   leastContrast: number,
+  {isSideways = false} = {},
 ): Promise<Lead[]> {
   const outlines = await lens.findOutlines(region, limit);
   const leads = [];
   for (const outline of outlines) {
     const standing = outline.score / outlines[0]!.score;
     for (const plane of planesIn(outline)) {
-      const bar = await findTitleBar(lens, plane);
+      const bar = await findTitleBar(lens, isSideways ? plane.sideways() : plane);
       if (bar.contrast < leastContrast) continue;
       const corner = cornerOf(plane);
       leads.push({

@@ -19,9 +19,10 @@ const SURVEY = 448 * 608;
 const LEADS_TRIED = 4;
 const LEADS_WORTH_EFFORT = 2;
 /** The views that suit a card which fills most of the picture. */
-const QUICK_VIEWS = 2;
+const QUICK_VIEWS = 3;
 /** A name with less evidence is short enough to turn up in other text. */
 const LONG_NAME = 9;
+const FAIR_NAME = 3;
 
 /** Ever costlier ways to find a title. */
 function viewsOf(lens: Lens): (() => Promise<Lead[]>)[] {
@@ -36,6 +37,7 @@ function viewsOf(lens: Lens): (() => Promise<Lead[]>)[] {
   const zoom = async (region: Box) => leadsByLayout(await lens.findLines(region, CLOSE_UP));
   return [
     () => leadsByOutline(lens, lens.whole, 5, 0.2),
+    () => leadsByOutline(lens, lens.whole, 5, 0.55, {isSideways: true}),
     look(GLANCE),
     aroundText(0, zoom),
     ...tilesOf(lens.whole, 0.5, 3).map(tile => () => leadsByOutline(lens, tile, 4, 0.6)),
@@ -58,7 +60,7 @@ const isNamed = ({title, likeness}: Find) =>
 class Search {
   /** The likeliest title so far that is not certainly a name. */
   private best?: Find;
-  /** A name with no card around it, such as the keyword "Flash" in a text box. */
+  /** A name with no card around it, such as the keyword "Flash" or the speaker of a flavour text. */
   private stray?: Title;
 
   constructor(
@@ -118,7 +120,11 @@ class Search {
   /** What there is to show for a search that settled nothing. */
   async bestGuess(): Promise<Reading | null> {
     const {best, stray} = this;
-    if (best && isPlausible(best.title) && best.title.evidence > (stray?.evidence ?? 0)) {
+    if (
+      best &&
+      isPlausible(best.title) &&
+      (!stray || (best.likeness >= TITLE_LIKE && best.title.evidence > FAIR_NAME))
+    ) {
       return readingOf(best.title, false, await this.footerOf(best));
     }
     const byFooter = await this.footOfOutline();
@@ -131,7 +137,8 @@ class Search {
 
   private async isOnCard(find: Find): Promise<boolean> {
     const {title} = find;
-    if (title.evidence > LONG_NAME && title.names[0]!.text.includes(' ')) return true;
+    const isDistinct = title.evidence > LONG_NAME && title.names[0]!.text.includes(' ');
+    if (isDistinct && find.likeness >= TITLE_LIKE) return true;
     return (
       !isBlank(await this.footerOf(find)) ||
       showsTypeLine(this.lens, title.place, find.corner(title))

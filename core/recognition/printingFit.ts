@@ -50,9 +50,11 @@ const listChance = ({listMark}: Reading) => (listMark === undefined ? 0.1 : list
 export function printingFit(reading: Reading, card: Card, setLock?: string): number {
   const print = printOn(card);
   const printsCode = card.releasedAt >= FIRST_CODED_RELEASE;
-  const hasCode = reading.setCodes.length > 0;
+  const [code] = reading.setCodes;
   return (
-    (hasCode && !printsCode ? 0.002 : support(reading.setCodes, print.setCode)) *
+    (code && !printsCode
+      ? 0.002 + 0.1 * (1 - code.confidence) ** 4
+      : support(reading.setCodes, print.setCode)) *
     support(reading.numbers, print.number) *
     (card.setCode === THE_LIST
       ? 0.1 ** Number(reading.year !== undefined)
