@@ -150,7 +150,7 @@ test('cards that leave before a slow reader gets to them still count, in order',
   const {play, seen} = camera(shot => ready.then(() => topCardOf(shot)));
   const list = [SENTINEL, STUDY, STUDY, COLOSSUS];
   await play(shown(list), emptyTable(6));
-  expect(seen).toMatchObject({cards: [], states: ['searching']});
+  expect(seen).toMatchObject({cards: [], states: ['searching', 'reading']});
   release();
   await settle();
   expect(seen.cards).toEqual(list);

@@ -126,12 +126,16 @@ export class CardWatcher {
     // The last card's title can still show while the next one is being laid on it.
     if (isSame && isPartlyCovered(last.view, sighting.view)) return;
     this.lastCounted = sighting;
+    this.searchingSince = undefined;
     this.report('counted');
     this.options.onCard(reading);
   }
 
   private stateOf(showing: Showing | undefined, at: number): WatchState {
-    if (showing?.isCounted || this.showings.some(each => each.hasText)) {
+    if (
+      showing?.isCounted ||
+      this.showings.some(each => each.hasText || (each.isOver && !each.isSpent))
+    ) {
       this.searchingSince = undefined;
       return showing?.isCounted ? 'counted' : 'reading';
     }

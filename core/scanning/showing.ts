@@ -9,6 +9,8 @@ import {NEGLIGIBLE} from './sceneChange';
 /** The collector line needs about this many pixels of card. */
 const LOOK_LONG_SIDE = 1_200;
 const LOOK_GAP_MS = 120;
+/** While the reader is busy, the last waiting frame is replaced this often, as focus improves. */
+const FRESHEN_GAP_MS = 500;
 /** An unchanged view is still tried now and then, because a glimpse cannot see focus arrive. */
 const IDLE_GAP_MS = 1_500;
 const LOOKS_FOR_PRINTING = 2;
@@ -100,7 +102,7 @@ export class Showing {
     if (this.isCounted) return false;
     if (!this.last) return true;
     const waited = at - this.last.at;
-    if (waited < LOOK_GAP_MS) return false;
+    if (waited < (this.unread.length < MAX_UNREAD ? LOOK_GAP_MS : FRESHEN_GAP_MS)) return false;
     if (this.hasText || this.reads < LOOKS_FOR_PRINTING) return true;
     return waited >= IDLE_GAP_MS || changeInPlace(this.last.view, view) > NEGLIGIBLE;
   }

@@ -1,28 +1,35 @@
 import type {CardSource} from '@deckbuilder/core/cards/cardSource';
-import {CardReader} from '@deckbuilder/core/recognition/cardReader';
-import {Lexicon} from '@deckbuilder/core/recognition/lexicon';
 import type {Picture} from '@deckbuilder/core/recognition/reading';
 import {queryOptions, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useServices} from '../../context/services';
-import {loadModel} from '../../services/inference/loadModel';
+import {startReader} from '../../services/inference/startReader';
 
-const LEXICON_FRESH_MS = 6 * 60 * 60 * 1000;
-const LEXICON_RETRY_MS = 10_000;
+const NAMES_FRESH_MS = 6 * 60 * 60 * 1000;
+const NAMES_RETRY_MS = 10_000;
 
 const readerQuery = queryOptions({
-  queryKey: ['cardReader'],
-  queryFn: () => CardReader.load(loadModel),
+  queryKey: ['reader'],
+  queryFn: startReader,
   staleTime: Infinity,
   gcTime: Infinity,
 });
 
-const lexiconQuery = (cards: CardSource) =>
+/** Teaches the reader the names of all cards and sets. */
+const namesQuery = (cards: CardSource) =>
   queryOptions({
-    queryKey: ['lexicon'],
-    queryFn: async () => new Lexicon(...(await Promise.all([cards.names(), cards.sets()]))),
-    staleTime: LEXICON_FRESH_MS,
-    gcTime: LEXICON_FRESH_MS,
+    queryKey: ['reader', 'names'],
+    async queryFn({client}) {
+      const [reader, names, sets] = await Promise.all([
+        client.ensureQueryData(readerQuery),
+        cards.names(),
+        cards.sets(),
+      ]);
+      await reader.learn(names, sets);
+      return names.length;
+    },
+    staleTime: NAMES_FRESH_MS,
+    gcTime: Infinity,
   });
 
 /** Starts the text model. Pictures may be handed over at once: they wait until it is ready. */
@@ -31,24 +38,22 @@ export function useCardReader() {
   const client = useQueryClient();
   const model = useQuery(readerQuery);
   const names = useQuery({
-    ...lexiconQuery(cards),
-    refetchInterval: query => (query.state.data ? false : LEXICON_RETRY_MS),
+    ...namesQuery(cards),
+    refetchInterval: query => query.state.status === 'error' && NAMES_RETRY_MS,
   });
 
   const reads = useMemo(() => {
-    /** Until the names have been fetched once, titles are kept as read and looked up later. */
-    async function lexicon() {
-      const query = lexiconQuery(cards);
-      const {data, errorUpdateCount} = client.getQueryState(query.queryKey) ?? {};
-      const known = errorUpdateCount ? data : await client.ensureQueryData(query).catch(() => null);
-      return known ?? new Lexicon([], []);
+    /** Waits for the first attempt at the names and no later one, so that it works offline. */
+    async function ready() {
+      const query = namesQuery(cards);
+      const hasFailed = client.getQueryState(query.queryKey)?.errorUpdateCount;
+      if (!hasFailed) await client.ensureQueryData(query).catch(() => {});
+      return client.ensureQueryData(readerQuery);
     }
-    const reader = () => client.ensureQueryData(readerQuery);
     return {
-      readFrame: async (picture: Picture) =>
-        (await reader()).readOne(picture, await lexicon(), {quick: true}),
-      readOne: async (picture: Picture) => (await reader()).readOne(picture, await lexicon()),
-      readMany: async (picture: Picture) => (await reader()).readMany(picture, await lexicon()),
+      readFrame: async (picture: Picture) => (await ready()).readFrame(picture),
+      readOne: async (picture: Picture) => (await ready()).readOne(picture),
+      readMany: async (picture: Picture) => (await ready()).readMany(picture),
     };
   }, [cards, client]);
 
@@ -56,7 +61,7 @@ export function useCardReader() {
     reads,
     isLoading: model.isPending || !names.isFetched,
     error: model.error,
-    retry: () => void model.refetch(),
+    retry: () => void client.resetQueries({queryKey: readerQuery.queryKey}),
   };
 }
 

@@ -70,7 +70,7 @@ export const scanner = {
   },
   tray: {
     hint: 'Tap a card to change its printing or finish.',
-    resume: 'Keep scanning',
+    resume: 'Scan more',
     review: 'Review',
     handsFree: 'Hands-free',
     empty: 'Scanned cards wait here until you tap Done.',

@@ -3,7 +3,7 @@ import type {Scan, TrayRow} from '@deckbuilder/core/scanning/trayRow';
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StatusBar, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {LastSaved} from '../../components/scanner/LastSaved';
 import {PhotoSheet} from '../../components/scanner/PhotoSheet';
@@ -16,14 +16,16 @@ import {TrayPanel} from '../../components/scanner/TrayPanel';
 import {TrayReview} from '../../components/scanner/TrayReview';
 import {Viewfinder} from '../../components/scanner/Viewfinder';
 import {Button} from '../../components/shared/Button';
+import {Notice} from '../../components/shared/Notice';
 import {ErrorState} from '../../components/shared/States';
 import {showError} from '../../components/shared/ToastHost';
 import {useScanner} from '../../hooks/scanner/useScanner';
 import {useCatchUp, useTrayContents} from '../../hooks/scanner/useTray';
 import type {PageProps} from '../../navigation/pages';
 import {keepAwake} from '../../services/keepAwake';
-import {defineLook, SchemeContext} from '../../theme/look';
+import {defineLook} from '../../theme/look';
 import {CAMERA} from '../../theme/palette';
+import {SchemeScope} from '../../theme/SchemeScope';
 
 const GUIDE_COLORS: Partial<Record<string, string>> = {
   reading: CAMERA.reading,
@@ -66,7 +68,10 @@ function Scanner({route, navigation}: PageProps<'Scanner'>) {
         isOff={scanner.isCameraLent}
         onFrame={scanner.onFrame}
         fallback={
-          <Button kind="outlined" icon="magnify" label={t('scanner.manual')} onPress={search} />
+          <>
+            <Button kind="outlined" icon="magnify" label={t('scanner.manual')} onPress={search} />
+            {state === 'photo' && <Notice icon="image-search" text={t('scanner.states.photo')} />}
+          </>
         }>
         <TrayNews tray={tray} lookups={lookups} />
       </Viewfinder>
@@ -128,10 +133,9 @@ function Scanner({route, navigation}: PageProps<'Scanner'>) {
 
 export function ScannerPage(props: PageProps<'Scanner'>) {
   return (
-    <SchemeContext value="dark">
-      {useIsFocused() && <StatusBar barStyle="light-content" />}
+    <SchemeScope appearance="dark" isCovered={!useIsFocused()}>
       <Scanner {...props} />
-    </SchemeContext>
+    </SchemeScope>
   );
 }
 

@@ -1,3 +1,4 @@
+import {scanReaderOn} from '@deckbuilder/core/scanning/scanReader';
 import {CachesDirectoryPath, copyFileAssets, MainBundlePath} from '@dr.pogodin/react-native-fs';
 // Metro's inline requires put this off, and so the native bindings, until a model is first loaded.
 import {InferenceSession, Tensor} from 'onnxruntime-react-native';
@@ -12,7 +13,9 @@ async function bundledPath(file: string) {
   return copy;
 }
 
-export const loadModel: LoadModel = async name => {
+const loadModel: LoadModel = async name => {
   const session = await InferenceSession.create(await bundledPath(`${name}.onnx`), SESSION_OPTIONS);
   return onnxModel(session, Tensor);
 };
+
+export const startReader = () => scanReaderOn(loadModel);

@@ -1,0 +1,17 @@
+import type {ScanReader} from '@deckbuilder/core/scanning/scanReader';
+import {wrap} from 'comlink';
+import type {StartInWorker} from './readerWorker.web';
+
+/** The whole reader runs in a worker, so that the preview and the tray stay smooth. */
+export async function startReader(): Promise<ScanReader> {
+  const worker = new Worker(new URL('./readerWorker.web.ts', import.meta.url), {type: 'module'});
+  const failure = new Promise<never>((_, reject) => {
+    worker.onerror = () => reject(new Error('The text model could not be started.'));
+  });
+  try {
+    return await Promise.race([wrap<StartInWorker>(worker)(), failure]);
+  } catch (error) {
+    worker.terminate();
+    throw error;
+  }
+}
