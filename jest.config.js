@@ -13,6 +13,8 @@ module.exports = {
       testRegex: '\\.test\\.tsx?$',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
+      // Metro takes the source. In the CommonJS build, worklets capture all of React Native.
+      moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
         '<rootDir>/testing/support/jestSetup.js',
