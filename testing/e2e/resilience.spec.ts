@@ -56,7 +56,9 @@ test.describe('with one saved card', () => {
       window.makeRoom = () => void (IDBObjectStore.prototype.put = put);
       IDBObjectStore.prototype.put = function (value, key) {
         const request = put.call(this, value, key);
-        if (String(key).startsWith('outbox:')) request.onsuccess = () => this.transaction.abort();
+        const abort = () => this.transaction.abort();
+        if (String(key).startsWith('entries:'))
+          request.onsuccess = () => (this.count().onsuccess = abort);
         return request;
       };
     });

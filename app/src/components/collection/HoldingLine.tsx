@@ -1,7 +1,7 @@
 import type {Holding} from '@deckbuilder/core/collection/holdings';
 import {memo} from 'react';
 import {t} from 'i18next';
-import {StyleSheet, View} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {Amount} from '../cards/Amount';
 import {CardLine} from '../cards/CardLine';
 import {LookupTag} from '../cards/LookupTag';
@@ -18,7 +18,13 @@ export interface HoldingProps {
 }
 
 export const HoldingLine = memo(
-  ({holding: {stack, card, unitPrice}, selected, onPress, onLongPress}: HoldingProps) => {
+  ({
+    holding: {stack, card, unitPrice},
+    selected,
+    onPress,
+    onLongPress,
+    style,
+  }: HoldingProps & {style: StyleProp<ViewStyle>}) => {
     const language = stack.language !== 'en' && stack.language.toUpperCase();
     return (
       <CardLine
@@ -26,7 +32,7 @@ export const HoldingLine = memo(
         name={stack.name}
         detail={detailText(printingText(stack), stack.condition, language, stack.location)}
         selected={selected}
-        style={styles.line}
+        style={style}
         onPress={() => onPress(stack.id)}
         onLongPress={() => onLongPress?.(stack.id)}
         aside={
@@ -47,6 +53,5 @@ export const HoldingLine = memo(
 );
 
 const styles = StyleSheet.create({
-  line: {flex: 1},
   figures: {alignItems: 'flex-end', gap: 2},
 });

@@ -1,6 +1,6 @@
 import type {Holding} from '@deckbuilder/core/collection/holdings';
-import {memo, useEffect, useRef} from 'react';
-import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {memo, useEffect, useMemo, useRef} from 'react';
+import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
 import {FLOATING_CLEARANCE} from '../shared/FloatingButton';
 import {GRID_COLUMNS, GRID_GUTTER, useTileSize} from './CardTile';
 import {HoldingLine, type HoldingProps} from './HoldingLine';
@@ -24,16 +24,12 @@ export const HoldingList = memo(({holdings, isGrid, listKey, selection, ...press
   const height = isGrid
     ? tileHeight
     : Math.ceil(Math.max(74, 16 + 58 * screen.fontScale)) + LINE_GAP;
+  const lineStyle = useMemo(() => [styles.line, {height: height - LINE_GAP}], [height]);
   useEffect(() => list.current?.scrollToOffset({offset: 0, animated: false}), [listKey]);
 
   function renderItem({item}: {item: Holding}) {
     const props = {holding: item, selected: selection?.has(item.stack.id), ...presses};
-    if (isGrid) return <HoldingTile {...props} />;
-    return (
-      <View style={[styles.line, {height}]}>
-        <HoldingLine {...props} />
-      </View>
-    );
+    return isGrid ? <HoldingTile {...props} /> : <HoldingLine {...props} style={lineStyle} />;
   }
 
   return (
@@ -46,7 +42,7 @@ export const HoldingList = memo(({holdings, isGrid, listKey, selection, ...press
       renderItem={renderItem}
       getItemLayout={(_, index) => ({index, length: height, offset: index * height})}
       initialNumToRender={Math.ceil((screen.height * 0.75) / height)}
-      maxToRenderPerBatch={isGrid ? 1 : 4}
+      maxToRenderPerBatch={isGrid ? 1 : 2}
       updateCellsBatchingPeriod={16}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
@@ -59,5 +55,5 @@ export const HoldingList = memo(({holdings, isGrid, listKey, selection, ...press
 const styles = StyleSheet.create({
   list: {paddingBottom: FLOATING_CLEARANCE},
   grid: {paddingHorizontal: GRID_GUTTER},
-  line: {paddingHorizontal: 16, paddingBottom: LINE_GAP},
+  line: {marginHorizontal: 16, marginBottom: LINE_GAP},
 });

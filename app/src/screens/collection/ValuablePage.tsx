@@ -41,6 +41,7 @@ export function ValuablePage({navigation}: PageProps<'Valuable'>) {
           </AppText>
           <HoldingLine
             holding={holding}
+            style={styles.line}
             onPress={entryId => navigation.navigate('Entry', {entryId})}
           />
         </Row>
@@ -50,5 +51,6 @@ export function ValuablePage({navigation}: PageProps<'Valuable'>) {
 }
 
 const styles = StyleSheet.create({
+  line: {flex: 1},
   rank: {overflow: 'hidden', minWidth: 28, paddingVertical: 5, borderRadius: 14},
 });
