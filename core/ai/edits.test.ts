@@ -2,8 +2,15 @@ import {sampleCard} from '../../testing/scryfall/sample/sampleCards';
 import {MemoryDisk} from '../../testing/support/memoryDisk';
 import {refOf} from '../cards/cardRef';
 import {addToDeck, appointCommander, startDeck, swapInDeck} from '../decks/edits';
+import {DeckHistory} from '../decks/history';
 import {LocalStore} from '../store/localStore';
-import {acceptRecommendation, deckListOf, finishJob, recordJob, rejectRecommendation} from './edits';
+import {
+  acceptRecommendation,
+  deckListOf,
+  finishJob,
+  recordJob,
+  rejectRecommendation,
+} from './edits';
 import {budgetFrom} from './request';
 
 const [orrin, maelis, trinket, volley] = [
@@ -42,6 +49,15 @@ test('nothing changes until a recommendation is accepted, and then only once', a
   await store.transact(tx => finishJob(tx, done));
   await expect(accept()).rejects.toMatchObject({code: 'aiDecided'});
   expect(seen()).toEqual(['accepted', orrin.name, volley.name]);
+});
+
+test('undoing an accepted swap in the editor offers it again', async () => {
+  const {store, deckId, seen, accept} = await withPendingSwap();
+  const history = new DeckHistory(store, deckId);
+  history.record(() => {});
+  await accept();
+  await history.undo();
+  expect(seen()).toEqual(['pending', orrin.name, trinket.name]);
 });
 
 test('rejecting leaves the deck alone', async () => {

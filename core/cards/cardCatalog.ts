@@ -1,6 +1,7 @@
 import {ensure, groupBy} from '../shared/collections';
 import {type Card, isExtra} from './card';
 import type {CardIdentifier, CardSet, CardSource} from './cardSource';
+import {priceOf} from './money';
 import {foldText, nameKey} from './names';
 
 const numberKey = (setCode: string, collectorNumber: string) =>
@@ -16,9 +17,13 @@ function nameRank(card: Card, name: string) {
   return nameKey(card.name) === key ? 1 : nameKey(card.faces[0].name) === key ? 2 : 3;
 }
 
+/** Lower stands better for its card. The newest printings often have no price yet. */
+export const printingOddness = (card: Card) =>
+  card.digital ? 2 : Number(priceOf(card, 'plain', 'usd') === null);
+
 /** Lower is a better answer when only a name is given. */
 const oddness = (card: Card, name: string) =>
-  (isExtra(card) ? 8 : 0) + 2 * nameRank(card, name) + (card.digital ? 1 : 0);
+  (isExtra(card) ? 16 : 0) + 4 * nameRank(card, name) + printingOddness(card);
 
 /** A whole card file in memory, which answers lookups without the network. */
 export class CardCatalog implements CardSource {

@@ -22,6 +22,10 @@ export const refOf = ({scryfallId, name, setCode, collectorNumber}: Card | CardR
   collectorNumber,
 });
 
+/** A row from a trade code has only its printing until it is looked up. */
+export const nameOf = ({name, setCode, collectorNumber}: CardRef) =>
+  name || `${setCode.toUpperCase()} ${collectorNumber}`;
+
 /** Equal for two rows that name the same printing, or the same unresolved text. */
 export const refKey = (ref: CardRef) =>
   ref.scryfallId ?? `${ref.name}\t${ref.setCode}\t${ref.collectorNumber}`;

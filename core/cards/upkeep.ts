@@ -96,7 +96,7 @@ class Upkeep {
   /** A name scanned offline may be misread. Scryfall guesses boldly, so only a near guess counts. */
   private async respell(refs: CardRef[]) {
     const respelled = new Map<CardRef, CardRef>();
-    for (const ref of refs.slice(0, MAX_RESPELLINGS)) {
+    for (const ref of refs.filter(({name}) => name).slice(0, MAX_RESPELLINGS)) {
       const answer = await this.source.fuzzy(ref.name, this.options);
       if (answer.kind !== 'found') continue;
       const read = nameKey(frontName(ref.name));

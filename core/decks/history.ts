@@ -1,5 +1,5 @@
 import type {Changes, LocalStore} from '../store/localStore';
-import {outboxId} from '../store/tables';
+import {outboxId, type Tables} from '../store/tables';
 import type {Deck} from './deck';
 import {putDeck, requireDeck, rowKey} from './edits';
 
@@ -9,9 +9,15 @@ const MAX_STEPS = 100;
 const contentOf = ({name, theme, intent, cards}: Deck) =>
   JSON.stringify([name, theme, intent, cards.map(row => `${row.qty} ${rowKey(row)}`)]);
 
+interface Step {
+  deck: Deck;
+  /** Those that the edit decided, as they were before it. */
+  recommendations: Tables['recommendations'][];
+}
+
 /** The versions that a deck had before each edit on this device, whichever screen made it. */
 export class DeckHistory {
-  private steps: Deck[] = [];
+  private steps: Step[] = [];
   private restored?: Deck;
 
   constructor(
@@ -35,19 +41,26 @@ export class DeckHistory {
     await this.store.transact(tx => {
       const previous = this.steps.at(-1);
       requireDeck(tx, this.deckId);
-      if (previous) this.restored = putDeck(tx, previous);
+      if (!previous) return;
+      this.restored = putDeck(tx, previous.deck);
+      for (const recommendation of previous.recommendations)
+        tx.put('recommendations', recommendation);
     });
   }
 
-  private note({decks, outbox}: Changes) {
+  private note({decks, outbox, recommendations = []}: Changes) {
     const {before, after} = decks?.find(({id}) => id === this.deckId) ?? {};
     if (!before || !after) return;
     if (after === this.restored) {
       this.steps.pop();
     } else if (contentOf(before) !== contentOf(after)) {
       const isLocal = outbox?.some(unsent => unsent.after?.id === outboxId('decks', this.deckId));
+      const step = {
+        deck: before,
+        recommendations: recommendations.flatMap(row => row.before ?? []),
+      };
       // Stepping back past another device's edit would discard it unseen.
-      this.steps = isLocal ? [...this.steps, before].slice(-MAX_STEPS) : [];
+      this.steps = isLocal ? [...this.steps, step].slice(-MAX_STEPS) : [];
     }
   }
 }

@@ -3,7 +3,7 @@ import {ratingsOf} from '../scoring/ratings/storedRatings';
 import {scoreDeck} from '../scoring/scoreDeck';
 import type {StoreReader} from '../store/transaction';
 import {pieOf} from './colorPie';
-import {deckIdentity} from './commanders';
+import {deckIdentity, fitsIdentity} from './commanders';
 import {curveOf} from './curve';
 import {type Deck, type DeckItem, linesOf, sizeOf} from './deck';
 import {landAdviceOf} from './landCount';
@@ -16,6 +16,7 @@ export function surveyDeck(reader: StoreReader, deck: Deck) {
   const items = deck.cards.map((row): DeckItem => ({row, card: cardFor(reader, row)}));
   const played = items.filter(item => item.row.section !== 'maybe');
   const lines = linesOf(deck.cards, id => reader.get('cards', id));
+  const identity = deckIdentity(lines);
   const curve = curveOf(lines);
   return {
     deck,
@@ -23,7 +24,7 @@ export function surveyDeck(reader: StoreReader, deck: Deck) {
     played,
     lines,
     leaders: played.filter(item => item.row.section === 'commander'),
-    identity: deckIdentity(lines),
+    identity,
     groups: typeGroupsOf(items),
     warnings: warningsOf(
       lines,
@@ -31,7 +32,10 @@ export function surveyDeck(reader: StoreReader, deck: Deck) {
     ),
     curve,
     pie: pieOf(lines),
-    balance: balanceOf(lines),
+    // More sources are no cure for a card outside the commander's colours.
+    balance: balanceOf(
+      lines.filter(({card}) => identity?.openChoices !== 0 || fitsIdentity(card, identity.colors)),
+    ),
     landAdvice: landAdviceOf(lines, curve.average),
     score: scoreDeck(lines, {intent: deck.intent, ratings: ratingsOf(reader)}),
   };

@@ -1,11 +1,11 @@
-import {refKey, refOf} from '../cards/cardRef';
+import {nameOf, refKey, refOf} from '../cards/cardRef';
 import {addCopies, takeCopies} from '../collection/edits';
 import type {Stack, StackIndex} from '../collection/stack';
 import {groupBy} from '../shared/collections';
 import {Refusal} from '../shared/refusal';
 import type {Transaction} from '../store/transaction';
 import {putTrade, requireOpenTrade} from './edits';
-import {itemName, type TradeItem} from './trade';
+import type {TradeItem} from './trade';
 
 const stockKey = (copies: TradeItem | Stack) =>
   `${refKey(copies)}\0${copies.finish}${copies.condition}`;
@@ -45,7 +45,7 @@ export function completeTrade(tx: Transaction, stacks: StackIndex, tradeId: stri
   const trade = requireOpenTrade(tx, tradeId);
   const {taken, short} = planGiving(trade.items, stacks.all());
   for (const [item, missing] of short) {
-    const name = itemName(item);
+    const name = nameOf(item);
     const details = {name, condition: item.condition, needed: item.qty, owned: item.qty - missing};
     throw new Refusal('stockShort', `The collection is short of ${name}.`, details);
   }

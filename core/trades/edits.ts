@@ -52,6 +52,13 @@ export const putTrade = (tx: Transaction, trade: Omit<Draft<'trades'>, 'currency
 export const startTrade = (tx: Transaction, items: TradeItem[] = []) =>
   putTrade(tx, {id: newId(), partnerLabel: '', status: 'draft', items, createdAt: tx.now});
 
+/** Drops a draft that was opened and left without a card or a name. */
+export function dropIfBlank(tx: Transaction, tradeId: string) {
+  const trade = tx.get('trades', tradeId);
+  if (trade?.status === 'draft' && trade.items.length === 0 && !trade.partnerLabel)
+    tx.remove('trades', tradeId);
+}
+
 /** The partner has not seen the change, so a shared trade becomes a draft again. */
 function changeItems(
   tx: Transaction,

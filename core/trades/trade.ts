@@ -39,7 +39,3 @@ export const isOpen = ({status}: Pick<Trade, 'status'>) =>
 /** Items with the same key are one line. */
 export const itemKey = (item: TradeItem) =>
   [item.side, refKey(item), item.finish, item.condition, item.language, item.stackId].join('\0');
-
-/** A line received offline may have only a set and a number until its card is looked up. */
-export const itemName = ({name, setCode, collectorNumber}: TradeItem) =>
-  name || `${setCode.toUpperCase()} ${collectorNumber}`;

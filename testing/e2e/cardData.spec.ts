@@ -25,7 +25,7 @@ test('missing cards and day-old prices are fetched in the background', async ({p
 
 test('a search during a lockout says why it waits, and then answers', async ({page, scryfall}) => {
   await openTab(page, 'Trades');
-  for (const name of ['Add trade', 'Add cards I get', 'Search']) {
+  for (const name of ['Add a trade', 'Add cards I get', 'Search']) {
     await page.getByRole('button', {name, exact: true}).last().click();
   }
   scryfall.lockOut(8);

@@ -212,9 +212,15 @@ test('the playtester mulligans, plays a turn and carries on after a restart', as
   await expect(button(page, 'Keep 7')).toBeVisible();
 });
 
-test('a new deck starts from a pasted list', async ({page}) => {
+test('a new deck starts from a pasted list, with the name that was typed', async ({page}) => {
   await openTab(page, 'Decks');
   await button(page, 'Add a deck').click();
+  await button(page, 'Paste or import a list').click();
+  await page.getByLabel(/back$/).last().click();
+  await expect(page.getByText('No decks yet')).toBeVisible();
+
+  await button(page, 'Add a deck').click();
+  await page.getByLabel('Name', {exact: true}).fill('Grove');
   await button(page, 'Paste or import a list').click();
   await page
     .getByLabel('Or type a list')
@@ -222,4 +228,5 @@ test('a new deck starts from a pasted list', async ({page}) => {
   await button(page, 'Preview').click();
   await button(page, 'Import 100 cards').click();
   await expect(page.getByText('Follows the Commander rules')).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Grove', exact: true})).toBeVisible();
 });

@@ -22,7 +22,7 @@ test('acceptance 12: a finished game is in History with its winner and life tota
 }) => {
   await openTab(page, 'Play');
   await checkScreen(page, 'play-empty');
-  await tap(page, 'Add game');
+  await tap(page, 'Add a game');
   await page.getByRole('textbox', {name: 'Player 2'}).fill('Robin');
   await checkScreen(page, 'new-game');
   await tap(page, 'Start game');

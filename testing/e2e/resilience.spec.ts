@@ -1,7 +1,8 @@
 import {addCopies} from '@deckbuilder/core/collection/edits';
+import {addToTrade, startTrade} from '@deckbuilder/core/trades/edits';
 import type {Page} from '@playwright/test';
 import {alterDisk, savedStore, seed} from './support/deviceStore';
-import {expect, test} from './support/fixtures';
+import {expect, openTab, test} from './support/fixtures';
 import {checkScreen} from './support/looks';
 
 const total = (page: Page) => page.getByTestId('collection-total').filter({visible: true});
@@ -46,6 +47,52 @@ test.describe('with one saved card', () => {
     await editQuantity(page, '7');
     const restarted = await killWhileWriting(page, 'entries', () => button(page, 'Save').click());
     await expect(total(restarted)).toHaveText('$10.001 card');
+  });
+
+  test('killed during an import, nothing of it is kept, and it can be made again', async ({
+    page,
+  }) => {
+    async function preview(opened: Page) {
+      await openTab(opened, 'Settings');
+      await opened.getByRole('button', {name: /^Import/}).click();
+      await opened.getByLabel('Or type a list').fill('Quantity,Name\n2,Harbor Sentinel\n3,Forest');
+      await button(opened, 'Preview').click();
+      return () => button(opened, 'Import 5 cards').click();
+    }
+    const restarted = await killWhileWriting(page, 'entries', await preview(page));
+    await expect(total(restarted)).toHaveText('$10.001 card');
+
+    const confirm = await preview(restarted);
+    await expect(button(restarted, 'Import 5 cards')).toBeVisible();
+    await expect(restarted.getByText('Importing again doubles them')).toBeHidden();
+    await confirm();
+    await openTab(restarted, 'Collection');
+    await expect(total(restarted)).toContainText('6 cards');
+  });
+
+  test('killed while completing a trade, no card has moved, and it completes once', async ({
+    page,
+    card,
+  }) => {
+    await seed(page, tx => {
+      const {id} = startTrade(tx);
+      addToTrade(tx, id, 'give', [{card: card('Harbor Sentinel'), quantity: 1}]);
+      addToTrade(tx, id, 'get', [{card: card('Meridian Ring'), quantity: 2}]);
+    });
+    async function complete(opened: Page) {
+      await openTab(opened, 'Trades');
+      await opened.getByRole('button', {name: /Draft/}).click();
+      await button(opened, 'Complete').click();
+      await opened.getByRole('dialog').getByRole('button', {name: 'Complete'}).click();
+    }
+    const owned = async (opened: Page) =>
+      (await savedStore(opened)).list('entries').map(({name, quantity}) => [name, quantity]);
+    const restarted = await killWhileWriting(page, 'trades', () => complete(page));
+    await expect(total(restarted)).toBeVisible();
+    expect(await owned(restarted)).toEqual([['Harbor Sentinel', 1]]);
+
+    await complete(restarted);
+    await expect.poll(() => owned(restarted)).toEqual([['Meridian Ring', 2]]);
   });
 
   test('with the storage full a save says so, and works once there is room', async ({page}) => {

@@ -46,7 +46,7 @@ test('acceptance 11: a fair trade is shared by QR code and arrives with its side
   );
   await openTab(page, 'Trades');
   await checkScreen(page, 'trades-empty');
-  await tap(page, 'Add trade');
+  await tap(page, 'Add a trade');
   await expect(page.getByText('Empty', {exact: true}).last()).toBeVisible();
   await page.getByLabel('Trading with').fill('Sam');
   await tap(page, 'Add cards I give');
@@ -186,7 +186,7 @@ test('a card is scanned straight into a trade, and a cancelled trade changes no 
     await drawShot({pictures: [{picture: await cardPng(sampleRaw('Gilded Phoenix'))}]}),
   );
   await openTab(page, 'Trades');
-  await tap(page, 'Add trade');
+  await tap(page, 'Add a trade');
   await tap(page, 'Add cards I get');
   await tap(page, 'Scan cards');
   await page.getByRole('button', {name: 'Add to trade'}).click({timeout: 60_000});

@@ -1,4 +1,5 @@
 import {type Card, isExtra} from '@deckbuilder/core/cards/card';
+import {printingOddness} from '@deckbuilder/core/cards/cardCatalog';
 import {nameKey} from '@deckbuilder/core/cards/names';
 import {distance} from 'fastest-levenshtein';
 import {ApiError, badRequest, notFound} from './apiError';
@@ -33,7 +34,7 @@ export function runSearch(shelf: CardShelf, params: Params) {
   let cards = hidesExtras ? all.filter(card => !isExtra(card)) : all;
   if (cards.length === 0) throw notFound('Your query didn’t match any cards.');
   if (unique !== 'prints') {
-    cards.sort((a, b) => Number(b.digital) - Number(a.digital) || newestFirst(b, a));
+    cards.sort((a, b) => printingOddness(b) - printingOddness(a) || newestFirst(b, a));
     cards = [...new Map(cards.map(card => [card.oracleId, card])).values()];
   }
   return {cards: cards.sort((a, b) => ORDERS[order]?.(a, b) || byName(a, b)), warnings};

@@ -4,9 +4,12 @@ import {MAX_DECK_NAME_LENGTH, sizeOf} from '@deckbuilder/core/decks/deck';
 import {startDeck} from '@deckbuilder/core/decks/edits';
 import {billOf} from '@deckbuilder/core/decks/ownership';
 import {typeGroupsOf} from '@deckbuilder/core/decks/typeGroups';
+import {ratingsOf} from '@deckbuilder/core/scoring/ratings/storedRatings';
+import {scoreDeck} from '@deckbuilder/core/scoring/scoreDeck';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionList, StyleSheet} from 'react-native';
+import {useServices} from '../../context/services';
 import {useMoney} from '../../hooks/useMoney';
 import {useSave} from '../../hooks/useStore';
 import {Figures} from '../decks/Figures';
@@ -18,29 +21,40 @@ import {AnswerNotes} from './AnswerNotes';
 import type {AnswerProps} from './LookedUpAnswer';
 import {SuggestedCard} from './SuggestedCard';
 
-export function DraftDeck({job, result, cardOf, onSaved}: AnswerProps & {onSaved(id: string): void}) {
+interface Props extends AnswerProps {
+  /** When empty, the deck is named after its commanders. */
+  name: string;
+  onSaved(deckId: string): void;
+}
+
+export function DraftDeck({job, result, cardOf, name, onSaved}: Props) {
   const {t} = useTranslation();
+  const {store} = useServices();
   const save = useSave();
   const {currency, money} = useMoney();
   const [isSaving, setSaving] = useState(false);
   const items = result.cards.map(row => ({row, card: cardOf(row)}));
   const leaders = items.filter(({row}) => row.section === 'commander');
+  const lines = items.flatMap(({row, card}) =>
+    card ? {card, qty: row.qty, isCommander: row.section === 'commander'} : [],
+  );
+  const {crispi, bracket} = scoreDeck(lines, {intent: 'normal', ratings: ratingsOf(store)});
   const sections = [
     {title: t('ai.build.commander'), data: leaders},
     ...typeGroupsOf(items).map(({kind, count, items: data}) => ({
-      title: t('ai.build.group', {group: t(`decks.groups.${kind}`), size: count}),
+      title: `${t(`decks.groups.${kind}`)} · ${count}`,
       data,
     })),
   ];
 
   async function keep() {
     setSaving(true);
-    const name = leaders.map(({row}) => frontName(row.name)).join(' & ');
+    const title = name || leaders.map(({row}) => frontName(row.name)).join(' & ');
     const theme = job.request.kind === 'build' ? job.request.input.theme : '';
     const additions = items.map(({row, card}) => ({...row, card: card ?? row}));
     const saved = await save(tx => {
       closeJob(tx, job.id);
-      return startDeck(tx, {name: name.slice(0, MAX_DECK_NAME_LENGTH), theme}, additions);
+      return startDeck(tx, {name: title.slice(0, MAX_DECK_NAME_LENGTH), theme}, additions);
     });
     if (saved) onSaved(saved.result.id);
     else setSaving(false);
@@ -60,6 +74,8 @@ export function DraftDeck({job, result, cardOf, onSaved}: AnswerProps & {onSaved
       <Figures
         figures={[
           {label: t('ai.build.cards'), value: sizeOf(result)},
+          {label: t('decks.figures.crispi'), value: crispi.score.toFixed(1)},
+          {label: t('decks.figures.bracket'), value: bracket},
           {label: t('ai.build.value'), value: money(billOf(items, currency).cents), tone: 'money'},
         ]}
       />

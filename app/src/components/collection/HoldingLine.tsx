@@ -1,3 +1,4 @@
+import {nameOf} from '@deckbuilder/core/cards/cardRef';
 import type {Holding} from '@deckbuilder/core/collection/holdings';
 import {memo} from 'react';
 import {t} from 'i18next';
@@ -5,7 +6,7 @@ import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {Amount} from '../cards/Amount';
 import {CardLine} from '../cards/CardLine';
 import {LookupTag} from '../cards/LookupTag';
-import {detailText, printingText} from '../cards/printingText';
+import {detailText, languageText, printingText} from '../cards/printingText';
 import {AppText} from '../shared/AppText';
 import {Tag} from '../shared/Tag';
 
@@ -25,12 +26,16 @@ export const HoldingLine = memo(
     onLongPress,
     style,
   }: HoldingProps & {style: StyleProp<ViewStyle>}) => {
-    const language = stack.language !== 'en' && stack.language.toUpperCase();
     return (
       <CardLine
         card={card}
-        name={stack.name}
-        detail={detailText(printingText(stack), stack.condition, language, stack.location)}
+        name={nameOf(stack)}
+        detail={detailText(
+          printingText(stack),
+          stack.condition,
+          languageText(stack),
+          stack.location,
+        )}
         selected={selected}
         style={style}
         onPress={() => onPress(stack.id)}

@@ -1,3 +1,4 @@
+import {nameOf} from '@deckbuilder/core/cards/cardRef';
 import {memo} from 'react';
 import {t} from 'i18next';
 import {Amount} from '../cards/Amount';
@@ -11,7 +12,7 @@ export const HoldingTile = memo(
     return (
       <CardTile
         card={card}
-        name={stack.name}
+        name={nameOf(stack)}
         selected={selected}
         onPress={() => onPress(stack.id)}
         onLongPress={() => onLongPress?.(stack.id)}>

@@ -88,12 +88,12 @@ export function ColorPie({slices}: {slices: PieSlice[]}) {
           {t('decks.colors.spells', {count: sumOf(slices, slice => slice.count)})}
         </AppText>
       }>
-      <Row gap={16}>
+      <Row wrap gap={16} style={styles.chart}>
         <Pie
           slices={slices}
           label={t('decks.colors.pie', {slices: slices.map(describe).join('; ')})}
         />
-        <Column grow gap={0}>
+        <Column gap={0} style={styles.fills}>
           {slices.map(slice => (
             <Touchable
               key={slice.kind}
@@ -105,7 +105,7 @@ export function ColorPie({slices}: {slices: PieSlice[]}) {
                 style={[styles.letter, {backgroundColor: fillOf(slice.kind)}]}>
                 {letterOf(slice.kind)}
               </Text>
-              <Column grow gap={0}>
+              <Column gap={0} style={styles.fills}>
                 <AppText variant="label">{colorText(slice.kind)}</AppText>
                 <AppText variant="caption">{t('cards.count', {count: slice.count})}</AppText>
               </Column>
@@ -126,6 +126,8 @@ export function ColorPie({slices}: {slices: PieSlice[]}) {
 }
 
 const styles = StyleSheet.create({
+  chart: {justifyContent: 'center'},
+  fills: {flexGrow: 1},
   entry: {flexDirection: 'row', alignItems: 'center', gap: 8},
   letter: {
     overflow: 'hidden',

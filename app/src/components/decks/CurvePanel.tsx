@@ -1,9 +1,9 @@
 import {type Curve, type CurveBar, TOP_BAR} from '@deckbuilder/core/decks/curve';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {defineLook, usePalette} from '../../theme/look';
-import {CURVE_FILLS} from '../../theme/palette';
+import {CURVE_FILLS, TOUCH_TARGET} from '../../theme/palette';
 import {AppText} from '../shared/AppText';
 import {Row} from '../shared/Layout';
 import {Panel} from '../shared/Panel';
@@ -12,6 +12,7 @@ import {CardListSheet, listedLines} from './CardListSheet';
 
 const TALLEST = 84;
 const LOWEST_PART = 6;
+const GUTTER = 16;
 
 const valueText = (value: number) => (value === TOP_BAR ? `${value}+` : `${value}`);
 
@@ -65,9 +66,11 @@ export function CurvePanel({curve: {bars, average}}: {curve: Curve}) {
   const styles = useLook();
   const {surface} = usePalette();
   const [opened, setOpened] = useState<number>();
+  const isNarrow = useWindowDimensions().width < bars.length * TOUCH_TARGET + 2 * GUTTER;
   const unit = TALLEST / Math.max(...bars.map(bar => bar.count), 1);
   return (
     <Panel
+      style={isNarrow && styles.band}
       title={t('decks.curve.title')}
       aside={
         average !== null && (
@@ -99,8 +102,9 @@ export function CurvePanel({curve: {bars, average}}: {curve: Curve}) {
 }
 
 const useLook = defineLook(palette => ({
-  // Eight columns of 44 points are wider than a small phone's panel, so they take its padding.
-  chart: {flexDirection: 'row', marginHorizontal: -12},
+  // Each column is a touch target, so they take the panel's padding and, on a small phone, the page's.
+  chart: {flexDirection: 'row', marginHorizontal: -GUTTER},
+  band: {marginHorizontal: -GUTTER, borderRadius: 0},
   column: {flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'flex-end'},
   part: {width: '68%', borderWidth: 2},
   top: {borderTopLeftRadius: 4, borderTopRightRadius: 4},

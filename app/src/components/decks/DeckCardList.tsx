@@ -1,4 +1,3 @@
-import {isMissingCard} from '@deckbuilder/core/cards/missingCards';
 import {COMMANDER_DECK_CARDS, type DeckItem} from '@deckbuilder/core/decks/deck';
 import {rowKey} from '@deckbuilder/core/decks/edits';
 import type {DeckSurvey} from '@deckbuilder/core/decks/survey';
@@ -8,7 +7,6 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {useServices} from '../../context/services';
 import {useDeckEdits} from '../../hooks/useDeckEdits';
 import {useHoldings} from '../../hooks/useDeckSurvey';
 import {DeckNewsNotice} from '../power/DeckNewsNotice';
@@ -30,16 +28,20 @@ import {WarningList} from './WarningList';
 export function DeckCardList({survey}: {survey: DeckSurvey}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {store} = useServices();
   const {deck, groups, warnings, played} = survey;
   const edits = useDeckEdits(deck.id);
   const holdingOf = useHoldings(deck.id);
   const [opened, setOpened] = useState<DeckItem>();
 
   function faultOf({row, card}: DeckItem) {
-    if (isMissingCard(store, row)) return t('decks.flags.missing');
     const warning = warnings.find(({card: name}) => name === (card ?? row).name);
-    if (!warning || warning.rule === 'size' || row.section === 'maybe') return undefined;
+    if (
+      !warning ||
+      warning.rule === 'size' ||
+      warning.rule === 'unknown' ||
+      row.section === 'maybe'
+    )
+      return undefined;
     return t(`decks.flags.${warning.banned ? 'banned' : warning.rule}`);
   }
 

@@ -9,6 +9,7 @@ import {useMoney} from '../../hooks/useMoney';
 import {Amount} from '../cards/Amount';
 import {CardLine} from '../cards/CardLine';
 import {GameChangerBadge} from '../cards/GameChangerBadge';
+import {LookupTag} from '../cards/LookupTag';
 import {ManaPips} from '../cards/ManaPips';
 import {IconButton} from '../shared/IconButton';
 import {Stepper} from '../shared/Stepper';
@@ -53,6 +54,7 @@ export const DeckLineItem = memo(({row, card, holding, fault, edits, onOpen}: Pr
       {costSymbols(card).length > 0 && <ManaPips symbols={costSymbols(card)} />}
       <Amount variant="caption" cents={deckPriceOf(card, currency)} />
       <GameChangerBadge card={card} />
+      <LookupTag row={row} />
       {fault ? <Tag tone="danger" label={fault} /> : null}
     </CardLine>
   );

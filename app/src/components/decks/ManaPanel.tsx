@@ -35,6 +35,7 @@ function ShareBar({label, share, fill}: {label: string; share: number; fill: str
 
 function ColorBlock({color, onPress}: {color: ColorBalance; onPress(): void}) {
   const {t} = useTranslation();
+  const styles = useLook();
   const {kind, onTime, shortBy} = color;
   // Rounded down, so that a colour which is short never shows the figure that it fell short of.
   const chance =
@@ -47,9 +48,9 @@ function ColorBlock({color, onPress}: {color: ColorBalance; onPress(): void}) {
         <Column gap={4}>
           <Row wrap>
             <ManaPips symbols={[kind]} />
-            <Column grow>
-              <AppText variant="label">{colorText(kind)}</AppText>
-            </Column>
+            <AppText variant="label" style={styles.name}>
+              {colorText(kind)}
+            </AppText>
             <AppText variant="small" tone={shortBy > 0 ? 'warning' : 'muted'}>
               {detailText(t('decks.mana.sourceCount', {count: color.sources}), chance)}
             </AppText>
@@ -100,6 +101,7 @@ export function ManaPanel({balance}: {balance: ColorBalance[]}) {
 }
 
 const useLook = defineLook(palette => ({
+  name: {flexGrow: 1},
   label: {minWidth: 56},
   percent: {minWidth: 36, textAlign: 'right', fontVariant: ['tabular-nums']},
   track: {flex: 1, height: 14, borderRadius: 7, backgroundColor: palette.well},

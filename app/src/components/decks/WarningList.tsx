@@ -11,7 +11,10 @@ import {warningText} from './deckText';
 
 const AT_FIRST = 3;
 
-function Verdict({text, tone}: {text: string; tone: 'money' | 'danger'}) {
+/** Every deck starts short of cards and of a commander, which is no mistake. */
+const isUnfinished = ({card, count = 0, limit = 0}: RuleWarning) => card === null && count <= limit;
+
+function Verdict({text, tone}: {text: string; tone: 'money' | 'warning' | 'danger'}) {
   return (
     <Row gap={6}>
       <Glyph
@@ -35,7 +38,11 @@ export function WarningList({warnings}: {warnings: RuleWarning[]}) {
   return (
     <Column gap={4}>
       {warnings.slice(0, isLong && !showsAll ? AT_FIRST : undefined).map((warning, index) => (
-        <Verdict key={index} tone="danger" text={warningText(warning)} />
+        <Verdict
+          key={index}
+          tone={isUnfinished(warning) ? 'warning' : 'danger'}
+          text={warningText(warning)}
+        />
       ))}
       {isLong && (
         <Button

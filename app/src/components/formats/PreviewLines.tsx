@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useMoney} from '../../hooks/useMoney';
 import {Amount} from '../cards/Amount';
 import {CardLine} from '../cards/CardLine';
-import {detailText, printingText} from '../cards/printingText';
+import {detailText, languageText, printingText} from '../cards/printingText';
 import {AppText} from '../shared/AppText';
 import {Column, Row} from '../shared/Layout';
 import {Panel} from '../shared/Panel';
@@ -19,7 +19,7 @@ export function PlannedLine({row}: {row: PlannedRow}) {
     printingText(ref),
     row.finish !== 'plain' && t(`cards.finishes.${row.finish}`),
     row.condition !== 'NM' && row.condition,
-    row.language !== 'en' && row.language.toUpperCase(),
+    languageText(row),
     row.location,
     row.section !== 'main' && t(`formats.preview.sections.${row.section}`),
   );

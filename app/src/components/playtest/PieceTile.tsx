@@ -37,7 +37,7 @@ export function PieceTile({
         </View>
       </Touchable>
       <Touchable aria-label={t('decks.playtest.move', {name})} onPress={onOpen} style={styles.name}>
-        <AppText variant="caption" tone="accent" centered numberOfLines={2}>
+        <AppText variant="caption" tone="accent" centered numberOfLines={1}>
           {name}
         </AppText>
       </Touchable>

@@ -11,7 +11,7 @@ interface Props extends TouchableProps {
   kind?: 'filled' | 'outlined' | 'plain';
   tone?: Tone;
   busy?: boolean;
-  /** Shares a row's width equally with its neighbours. */
+  /** Shares a row's spare width with its neighbours. */
   grow?: boolean;
 }
 
@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   plain: {paddingHorizontal: 8},
-  grow: {flex: 1, paddingHorizontal: 8},
+  grow: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 8},
   label: {flexShrink: 1},
 });

@@ -46,7 +46,7 @@ export function ConfirmHost({children}: {children: ReactNode}) {
                 {asked.title}
               </AppText>
               {asked.message ? <AppText tone="muted">{asked.message}</AppText> : null}
-              <Row gap={12}>
+              <Row wrap gap={12}>
                 <Button grow kind="outlined" label={t('common.cancel')} onPress={answer(false)} />
                 <Button
                   grow

@@ -25,7 +25,7 @@ export function ListRow({title, subtitle, icon, tone, trailing, children, onPres
   return (
     <Frame onPress={onPress} style={styles.row}>
       {icon && <Glyph name={icon} color={palette[tone ?? 'accent']} />}
-      <Column grow gap={2}>
+      <Column gap={2} style={styles.words}>
         <AppText tone={tone}>{title}</AppText>
         {subtitle ? (
           <AppText variant="small" tone="muted">
@@ -40,10 +40,15 @@ export function ListRow({title, subtitle, icon, tone, trailing, children, onPres
 }
 
 const styles = StyleSheet.create({
+  // With large text, a wide trailing button drops below the words instead of squeezing them.
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: 16,
+    justifyContent: 'flex-end',
+    columnGap: 16,
     minHeight: 52,
     paddingHorizontal: 16,
     paddingVertical: 10,

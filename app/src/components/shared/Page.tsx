@@ -48,6 +48,7 @@ const useLook = defineLook(palette => ({
   content: {flexGrow: 1, gap: 12, padding: 16},
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 12,
     paddingHorizontal: 16,

@@ -15,6 +15,7 @@ import {AfterFirstFrame} from './AfterFirstFrame';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Row} from './Layout';
+import {hideToast} from './ToastHost';
 
 interface Props {
   title: string;
@@ -52,8 +53,9 @@ function OpenSheet({title, onClose, flush, children}: Props) {
   const isRendered = useRef(true);
   useBackButton(onClose);
   useEffect(() => {
-    // A keyboard left open by the page would cover the sheet.
+    // A keyboard or a toast left by the page would cover the sheet.
     Keyboard.dismiss();
+    hideToast();
     modal.current?.present();
     return () => {
       isRendered.current = false;

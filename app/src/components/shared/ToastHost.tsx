@@ -10,11 +10,13 @@ const BOTTOM_CLEARANCE = 140;
 /** Low enough to clear the header. */
 const TOP_CLEARANCE = 64;
 
+export const hideToast = () => Toast.hide();
+
 export function showToast({action, ...notice}: NoticeProps) {
   const dismissing = action && {
     label: action.label,
     onPress() {
-      Toast.hide();
+      hideToast();
       action.onPress();
     },
   };
@@ -30,9 +32,14 @@ export function showToast({action, ...notice}: NoticeProps) {
 export const showError = (error: unknown) =>
   showToast({text: describeError(error), tone: 'danger'});
 
+/** A touch beside its button puts it away, to reach what it covers. */
 function ToastBody(notice: NoticeProps) {
   return (
-    <View aria-live="polite" style={useLook().toast}>
+    <View
+      aria-live="polite"
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={hideToast}
+      style={useLook().toast}>
       <Notice {...notice} />
     </View>
   );

@@ -1,6 +1,7 @@
+import {nameOf} from '@deckbuilder/core/cards/cardRef';
 import {MAX_QUANTITY} from '@deckbuilder/core/collection/entry';
 import {changeItem} from '@deckbuilder/core/trades/edits';
-import {itemName, type TradeItem} from '@deckbuilder/core/trades/trade';
+import {type TradeItem} from '@deckbuilder/core/trades/trade';
 import {tradeValue} from '@deckbuilder/core/trades/value';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -38,7 +39,7 @@ export function TradeItemSheet({
   }
 
   return (
-    <Sheet title={itemName(item)} onClose={onClose}>
+    <Sheet title={nameOf(item)} onClose={onClose}>
       <Row gap={16}>
         <CardPicture card={card} width={96} />
         <Column grow>
@@ -69,7 +70,7 @@ export function TradeItemSheet({
           kind="outlined"
           tone="danger"
           label={t('trades.remove')}
-          onPress={() => apply(0, t('trades.removed', {name: itemName(item)}))}
+          onPress={() => apply(0, t('trades.removed', {name: nameOf(item)}))}
         />
         <Button grow label={t('common.save')} onPress={() => apply(edit.qty)} />
       </Row>

@@ -1,10 +1,12 @@
 import type {Currency} from '@deckbuilder/core/cards/card';
-import {itemName, type TradeItem} from '@deckbuilder/core/trades/trade';
+import {nameOf} from '@deckbuilder/core/cards/cardRef';
+import type {TradeItem} from '@deckbuilder/core/trades/trade';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {moneyText} from '../../hooks/useMoney';
 import {defineLook} from '../../theme/look';
-import {detailText, printingText} from '../cards/printingText';
+import {LookupTag} from '../cards/LookupTag';
+import {detailText, languageText, printingText} from '../cards/printingText';
 import {AppText} from '../shared/AppText';
 import {Row} from '../shared/Layout';
 import {Tag} from '../shared/Tag';
@@ -21,8 +23,8 @@ interface Props {
 export function TradeLine({item, currency, missing, onPress}: Props) {
   const {t} = useTranslation();
   const styles = useLook();
-  const name = itemName(item);
-  const {qty, finish, condition, language, unitValue} = item;
+  const name = nameOf(item);
+  const {qty, finish, condition, unitValue} = item;
   const Frame = onPress ? Touchable : View;
   return (
     <Frame testID={`${item.side}-line`} onPress={onPress} style={styles.line}>
@@ -34,13 +36,14 @@ export function TradeLine({item, currency, missing, onPress}: Props) {
           printingText(item),
           condition,
           finish !== 'plain' && t(`cards.finishes.${finish}`),
-          language !== 'en' && language.toUpperCase(),
+          languageText(item),
         )}
       </AppText>
       <Row wrap gap={4}>
         <AppText variant="label" tone={unitValue === null ? 'muted' : 'money'}>
           {moneyText(unitValue && unitValue * qty, currency)}
         </AppText>
+        <LookupTag row={item} />
         {missing ? <Tag tone="danger" label={t('trades.owned', {count: qty - missing})} /> : null}
       </Row>
     </Frame>

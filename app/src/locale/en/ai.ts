@@ -46,14 +46,18 @@ export const ai = {
     cards: 'Cards',
     value: 'Value',
     commander: 'Commander',
-    group: '{{group}} ({{size}})',
     copies: '{{qty}} × {{name}}',
     save: 'Save as deck',
     discarded: 'Draft discarded',
   },
   analysis: {
     title: 'AI analysis',
-    modes: {optimise: 'Optimise', synergy: 'Synergy', bracket: 'Bracket tune', budget: 'Budget cut'},
+    modes: {
+      optimise: 'Optimise',
+      synergy: 'Synergy',
+      bracket: 'Bracket tune',
+      budget: 'Budget cut',
+    },
     hints: {
       optimise: 'Replaces illegal and weak cards and fills gaps, without raising the bracket.',
       synergy: 'Finds cards that work with the commander and the rest of the deck.',

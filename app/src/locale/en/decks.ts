@@ -82,7 +82,7 @@ export const decks = {
     identity: '{{card}} is outside the commander’s colours',
     banned: '{{card}} is banned in Commander',
     legality: '{{card}} is not legal in Commander',
-    unknown: '{{card}} has not been looked up, so it is not checked or scored',
+    unknown: '{{card}} is unresolved, so it is not checked or scored',
   },
   groups: {
     unresolved: 'Unresolved',
@@ -112,8 +112,6 @@ export const decks = {
     singleton: 'Too many',
     commander: 'Cannot lead',
     pair: 'Cannot pair',
-    unknown: 'Unresolved',
-    missing: 'Not on Scryfall',
   },
   card: {
     weight: 'CRISPI weight {{weight}}',

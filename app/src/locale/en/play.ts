@@ -1,5 +1,5 @@
 export const play = {
-  add: 'Add game',
+  add: 'Add a game',
   emptyTitle: 'No games yet',
   emptyHint: 'Count life for up to eight players. Finished games are kept here.',
   resume: 'Resume game',

@@ -1,5 +1,5 @@
 export const trades = {
-  add: 'Add trade',
+  add: 'Add a trade',
   emptyTitle: 'No trades yet',
   emptyHint: 'Weigh up a trade at current prices, and share it with a QR code.',
   title: 'Trade',

@@ -22,16 +22,17 @@ import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useMoney} from '../../hooks/useMoney';
 import type {PageProps} from '../../navigation/pages';
 
-export function AiBuildPage({navigation}: PageProps<'AiBuild'>) {
+export function AiBuildPage({route, navigation}: PageProps<'AiBuild'>) {
+  const {newDeck} = route.params;
   const {t} = useTranslation();
   const {currency} = useMoney();
   const job = useOpenJob(['build']);
   const [commanders, setCommanders] = useState<Card[]>([]);
   const [isChoosing, setChoosing] = useState(false);
-  const [theme, setTheme] = useState('');
+  const [theme, setTheme] = useState(newDeck.theme);
   const [cap, setCap] = useState('');
   const [wasTried, setTried] = useState(false);
-  const allowLeaving = useLeaveGuard(!job && theme + cap !== '');
+  const allowLeaving = useLeaveGuard(!job && newDeck.name + theme + cap !== '');
   const [first] = commanders;
   const scope = useMemo(() => (first ? partnerScope(first) : COMMANDER_SCOPE), [first]);
   const budget = budgetFrom(cap, currency);
@@ -74,7 +75,7 @@ export function AiBuildPage({navigation}: PageProps<'AiBuild'>) {
       job={job}
       startLabel={t('ai.build.start')}
       makeRequest={makeRequest}
-      renderAnswer={answer => <DraftDeck {...answer} onSaved={openDeck} />}>
+      renderAnswer={answer => <DraftDeck {...answer} name={newDeck.name} onSaved={openDeck} />}>
       {commanders.map((card, at) => (
         <SuggestedCard
           key={card.scryfallId}
@@ -109,7 +110,12 @@ export function AiBuildPage({navigation}: PageProps<'AiBuild'>) {
           value={theme}
           onChangeText={setTheme}
         />
-        <BudgetField kind="cap" value={cap} onChangeText={setCap} isWrong={wasTried && isCapWrong} />
+        <BudgetField
+          kind="cap"
+          value={cap}
+          onChangeText={setCap}
+          isWrong={wasTried && isCapWrong}
+        />
       </Panel>
     </JobFlow>
   );

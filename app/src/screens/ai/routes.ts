@@ -1,10 +1,11 @@
 import type {PageTable} from '../../navigation/pages';
+import type {NewDeck} from '../decks/routes';
 import {AiAnalysisPage} from './AiAnalysisPage';
 import {AiBuildPage} from './AiBuildPage';
 import {AiPackagePage} from './AiPackagePage';
 
 export type AiRoutes = {
-  AiBuild: undefined;
+  AiBuild: {newDeck: NewDeck};
   AiAnalysis: {deckId: string};
   AiPackage: {deckId?: string};
 };

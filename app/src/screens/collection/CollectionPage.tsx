@@ -10,6 +10,7 @@ import {FloatingButton} from '../../components/shared/FloatingButton';
 import {IconButton} from '../../components/shared/IconButton';
 import {Row} from '../../components/shared/Layout';
 import {Page} from '../../components/shared/Page';
+import {Panel} from '../../components/shared/Panel';
 import {EmptyState} from '../../components/shared/States';
 import {useHeader} from '../../hooks/useHeader';
 import {useHoldings} from '../../hooks/useHoldings';
@@ -49,9 +50,11 @@ export function CollectionPage() {
   if (isEmpty) {
     return (
       <Page>
-        <Row>
-          <TallyText tally={tallyOf(holdings)} />
-        </Row>
+        <Panel title={t('collection.total')}>
+          <Row>
+            <TallyText tally={tallyOf(holdings)} />
+          </Row>
+        </Panel>
         <EmptyState
           icon="cards-outline"
           title={t('collection.emptyTitle')}

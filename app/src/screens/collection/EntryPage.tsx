@@ -1,3 +1,4 @@
+import {nameOf} from '@deckbuilder/core/cards/cardRef';
 import {refOf} from '@deckbuilder/core/cards/cardRef';
 import {isMissingCard} from '@deckbuilder/core/cards/missingCards';
 import {editStack, removeStack} from '@deckbuilder/core/collection/edits';
@@ -62,7 +63,7 @@ function EntryEditor({stack}: {stack: Stack}) {
 
   async function remove() {
     const agreed = await confirm({
-      title: t('collection.entry.deleteTitle', {name: stack.name}),
+      title: t('collection.entry.deleteTitle', {name: nameOf(stack)}),
       message: t('collection.entry.deleteHint', {count: stack.quantity}),
       confirmLabel: t('common.delete'),
       destructive: true,
@@ -70,7 +71,7 @@ function EntryEditor({stack}: {stack: Stack}) {
     if (agreed)
       await saveAndLeave(
         tx => removeStack(tx, stack),
-        t('collection.select.deleted', {cards: stack.name}),
+        t('collection.select.deleted', {cards: nameOf(stack)}),
       );
   }
 

@@ -27,11 +27,11 @@ export function DeckFormPage({route, navigation}: PageProps<'DeckForm'>) {
   useHeader({title: deckId ? undefined : t('decks.details.newTitle')});
 
   /** Saves, then goes back to an old deck or on to a new one. */
-  async function submit(deckName: string) {
+  async function submit() {
     setTried(true);
-    if (!isValid(deckName) || isSaving) return undefined;
+    if (!isValid(name) || isSaving) return;
     setSaving(true);
-    const details = {name: deckName, theme: theme.trim()};
+    const details = {name, theme: theme.trim()};
     const saved = await save(tx =>
       deckId ? changeDetails(tx, deckId, details) : startDeck(tx, details),
     );
@@ -39,12 +39,12 @@ export function DeckFormPage({route, navigation}: PageProps<'DeckForm'>) {
     allowLeaving();
     if (deckId) navigation.goBack();
     else navigation.replace('DeckEditor', {deckId: saved.result.id});
-    return saved.result;
   }
 
-  async function startFromList() {
-    const started = await submit(name.trim() || t('decks.details.newTitle'));
-    if (started) navigation.navigate('Import', {deckId: started.id});
+  function handOver(page: 'Import' | 'AiBuild') {
+    allowLeaving();
+    const newDeck = {name: name.trim().slice(0, MAX_DECK_NAME_LENGTH), theme: theme.trim()};
+    navigation.replace(page, {newDeck});
   }
 
   return (
@@ -54,7 +54,7 @@ export function DeckFormPage({route, navigation}: PageProps<'DeckForm'>) {
           grow
           label={t(deckId ? 'common.save' : 'decks.details.create')}
           busy={isSaving}
-          onPress={() => submit(name)}
+          onPress={submit}
         />
       }>
       <Panel>
@@ -63,7 +63,7 @@ export function DeckFormPage({route, navigation}: PageProps<'DeckForm'>) {
           label={t('decks.details.name')}
           value={name}
           onChangeText={setName}
-          onSubmitEditing={() => submit(name)}
+          onSubmitEditing={submit}
           error={
             !isValid(name) && (wasTried || name.trim())
               ? t('decks.refusals.deckName', {limit: MAX_DECK_NAME_LENGTH})
@@ -81,11 +81,15 @@ export function DeckFormPage({route, navigation}: PageProps<'DeckForm'>) {
       </Panel>
       {!deckId && (
         <Panel flush>
-          <ListRow icon="content-paste" title={t('decks.details.import')} onPress={startFromList} />
+          <ListRow
+            icon="content-paste"
+            title={t('decks.details.import')}
+            onPress={() => handOver('Import')}
+          />
           <ListRow
             icon="creation"
             title={t('decks.details.build')}
-            onPress={() => navigation.replace('AiBuild')}
+            onPress={() => handOver('AiBuild')}
           />
         </Panel>
       )}

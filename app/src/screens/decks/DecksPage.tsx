@@ -3,11 +3,11 @@ import type {Deck} from '@deckbuilder/core/decks/deck';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
 import {PackageButton} from '../../components/ai/PackageButton';
 import {DeckTile} from '../../components/decks/DeckTile';
 import {Button} from '../../components/shared/Button';
-import {FLOATING_CLEARANCE, FloatingButton} from '../../components/shared/FloatingButton';
+import {FloatingButton} from '../../components/shared/FloatingButton';
+import {ListPage} from '../../components/shared/ListPage';
 import {Page} from '../../components/shared/Page';
 import {SearchField} from '../../components/shared/SearchField';
 import {EmptyState} from '../../components/shared/States';
@@ -46,24 +46,17 @@ export function DecksPage() {
     );
   }
   return (
-    <Page scroll={false}>
-      <FlatList
-        data={matching(decks, text).sort((a, b) => b.updatedAt - a.updatedAt)}
-        keyExtractor={deck => deck.id}
-        renderItem={({item}) => <DeckTile deck={item} />}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          decks.length >= SEARCH_FROM || text ? (
-            <SearchField label={t('decks.list.search')} value={text} onChangeText={setText} />
-          ) : null
-        }
-        ListEmptyComponent={<EmptyState icon="magnify-close" title={t('decks.list.noMatch')} />}
-      />
+    <ListPage
+      items={matching(decks, text).sort((a, b) => b.updatedAt - a.updatedAt)}
+      keyOf={item => item.id}
+      renderItem={item => <DeckTile deck={item} />}
+      header={
+        (decks.length >= SEARCH_FROM || text !== '') && (
+          <SearchField label={t('decks.list.search')} value={text} onChangeText={setText} />
+        )
+      }
+      empty={<EmptyState icon="magnify-close" title={t('decks.list.noMatch')} />}>
       <FloatingButton icon="plus" label={t('decks.list.add')} onPress={add} />
-    </Page>
+    </ListPage>
   );
 }
-
-const styles = StyleSheet.create({list: {gap: 12, padding: 16, paddingBottom: FLOATING_CLEARANCE}});

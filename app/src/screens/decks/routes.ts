@@ -6,6 +6,9 @@ import {DeckEditorPage} from './DeckEditorPage';
 import {DeckFormPage} from './DeckFormPage';
 import {PlaytestPage} from './PlaytestPage';
 
+/** What was typed for a deck that a list or the AI builder is about to start. */
+export type NewDeck = Record<'name' | 'theme', string>;
+
 export type DeckRoutes = {
   /** Without a deck, it starts a new one. */
   DeckForm: {deckId?: string};

@@ -38,12 +38,15 @@ function Working({progress, onCancel}: {progress?: Progress; onCancel(): void}) 
 }
 
 export function ImportPage({route, navigation}: PageProps<'Import'>) {
-  const {deckId} = route.params;
+  const {deckId, newDeck} = route.params;
   const {t} = useTranslation();
   const {stage, start, reset} = useImportPlan();
   const [typed, setTyped] = useState('');
   const hasTyped = typed.trim() !== '';
-  const allowLeaving = useLeaveGuard(hasTyped || stage.name !== 'choosing');
+  const isForDeck = Boolean(deckId ?? newDeck);
+  const allowLeaving = useLeaveGuard(
+    hasTyped || Boolean(newDeck?.name || newDeck?.theme) || stage.name !== 'choosing',
+  );
 
   function leave(newDeckId?: string) {
     allowLeaving();
@@ -57,7 +60,7 @@ export function ImportPage({route, navigation}: PageProps<'Import'>) {
       <ImportPreview
         plan={stage.plan}
         fileName={stage.file.name}
-        deckId={deckId}
+        target={route.params}
         onRetry={() => start(async () => stage.file)}
         onBack={reset}
         onDone={leave}
@@ -75,7 +78,7 @@ export function ImportPage({route, navigation}: PageProps<'Import'>) {
       {stage.error !== undefined && <Notice tone="danger" text={describeError(stage.error)} />}
       <Panel title={t('formats.import.fileTitle')}>
         <AppText variant="small" tone="muted">
-          {t(deckId ? 'formats.import.deckFileHint' : 'formats.import.fileHint')}
+          {t(isForDeck ? 'formats.import.deckFileHint' : 'formats.import.fileHint')}
         </AppText>
         <Button
           kind={hasTyped ? 'outlined' : 'filled'}
@@ -100,7 +103,7 @@ export function ImportPage({route, navigation}: PageProps<'Import'>) {
           onChangeText={setTyped}
         />
       </Panel>
-      {!deckId && <PastImports />}
+      {!isForDeck && <PastImports />}
     </Page>
   );
 }

@@ -9,19 +9,20 @@ import {ImportNotices} from '../../components/formats/ImportNotices';
 import {ImportSummary} from '../../components/formats/ImportSummary';
 import {PlannedLine, ProblemLine} from '../../components/formats/PreviewLines';
 import {Button} from '../../components/shared/Button';
-import {Column, Row} from '../../components/shared/Layout';
+import {Column} from '../../components/shared/Layout';
 import {Page} from '../../components/shared/Page';
 import {Segments} from '../../components/shared/Segments';
 import {useMoney} from '../../hooks/useMoney';
 import {useSave} from '../../hooks/useStore';
 import {ImportOptions} from './ImportOptions';
+import type {FormatRoutes} from './routes';
 import {useImportChoices} from './useImportChoices';
 
 interface Props {
   plan: ImportPlan;
   /** Empty for pasted text. */
   fileName: string;
-  deckId?: string;
+  target: FormatRoutes['Import'];
   onRetry(): void;
   onBack(): void;
   onDone(newDeckId?: string): void;
@@ -32,11 +33,11 @@ const TABS = ['problems', 'cards'] as const;
 const renderLine: ListRenderItem<Problem | PlannedRow> = ({item}) =>
   'cause' in item ? <ProblemLine problem={item} /> : <PlannedLine row={item} />;
 
-export function ImportPreview({plan, fileName, deckId, onRetry, onBack, onDone}: Props) {
+export function ImportPreview({plan, fileName, target, onRetry, onBack, onDone}: Props) {
   const {t} = useTranslation();
   const {currency} = useMoney();
   const save = useSave();
-  const choices = useImportChoices(plan, fileName, deckId);
+  const choices = useImportChoices(plan, fileName, target);
   const totals = useMemo(() => totalsOf(choices.rows, currency), [choices.rows, currency]);
   const hasProblems = plan.problems.length > 0;
   const [tab, setTab] = useState<(typeof TABS)[number]>(hasProblems ? 'problems' : 'cards');
@@ -45,9 +46,10 @@ export function ImportPreview({plan, fileName, deckId, onRetry, onBack, onDone}:
 
   async function commit(commanders: Card[]) {
     setOffered([]);
+    if (!(await choices.isAllowed())) return;
     setSaving(true);
     const done = t('formats.preview.done', {count: totals.cards});
-    const startsDeck = choices.destination === 'deck' && !deckId;
+    const startsDeck = choices.destination === 'deck' && !target.deckId;
     const saved = await save(tx => choices.apply(tx, commanders), {done, undoable: !startsDeck});
     if (saved) onDone(saved.result);
     else setSaving(false);
@@ -76,7 +78,7 @@ export function ImportPreview({plan, fileName, deckId, onRetry, onBack, onDone}:
     </Column>
   );
   const footer = (
-    <Row grow>
+    <>
       <Button
         kind="outlined"
         label={t('formats.preview.back')}
@@ -90,7 +92,7 @@ export function ImportPreview({plan, fileName, deckId, onRetry, onBack, onDone}:
         disabled={totals.cards === 0 || isSaving}
         onPress={confirm}
       />
-    </Row>
+    </>
   );
   return (
     <Page scroll={false} footer={footer}>

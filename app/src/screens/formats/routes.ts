@@ -1,10 +1,11 @@
 import type {PageTable} from '../../navigation/pages';
+import type {NewDeck} from '../decks/routes';
 import {BackupPage} from './BackupPage';
 import {ExportPage} from './ExportPage';
 import {ImportPage} from './ImportPage';
 
 export type FormatRoutes = {
-  Import: {deckId?: string};
+  Import: {deckId?: string; newDeck?: NewDeck};
   Export: {deckId?: string};
   Backup: undefined;
 };

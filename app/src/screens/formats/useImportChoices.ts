@@ -16,20 +16,30 @@ import {sumOf} from '@deckbuilder/core/shared/collections';
 import type {Transaction} from '@deckbuilder/core/store/transaction';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useBracketGuard} from '../../hooks/useBracketGuard';
 import {useRow} from '../../hooks/useStore';
+import type {FormatRoutes} from './routes';
 
 export type ImportChoices = ReturnType<typeof useImportChoices>;
 
 const mayNotBeOwned = (row: PlannedRow) => row.isWished || row.section === 'maybe';
 
 /** Where a plan's cards go, which of them go there, and the transaction that takes them. */
-export function useImportChoices(plan: ImportPlan, fileName: string, deckId?: string) {
+export function useImportChoices(
+  plan: ImportPlan,
+  fileName: string,
+  {deckId, newDeck}: FormatRoutes['Import'],
+) {
   const {t} = useTranslation();
+  const allow = useBracketGuard();
   const deck = useRow('decks', deckId);
   const suggestedName =
-    plan.deckName || fileName.replace(/\.\w+$/, '') || t('formats.preview.defaultDeckName');
+    newDeck?.name ||
+    plan.deckName ||
+    fileName.replace(/\.\w+$/, '') ||
+    t('formats.preview.defaultDeckName');
   const [deckName, setDeckName] = useState(suggestedName.slice(0, MAX_DECK_NAME_LENGTH));
-  const [destination, setDestination] = useState(deckId ? 'deck' : plan.kind);
+  const [destination, setDestination] = useState(deckId || newDeck ? 'deck' : plan.kind);
   const [takesUnowned, setTakesUnowned] = useState(false);
   const isForDeck = destination === 'deck';
 
@@ -48,11 +58,23 @@ export function useImportChoices(plan: ImportPlan, fileName: string, deckId?: st
   const commandersToOffer = () =>
     isForDeck && !isLed && !marksCommander(rows) ? possibleCommanders(rows) : [];
 
+  /** A list that fills an empty deck has no bracket to raise. */
+  async function isAllowed() {
+    if (!deck?.cards.some(row => row.section === 'main')) return true;
+    const played = rows.filter(row => row.section === 'main' || row.section === 'commander');
+    return allow(
+      deck.id,
+      played.flatMap(row => row.card ?? []),
+    );
+  }
+
   /** Returns the id of the deck that it starts, if it starts one. */
   function apply(tx: Transaction, commanders: Card[]): string | undefined {
     if (!isForDeck) importToCollection(tx, rows, {fingerprint: plan.fingerprint, label: fileName});
     else if (deckId) addToDeck(tx, deckId, deckAdditions(rows, commanders, isLed));
-    else return startDeck(tx, {name: deckName}, deckAdditions(rows, commanders)).id;
+    else
+      return startDeck(tx, {name: deckName, theme: newDeck?.theme}, deckAdditions(rows, commanders))
+        .id;
   }
 
   return {
@@ -66,6 +88,7 @@ export function useImportChoices(plan: ImportPlan, fileName: string, deckId?: st
     takesUnowned,
     setTakesUnowned,
     commandersToOffer,
+    isAllowed,
     apply,
   };
 }

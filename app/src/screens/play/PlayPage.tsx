@@ -2,14 +2,13 @@ import {liveGameSlot} from '@deckbuilder/core/play/liveGame';
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
 import {DiceSheet} from '../../components/play/DiceSheet';
 import {PastGame} from '../../components/play/PastGame';
 import {AppText} from '../../components/shared/AppText';
 import {Button} from '../../components/shared/Button';
-import {FLOATING_CLEARANCE, FloatingButton} from '../../components/shared/FloatingButton';
+import {FloatingButton} from '../../components/shared/FloatingButton';
 import {Column, Row} from '../../components/shared/Layout';
-import {Page} from '../../components/shared/Page';
+import {ListPage} from '../../components/shared/ListPage';
 import {EmptyState} from '../../components/shared/States';
 import {useServices} from '../../context/services';
 import {useRows, useStoreValue} from '../../hooks/useStore';
@@ -30,7 +29,7 @@ export function PlayPage() {
       {isPlaying && (
         <Button icon="play" label={t('play.resume')} onPress={() => navigate('Life')} />
       )}
-      <Row gap={12}>
+      <Row wrap gap={12}>
         <Button
           grow
           kind="outlined"
@@ -54,28 +53,20 @@ export function PlayPage() {
     </Column>
   );
   return (
-    <Page scroll={false}>
-      <FlatList
-        data={newestFirst}
-        initialNumToRender={4}
-        windowSize={7}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <EmptyState icon="sword-cross" title={t('play.emptyTitle')} hint={t('play.emptyHint')}>
-            {!isPlaying && <Button icon="plus" label={t('play.add')} onPress={add} />}
-          </EmptyState>
-        }
-        renderItem={({item}) => <PastGame game={item} />}
-      />
+    <ListPage
+      items={newestFirst}
+      header={header}
+      empty={
+        <EmptyState icon="sword-cross" title={t('play.emptyTitle')} hint={t('play.emptyHint')}>
+          {!isPlaying && <Button icon="plus" label={t('play.add')} onPress={add} />}
+        </EmptyState>
+      }
+      keyOf={item => item.id}
+      renderItem={item => <PastGame game={item} />}>
       {games.length > 0 && !isPlaying && (
         <FloatingButton icon="plus" label={t('play.add')} onPress={add} />
       )}
       {isRolling && <DiceSheet onClose={() => setRolling(false)} />}
-    </Page>
+    </ListPage>
   );
 }
-
-const styles = StyleSheet.create({
-  list: {flexGrow: 1, gap: 12, padding: 16, paddingBottom: FLOATING_CLEARANCE},
-});

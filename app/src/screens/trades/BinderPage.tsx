@@ -1,3 +1,4 @@
+import {nameOf} from '@deckbuilder/core/cards/cardRef';
 import {changeStack} from '@deckbuilder/core/collection/edits';
 import {filterHoldings, NO_FILTER} from '@deckbuilder/core/collection/filter';
 import {type Holding, holdingsOf} from '@deckbuilder/core/collection/holdings';
@@ -9,7 +10,8 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {Amount} from '../../components/cards/Amount';
 import {CardLine} from '../../components/cards/CardLine';
-import {detailText, printingText} from '../../components/cards/printingText';
+import {LookupTag} from '../../components/cards/LookupTag';
+import {detailText, languageText, printingText} from '../../components/cards/printingText';
 import {Button} from '../../components/shared/Button';
 import {IconButton} from '../../components/shared/IconButton';
 import {Column} from '../../components/shared/Layout';
@@ -32,7 +34,7 @@ function OfferedCount({holding: {stack}, tradeId}: {holding: Holding; tradeId: s
   const offered = useRow('trades', tradeId)?.items.find(item => item.stackId === stack.id);
   return (
     <Stepper
-      label={stack.name}
+      label={nameOf(stack)}
       value={offered?.qty ?? 0}
       min={0}
       max={stack.quantity}
@@ -75,11 +77,12 @@ export function BinderPage({route, navigation}: PageProps<'Binder'>) {
     return (
       <CardLine
         card={card}
-        name={stack.name}
+        name={nameOf(stack)}
         detail={detailText(
           t('trades.owned', {count: stack.quantity}),
           printingText(stack),
           stack.condition,
+          languageText(stack),
           stack.location,
         )}
         controls={
@@ -91,8 +94,9 @@ export function BinderPage({route, navigation}: PageProps<'Binder'>) {
         }
         onPress={() => navigation.navigate('Entry', {entryId: stack.id})}>
         <Amount cents={tradeValue(card, stack, currency)} />
+        <LookupTag row={stack} />
         {stack.finish !== 'plain' && (
-          <Tag tone="accent" label={t(`cards.finishes.${stack.finish}`)} />
+          <Tag tone="warning" label={t(`cards.finishes.${stack.finish}`)} />
         )}
       </CardLine>
     );

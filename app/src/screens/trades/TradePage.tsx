@@ -1,5 +1,6 @@
+import {dropIfBlank} from '@deckbuilder/core/trades/edits';
 import {isOpen} from '@deckbuilder/core/trades/trade';
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/shared/IconButton';
 import {Notice} from '../../components/shared/Notice';
@@ -24,6 +25,10 @@ export function TradePage({route, navigation}: PageProps<'Trade'>) {
     }
     return <IconButton icon="delete-outline" label={t('trades.delete')} onPress={remove} />;
   }, [navigation, save, t, tradeId]);
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => save(tx => dropIfBlank(tx, tradeId))),
+    [navigation, save, tradeId],
+  );
   const name = trade?.partnerLabel;
   useHeader({title: name ? t('trades.withPartner', {name}) : t('trades.title'), buttons});
 

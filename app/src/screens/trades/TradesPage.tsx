@@ -3,11 +3,10 @@ import {isOpen} from '@deckbuilder/core/trades/trade';
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
 import {Button} from '../../components/shared/Button';
-import {FLOATING_CLEARANCE, FloatingButton} from '../../components/shared/FloatingButton';
+import {FloatingButton} from '../../components/shared/FloatingButton';
 import {Row} from '../../components/shared/Layout';
-import {Page} from '../../components/shared/Page';
+import {ListPage} from '../../components/shared/ListPage';
 import {EmptyState} from '../../components/shared/States';
 import {TradeSummary} from '../../components/trades/TradeSummary';
 import {useRows, useSave} from '../../hooks/useStore';
@@ -31,45 +30,39 @@ export function TradesPage() {
   }
 
   return (
-    <Page scroll={false}>
-      <FlatList
-        data={openFirst}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <Row gap={12}>
-            <Button
-              grow
-              kind="outlined"
-              icon="book-open-variant"
-              label={t('trades.binder.title')}
-              onPress={() => navigate('Binder', {})}
-            />
-            <Button
-              grow
-              kind="outlined"
-              icon="qrcode-scan"
-              label={t('trades.receive.action')}
-              onPress={() => navigate('ReceiveTrade')}
-            />
-          </Row>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="swap-horizontal-bold"
-            title={t('trades.emptyTitle')}
-            hint={t('trades.emptyHint')}>
-            <Button icon="plus" label={t('trades.add')} onPress={add} />
-          </EmptyState>
-        }
-        renderItem={({item}) => (
-          <TradeSummary trade={item} onPress={() => navigate('Trade', {tradeId: item.id})} />
-        )}
-      />
+    <ListPage
+      items={openFirst}
+      header={
+        <Row wrap gap={12}>
+          <Button
+            grow
+            kind="outlined"
+            icon="book-open-variant"
+            label={t('trades.binder.title')}
+            onPress={() => navigate('Binder', {})}
+          />
+          <Button
+            grow
+            kind="outlined"
+            icon="qrcode-scan"
+            label={t('trades.receive.action')}
+            onPress={() => navigate('ReceiveTrade')}
+          />
+        </Row>
+      }
+      empty={
+        <EmptyState
+          icon="swap-horizontal-bold"
+          title={t('trades.emptyTitle')}
+          hint={t('trades.emptyHint')}>
+          <Button icon="plus" label={t('trades.add')} onPress={add} />
+        </EmptyState>
+      }
+      keyOf={item => item.id}
+      renderItem={item => (
+        <TradeSummary trade={item} onPress={() => navigate('Trade', {tradeId: item.id})} />
+      )}>
       {trades.length > 0 && <FloatingButton icon="plus" label={t('trades.add')} onPress={add} />}
-    </Page>
+    </ListPage>
   );
 }
-
-const styles = StyleSheet.create({
-  list: {flexGrow: 1, gap: 12, padding: 16, paddingBottom: FLOATING_CLEARANCE},
-});
