@@ -4,7 +4,13 @@ import {cropUnder, shrunkTo} from '@deckbuilder/core/scanning/guide';
 import {drawPicture} from './canvasPicture.web';
 import type {PreviewProps} from './previewProps';
 
-const BACK_CAMERA = {facingMode: 'environment', width: {ideal: 1920}, height: {ideal: 1440}};
+const BACK_CAMERA = {
+  facingMode: 'environment',
+  width: {ideal: 1920},
+  height: {ideal: 1440},
+  // Otherwise the browser reaches the ideal size by cutting the edges off the picture.
+  resizeMode: {exact: 'none'},
+};
 
 function useCameraStream({onStart, onFail}: PreviewProps) {
   const [stream, setStream] = useState<MediaStream>();
