@@ -64,7 +64,7 @@ const TABS = {
 
 /** The same for each page, and the page's parameters. */
 const PAGES = {
-  AiBuild: [/Plains/],
+  AiBuild: [/Plains/, {newDeck: {name: '', theme: ''}}],
   AiAnalysis: ['An early blocker.', deck],
   AiPackage: ['Dawnspire Verdict', {}],
   Search: ['Cinder Volley', {target, text: 'cinder'}],
