@@ -7,7 +7,7 @@ import type {Picture, Reading} from './reading';
 import {type LoadModel, MODEL_NAMES} from './runtime';
 
 /** Above the 50 megapixels of a phone's main camera. */
-export const MOST_PIXELS = 64_000_000;
+const MOST_PIXELS = 64_000_000;
 const SHORTEST_SIDE = 32;
 
 export function checkPictureSize(width: number, height: number) {

@@ -52,15 +52,3 @@ test('one wrong letter never loses a long name', () => {
     {seed: 1},
   );
 });
-
-test('suggests names that start with the text before those that hold it', () => {
-  expect(index.suggest('lightning', 9)).toEqual([
-    'Lightning Bolt',
-    'Lightning Blow',
-    'Lightning Helix',
-    'Ball Lightning',
-  ]);
-  expect(index.suggest('is', 9)).toEqual(['Island', 'Island Sanctuary']);
-  expect(index.suggest('SPIRES', 9)).toEqual(['Thaumatic Compass // Spires of Orazca']);
-  expect(index.suggest(' ', 9)).toEqual([]);
-});

@@ -67,24 +67,6 @@ export class NameIndex {
       }));
   }
 
-  /** Full names that start with the text, then those that hold it; shorter ones first. */
-  suggest(text: string, limit: number): string[] {
-    const key = nameKey(text);
-    if (!key) return [];
-    const {keys} = this;
-    const inner = trigramsOf(key).slice(2, -1);
-    const lists = (inner.length > 0 ? inner : trigramsOf(key).slice(-2, -1)).map(
-      trigram => this.holders[trigram] ?? [],
-    );
-    const rarest = lists.reduce((a, b) => (b.length < a.length ? b : a));
-    const rank = (id: number) => keys[id]!.length + (keys[id]!.startsWith(key) ? 0 : LONGEST_QUERY);
-    const ranked = rarest
-      .filter(id => keys[id]!.includes(key))
-      .map(id => ({id, rank: rank(id)}))
-      .sort((a, b) => a.rank - b.rank);
-    return [...new Set(ranked.map(({id}) => this.names[id]!))].slice(0, limit);
-  }
-
   private add(name: string, face: string) {
     const key = nameKey(face);
     if (!/[a-z]/.test(key)) return;

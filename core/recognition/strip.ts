@@ -22,7 +22,7 @@ export function decodeStrip(box: Box, best: Int32Array, costs: Float32Array): St
   return {box, text, steps, costs};
 }
 
-export const stepCount = (strip: Strip) => strip.costs.length / SYMBOLS.length;
+const stepCount = (strip: Strip) => strip.costs.length / SYMBOLS.length;
 
 /** How far from the strip's start a character of its text lies. */
 export const distanceTo = (strip: Strip, character: number) =>
