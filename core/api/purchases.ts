@@ -12,4 +12,3 @@ export const receiptSchema = z.object({
   /** StoreKit's signed transaction, Play's purchase token, or the stand-in's text. */
   receipt: z.string().regex(/^[\w.:-]{1,20000}$/, 'Not a receipt'),
 });
-export type StoreReceipt = z.infer<typeof receiptSchema>;

@@ -36,7 +36,7 @@ export interface PageEntry<Name extends keyof Routes> {
 }
 
 /** Each area lists its own pages, and the root stack mounts them all. */
-export type PageTable<Area> = {[Name in keyof Area & keyof Routes]?: PageEntry<Name>};
+export type PageTable<Area> = {[Name in keyof Area & keyof Routes]: PageEntry<Name>};
 
 declare global {
   namespace ReactNavigation {
