@@ -156,6 +156,18 @@ test('cards that leave before a slow reader gets to them still count, in order',
   expect(seen.cards).toEqual(list);
 });
 
+test('when too many cards wait, the one that is held is read once there is room', async () => {
+  let release;
+  const ready = new Promise(resolve => (release = resolve));
+  const {play, seen} = camera(shot => ready.then(() => topCardOf(shot)));
+  const pair = [still(SENTINEL, 0.3), emptyTable(0.1), still(STUDY, 0.3), emptyTable(0.1)];
+  await play(...Array(8).fill(pair).flat(), still(COLOSSUS, 1));
+  expect(seen.states.at(-1)).toBe('behind');
+  release();
+  await play(still(COLOSSUS, 1));
+  expect([seen.cards.length, seen.cards.at(-1)]).toEqual([17, COLOSSUS]);
+});
+
 test('a later frame supplies the collector line that the first one lacked', async () => {
   const answers = [makeReading(STUDY), makeReading(STUDY, 'smp', '7')];
   const {readings} = await camera(async () => answers.shift()).play(still(STUDY, 2));

@@ -77,11 +77,11 @@ export class CardWatcher {
   }
 
   private follow(stay: Stay | null): Showing | undefined {
+    this.showings = this.showings.filter(each => !each.isSpent);
     const latest = this.showings.at(-1);
     if (latest?.stay === stay) return latest;
     if (latest) latest.isOver = true;
     if (!stay) return undefined;
-    this.showings = this.showings.filter(each => !each.isSpent);
     const showing = new Showing(stay);
     this.showings.push(showing);
     return showing;
