@@ -161,11 +161,11 @@ test('when too many cards wait, the one that is held is read once there is room'
   const ready = new Promise(resolve => (release = resolve));
   const {play, seen} = camera(shot => ready.then(() => topCardOf(shot)));
   const pair = [still(SENTINEL, 0.3), emptyTable(0.1), still(STUDY, 0.3), emptyTable(0.1)];
-  await play(...Array(8).fill(pair).flat(), still(COLOSSUS, 1));
+  await play(...Array(16).fill(pair).flat(), still(COLOSSUS, 1));
   expect(seen.states.at(-1)).toBe('behind');
   release();
   await play(still(COLOSSUS, 1));
-  expect([seen.cards.length, seen.cards.at(-1)]).toEqual([17, COLOSSUS]);
+  expect([seen.cards.length, seen.cards.at(-1)]).toEqual([33, COLOSSUS]);
 });
 
 test('a later frame supplies the collector line that the first one lacked', async () => {

@@ -11,8 +11,10 @@ const RESTART_GAP_MS = 1_500;
 const WARM_UP_MS = 500;
 /** Nothing with less contrast than this has text on it. */
 const BLANK_CONTRAST = 3;
-/** Cards that may wait for a slow reader, at up to 8 MB each. */
-const MAX_BACKLOG = 16;
+/** With this many cards waiting for the reader, each gets one frame and one reading. */
+const HURRY_FROM = 6;
+/** A waiting frame holds 4 MB. */
+const MAX_BACKLOG = 32;
 
 /** `struggling` is `searching` for too long, and `behind` means that cards must wait. */
 export type WatchState = 'searching' | 'struggling' | 'reading' | 'counted' | 'behind';
@@ -52,7 +54,8 @@ export class CardWatcher {
     const showing = this.follow(stay);
     if (this.isPaused) return;
     const isBehind = this.showings.length > MAX_BACKLOG;
-    if (isSteady && !isBehind && view.contrast >= BLANK_CONTRAST) showing?.offer(frame, view);
+    if (isSteady && !isBehind && view.contrast >= BLANK_CONTRAST)
+      showing?.offer(frame, view, this.isHurried);
     this.report(isBehind ? 'behind' : this.stateOf(showing, frame.at));
     void this.readBacklog();
   }
@@ -67,6 +70,10 @@ export class CardWatcher {
   lookAgain() {
     this.lastCounted = undefined;
     this.showings = this.showings.map(each => (each.isOver ? each : new Showing(each.stay)));
+  }
+
+  private get isHurried() {
+    return this.showings.length > HURRY_FROM;
   }
 
   /** A restarted camera fades in, which would look like the counted card leaving and returning. */
@@ -103,7 +110,7 @@ export class CardWatcher {
   private async advance(): Promise<boolean> {
     const showing = this.showings.find(each => !each.isSpent);
     if (!showing) return false;
-    const sighting = showing.conclude(this.showings.length > MAX_BACKLOG / 2);
+    const sighting = showing.conclude(this.isHurried);
     if (sighting) {
       this.count({...sighting, ...showing.stay});
       return true;

@@ -10,7 +10,7 @@ import {NEGLIGIBLE} from './sceneChange';
 const LOOK_LONG_SIDE = 1_200;
 const LOOK_GAP_MS = 120;
 /** While the reader is busy, the last waiting frame is replaced this often, as focus improves. */
-const FRESHEN_GAP_MS = 500;
+const FRESHEN_GAP_MS = 300;
 /** An unchanged view is still tried now and then, because a glimpse cannot see focus arrive. */
 const IDLE_GAP_MS = 1_500;
 const LOOKS_FOR_PRINTING = 2;
@@ -57,11 +57,12 @@ export class Showing {
   }
 
   /** Keeps a steady frame for reading, unless it can tell nothing new. */
-  offer(frame: CameraFrame, view: Glimpse) {
-    if (!this.wants(view, frame.at)) return;
+  offer(frame: CameraFrame, view: Glimpse, isHurried: boolean) {
+    const isFull = this.unread.length >= (isHurried ? 1 : MAX_UNREAD);
+    if (!this.wants(view, frame.at, isFull ? FRESHEN_GAP_MS : LOOK_GAP_MS)) return;
     this.last = {view, at: frame.at};
-    const look = {picture: frame.capture(LOOK_LONG_SIDE), view};
-    this.unread[Math.min(this.unread.length, MAX_UNREAD - 1)] = look;
+    if (isFull) this.unread.pop();
+    this.unread.push({picture: frame.capture(LOOK_LONG_SIDE), view});
   }
 
   /** False when no frame is waiting. */
@@ -98,11 +99,11 @@ export class Showing {
     return {reading, view: best.view};
   }
 
-  private wants(view: Glimpse, at: number) {
+  private wants(view: Glimpse, at: number, gap: number) {
     if (this.isCounted) return false;
     if (!this.last) return true;
     const waited = at - this.last.at;
-    if (waited < (this.unread.length < MAX_UNREAD ? LOOK_GAP_MS : FRESHEN_GAP_MS)) return false;
+    if (waited < gap) return false;
     if (this.hasText || this.reads < LOOKS_FOR_PRINTING) return true;
     return waited >= IDLE_GAP_MS || changeInPlace(this.last.view, view) > NEGLIGIBLE;
   }
