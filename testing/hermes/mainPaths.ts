@@ -68,7 +68,7 @@ const PATHS = {
 
   async nameCorrection(catalog: CardCatalog) {
     const index = new NameIndex(await catalog.names());
-    return [index.nearest('Jotuns Seanee', 1)[0]?.name, ...index.suggest('meridian r', 1)];
+    return ['Jotuns Seanee', 'Meridlan Rinq'].map(misread => index.nearest(misread, 1)[0]?.name);
   },
 
   async cardLookup(_: CardCatalog, [raw]: RawCard[]) {
