@@ -10,7 +10,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: {timeout: 20_000},
   use: {
-    viewport: {width: 390, height: 844},
+    viewport: {width: 360, height: 844},
     hasTouch: true,
     locale: 'en-US',
     actionTimeout: 20_000,

@@ -8,7 +8,8 @@ import {keepCard} from './cardCache';
 import {type CardRef, refKey, refOf} from './cardRef';
 import {nearestFinish} from './money';
 
-export const TABLES_WITH_CARDS = ['entries', 'decks', 'trades'] as const;
+/** The small tables come first, so that a new device has their cards soon. */
+export const TABLES_WITH_CARDS = ['decks', 'trades', 'entries'] as const;
 
 /** A past trade is a record, so only a row that still lacks its name is looked up. */
 export function refsIn(record: Tables[(typeof TABLES_WITH_CARDS)[number]]): readonly CardRef[] {

@@ -27,11 +27,20 @@ export const needsUpkeep = (store: LocalStore, changes: Changes) =>
     ),
   );
 
+export interface UpkeepProgress {
+  done: number;
+  total: number;
+}
+
+/** Hears how far a long fetch of absent cards has come, and null when there is none. */
+type Report = (progress: UpkeepProgress | null) => void;
+
 class Upkeep {
   constructor(
     private readonly store: LocalStore,
     private readonly source: ScryfallGateway,
     private readonly options: LookupOptions,
+    private readonly report?: Report,
   ) {}
 
   async run() {
@@ -45,16 +54,20 @@ class Upkeep {
     // Rows without a card show nothing at all, so they come before day-old prices.
     const unresolved = asked.filter(ref => !ref.scryfallId);
     const unmatched = await this.respell(await this.resolve(unresolved));
-    const vanished = await this.refresh([...absent, ...stale]);
+    const vanished = await this.refresh(absent, stale);
     const gone = await this.resolve(await this.migrate(vanished));
     await store.transact(tx => flagMissing(tx, [...gone, ...unmatched], hopeless));
   }
 
   // Each step below returns the rows that it could not settle.
 
-  private async refresh(refs: CardRef[]) {
+  private async refresh(absent: CardRef[], stale: CardRef[]) {
     const vanished: CardRef[] = [];
-    for (const chunk of inChunks(refs, CARDS_PER_SAVE)) {
+    const total = absent.length;
+    let done = 0;
+    for (const chunk of inChunks([...absent, ...stale], CARDS_PER_SAVE)) {
+      this.report?.(total > CARDS_PER_BATCH && done < total ? {done, total} : null);
+      done += chunk.length;
       const cards = await this.byIds(chunk.map(refKey));
       await this.store.transact(tx => cards.forEach(card => card && tx.put('cards', card)));
       vanished.push(...chunk.filter((ref, at) => cards[at]?.scryfallId !== ref.scryfallId));
@@ -131,4 +144,6 @@ export const keepCardsCurrent = (
   store: LocalStore,
   source: ScryfallGateway,
   signal?: AbortSignal,
-) => new Upkeep(store, source, {signal, background: true}).run();
+  report?: Report,
+) =>
+  new Upkeep(store, source, {signal, background: true}, report).run().finally(() => report?.(null));

@@ -23,6 +23,7 @@ test('a package survives a restart, and its chosen cards go into a deck', async 
   await page.getByRole('checkbox').first().click();
   await checkScreen(page, 'ai-package');
   await press(page, 'Add 9 selected');
+  await checkScreen(page, 'ai-package-deck');
   await page.getByRole('dialog').getByRole('button', {name: 'Elves'}).click();
   await expect(page.getByText('Package added')).toBeVisible();
   expect((await savedStore(page)).list('decks')[0]?.cards).toHaveLength(10);
@@ -31,6 +32,7 @@ test('a package survives a restart, and its chosen cards go into a deck', async 
 test('a budget that cannot be met is said plainly', async ({page, card}) => {
   await openDeck(page, [[card(COMMANDER), 1, 'commander'], [card('Meridian Ring')]]);
   await press(page, 'Deck actions');
+  await checkScreen(page, 'deck-menu');
   await press(page, 'Analyse with AI');
   await page.getByText('Budget cut').click();
   await press(page, 'Analyse deck');
@@ -43,6 +45,10 @@ test('a budget that cannot be met is said plainly', async ({page, card}) => {
 
 test('offline, the builder says so', async ({page}) => {
   await openBuilder(page);
+  await press(page, `Remove ${COMMANDER}`);
+  await press(page, 'Choose a commander');
+  await checkScreen(page, 'ai-commander');
+  await press(page, new RegExp(COMMANDER));
   await page.context().setOffline(true);
   await expect(page.getByText('AI requests need a connection.')).toBeVisible();
   await expect(page.getByRole('button', {name: 'Build deck'})).toBeDisabled();

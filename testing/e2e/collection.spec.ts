@@ -51,7 +51,7 @@ test('acceptance 4: a foil entry counts at its foil price, also after a restart'
 
 test('search, filters and sorting change the list and its total', async ({page, card}) => {
   await seedShelf(page, card);
-  await expect(total(page)).toHaveText('$18.107 cards · 2 with no price');
+  await expect(total(page)).toHaveText('$18.107 cards · 2 unpriced');
   await page.getByRole('radio', {name: 'Price'}).click();
   await expect(rows(page)).toContainText(['$10.00', '$4.50', '$1.20', 'No price']);
   await checkScreen(page, 'collection-list');
@@ -111,12 +111,14 @@ test('many stacks are moved at once, a stack is split, and locations merge', asy
   await checkScreen(page, 'collection-selecting');
   await button(page, 'Move').click();
   await page.getByRole('textbox', {name: 'Location'}).fill('Shelf');
+  await checkScreen(page, 'move');
   await page.getByRole('dialog').getByRole('button', {name: 'Move'}).click();
   await expect(rows(page).filter({hasText: 'Shelf'})).toHaveCount(2);
 
   await rows(page).filter({hasText: 'Red binder'}).click();
   await button(page, 'Move some copies').click();
   await page.getByRole('dialog').getByRole('button', {name: 'Shelf'}).click();
+  await checkScreen(page, 'split');
   await button(page, 'Move 1 card').click();
   await expect(page.getByRole('textbox', {name: 'Quantity'})).toHaveValue('2');
   await page.getByRole('link', {name: 'back'}).click();
@@ -125,15 +127,19 @@ test('many stacks are moved at once, a stack is split, and locations merge', asy
   await expect(page.getByRole('button', {name: 'Shelf 4 cards $11.20'})).toBeVisible();
   await checkScreen(page, 'locations');
   await button(page, 'Rename Red binder').click();
+  await checkScreen(page, 'rename');
   await page.getByRole('textbox', {name: 'Location'}).fill('Shelf');
   await button(page, 'Merge into Shelf').click();
   await page.getByRole('button', {name: 'Shelf 6 cards'}).click();
   await expect(rows(page)).toHaveCount(3);
+  await checkScreen(page, 'location');
 });
 
 test('sets show their completion, and the dearest cards are ranked', async ({page, card}) => {
   await seedShelf(page, card);
-  await openFromMenu(page, 'Most valuable');
+  await button(page, 'More').click();
+  await checkScreen(page, 'collection-menu');
+  await button(page, /^Most valuable/).click();
   await expect(rows(page)).toContainText(['$10.00', '$4.50', '$1.20']);
   await checkScreen(page, 'valuable');
   await page.getByRole('link', {name: 'back'}).click();
@@ -153,8 +159,10 @@ test('a row that Scryfall does not know is flagged, and can be matched by hand',
   const unknown = {scryfallId: null, name: 'Zzyzx Qwerty', setCode: '', collectorNumber: ''};
   await seed(page, tx => addCopies(tx, [{card: unknown, quantity: 2}]));
   await rows(page).filter({hasText: 'Not on Scryfall'}).click();
+  await checkScreen(page, 'entry-unresolved');
   await button(page, 'Find the card').click();
   await page.getByRole('searchbox').fill('harbor sentinel');
+  await checkScreen(page, 'find-card');
   await button(page, 'Harbor Sentinel').click();
   await button(page, 'Use this printing').click();
   await button(page, 'Save').click();

@@ -199,6 +199,8 @@ test('the playtester mulligans, plays a turn and carries on after a restart', as
   await button(page, 'Tap Forest').click();
   await expect(button(page, 'Untap Forest')).toBeVisible();
   await checkScreen(page, 'playtest-turn');
+  await button(page, 'Move Forest').first().click();
+  await checkScreen(page, 'playtest-card');
 
   await page.reload();
   await openTab(page, 'Decks');

@@ -120,6 +120,7 @@ test('a pod is matched from typed and scanned scores, which follow the game into
   await openTab(page, 'Play');
   await tap(page, 'Pod matcher');
   await tap(page, 'Choose a deck');
+  await checkScreen(page, 'deck-choice');
   await page.getByRole('button', {name: /Elves/}).click();
   const type = async typed => {
     await page.getByLabel('Their CRISPI score').fill(typed);
@@ -146,4 +147,17 @@ test('a pod is matched from typed and scanned scores, which follow the game into
     'CRISPI 2.1',
     'Test deck',
   ]);
+});
+
+test('without the camera, both QR readers say what to do', async ({page}) => {
+  await openTab(page, 'Play');
+  await tap(page, 'Pod matcher');
+  await tap(page, 'Scan a deck’s code');
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await checkScreen(page, 'score-reader');
+  await page.goto('/');
+  await openTab(page, 'Trades');
+  await tap(page, 'Receive');
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await checkScreen(page, 'trade-reader');
 });

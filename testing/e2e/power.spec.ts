@@ -82,7 +82,9 @@ test('adding a card that would raise the bracket says so first', async ({page, c
   await checkScreen(page, 'power-rise');
   await button(page, 'Cancel').click();
   await expect(page.getByText(/^1\/100 ·/)).toBeVisible();
-  await button(page, 'Add Tollkeeper Study').click();
+  await button(page, /^Tollkeeper Study/).click();
+  await checkScreen(page, 'deck-candidate');
+  await button(page, 'Add to deck').click();
   await button(page, 'Add anyway').click();
   await expect(page.getByText(/^2\/100 ·/)).toBeVisible();
 });

@@ -188,6 +188,7 @@ test('a card is scanned straight into a trade, and a cancelled trade changes no 
   await openTab(page, 'Trades');
   await tap(page, 'Add a trade');
   await tap(page, 'Add cards I get');
+  await checkScreen(page, 'trade-source');
   await tap(page, 'Scan cards');
   await page.getByRole('button', {name: 'Add to trade'}).click({timeout: 60_000});
   await expect.poll(async () => (await savedStore(page)).list('trades')[0].items).toHaveLength(1);
@@ -198,5 +199,6 @@ test('a card is scanned straight into a trade, and a cancelled trade changes no 
   await expect(lines(page, 'get')).toHaveText([/Gilded Phoenix.*Foil.*\$40\.00/]);
   await tap(page, 'Cancel');
   await expect(page.getByText(/^Cancelled on/)).toBeVisible();
+  await checkScreen(page, 'trade-closed');
   expect((await savedStore(page)).list('entries')).toEqual([]);
 });

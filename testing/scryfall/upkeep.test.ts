@@ -19,7 +19,7 @@ let service,
   launches = 0;
 
 /** A new gateway each time, as after a restart. */
-const upkeep = () =>
+const upkeep = (report?) =>
   keepCardsCurrent(
     store,
     new ScryfallGateway({
@@ -27,6 +27,8 @@ const upkeep = () =>
       userAgent: `Tests/${launches++}`,
       cache: new MemoryDisk(),
     }),
+    undefined,
+    report,
   );
 const own = (...cards) =>
   store.transact(tx =>
@@ -163,4 +165,15 @@ test('a trade received and closed offline gets its names later, and keeps its va
   await upkeep();
   const [{name, unitValue}] = store.get('trades', id).items;
   assert.deepEqual([name, unitValue], ['Cinder Volley', null]);
+});
+
+test('a new device hears of a long fetch of its cards, and of its end', async () => {
+  const synced = Array.from({length: 100}, (_, at) => ({
+    ...scanned(SAMPLE_CARDS[at].name),
+    scryfallId: SAMPLE_CARDS[at].id,
+  }));
+  await own(...synced);
+  const reports = [];
+  await upkeep(progress => reports.push(progress));
+  assert.deepEqual(reports, [{done: 0, total: 100}, null]);
 });

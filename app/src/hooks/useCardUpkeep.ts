@@ -1,5 +1,5 @@
-import {keepCardsCurrent, needsUpkeep} from '@deckbuilder/core/cards/upkeep';
-import {useQuery} from '@tanstack/react-query';
+import {keepCardsCurrent, needsUpkeep, type UpkeepProgress} from '@deckbuilder/core/cards/upkeep';
+import {skipToken, useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import {useServices} from '../context/services';
@@ -7,6 +7,10 @@ import {useOnline} from './useOnline';
 
 const HOUR_MS = 3_600_000;
 const FIRST_RETRY_MS = 5_000;
+const PROGRESS_KEY = ['upkeepProgress'];
+
+export const useUpkeepProgress = () =>
+  useQuery<UpkeepProgress | null>({queryKey: PROGRESS_KEY, queryFn: skipToken}).data;
 
 /** Keeps card data current: at launch, on reconnecting or returning, hourly, and for new rows. */
 export function useCardUpkeep() {
@@ -14,7 +18,10 @@ export function useCardUpkeep() {
   const isOnline = useOnline();
   const {refetch} = useQuery({
     queryKey: ['upkeep'],
-    queryFn: ({signal}) => keepCardsCurrent(store, cards, signal).then(() => null),
+    queryFn: ({signal, client}) =>
+      keepCardsCurrent(store, cards, signal, progress =>
+        client.setQueryData(PROGRESS_KEY, progress),
+      ).then(() => null),
     enabled: isOnline,
     refetchInterval: HOUR_MS,
     retry: true,

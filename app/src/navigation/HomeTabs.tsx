@@ -1,7 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet} from 'react-native';
-import {SyncProgress} from '../components/account/SyncProgress';
 import {AfterFirstFrame} from '../components/shared/AfterFirstFrame';
 import {Glyph, type GlyphName} from '../components/shared/Glyph';
 import {CollectionPage} from '../screens/collection/CollectionPage';
@@ -12,6 +11,7 @@ import {TradesPage} from '../screens/trades/TradesPage';
 import {usePalette} from '../theme/look';
 import {DamageNotice} from './DamageNotice';
 import type {TabRoutes} from './pages';
+import {ProgressStrip} from './ProgressStrip';
 import {StatusStrip} from './StatusStrip';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -33,7 +33,7 @@ export function HomeTabs() {
         <AfterFirstFrame>
           <StatusStrip />
           <DamageNotice />
-          <SyncProgress />
+          <ProgressStrip />
           {children}
         </AfterFirstFrame>
       )}

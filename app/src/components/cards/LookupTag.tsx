@@ -11,7 +11,9 @@ export function LookupTag({row}: {row: CardRef}) {
   const {store} = useServices();
   const state = useStoreValue(() => {
     if (isMissingCard(store, row)) return 'notFound';
-    return cardFor(store, row) ? undefined : 'unresolved';
+    if (cardFor(store, row)) return undefined;
+    return row.scryfallId ? 'awaited' : 'unresolved';
   });
-  return state ? <Tag tone="danger" label={t(`cards.${state}`)} /> : null;
+  if (!state) return null;
+  return <Tag tone={state === 'awaited' ? undefined : 'danger'} label={t(`cards.${state}`)} />;
 }

@@ -61,13 +61,13 @@ export function SelectionBar({chosen, onSelectAll, onStop}: Props) {
       <Row>
         <IconButton icon="close" label={t('collection.select.stop')} onPress={onStop} />
         <Column grow>
-          <AppText aria-live="polite" variant="strong">
+          <AppText aria-live="polite" variant="strong" numberOfLines={1}>
             {t('collection.select.chosen', {count})}
           </AppText>
         </Column>
         <Button kind="plain" label={t('collection.select.all')} onPress={onSelectAll} />
       </Row>
-      <Row>
+      <Row wrap>
         <Button {...action} label={t('collection.select.move')} onPress={() => setMoving(true)} />
         <Button
           {...action}

@@ -42,7 +42,7 @@ export function ScanToolbar({onSettings, onPhoto, onSearch}: Props) {
         onPress={onSettings}
         style={styles.settings}>
         <Glyph name={setLock ? 'lock' : 'tune-variant'} size={18} color={text} />
-        <AppText variant="caption" tone="text" numberOfLines={2} style={styles.summary}>
+        <AppText variant="caption" tone="text" numberOfLines={1} style={styles.summary}>
           {summary}
         </AppText>
       </Touchable>

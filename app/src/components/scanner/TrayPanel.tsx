@@ -54,7 +54,7 @@ export function TrayPanel({tray, isBulk, isReviewing, onOpenRow, onReview, onDon
 
   if (isReviewing) {
     return (
-      <Row style={styles.footer}>
+      <Row wrap style={styles.footer}>
         <Button grow kind="plain" label={t('scanner.tray.resume')} onPress={onReview} />
         {buttons}
       </Row>

@@ -5,6 +5,8 @@ export const cards = {
   noPrice: 'No price',
   gameChanger: 'Game Changer',
   unresolved: 'Unresolved',
+  awaited: 'Fetching',
+  fetchingPrices: 'Fetching prices. Totals are not complete yet.',
   notFound: 'Not on Scryfall',
   picture: 'Picture of {{name}}',
   finish: 'Finish',

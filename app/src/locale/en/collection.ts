@@ -12,7 +12,7 @@ export const collection = {
   showGrid: 'Show as grid',
   showList: 'Show as list',
   total: 'Total value',
-  unpriced: '{{count, number}} with no price',
+  unpriced: '{{count, number}} unpriced',
   copies: '×{{count, number}}',
   proxy: 'Proxy',
   forTrade: 'For trade',
@@ -38,7 +38,7 @@ export const collection = {
   select: {
     start: 'Select cards',
     stop: 'Stop selecting',
-    all: 'Select all shown',
+    all: 'Select all',
     chosen: '{{count, number}} selected',
     move: 'Move',
     trade: 'For trade',

@@ -1,5 +1,6 @@
 import type {CommanderSlot} from '@deckbuilder/core/decks/edits';
 import type {PageTable} from '../../navigation/pages';
+import {TOUCH_TARGET} from '../../theme/palette';
 import {AddCardsPage} from './AddCardsPage';
 import {ChooseCommanderPage} from './ChooseCommanderPage';
 import {DeckEditorPage} from './DeckEditorPage';
@@ -18,9 +19,16 @@ export type DeckRoutes = {
   Playtest: {deckId: string};
 };
 
+/** A browser's header leaves room for one button, and the editor has two. Phones ignore the margin. */
+const editorTitle = {fontWeight: '600', marginRight: TOUCH_TARGET} as const;
+
 export const deckPages: PageTable<DeckRoutes> = {
   DeckForm: {component: DeckFormPage, title: 'decks.details.title'},
-  DeckEditor: {component: DeckEditorPage, title: 'decks.editor.title'},
+  DeckEditor: {
+    component: DeckEditorPage,
+    title: 'decks.editor.title',
+    options: {headerTitleStyle: editorTitle},
+  },
   AddCards: {component: AddCardsPage, title: 'decks.editor.addCards'},
   ChooseCommander: {component: ChooseCommanderPage, title: 'decks.summary.choose.commander'},
   Playtest: {component: PlaytestPage, title: 'decks.playtest.title'},

@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../components/shared/AppText';
+import {Column} from '../components/shared/Layout';
+import {ProgressBar} from '../components/shared/ProgressBar';
+import {useUpkeepProgress} from '../hooks/useCardUpkeep';
+import {useSyncStatus} from '../hooks/useSync';
+import {defineLook} from '../theme/look';
+
+/** Shows while many records are moving, and then while their cards arrive, as on a new device. */
+export function ProgressStrip() {
+  const {t} = useTranslation();
+  const styles = useLook();
+  const {progress: syncing} = useSyncStatus();
+  const fetching = useUpkeepProgress();
+  const progress = syncing ?? fetching;
+  if (!progress) return null;
+  const label = t(syncing ? `account.sync.${syncing.direction}` : 'cards.fetchingPrices');
+  return (
+    <Column gap={4} style={styles.strip}>
+      <AppText variant="caption" tone="accent" centered>
+        {label}
+      </AppText>
+      <ProgressBar label={label} share={progress.done / progress.total} />
+    </Column>
+  );
+}
+
+const useLook = defineLook(palette => ({
+  strip: {paddingHorizontal: 16, paddingVertical: 6, backgroundColor: palette.accentWash},
+}));
