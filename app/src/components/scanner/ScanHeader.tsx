@@ -23,6 +23,7 @@ export function ScanHeader({target, tray, onClose}: Props) {
   const {money} = useMoney();
   const {cards, cents} = useTrayContents(tray).totals;
   const deck = useRow('decks', target.kind === 'deck' ? target.deckId : undefined);
+  const place = target.kind === 'trade' ? t(`trades.sides.${target.side}`) : deck?.name;
   const total = {cards: t('cards.count', {count: cards}), value: money(cents)};
   return (
     <Row gap={4} style={styles.header}>
@@ -31,9 +32,9 @@ export function ScanHeader({target, tray, onClose}: Props) {
         <AppText role="heading" variant="strong" numberOfLines={1}>
           {t(`scanner.targets.${target.kind}`)}
         </AppText>
-        {deck && (
+        {place !== undefined && (
           <AppText variant="caption" numberOfLines={1}>
-            {deck.name}
+            {place}
           </AppText>
         )}
       </Column>
