@@ -97,6 +97,7 @@ function Editor({
         onPress={() => navigation.navigate('Scanner', {target: {kind: 'deck', deckId}})}
       />
       <Button
+        grow
         icon="plus"
         label={t('decks.editor.addCards')}
         onPress={() => navigation.navigate('AddCards', {deckId})}

@@ -28,7 +28,12 @@ export function SyncRows() {
         title={count > 0 ? t('account.sync.waiting', {count}) : idleTitle}
         subtitle={error ? describeError(error) : lastSync}
         trailing={
-          <Button kind="plain" label={t('account.sync.now')} busy={isSyncing} onPress={syncNow} />
+          <Button
+            kind="plain"
+            label={t('account.sync.now')}
+            disabled={isSyncing}
+            onPress={syncNow}
+          />
         }
       />
       {refused.length > 0 && (
