@@ -1,3 +1,4 @@
+import {groupBy} from '../shared/collections';
 import type {Holding} from './holdings';
 
 export const SORT_KEYS = ['name', 'price', 'added'] as const;
@@ -11,23 +12,31 @@ export interface Order {
 /** The direction that people want first: A to Z, dearest, newest. */
 export const naturalOrder = (key: SortKey): Order => ({key, descending: key !== 'name'});
 
-type Compare = (a: Holding, b: Holding) => number;
+// Both sorts run without a comparator, which an engine with no JIT would have to interpret.
 
-const byName: Compare = (a, b) => {
-  if (a.names !== b.names) return a.names < b.names ? -1 : 1;
-  return a.stack.id < b.stack.id ? -1 : 1;
-};
+function inNameOrder(holdings: readonly Holding[]): Holding[] {
+  const labels = holdings.map(({names, stack}, at) => [names, stack.id, at].join('\0')).sort();
+  return labels.map(label => holdings[Number(label.slice(label.lastIndexOf('\0') + 1))] as Holding);
+}
+
+/** Lowest value first. Equal values keep their order. */
+function inValueOrder(holdings: Holding[], valueOf: (holding: Holding) => number): Holding[] {
+  const groups = groupBy(holdings, valueOf);
+  return Array.from(Float64Array.from(groups.keys()).sort()).flatMap(value => groups.get(value) ?? []);
+}
 
 /** Ties go by name. Cards with no price come last in either direction. */
 export function sortHoldings(holdings: readonly Holding[], {key, descending}: Order): Holding[] {
+  const byName = inNameOrder(holdings);
   const sign = descending ? -1 : 1;
-  const last = sign * Number.MAX_SAFE_INTEGER;
-  const compare: Record<SortKey, Compare> = {
-    name: descending ? (a, b) => byName(b, a) : byName,
-    price: (a, b) => sign * ((a.unitPrice ?? last) - (b.unitPrice ?? last)) || byName(a, b),
-    added: (a, b) => sign * (a.stack.addedAt - b.stack.addedAt) || byName(a, b),
-  };
-  return [...holdings].sort(compare[key]);
+  switch (key) {
+    case 'name':
+      return descending ? byName.reverse() : byName;
+    case 'price':
+      return inValueOrder(byName, ({unitPrice}) => (unitPrice === null ? Infinity : sign * unitPrice));
+    case 'added':
+      return inValueOrder(byName, ({stack}) => sign * stack.addedAt);
+  }
 }
 
 export const mostValuable = (holdings: readonly Holding[], count: number) =>

@@ -21,7 +21,8 @@ export function ensure<K, V>(
 /** Hermes has no `Map.groupBy`. */
 export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K, T[]> {
   const groups = new Map<K, T[]>();
-  for (const item of items) ensure(groups, keyOf(item), () => []).push(item);
+  const newGroup = (): T[] => [];
+  for (const item of items) ensure(groups, keyOf(item), newGroup).push(item);
   return groups;
 }
 
