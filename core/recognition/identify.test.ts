@@ -60,6 +60,16 @@ describe('identify', () => {
     expect(await answer(titled('Cinder Volley', codes('aaa', '13')))).toBe('aaa 12?');
   });
 
+  test('a masthead in capitals that spells a name yields to the collector line, in doubt', async () => {
+    const masthead = {title: 'CINDER VOLLEY', listMark: false};
+    expect(await answer(titled('Cinder Volley', {...masthead, ...codes('aaa', '13')}))).toBe(
+      'aaa 13?',
+    );
+    expect(await answer(titled('Cinder Volley', {...masthead, ...codes('bbb', '140')}))).toBe(
+      'bbb 140',
+    );
+  });
+
   test('a title that fits nothing stays doubtful however often it is read', async () => {
     const frames = Array(5).fill(unnamed('Qwxzt Jjk', codes('aaa', '13')));
     expect(await answer(combineReadings(frames))).toBe('aaa 13?');

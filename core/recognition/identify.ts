@@ -31,6 +31,9 @@ const LIKELY_NAME = 0.3;
 
 const hasLikelyName = ({names}: Reading) => (names[0]?.confidence ?? 0) >= LIKELY_NAME;
 
+/** Titles are set in mixed case. Capitals are mostly a masthead or a logo, which may spell a name. */
+const isInCapitals = (title: string) => title === title.toUpperCase();
+
 /** From 0 to 1: how well the title that was read agrees with a card. */
 function titleAgreement(reading: Reading, card: Card): number {
   if (reading.names.slice(0, reading.nameSure ? 1 : undefined).some(({name}) => name === card.name))
@@ -76,7 +79,7 @@ async function byCodes(
     if (unvouched && isForeign) break;
   }
   const token = await tokenOf(reading, source, options);
-  const isNameWeak = isForeign || !reading.nameSure;
+  const isNameWeak = isForeign || !reading.nameSure || isInCapitals(reading.title);
   return token ?? (isNameWeak ? unvouched : null);
 }
 

@@ -100,6 +100,13 @@ test.each(['#f1c8a8', '#c68642', '#5c3a28'])('a passing hand (%s) adds nothing',
   expect(cards).toEqual([COLOSSUS]);
 });
 
+test('a hand that rests on a card, shades it and leaves adds nothing', async () => {
+  const hand = {picture: handPicture('#5c3a28'), width: 0.75};
+  const handAt = y => ({pictures: [lying(STUDY), {...hand, y}], brightness: y < 0.5 ? 0.85 : 1});
+  const resting = [handAt(0.7), handAt(0.45), ...held(handAt(0.25), 0.5), handAt(0.5), handAt(0.8)];
+  expect((await camera().play(still(STUDY, 1), resting, still(STUDY, 1))).cards).toEqual([STUDY]);
+});
+
 test.each([1, 2, 3, 4])(
   'copies in a row all count, swapped or laid on top (run %i)',
   async seed => {

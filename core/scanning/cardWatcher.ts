@@ -131,7 +131,10 @@ export class CardWatcher {
       return this.options.onBetterReading(last.reading, reading);
     }
     // The last card's title can still show while the next one is being laid on it.
-    if (isSame && isPartlyCovered(last.view, sighting.view)) return;
+    if (isSame && isPartlyCovered(last.view, sighting.view)) {
+      this.lastCounted = {...last, swaps: sighting.swaps};
+      return;
+    }
     this.lastCounted = sighting;
     this.searchingSince = undefined;
     this.report('counted');

@@ -7,7 +7,7 @@ const CONTRAST_SHARE = 0.2;
 /** The most that exposure, or a torch, is believed to change the light. */
 const MAX_GAIN = 1.8;
 /** In cells. No second card is laid this exactly on the first. */
-const TREMBLE = 0.3;
+const TREMBLE = 0.25;
 const HUE_STEP = 0.03;
 const TOO_DARK_FOR_HUE = 40;
 

@@ -1,4 +1,4 @@
-import {changedCells, changeOfHue, hasDrifted, shiftBetween} from './difference';
+import {changedCells, changeInPlace, changeOfHue, hasDrifted, shiftBetween} from './difference';
 import {CELLS, type Glimpse} from './glimpse';
 import {NEGLIGIBLE, type SceneChange, sceneChange} from './sceneChange';
 
@@ -20,6 +20,9 @@ export interface Observation {
 const hasMoved = (before: Glimpse, after: Glimpse) =>
   changedCells(before, after, shiftBetween(before, after, 1)).length > NEGLIGIBLE * CELLS;
 
+const isUnchanged = (before: Glimpse, after: Glimpse) =>
+  changeInPlace(before, after) <= NEGLIGIBLE && !hasDrifted(before, after);
+
 /** A card may be arriving, or it may be only a hand and its shadow. */
 const isDisturbance = ({total, unexplained}: SceneChange) => total > 0.14 && unexplained > 0.075;
 
@@ -39,6 +42,8 @@ export class FrameTracker {
   private swaps = 0;
   /** How the latest stay last looked. */
   private shown?: Glimpse;
+  /** How it looked before it came to rest looking otherwise, as it does under a hand. */
+  private uncovered?: Glimpse;
   private sawDisturbance = false;
   private sawSwap = false;
   private resting?: {view: Glimpse; since: number};
@@ -55,9 +60,12 @@ export class FrameTracker {
     if (this.stay) {
       // Following every frame would let a second card creep in unnoticed.
       if (isSteady || change.total <= NEGLIGIBLE) this.shown = view;
+      if (isSteady && change.total > ALIKE) this.uncovered = before;
     } else if (isSteady) {
       const liesElsewhere = change.total <= ALIKE && hasDrifted(before, view);
-      if (this.sawSwap || (this.sawDisturbance && liesElsewhere)) this.swaps++;
+      const isBack = this.uncovered && isUnchanged(this.uncovered, view);
+      if (!isBack && (this.sawSwap || (this.sawDisturbance && liesElsewhere))) this.swaps++;
+      this.uncovered = !isBack && change.total > ALIKE ? before : undefined;
       this.stay = {swaps: this.swaps};
       this.shown = view;
       this.sawSwap = this.sawDisturbance = false;
