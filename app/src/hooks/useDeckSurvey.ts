@@ -22,7 +22,7 @@ export function useDeckSurvey(deck: Deck): DeckSurvey {
 }
 
 /** Tells what the collection holds of a card, and what other decks than this one leave free. */
-export function useHoldings(deckId: string) {
+export function useOwnership(deckId: string) {
   const stacks = useStacks();
   const decks = useRows('decks');
   return useMemo(

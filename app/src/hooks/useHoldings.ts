@@ -1,8 +1,8 @@
 import {type Holding, holdingsOf} from '@deckbuilder/core/collection/holdings';
-import {useIsFocused} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useSyncExternalStore} from 'react';
 import {useServices} from '../context/services';
 import {useMoney} from './useMoney';
-import {useStoreValue} from './useStore';
 
 /** The last answer for each store, shared by the pages that show the collection. */
 const latest = new WeakMap<object, {stamp: string; holdings: readonly Holding[]}>();
@@ -11,11 +11,18 @@ const latest = new WeakMap<object, {stamp: string; holdings: readonly Holding[]}
 export function useHoldings(): readonly Holding[] {
   const {store, stacks} = useServices();
   const {currency} = useMoney();
-  const isFocused = useIsFocused();
-  return useStoreValue(() => {
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const stops = [store.subscribe(notify), navigation.addListener('focus', notify)];
+      return () => stops.forEach(stop => stop());
+    },
+    [store, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => {
     const stamp = `${currency} ${store.versionOf('entries')} ${store.versionOf('cards')}`;
     const known = latest.get(store);
-    if (known && (known.stamp === stamp || !isFocused)) return known.holdings;
+    if (known && (known.stamp === stamp || !navigation.isFocused())) return known.holdings;
     const holdings = holdingsOf(stacks.all(), store, currency);
     latest.set(store, {stamp, holdings});
     return holdings;

@@ -1,6 +1,6 @@
 import {type Card, type Finish, FINISHES, typeLineOf} from '@deckbuilder/core/cards/card';
 import {priceOf} from '@deckbuilder/core/cards/money';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useMoney} from '../../hooks/useMoney';
@@ -18,11 +18,11 @@ import {Touchable} from '../shared/Touchable';
 interface Props {
   card: Card;
   finish: Finish;
-  onChangePrinting(): void;
+  onChangePrinting(name: string): void;
 }
 
 /** The picture, the printing and its prices. The price of the entry's finish is marked. */
-export function EntryHeading({card, finish, onChangePrinting}: Props) {
+export const EntryHeading = memo(({card, finish, onChangePrinting}: Props) => {
   const {t} = useTranslation();
   const styles = useLook();
   const {currency} = useMoney();
@@ -56,7 +56,7 @@ export function EntryHeading({card, finish, onChangePrinting}: Props) {
             kind="plain"
             style={styles.link}
             label={t('collection.entry.changePrinting')}
-            onPress={onChangePrinting}
+            onPress={() => onChangePrinting(card.name)}
           />
           {card.backImageUrl ? (
             <Button
@@ -81,7 +81,7 @@ export function EntryHeading({card, finish, onChangePrinting}: Props) {
       </AppText>
     </Panel>
   );
-}
+});
 
 const useLook = defineLook(palette => ({
   top: {alignItems: 'flex-start', justifyContent: 'center'},

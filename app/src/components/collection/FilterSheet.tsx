@@ -19,7 +19,7 @@ interface Props {
   onClose(): void;
 }
 
-export function FilterSheet({holdings, browsing: {filter, setFilter, tally}, onClose}: Props) {
+function FilterChoices({holdings, browsing: {filter, setFilter, tally}, onClose}: Props) {
   const {t} = useTranslation();
   const change = (part: Partial<HoldingFilter>) => setFilter({...filter, ...part});
   const sets = useMemo(
@@ -28,7 +28,7 @@ export function FilterSheet({holdings, browsing: {filter, setFilter, tally}, onC
   );
   const places = useMemo(() => locationTallies(holdings), [holdings]);
   return (
-    <Sheet title={t('collection.filters.title')} onClose={onClose}>
+    <>
       <Segments
         label={t('cards.finish')}
         options={FOIL_CHOICES}
@@ -72,6 +72,15 @@ export function FilterSheet({holdings, browsing: {filter, setFilter, tally}, onC
         />
         <Button grow label={t('collection.filters.show', {count: tally.cards})} onPress={onClose} />
       </Row>
+    </>
+  );
+}
+
+export function FilterSheet(props: Props) {
+  const {t} = useTranslation();
+  return (
+    <Sheet title={t('collection.filters.title')} onClose={props.onClose}>
+      <FilterChoices {...props} />
     </Sheet>
   );
 }

@@ -8,7 +8,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {useDeckEdits} from '../../hooks/useDeckEdits';
-import {useHoldings} from '../../hooks/useDeckSurvey';
+import {useOwnership} from '../../hooks/useDeckSurvey';
 import {DeckNewsNotice} from '../power/DeckNewsNotice';
 import {AppText} from '../shared/AppText';
 import {Button} from '../shared/Button';
@@ -30,7 +30,7 @@ export function DeckCardList({survey}: {survey: DeckSurvey}) {
   const navigation = useNavigation();
   const {deck, groups, warnings, played} = survey;
   const edits = useDeckEdits(deck.id);
-  const holdingOf = useHoldings(deck.id);
+  const holdingOf = useOwnership(deck.id);
   const [opened, setOpened] = useState<DeckItem>();
 
   function faultOf({row, card}: DeckItem) {

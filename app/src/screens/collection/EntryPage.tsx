@@ -5,7 +5,7 @@ import {editStack, removeStack} from '@deckbuilder/core/collection/edits';
 import {copyPrice} from '@deckbuilder/core/collection/holdings';
 import type {Stack} from '@deckbuilder/core/collection/stack';
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Amount} from '../../components/cards/Amount';
 import {PrintingSheet} from '../../components/cards/PrintingSheet';
@@ -41,6 +41,7 @@ function EntryEditor({stack}: {stack: Stack}) {
   const allowLeaving = useLeaveGuard(form.isChanged);
   const [sheet, setSheet] = useState<OpenSheet>();
   const [isSaving, setSaving] = useState(false);
+  const choosePrinting = useCallback((name: string) => setSheet({kind: 'printing', name}), []);
   const closeSheet = () => setSheet(undefined);
   const {values, card, quantity} = form;
   const {store} = useServices();
@@ -87,11 +88,7 @@ function EntryEditor({stack}: {stack: Stack}) {
   return (
     <Page footer={footer}>
       {card ? (
-        <EntryHeading
-          card={card}
-          finish={values.finish}
-          onChangePrinting={() => setSheet({kind: 'printing', name: card.name})}
-        />
+        <EntryHeading card={card} finish={values.finish} onChangePrinting={choosePrinting} />
       ) : (
         <Panel title={detailText(stack.name, printingText(stack))}>
           <Notice
@@ -127,11 +124,7 @@ function EntryEditor({stack}: {stack: Stack}) {
 
       {sheet?.kind === 'split' && <SplitSheet stack={stack} onClose={closeSheet} />}
       {sheet?.kind === 'find' && (
-        <FindCardSheet
-          initialText={stack.name}
-          onPick={name => setSheet({kind: 'printing', name})}
-          onClose={closeSheet}
-        />
+        <FindCardSheet initialText={stack.name} onPick={choosePrinting} onClose={closeSheet} />
       )}
       {sheet?.kind === 'printing' && (
         <PrintingSheet

@@ -23,7 +23,7 @@ import {Page} from '../../components/shared/Page';
 import {Sheet} from '../../components/shared/Sheet';
 import {Tag} from '../../components/shared/Tag';
 import {useDeckEdits} from '../../hooks/useDeckEdits';
-import {useDeckSurvey, useHoldings} from '../../hooks/useDeckSurvey';
+import {useDeckSurvey, useOwnership} from '../../hooks/useDeckSurvey';
 import type {PageProps} from '../../navigation/pages';
 import {usePalette} from '../../theme/look';
 
@@ -33,7 +33,7 @@ function AddCards({deck, text}: {deck: Deck; text?: string}) {
   const navigation = useNavigation();
   const {lines, identity, size, score} = useDeckSurvey(deck);
   const edits = useDeckEdits(deck.id);
-  const holdingOf = useHoldings(deck.id);
+  const holdingOf = useOwnership(deck.id);
   const [anyColor, setAnyColor] = useState(false);
   const [section, setSection] = useState<Section>('main');
   const [opened, setOpened] = useState<Card>();

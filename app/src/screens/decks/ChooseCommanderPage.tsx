@@ -7,7 +7,7 @@ import {CardChooser} from '../../components/decks/CardChooser';
 import {Page} from '../../components/shared/Page';
 import {Tag} from '../../components/shared/Tag';
 import {useDeckEdits} from '../../hooks/useDeckEdits';
-import {useHoldings} from '../../hooks/useDeckSurvey';
+import {useOwnership} from '../../hooks/useDeckSurvey';
 import {useHeader} from '../../hooks/useHeader';
 import {useRow} from '../../hooks/useStore';
 import type {PageProps} from '../../navigation/pages';
@@ -16,7 +16,7 @@ export function ChooseCommanderPage({route, navigation}: PageProps<'ChooseComman
   const {deckId, slot} = route.params;
   const {t} = useTranslation();
   const edits = useDeckEdits(deckId);
-  const holdingOf = useHoldings(deckId);
+  const holdingOf = useOwnership(deckId);
   const leader = useRow('decks', deckId)?.cards.find(row => row.section === 'commander');
   const commander = useRow('cards', slot === 'partner' ? leader?.scryfallId : null);
   const scope = useMemo(() => (commander ? partnerScope(commander) : COMMANDER_SCOPE), [commander]);

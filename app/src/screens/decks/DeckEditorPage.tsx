@@ -1,6 +1,6 @@
 import {COMMANDER_DECK_CARDS, type Deck} from '@deckbuilder/core/decks/deck';
 import type {DeckSurvey} from '@deckbuilder/core/decks/survey';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {memo, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {ColorPie} from '../../components/decks/ColorPie';
@@ -27,6 +27,7 @@ import {useHeader} from '../../hooks/useHeader';
 import type {PageProps} from '../../navigation/pages';
 
 const VIEWS = ['cards', 'colors', 'power'] as const;
+type ViewName = (typeof VIEWS)[number];
 
 function ColorsView({survey}: {survey: DeckSurvey}) {
   const {t} = useTranslation();
@@ -48,6 +49,19 @@ function ColorsView({survey}: {survey: DeckSurvey}) {
   );
 }
 
+const DeckView = memo(({view, survey}: {view: ViewName; survey: DeckSurvey}) =>
+  view === 'cards' ? (
+    <DeckCardList survey={survey} />
+  ) : (
+    <ScrollView key={view} tabIndex={0} contentContainerStyle={styles.panels}>
+      {view === 'colors' && <ColorsView survey={survey} />}
+      {view === 'power' && <CrispiPanel crispi={survey.score.crispi} />}
+      {view === 'power' && <PowerPanel deck={survey.deck} />}
+      {view === 'power' && <ScoreCodeButton deck={survey.deck} />}
+    </ScrollView>
+  ),
+);
+
 function Editor({
   deck,
   navigation,
@@ -58,7 +72,7 @@ function Editor({
   const {t} = useTranslation();
   const survey = useDeckSurvey(deck);
   const {canUndo, undo} = useDeckHistory(deck.id);
-  const [chosenView, setView] = useState<(typeof VIEWS)[number]>('cards');
+  const [chosenView, setView] = useState<ViewName>('cards');
   const view = useDeferredValue(chosenView);
   const [isMenuOpen, setMenuOpen] = useState(false);
   const buttons = useMemo(
@@ -130,16 +144,7 @@ function Editor({
           onChange={setView}
         />
       </Figures>
-      {view === 'cards' ? (
-        <DeckCardList survey={survey} />
-      ) : (
-        <ScrollView key={view} tabIndex={0} contentContainerStyle={styles.panels}>
-          {view === 'colors' && <ColorsView survey={survey} />}
-          {view === 'power' && <CrispiPanel crispi={crispi} />}
-          {view === 'power' && <PowerPanel deck={deck} />}
-          {view === 'power' && <ScoreCodeButton deck={deck} />}
-        </ScrollView>
-      )}
+      <DeckView view={view} survey={survey} />
       {isMenuOpen && (
         <DeckMenuSheet deck={deck} navigation={navigation} onClose={() => setMenuOpen(false)} />
       )}
