@@ -10,6 +10,12 @@ program.addCommand(scoreVerb);
 program.addCommand(rateVerb);
 program.addCommand(scanVerb);
 
+// A reader such as `head` may close the pipe once it has enough.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+  process.exit();
+});
+
 program.parseAsync().catch((error: Error) => {
   console.error(`cards: ${error.message}`);
   process.exitCode = 1;

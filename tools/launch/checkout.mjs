@@ -6,7 +6,7 @@ import {join} from 'node:path';
 
 export const root = join(import.meta.dirname, '../..');
 const WEB_SOURCES = ['app', 'core', 'tools/model', 'package-lock.json'];
-const NOT_SOURCES = /^(node_modules|dist|models|ios|android|vendor)$|\.(test\.tsx?|tsbuildinfo)$/;
+const NOT_SOURCES = /^(node_modules|dist|assets|ios|android|vendor)$|\.(test\.tsx?|tsbuildinfo)$/;
 
 /** A build also runs inside `npm pack`, whose own output people parse. */
 export const TO_STDERR = {stdio: ['ignore', 2, 2]};
