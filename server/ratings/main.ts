@@ -1,12 +1,9 @@
-import {resolve} from 'node:path';
 import {Command, Option} from 'commander';
 import {IN_MEMORY, openDatabase} from '../db/database';
 import {readSettings} from '../settings';
+import {userPath} from '../userPath';
 import {readRatings} from './readRatings';
 import {databaseShelf, folderShelf, RATING_KINDS, type RatingKind} from './shelf';
-
-/** npm runs scripts in the package's folder; a relative path means the folder that the user is in. */
-const fromUser = (path: string) => resolve(process.env.INIT_CWD ?? '.', path);
 
 async function load(files: string[], {clear = []}: {clear?: RatingKind[]}) {
   if (files.length + clear.length === 0) throw new Error('Name a file to load, or use --clear.');
@@ -15,16 +12,16 @@ async function load(files: string[], {clear = []}: {clear?: RatingKind[]}) {
   if (!DATABASE_URL && DATA_DIR === IN_MEMORY)
     throw new Error('A database in memory cannot be reached from here.');
 
-  const gathered = await readRatings(files.map(fromUser));
+  const gathered = await readRatings(files.map(userPath));
   const connection = DATABASE_URL ? await openDatabase(settings) : undefined;
-  const shelf = connection ? databaseShelf(connection.db) : folderShelf(fromUser(DATA_DIR));
+  const shelf = connection ? databaseShelf(connection.db) : folderShelf(userPath(DATA_DIR));
   try {
     for (const kind of RATING_KINDS) {
       const rows = gathered[kind];
       if (rows.length === 0 && !clear.includes(kind)) continue;
       await shelf.write(kind, JSON.stringify(rows));
       console.log(
-        `${kind}: ${rows.length} rows in ${connection ? 'the database' : fromUser(DATA_DIR)}`,
+        `${kind}: ${rows.length} rows in ${connection ? 'the database' : userPath(DATA_DIR)}`,
       );
     }
   } finally {

@@ -2,11 +2,11 @@ import {join} from 'node:path';
 import {addCopies} from '@deckbuilder/core/collection/edits';
 import type {Page} from '@playwright/test';
 import {require as requireTypeScript} from 'tsx/cjs/api';
+import {button} from './support/controls';
 import {savedStore, seed} from './support/deviceStore';
 import {expect, openTab, signIn, test} from './support/fixtures';
 import {checkScreen} from './support/looks';
 
-const button = (page: Page, name: string) => page.getByRole('button', {name, exact: true});
 const entryNames = async (page: Page) =>
   (await savedStore(page))
     .list('entries')

@@ -1,11 +1,11 @@
 import {addCopies} from '@deckbuilder/core/collection/edits';
 import type {Page} from '@playwright/test';
+import {button} from './support/controls';
 import {seed} from './support/deviceStore';
 import {expect, test} from './support/fixtures';
 import {checkScreen} from './support/looks';
 
 const total = (page: Page) => page.getByTestId('collection-total').filter({visible: true});
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', {name, exact: true});
 const rows = (page: Page) => page.getByRole('button', {name: /×\d/});
 
 const seedShelf = (page, card) =>

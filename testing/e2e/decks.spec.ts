@@ -2,11 +2,11 @@ import type {Card} from '@deckbuilder/core/cards/card';
 import {addCopies} from '@deckbuilder/core/collection/edits';
 import type {Page} from '@playwright/test';
 import {SAMPLE_CARDS} from '../scryfall/sample/sampleCards';
+import {button} from './support/controls';
 import {type Listed, openDeck, seedDeck} from './support/decks';
 import {expect, openTab, test} from './support/fixtures';
 import {checkScreen} from './support/looks';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', {name, exact: true});
 const figure = (page: Page, name: string) => page.getByRole('group', {name, exact: true});
 const view = (page: Page, name: string) => page.getByRole('radio', {name}).click();
 

@@ -5,13 +5,13 @@ import {sumOf} from '@deckbuilder/core/shared/collections';
 import type {Page} from '@playwright/test';
 import Papa from 'papaparse';
 import {SAMPLE_CARDS} from '../scryfall/sample/sampleCards';
+import {button} from './support/controls';
 import {savedStore, seed} from './support/deviceStore';
 import {expect, openTab, test} from './support/fixtures';
 import {checkScreen} from './support/looks';
 
 test.use({viewport: {width: 360, height: 740}, permissions: ['clipboard-read', 'clipboard-write']});
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', {name, exact: true});
 const ownedCards = async (page: Page) =>
   sumOf((await savedStore(page)).list('entries'), entry => entry.quantity);
 

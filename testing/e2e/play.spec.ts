@@ -1,14 +1,13 @@
 import {startDeck} from '@deckbuilder/core/decks/edits';
 import {startGame} from '@deckbuilder/core/play/liveGame';
 import {drawShot} from '../support/cameraClip';
+import {tap} from './support/controls';
 import {openDeck} from './support/decks';
 import {savedStore, seed} from './support/deviceStore';
 import {expect, openTab, test} from './support/fixtures';
 import {checkScreen} from './support/looks';
 
 test.use({viewport: {width: 360, height: 640}});
-
-const tap = (page, name) => page.getByRole('button', {name, exact: true}).last().click();
 
 async function resumeGameOf(page, count) {
   const seats = Array.from({length: count}, (_, at) => ({label: `Player ${at + 1}`}));

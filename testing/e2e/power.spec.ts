@@ -1,11 +1,11 @@
 import {ratingFiles} from '@deckbuilder/server/ratings/schema';
 import type {Page} from '@playwright/test';
 import {EARLY_PAIR} from '../support/scoringCards';
+import {button} from './support/controls';
 import {openDeck} from './support/decks';
 import {expect, openTab, test} from './support/fixtures';
 import {checkScreen} from './support/looks';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', {name, exact: true});
 const heading = (page: Page, name: string) => page.getByRole('heading', {name, exact: true});
 const choose = (page: Page, name: string) => page.getByRole('radio', {name}).click();
 

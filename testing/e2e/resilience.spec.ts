@@ -1,12 +1,12 @@
 import {addCopies} from '@deckbuilder/core/collection/edits';
 import {addToTrade, startTrade} from '@deckbuilder/core/trades/edits';
 import type {Page} from '@playwright/test';
+import {button} from './support/controls';
 import {alterDisk, savedStore, seed} from './support/deviceStore';
 import {expect, openTab, test} from './support/fixtures';
 import {checkScreen} from './support/looks';
 
 const total = (page: Page) => page.getByTestId('collection-total').filter({visible: true});
-const button = (page: Page, name: string) => page.getByRole('button', {name, exact: true});
 
 /** Hangs the page after the first value of its next write to a table, then kills it. */
 async function killWhileWriting(page: Page, table: string, act: () => Promise<void>) {

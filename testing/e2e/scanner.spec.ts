@@ -7,10 +7,11 @@ import {sampleRaw} from '../scryfall/sample/sampleCards';
 import {clipOf, drawShot, emptyTable} from '../support/cameraClip';
 import {cardPng} from '../support/cardPhoto';
 import {showCards} from '../support/handling';
+import {button} from './support/controls';
 import {savedStore, seed} from './support/deviceStore';
 import {expect, test} from './support/fixtures';
 import {checkScreen} from './support/looks';
-import {button, choosePhoto, openScanner, savedTray, trayTotal} from './support/scannerPage';
+import {choosePhoto, openScanner, savedTray, trayTotal} from './support/scannerPage';
 
 const pictureOf = (name: string, set?: string) => cardPng(sampleRaw(name, set));
 

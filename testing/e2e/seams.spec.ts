@@ -3,11 +3,11 @@ import type {Page} from '@playwright/test';
 import {sampleRaw} from '../scryfall/sample/sampleCards';
 import {drawShot} from '../support/cameraClip';
 import {cardPng} from '../support/cardPhoto';
+import {button} from './support/controls';
 import {openDeck} from './support/decks';
 import {savedStore, seed} from './support/deviceStore';
 import {expect, openTab, test} from './support/fixtures';
 import {checkScreen} from './support/looks';
-import {button} from './support/scannerPage';
 
 const COMMANDER = 'Orrin, Prism Sovereign';
 const GAME_CHANGER = 'Tollkeeper Study';

@@ -4,13 +4,13 @@ import QRCode from 'qrcode';
 import {SAMPLE_CARDS, sampleRaw} from '../scryfall/sample/sampleCards';
 import {drawShot} from '../support/cameraClip';
 import {cardPng} from '../support/cardPhoto';
+import {tap} from './support/controls';
 import {savedStore, seed} from './support/deviceStore';
 import {expect, openTab, test} from './support/fixtures';
 import {checkScreen} from './support/looks';
 
 test.use({deviceScaleFactor: 2, viewport: {width: 360, height: 740}});
 
-const tap = (page, name) => page.getByRole('button', {name, exact: true}).last().click();
 const lines = (page, side) => page.getByTestId(`${side}-line`).filter({visible: true});
 
 /** The displayed code as a hand-held camera sees it: tilted and a little out of focus. */

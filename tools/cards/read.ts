@@ -5,7 +5,8 @@ import {checkFileSize, MAX_IMPORT_MEGABYTES} from '@deckbuilder/core/formats/lim
 import {readCards} from '@deckbuilder/core/formats/readCards';
 import {LEAVES_OUT, type Problem} from '@deckbuilder/core/formats/reading';
 import {groupBy} from '@deckbuilder/core/shared/collections';
-import {catalogFor, defineVerb, printLine, userPath} from './verb';
+import {userPath} from '@deckbuilder/server/userPath';
+import {catalogFor, defineVerb, printLine} from './verb';
 
 const WORDING: Record<Problem['cause'], string> = {
   brokenQuote: 'a quote mark is not closed',

@@ -1,6 +1,7 @@
+import {userPath} from '@deckbuilder/server/userPath';
 import {decodePhoto} from './photo';
 import {photoScanner} from './photoScanner';
-import {catalogFor, defineVerb, printLine, userPath} from './verb';
+import {catalogFor, defineVerb, printLine} from './verb';
 
 export const scanVerb = defineVerb('scan', 'Reads the cards in photos.')
   .option('--many', 'each photo shows a fan, a spread or a binder page')

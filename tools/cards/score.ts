@@ -2,8 +2,9 @@ import {curveOf} from '@deckbuilder/core/decks/curve';
 import {warningsOf} from '@deckbuilder/core/decks/warnings';
 import {byAxis} from '@deckbuilder/core/scoring/crispiWeight';
 import {scoreDeck} from '@deckbuilder/core/scoring/scoreDeck';
+import {userPath} from '@deckbuilder/server/userPath';
 import {type FileDeck, readDecks} from './deckFile';
-import {catalogFor, defineVerb, printLine, userPath} from './verb';
+import {catalogFor, defineVerb, printLine} from './verb';
 
 function report({id, lines, unknown}: FileDeck) {
   const score = scoreDeck(lines, {intent: 'normal'});

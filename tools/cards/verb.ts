@@ -1,9 +1,6 @@
-import {resolve} from 'node:path';
 import {loadCatalog} from '@deckbuilder/server/cards/cardFile';
+import {userPath} from '@deckbuilder/server/userPath';
 import {Command} from 'commander';
-
-/** npm runs scripts in the package's folder; a relative path means the folder that the user is in. */
-export const userPath = (path: string) => resolve(process.env.INIT_CWD ?? '.', path);
 
 export const defineVerb = (name: string, description: string) =>
   new Command(name)

@@ -3,8 +3,8 @@ import type {AppOptions} from '@deckbuilder/server/app';
 import {IN_MEMORY} from '@deckbuilder/server/db/database';
 import {listenUntilStopped} from '@deckbuilder/server/listen';
 import {DEFAULT_DATA_DIR} from '@deckbuilder/server/settings';
+import {userPath} from '@deckbuilder/server/userPath';
 import {Command, Option} from 'commander';
-import {userPath} from '../cards/verb';
 import {assembleProduct, type CardChoice} from './product';
 
 const NAME = 'trading-card-deck-builder';

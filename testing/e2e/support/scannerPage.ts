@@ -1,8 +1,6 @@
 import {expect, type Page} from '@playwright/test';
+import {button} from './controls';
 import {savedStore} from './deviceStore';
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
 
 export const trayTotal = (page: Page) => page.getByRole('status', {name: /^Tray total/});
 
