@@ -178,3 +178,22 @@ test('a search that fails says why and can be tried again', async ({page, scryfa
   await button(page, 'Try again').click();
   await expect(page.getByRole('button', {name: /Harbor Sentinel Creature/})).toBeVisible();
 });
+
+test('a sheet that is sliding away takes no more taps and is not read out', async ({
+  page,
+  card,
+}) => {
+  await seedShelf(page, card);
+  await button(page, 'Filters').click();
+  await page.getByRole('checkbox', {name: 'Red binder'}).click();
+  const leaving = await button(page, 'Show 3 cards').evaluate(async show => {
+    show.click();
+    await Promise.resolve();
+    const {x, y, width, height} = show.getBoundingClientRect();
+    return {
+      takesTaps: show.contains(document.elementFromPoint(x + width / 2, y + height / 2)),
+      isReadOut: show.isConnected && !show.closest('[aria-hidden=true]'),
+    };
+  });
+  expect(leaving).toEqual({takesTaps: false, isReadOut: false});
+});

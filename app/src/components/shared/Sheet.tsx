@@ -5,26 +5,14 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import {type ReactNode, useContext, useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useContext, useEffect, useLayoutEffect, useRef} from 'react';
 import {Keyboard, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackButton} from '../../hooks/useBackButton';
 import {defineLook, SchemeContext} from '../../theme/look';
 import {AfterFirstFrame} from './AfterFirstFrame';
-import {AppText} from './AppText';
-import {IconButton} from './IconButton';
-import {Row} from './Layout';
+import {SheetBody, type SheetBodyHandle, type SheetProps} from './SheetBody';
 import {hideToast} from './ToastHost';
-
-interface Props {
-  title: string;
-  /** The user dismissed it. Stop rendering the sheet. */
-  onClose(): void;
-  /** No side padding, for a run of `ListRow`s. */
-  flush?: boolean;
-  children: ReactNode;
-}
 
 const SLIDE = {duration: 220};
 /** A drag that starts sideways belongs to a row that scrolls, not to the sheet. */
@@ -44,12 +32,13 @@ const Backdrop = (props: BottomSheetBackdropProps) => (
 
 const Background = ({style}: BottomSheetBackgroundProps) => <View style={style} />;
 
-function OpenSheet({title, onClose, flush, children}: Props) {
-  const {t} = useTranslation();
+function OpenSheet(props: SheetProps) {
+  const {onClose} = props;
   const styles = useLook();
   const scheme = useContext(SchemeContext);
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
+  const body = useRef<SheetBodyHandle>(null);
   const isRendered = useRef(true);
   useBackButton(onClose);
   useEffect(() => {
@@ -57,10 +46,14 @@ function OpenSheet({title, onClose, flush, children}: Props) {
     Keyboard.dismiss();
     hideToast();
     modal.current?.present();
-    return () => {
-      isRendered.current = false;
-    };
   }, []);
+  useLayoutEffect(
+    () => () => {
+      isRendered.current = false;
+      body.current?.leave();
+    },
+    [],
+  );
 
   return (
     <BottomSheetModal
@@ -84,19 +77,7 @@ function OpenSheet({title, onClose, flush, children}: Props) {
       onDismiss={() => isRendered.current && onClose()}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <SchemeContext value={scheme}>
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            style={{paddingBottom: insets.bottom + 16}}>
-            <Row style={styles.header}>
-              <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            </Row>
-            <View style={!flush && styles.content}>{children}</View>
-          </View>
+          <SheetBody ref={body} {...props} />
         </SchemeContext>
       </BottomSheetScrollView>
     </BottomSheetModal>
@@ -107,7 +88,7 @@ function OpenSheet({title, onClose, flush, children}: Props) {
  * A bottom sheet, open for as long as it is rendered. It is drawn at the root of the app, so its
  * content sees the services and `useNavigation`, but no context of the page's own.
  */
-export const Sheet = (props: Props) => (
+export const Sheet = (props: SheetProps) => (
   <AfterFirstFrame>
     <OpenSheet {...props} />
   </AfterFirstFrame>
@@ -115,7 +96,4 @@ export const Sheet = (props: Props) => (
 
 const useLook = defineLook(palette => ({
   background: {borderTopLeftRadius: 20, borderTopRightRadius: 20, backgroundColor: palette.surface},
-  header: {paddingLeft: 16, paddingRight: 6, paddingVertical: 8},
-  title: {flex: 1},
-  content: {gap: 12, paddingHorizontal: 16},
 }));
