@@ -1,4 +1,4 @@
-import Papa from 'papaparse';
+import {type HeadingRow, headingRows} from './headingRows';
 import {OWN_APP} from './reading';
 import {wordKey} from './vocabulary';
 
@@ -66,21 +66,11 @@ const APPS: App[] = [
   {name: 'Delver Lens', marks: ['regqty', 'quantityx', 'acquiredprice', 'collectorsnumber']},
 ];
 
-export interface Header {
+export interface Header extends HeadingRow {
   app?: App;
   /** Each field's column, or -1. */
   columns: Record<Field, number>;
-  headings: string[];
-  delimiter: string;
-  line: number;
-  /** Where the first row starts in the text. */
-  end: number;
 }
-
-const DELIMITERS = [',', ';', '\t', '|'];
-/** How far down, in lines that hold something, the headings may stand. */
-const MAX_PREAMBLE_LINES = 20;
-const MAX_PREAMBLE_LENGTH = 20_000;
 
 function columnsOf(keys: string[]) {
   const app = APPS.find(({marks}) =>
@@ -111,24 +101,12 @@ function columnsOf(keys: string[]) {
 export function findHeader(text: string): Header | undefined {
   let best: Header | undefined;
   let bestScore = 0;
-  let end = 0;
-  let tried = 0;
-  for (const [index, content] of text.slice(0, MAX_PREAMBLE_LENGTH).split('\n').entries()) {
-    end += content.length + 1;
-    if (!/\w/.test(content)) continue;
-    for (const delimiter of DELIMITERS.filter(mark => mark === ',' || content.includes(mark))) {
-      const [headings = []] = Papa.parse<string[]>(content.trimEnd(), {
-        delimiter,
-        newline: '\n',
-      }).data;
-      const {app, columns, score} = columnsOf(
-        headings.map(heading => wordKey(heading.replace(/"/g, ''))),
-      );
-      if (score <= bestScore) continue;
-      bestScore = score;
-      best = {app, columns, headings, delimiter, line: index + 1, end};
-    }
-    if (bestScore >= 3 || ++tried === MAX_PREAMBLE_LINES) break;
+  for (const row of headingRows(text)) {
+    if (bestScore >= 3 && row.line !== best?.line) break;
+    const {app, columns, score} = columnsOf(
+      row.headings.map(heading => wordKey(heading.replace(/"/g, ''))),
+    );
+    if (score > bestScore) [best, bestScore] = [{...row, app, columns}, score];
   }
   return best;
 }

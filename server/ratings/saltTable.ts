@@ -1,23 +1,17 @@
 import {countLineEnds} from '@deckbuilder/core/formats/csvRecords';
+import {headingRows} from '@deckbuilder/core/formats/headingRows';
 import Papa from 'papaparse';
 
 const NAME_COLUMN = /^(?:card)?(?:name)?$/;
 const SALT_COLUMN = /^(?:edhrec)?salt(?:iness|score)?$/;
 const NUMBER = /^[+-]?(?:\d+[.,]?\d*|[.,]\d+)(?:e[+-]?\d+)?$/i;
-const DELIMITERS = [',', ';', '\t', '|'];
-/** A title or a few notes may stand above the header. */
-const HEADER_WITHIN_LINES = 20;
 
-function findHeader(lines: string[]) {
-  for (const [index, line] of lines.entries()) {
-    for (const delimiter of DELIMITERS) {
-      const cells = Papa.parse<string[]>(line, {delimiter}).data[0] ?? [];
-      const titles = cells.map(cell => cell.toLowerCase().replace(/[^a-z]/g, ''));
-      const name = titles.findIndex(title => title && NAME_COLUMN.test(title));
-      const salt = titles.findIndex(title => SALT_COLUMN.test(title));
-      if (name >= 0 && salt >= 0)
-        return {line: index + 1, delimiter, name, salt, width: cells.length};
-    }
+function findHeader(text: string) {
+  for (const row of headingRows(text)) {
+    const titles = row.headings.map(cell => cell.toLowerCase().replace(/[^a-z]/g, ''));
+    const name = titles.findIndex(title => title && NAME_COLUMN.test(title));
+    const salt = titles.findIndex(title => SALT_COLUMN.test(title));
+    if (name >= 0 && salt >= 0) return {...row, name, salt};
   }
   throw new Error('no header with a "name" and a "salt" column.');
 }
@@ -29,7 +23,7 @@ export function readSaltTable(
   take: (name: string, salt: number) => void,
 ) {
   const text = raw.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
-  const header = findHeader(text.split('\n', HEADER_WITHIN_LINES));
+  const header = findHeader(text);
   let start = 0;
   Papa.parse<string[]>(text, {
     delimiter: header.delimiter,
@@ -38,7 +32,7 @@ export function readSaltTable(
       if (at.line > header.line) {
         const [name = '', salt = ''] = [cells[header.name]?.trim(), cells[header.salt]?.trim()];
         if (error) throw new Error(`${error.message}.`);
-        if (cells.slice(header.width).some(cell => cell.trim())) {
+        if (cells.slice(header.headings.length).some(cell => cell.trim())) {
           throw new Error(
             `more cells than the header has. Put quotes around a cell that holds "${header.delimiter}".`,
           );
