@@ -73,7 +73,7 @@ export async function buildApp(settings: Settings, options: AppOptions = {}) {
 
 async function addRoutes(app: FastifyInstance, options: AppOptions) {
   const {context} = app;
-  const {apple} = context.settings;
+  const {apple, policies} = context.settings;
   const send = options.fetch ?? fetch;
   const stores = openStores(context, send);
   const issuer = apple ? appleGateway(apple, send) : await serveLocalIssuer(app, context);
@@ -83,6 +83,7 @@ async function addRoutes(app: FastifyInstance, options: AppOptions) {
       ? {servicesId: apple.APPLE_SERVICES_ID, redirectUrl: apple.APPLE_REDIRECT_URL}
       : null,
     cards: options.cards ?? LIVE_CARDS,
+    policies: policies && {terms: policies.TERMS_URL, privacy: policies.PRIVACY_URL},
   };
 
   const aiQueue = await startAiQueue(app, config.cards.apiUrl);

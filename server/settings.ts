@@ -1,4 +1,5 @@
 import {createPrivateKey} from 'node:crypto';
+import {policyUrlSchema} from '@deckbuilder/core/api/config';
 import envPaths from 'env-paths';
 import {z} from 'zod';
 
@@ -61,11 +62,13 @@ const appleSchema = z.object({
 });
 export type AppleSettings = z.infer<typeof appleSchema>;
 
+const policiesSchema = z.object({TERMS_URL: policyUrlSchema, PRIVACY_URL: policyUrlSchema});
+
 export function readSettings(env: Environment) {
   const base = parseEnvironment(baseSchema, env);
   const apple = parseGroup(appleSchema, env);
   if (!apple) checkLocalMode(base);
-  return {...base, apple, env};
+  return {...base, apple, policies: parseGroup(policiesSchema, env), env};
 }
 export type Settings = ReturnType<typeof readSettings>;
 

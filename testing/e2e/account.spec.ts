@@ -241,6 +241,10 @@ test('Settings keeps the currency and appearance, and carries the notices', asyn
   await expect(page.getByRole('radio', {checked: true})).toHaveText(['EUR', 'Dark']);
   await expect(page.getByText(/not affiliated with or endorsed by Wizards/)).toBeVisible();
   await page.setViewportSize({width: 360, height: 740});
-  await page.getByText(/come from Scryfall/).scrollIntoViewIfNeeded();
+  const privacy = page.getByRole('link', {name: 'Privacy policy'});
+  await privacy.scrollIntoViewIfNeeded();
   await checkScreen(page, 'settings-foot');
+  await page.evaluate(() => void (window.open = url => void (window.opened = url)));
+  await privacy.click();
+  await expect.poll(() => page.evaluate(() => window.opened)).toBe('https://127.0.0.1/privacy');
 });

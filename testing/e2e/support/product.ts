@@ -11,7 +11,14 @@ export async function startProduct(env: Record<string, string> = {}) {
   );
   const {app, standIn, cardsPath} = await assembleProduct(
     {demo: true, cards: process.env.CARDS_FILE},
-    {DATA_DIR: ':memory:', LOG_LEVEL: 'error', REQUESTS_PER_MINUTE: '100000', ...env},
+    {
+      DATA_DIR: ':memory:',
+      LOG_LEVEL: 'error',
+      REQUESTS_PER_MINUTE: '100000',
+      TERMS_URL: 'https://127.0.0.1/terms',
+      PRIVACY_URL: 'https://127.0.0.1/privacy',
+      ...env,
+    },
     {webRoot: join(__dirname, '../../../app/dist')},
   );
   const url = await app.listen({host: '127.0.0.1', port: 0});

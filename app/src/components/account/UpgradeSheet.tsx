@@ -12,6 +12,7 @@ import {Notice} from '../shared/Notice';
 import {Sheet} from '../shared/Sheet';
 import {LoadingState} from '../shared/States';
 import {showToast} from '../shared/ToastHost';
+import {PolicyLinks} from './PolicyLinks';
 
 interface Props {
   /** Why the sheet has appeared, such as a limit that was reached. */
@@ -34,6 +35,7 @@ export function UpgradeSheet({reason, onClose}: Props) {
       ) : (
         <Notice icon="cellphone" text={t('account.upgrade.phoneOnly')} />
       )}
+      <PolicyLinks />
     </Sheet>
   );
 }

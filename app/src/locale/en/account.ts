@@ -47,6 +47,7 @@ export const account = {
     noProducts: 'The store did not give a price.',
     done: 'Premium is active',
   },
+  policies: {terms: 'Terms of use', privacy: 'Privacy policy'},
   data: {
     title: 'Your data',
     import: 'Import',

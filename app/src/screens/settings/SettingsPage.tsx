@@ -2,6 +2,7 @@ import {CURRENCIES} from '@deckbuilder/core/cards/card';
 import {APPEARANCES, appearanceSlot, currencySlot} from '@deckbuilder/core/store/preferences';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {PolicyLinks} from '../../components/account/PolicyLinks';
 import {AppText} from '../../components/shared/AppText';
 import {ListRow} from '../../components/shared/ListRow';
 import {Page} from '../../components/shared/Page';
@@ -62,6 +63,7 @@ export function SettingsPage() {
         <AppText variant="small" tone="muted">
           {t('account.scryfallCredit')}
         </AppText>
+        <PolicyLinks />
       </Panel>
     </Page>
   );
