@@ -2,6 +2,7 @@ import {sampleRaw} from '../../testing/scryfall/sample/sampleCards';
 import {emptyTable, held, SHOTS_A_SECOND} from '../../testing/support/cameraClip';
 import {cardPng} from '../../testing/support/cardPhoto';
 import {thumbnailOf} from '../../testing/support/clipFrames';
+import {COUNTING_SCENES} from '../../testing/support/countingScenes';
 import {handPicture, showCards} from '../../testing/support/handling';
 import {makeReading} from '../../testing/support/makeReading';
 import {seededRandom} from '../shared/random';
@@ -86,19 +87,22 @@ test('shaking, refocusing and a change of light do not count a card again', asyn
   expect(cards).toEqual([STUDY]);
 });
 
-test.each(['#f1c8a8', '#c68642', '#5c3a28'])('a passing hand (%s) adds nothing', async skin => {
-  const picture = handPicture(skin);
-  const handAt = y => ({pictures: [lying(COLOSSUS), {picture, x: 0.1, y, width: 0.7}]});
-  const reaching = [0.9, 0.7, 0.5, 0.35].map(handAt);
-  const {cards} = await camera().play(
-    still(COLOSSUS, 1),
-    reaching,
-    held(handAt(0.25), 1),
-    [...reaching].reverse(),
-    still(COLOSSUS, 1),
-  );
-  expect(cards).toEqual([COLOSSUS]);
-});
+test.each(['#f1c8a8', '#c68642', '#5c3a28', '#3b6fd1'])(
+  'a passing hand or glove (%s) adds nothing',
+  async skin => {
+    const picture = handPicture(skin);
+    const handAt = y => ({pictures: [lying(COLOSSUS), {picture, x: 0.1, y, width: 0.7}]});
+    const reaching = [0.9, 0.7, 0.5, 0.35].map(handAt);
+    const {cards} = await camera().play(
+      still(COLOSSUS, 1),
+      reaching,
+      held(handAt(0.25), 1),
+      [...reaching].reverse(),
+      still(COLOSSUS, 1),
+    );
+    expect(cards).toEqual([COLOSSUS]);
+  },
+);
 
 test('a hand that rests on a card, shades it and leaves adds nothing', async () => {
   const hand = {picture: handPicture('#5c3a28'), width: 0.75};
@@ -114,6 +118,14 @@ test.each([1, 2, 3, 4])(
     expect((await camera().play(shown(list, seed))).cards).toEqual(list);
   },
 );
+
+test.each(COUNTING_SCENES)('$title counts $copies', async ({copies, shotsOf}) => {
+  const random = seededRandom(1);
+  for (const [name, picture] of pictures) {
+    const {cards} = await camera().play(shotsOf(picture, random));
+    expect(cards).toEqual(Array(copies).fill(name));
+  }
+});
 
 test('a second copy in the very same place counts once a wooden table has shown', async () => {
   const table = '#9b6a43';

@@ -18,7 +18,7 @@ export interface Shift {
 
 export const NO_SHIFT: Shift = {x: 0, y: 0};
 
-export const offsetOf = ({x, y}: Shift) => y * COLUMNS + x;
+const offsetOf = ({x, y}: Shift) => y * COLUMNS + x;
 
 /** Every other cell of every other row, away from the edges. */
 const SAMPLES = Array.from({length: CELLS}, (_, cell) => cell).filter(cell => {

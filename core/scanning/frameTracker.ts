@@ -1,9 +1,14 @@
-import {changedCells, changeInPlace, changeOfHue, hasDrifted, shiftBetween} from './difference';
-import {CELLS, type Glimpse} from './glimpse';
-import {NEGLIGIBLE, type SceneChange, sceneChange} from './sceneChange';
+import {changeInPlace, changeOfHue, hasDrifted} from './difference';
+import type {Glimpse} from './glimpse';
+import {Landmarks} from './landmarks';
+import {DISTURBED, isBareTable, NEGLIGIBLE, sceneChange} from './sceneChange';
 
 const STEADY_MS = 90;
 const ALIKE = 0.12;
+/** No hand's outline replaces this share of a card's landmarks. */
+const SWAPPED = 0.43;
+/** A view that keeps this share of an earlier one's landmarks hides nothing of it. */
+const IN_FULL_VIEW = 0.9;
 
 /** One stay of something in the guide. */
 export interface Stay {
@@ -17,25 +22,19 @@ export interface Observation {
   isSteady: boolean;
 }
 
-const hasMoved = (before: Glimpse, after: Glimpse) =>
-  changedCells(before, after, shiftBetween(before, after, 1)).length > NEGLIGIBLE * CELLS;
+const hasMoved = (before: Glimpse, after: Glimpse) => sceneChange(before, after, 1) > NEGLIGIBLE;
 
 const isUnchanged = (before: Glimpse, after: Glimpse) =>
   changeInPlace(before, after) <= NEGLIGIBLE && !hasDrifted(before, after);
 
-/** A card may be arriving, or it may be only a hand and its shadow. */
-const isDisturbance = ({total, unexplained}: SceneChange) => total > 0.14 && unexplained > 0.075;
-
 /** Reading again may find a look-alike card, or text that a hand was hiding. */
-const looksDifferent = (before: Glimpse, after: Glimpse, {total}: SceneChange) =>
-  total > 0.1 || changeOfHue(before, after) > 0.1;
-
-const isSwap = ({total, unexplained}: SceneChange) => unexplained > Math.max(0.16, total / 2);
+const looksDifferent = (before: Glimpse, after: Glimpse, change: number) =>
+  change > 0.1 || changeOfHue(before, after) > 0.1;
 
 /**
- * Cuts a stream of frames into stays without reading any text. Shaking, refocusing and a passing
- * hand are not swaps. A card sliding in or out is one, whatever is printed on that card, which is
- * how a second copy is told from the first.
+ * Cuts a stream of frames into stays without reading any text. Shaking, refocusing, glare and a
+ * passing hand are not swaps. A card sliding in or out is one, whatever is printed on that card,
+ * which is how a second copy is told from the first.
  */
 export class FrameTracker {
   private stay: Stay | null = null;
@@ -44,6 +43,9 @@ export class FrameTracker {
   private shown?: Glimpse;
   /** How it looked before it came to rest looking otherwise, as it does under a hand. */
   private uncovered?: Glimpse;
+  /** Those of `shown`, after those of an earlier view of the same copy if `shown` hides some. */
+  private known: Landmarks[] = [];
+  private sawChange = false;
   private sawDisturbance = false;
   private sawSwap = false;
   private resting?: {view: Glimpse; since: number};
@@ -53,23 +55,37 @@ export class FrameTracker {
     const isSteady = at - this.resting.since >= STEADY_MS;
     const before = this.shown ?? view;
     const change = sceneChange(before, view);
-    this.sawSwap ||= isSwap(change);
-    this.sawDisturbance ||= isDisturbance(change);
+    const fates = this.known.map(landmarks => landmarks.follow(view));
+    const hidden = this.known.find((_, index) => fates[index]!.kept < IN_FULL_VIEW);
+    // A jolt of the camera loses the landmarks too, but nothing has come into view before it.
+    this.sawChange ||= change > NEGLIGIBLE;
+    if (this.sawChange) {
+      const replaced = Math.min(...fates.map(fate => fate.replaced));
+      this.sawSwap ||= replaced > SWAPPED || isBareTable(before, view);
+      this.sawDisturbance ||= this.sawSwap || replaced > DISTURBED;
+    }
     if (this.sawDisturbance || (isSteady && looksDifferent(before, view, change))) this.stay = null;
 
     if (this.stay) {
       // Following every frame would let a second card creep in unnoticed.
-      if (isSteady || change.total <= NEGLIGIBLE) this.shown = view;
-      if (isSteady && change.total > ALIKE) this.uncovered = before;
+      if (isSteady || change <= NEGLIGIBLE) this.show(view, hidden);
+      if (isSteady && change > ALIKE) this.uncovered = before;
     } else if (isSteady) {
-      const liesElsewhere = change.total <= ALIKE && hasDrifted(before, view);
+      const liesElsewhere = change <= ALIKE && hasDrifted(before, view);
       const isBack = this.uncovered && isUnchanged(this.uncovered, view);
-      if (!isBack && (this.sawSwap || (this.sawDisturbance && liesElsewhere))) this.swaps++;
-      this.uncovered = !isBack && change.total > ALIKE ? before : undefined;
+      const isNew = !isBack && (this.sawSwap || (this.sawDisturbance && liesElsewhere));
+      if (isNew) this.swaps++;
+      this.uncovered = !isBack && change > ALIKE ? before : undefined;
       this.stay = {swaps: this.swaps};
-      this.shown = view;
+      this.show(view, isNew ? undefined : hidden);
       this.sawSwap = this.sawDisturbance = false;
     }
     return {stay: this.stay, isSteady};
+  }
+
+  private show(view: Glimpse, hidden?: Landmarks) {
+    this.shown = view;
+    this.sawChange = false;
+    this.known = hidden ? [hidden, new Landmarks(view)] : [new Landmarks(view)];
   }
 }

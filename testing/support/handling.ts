@@ -8,11 +8,17 @@ export const handPicture = (skin: string) =>
     <linearGradient id="shade"><stop stop-opacity="0"/><stop offset="1" stop-opacity="0.25"/></linearGradient>
     <defs><path id="hand" d="M20 330V150a40 40 0 0 1 80 0v150h12V60a42 42 0 0 1 84 0v240h12V90
       a42 42 0 0 1 84 0v220h12V190a38 38 0 0 1 76 0v300l-70 150v160H90V640L20 490z"/></defs>
-    <use href="#hand" fill="${skin}"/><use href="#hand" fill="url(#shade)"/></svg>`);
+    <filter id="soft"><feGaussianBlur stdDeviation="7"/></filter>
+    <use href="#hand" x="-12" y="-8" opacity="0.45" filter="url(#soft)"/>
+    <use href="#hand" fill="${skin}"/><use href="#hand" fill="url(#shade)"/>
+    <path d="M35 230h50M128 170h52M224 190h52M320 260h44M106 300l30 180M202 300v190M298 310l-30 170"
+      stroke="#000" stroke-opacity="0.3" stroke-width="14" filter="url(#soft)"/>
+    <path d="M60 145v20M154 55v25M250 85v25M342 185v15" stroke="#fff" stroke-opacity="0.4"
+      stroke-width="44" stroke-linecap="round"/></svg>`);
 
-const around = (random: Random, spread: number) => (random() * 2 - 1) * spread;
+export const around = (random: Random, spread: number) => (random() * 2 - 1) * spread;
 
-const poseOf = (picture: Buffer, random: Random): Required<Placed> => ({
+export const poseOf = (picture: Buffer, random: Random): Required<Placed> => ({
   picture,
   x: around(random, 0.03),
   y: around(random, 0.025),
@@ -20,7 +26,7 @@ const poseOf = (picture: Buffer, random: Random): Required<Placed> => ({
   degrees: around(random, 3),
 });
 
-const trembling = (pose: Required<Placed>, random: Random): Placed => ({
+export const trembling = (pose: Required<Placed>, random: Random): Placed => ({
   ...pose,
   x: pose.x + around(random, 0.004),
   y: pose.y + around(random, 0.003),
@@ -28,7 +34,7 @@ const trembling = (pose: Required<Placed>, random: Random): Placed => ({
 });
 
 /** The picture `away` of the way out of the frame, in the direction `heading` (radians). */
-const displaced = (pose: Required<Placed>, heading: number, away: number): Placed => ({
+export const displaced = (pose: Required<Placed>, heading: number, away: number): Placed => ({
   ...pose,
   x: pose.x + Math.cos(heading) * away,
   y: pose.y + Math.sin(heading) * away,
@@ -38,8 +44,12 @@ const displaced = (pose: Required<Placed>, heading: number, away: number): Place
  * Someone showing cards to the camera, `seconds` for each. A card slides in blurred from any
  * side, either on top of the last or as that one leaves, and is then held by a trembling hand.
  */
-export function showCards(pictures: Buffer[], seconds: number, random: Random): Shot[] {
-  const hand = handPicture('#d9a27e');
+export function showCards(
+  pictures: Buffer[],
+  seconds: number,
+  random: Random,
+  hand = handPicture('#d9a27e'),
+): Shot[] {
   const shots: Shot[] = [];
   let last: Required<Placed> | undefined;
   for (const picture of pictures) {
