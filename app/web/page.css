@@ -22,3 +22,11 @@ body {
   margin: 0 auto;
   overflow: clip;
 }
+
+/* A covered page keeps its layout. At zero size, its lists and headers are redone on every return. */
+@supports (content-visibility: hidden) {
+  #root [aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    content-visibility: hidden;
+  }
+}

@@ -1,4 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet} from 'react-native';
 import {AfterFirstFrame} from '../components/shared/AfterFirstFrame';
@@ -16,31 +17,38 @@ import {StatusStrip} from './StatusStrip';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-const ICONS: Record<keyof TabRoutes, GlyphName> = {
-  Collection: 'cards',
-  Decks: 'cards-variant',
-  Trades: 'swap-horizontal-bold',
-  Play: 'sword-cross',
-  Settings: 'cog',
+// A tab is redrawn only when its options or layout change, so both are made once.
+const iconOf =
+  (name: GlyphName) =>
+  ({color}: {color: string}) => <Glyph name={name} color={color} />;
+
+const ICONS: Record<keyof TabRoutes, ReturnType<typeof iconOf>> = {
+  Collection: iconOf('cards'),
+  Decks: iconOf('cards-variant'),
+  Trades: iconOf('swap-horizontal-bold'),
+  Play: iconOf('sword-cross'),
+  Settings: iconOf('cog'),
 };
+
+const tabLayout = ({children}: {children: ReactNode}) => (
+  <AfterFirstFrame>
+    <StatusStrip />
+    <DamageNotice />
+    <ProgressStrip />
+    {children}
+  </AfterFirstFrame>
+);
 
 export function HomeTabs() {
   const {t} = useTranslation();
   const palette = usePalette();
   return (
     <Tabs.Navigator
-      screenLayout={({children}) => (
-        <AfterFirstFrame>
-          <StatusStrip />
-          <DamageNotice />
-          <ProgressStrip />
-          {children}
-        </AfterFirstFrame>
-      )}
+      screenLayout={tabLayout}
       screenOptions={({route}) => ({
         title: t(`common.tabs.${route.name}`),
         tabBarAccessibilityLabel: t(`common.tabs.${route.name}`),
-        tabBarIcon: ({color}) => <Glyph name={ICONS[route.name]} color={color} />,
+        tabBarIcon: ICONS[route.name],
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,

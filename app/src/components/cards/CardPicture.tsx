@@ -23,7 +23,8 @@ interface Props {
 export function CardPicture({card, width, back, described}: Props) {
   const styles = useLook();
   const full = back ? card?.backImageUrl : card?.imageUrl;
-  const uri = width <= SMALL_UP_TO ? full?.replace('/normal/', '/small/') : full;
+  const isSmall = width <= SMALL_UP_TO;
+  const uri = isSmall ? full?.replace('/normal/', '/small/') : full;
   const name = (back ? card?.faces.at(-1) : card)?.name ?? '';
   const access = described
     ? ({accessible: true, role: 'img', 'aria-label': t('cards.picture', {name})} as const)
@@ -32,7 +33,9 @@ export function CardPicture({card, width, back, described}: Props) {
     <View
       {...access}
       style={[styles.frame, {width, height: width * PICTURE_RATIO, borderRadius: width / 20}]}>
-      <Glyph name={card ? 'cards-outline' : 'help'} size={Math.min(width / 2, 48)} />
+      {isSmall && uri ? null : (
+        <Glyph name={card ? 'cards-outline' : 'help'} size={Math.min(width / 2, 48)} />
+      )}
       {uri ? <RemotePicture key={uri} uri={uri} /> : null}
     </View>
   );

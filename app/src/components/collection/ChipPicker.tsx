@@ -27,7 +27,7 @@ export function ChipPicker<T extends string>({
   const [text, setText] = useState('');
   const wanted = foldText(text.trim());
   const offered = options
-    .filter(({value, label}) => foldText(`${label} ${value}`).includes(wanted))
+    .filter(({value, label}) => !wanted || foldText(`${label} ${value}`).includes(wanted))
     .slice(0, MOST_CHIPS);
   return (
     <Column gap={4}>

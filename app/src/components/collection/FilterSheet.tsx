@@ -3,7 +3,7 @@ import {FOIL_CHOICES, type HoldingFilter, NO_FILTER} from '@deckbuilder/core/col
 import type {Holding} from '@deckbuilder/core/collection/holdings';
 import {locationTallies} from '@deckbuilder/core/collection/locations';
 import {setProgressOf} from '@deckbuilder/core/collection/sets';
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Browsing} from '../../hooks/useBrowsing';
 import {ManaPips} from '../cards/ManaPips';
@@ -19,7 +19,9 @@ interface Props {
   onClose(): void;
 }
 
-function FilterChoices({holdings, browsing: {filter, setFilter, tally}, onClose}: Props) {
+type ChoicesProps = Pick<Props, 'holdings'> & Pick<Browsing, 'filter' | 'setFilter'>;
+
+const FilterChoices = memo(({holdings, filter, setFilter}: ChoicesProps) => {
   const {t} = useTranslation();
   const change = (part: Partial<HoldingFilter>) => setFilter({...filter, ...part});
   const sets = useMemo(
@@ -63,6 +65,15 @@ function FilterChoices({holdings, browsing: {filter, setFilter, tally}, onClose}
         chosen={filter.setCodes}
         onChange={setCodes => change({setCodes})}
       />
+    </>
+  );
+});
+
+export function FilterSheet({holdings, browsing: {filter, setFilter, tally}, onClose}: Props) {
+  const {t} = useTranslation();
+  return (
+    <Sheet title={t('collection.filters.title')} onClose={onClose}>
+      <FilterChoices holdings={holdings} filter={filter} setFilter={setFilter} />
       <Row gap={12}>
         <Button
           grow
@@ -72,15 +83,6 @@ function FilterChoices({holdings, browsing: {filter, setFilter, tally}, onClose}
         />
         <Button grow label={t('collection.filters.show', {count: tally.cards})} onPress={onClose} />
       </Row>
-    </>
-  );
-}
-
-export function FilterSheet(props: Props) {
-  const {t} = useTranslation();
-  return (
-    <Sheet title={t('collection.filters.title')} onClose={props.onClose}>
-      <FilterChoices {...props} />
     </Sheet>
   );
 }
