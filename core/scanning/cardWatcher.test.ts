@@ -115,7 +115,7 @@ test.each([1, 2, 3, 4])(
   'copies in a row all count, swapped or laid on top (run %i)',
   async seed => {
     const list = [SENTINEL, SENTINEL, STUDY, STUDY, STUDY, COLOSSUS, COLOSSUS];
-    expect((await camera().play(shown(list, seed))).cards).toEqual(list);
+    expect((await camera().play(emptyTable(1), shown(list, seed))).cards).toEqual(list);
   },
 );
 

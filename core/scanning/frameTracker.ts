@@ -1,14 +1,12 @@
 import {changeInPlace, changeOfHue, hasDrifted} from './difference';
 import type {Glimpse} from './glimpse';
-import {Landmarks} from './landmarks';
+import {type Fate, Landmarks} from './landmarks';
 import {DISTURBED, isBareTable, NEGLIGIBLE, sceneChange} from './sceneChange';
 
 const STEADY_MS = 90;
 const ALIKE = 0.12;
 /** No hand's outline replaces this share of a card's landmarks. */
 const SWAPPED = 0.43;
-/** A view that keeps this share of an earlier one's landmarks hides nothing of it. */
-const IN_FULL_VIEW = 0.9;
 
 /** One stay of something in the guide. */
 export interface Stay {
@@ -26,6 +24,9 @@ const hasMoved = (before: Glimpse, after: Glimpse) => sceneChange(before, after,
 
 const isUnchanged = (before: Glimpse, after: Glimpse) =>
   changeInPlace(before, after) <= NEGLIGIBLE && !hasDrifted(before, after);
+
+/** With fewer landmarks left, the earlier view was of something else, such as the empty table. */
+const isPartlyHidden = ({kept}: Fate) => kept >= 0.2 && kept < 0.9;
 
 /** Reading again may find a look-alike card, or text that a hand was hiding. */
 const looksDifferent = (before: Glimpse, after: Glimpse, change: number) =>
@@ -56,7 +57,7 @@ export class FrameTracker {
     const before = this.shown ?? view;
     const change = sceneChange(before, view);
     const fates = this.known.map(landmarks => landmarks.follow(view));
-    const hidden = this.known.find((_, index) => fates[index]!.kept < IN_FULL_VIEW);
+    const hidden = this.known.find((_, index) => isPartlyHidden(fates[index]!));
     // A jolt of the camera loses the landmarks too, but nothing has come into view before it.
     this.sawChange ||= change > NEGLIGIBLE;
     if (this.sawChange) {

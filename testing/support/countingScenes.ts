@@ -1,5 +1,5 @@
 import type {Random} from '@deckbuilder/core/shared/random';
-import {held, type Shot, SHOTS_A_SECOND} from './cameraClip';
+import {emptyTable, held, type Shot, SHOTS_A_SECOND} from './cameraClip';
 import {around, displaced, handPicture, poseOf, showCards, trembling} from './handling';
 
 const SKINS = ['#f1c8a8', '#d9a27e', '#c68642', '#8d5524', '#5c3a28'];
@@ -13,6 +13,8 @@ const GLARE = Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="200" h
 const PLAYMAT = Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="200" height="280">
   <filter id="art"><feTurbulence baseFrequency="0.04" numOctaves="3"/></filter>
   <rect width="200" height="280" fill="#234"/><rect width="200" height="280" filter="url(#art)"/></svg>`);
+
+const LEAD_IN = emptyTable(0.3);
 
 /** Something that happens in the guide, with one card or several copies of it. */
 export interface Scene {
@@ -30,8 +32,10 @@ function thereAndBack(steps: number, seconds: number): number[] {
   return [...rising, ...Array(Math.round(seconds * SHOTS_A_SECOND)).fill(1), ...rising.reverse()];
 }
 
-const secondCopy = (card: Buffer, random: Random) =>
-  showCards([card, card], 1, random, anyHand(random));
+const secondCopy = (card: Buffer, random: Random) => [
+  ...LEAD_IN,
+  ...showCards([card, card], 1, random, anyHand(random)),
+];
 
 function secondCopyUnheld(card: Buffer, random: Random): Shot[] {
   return secondCopy(card, random).map(shot => ({
@@ -56,7 +60,7 @@ function restingHand(card: Buffer, random: Random): Shot[] {
     brightness: 1 - shade * near,
   }));
   const still = held({pictures: [lying]}, 0.7);
-  return [...still, ...visit, ...still];
+  return [...LEAD_IN, ...still, ...visit, ...still];
 }
 
 function changingGrip(card: Buffer, random: Random): Shot[] {
@@ -64,12 +68,13 @@ function changingGrip(card: Buffer, random: Random): Shot[] {
   const grip = {...poseOf(anyHand(random), random), x: 0.3, y: 0.6, width: 0.45};
   const [across, up] = [0.3 + 0.4 * random(), 0.2 * random()];
   const rest = Array(10).fill(0);
-  return [...rest, ...thereAndBack(4, 0.6), ...rest].map(moved => ({
+  const shots = [...rest, ...thereAndBack(4, 0.6), ...rest].map(moved => ({
     pictures: [
       trembling(pose, random),
       {...grip, x: grip.x - across * moved, y: grip.y - up * moved},
     ],
   }));
+  return [...LEAD_IN, ...shots];
 }
 
 function passingGlare(card: Buffer, random: Random): Shot[] {
@@ -80,7 +85,7 @@ function passingGlare(card: Buffer, random: Random): Shot[] {
     pictures: [lying, displaced(spot, heading, 0.7 * (1 - near))],
   }));
   const still = held({pictures: [lying]}, 0.7);
-  return [...still, ...visit, ...still];
+  return [...LEAD_IN, ...still, ...visit, ...still];
 }
 
 /** The same through a phone that is held in the hand, and so wanders, twists and comes closer. */
