@@ -4,8 +4,9 @@ import {type Fate, Landmarks} from './landmarks';
 import {DISTURBED, isBareTable, NEGLIGIBLE, sceneChange} from './sceneChange';
 
 const STEADY_MS = 90;
+const NOTICEABLE = 0.1;
 const ALIKE = 0.12;
-/** No hand's outline replaces this share of a card's landmarks. */
+/** A hand's outline seldom replaces this share of a card's landmarks. */
 const SWAPPED = 0.43;
 
 /** One stay of something in the guide. */
@@ -30,7 +31,7 @@ const isPartlyHidden = ({kept}: Fate) => kept >= 0.2 && kept < 0.9;
 
 /** Reading again may find a look-alike card, or text that a hand was hiding. */
 const looksDifferent = (before: Glimpse, after: Glimpse, change: number) =>
-  change > 0.1 || changeOfHue(before, after) > 0.1;
+  change > NOTICEABLE || changeOfHue(before, after) > NOTICEABLE;
 
 /**
  * Cuts a stream of frames into stays without reading any text. Shaking, refocusing, glare and a
@@ -59,7 +60,7 @@ export class FrameTracker {
     const fates = this.known.map(landmarks => landmarks.follow(view));
     const hidden = this.known.find((_, index) => isPartlyHidden(fates[index]!));
     // A jolt of the camera loses the landmarks too, but nothing has come into view before it.
-    this.sawChange ||= change > NEGLIGIBLE;
+    this.sawChange ||= change > NOTICEABLE;
     if (this.sawChange) {
       const replaced = Math.min(...fates.map(fate => fate.replaced));
       this.sawSwap ||= replaced > SWAPPED || isBareTable(before, view);

@@ -88,6 +88,20 @@ function passingGlare(card: Buffer, random: Random): Shot[] {
   return [...LEAD_IN, ...still, ...visit, ...still];
 }
 
+/** The view jumps about, blurred, and comes to rest somewhere else. */
+function shakenPhone(card: Buffer, random: Random): Shot[] {
+  const pose = poseOf(card, random);
+  const [across, down, twist] = [around(random, 0.11), around(random, 0.08), around(random, 6)];
+  const pace = 0.5 + 0.7 * random();
+  const viewAt = (step: number) => {
+    const swing = Math.sin(pace * step);
+    const [x, y] = [pose.x + across * swing, pose.y + down * swing];
+    return {pictures: [{...pose, x, y, degrees: pose.degrees + twist * swing}]};
+  };
+  const shaking = Array.from({length: 8}, (_, step) => ({...viewAt(step + 1), blur: 3}));
+  return [...LEAD_IN, ...held(viewAt(0), 0.7), ...shaking, ...held(viewAt(9), 0.7)];
+}
+
 /** The same through a phone that is held in the hand, and so wanders, twists and comes closer. */
 const handHeld =
   (shotsOf: Scene['shotsOf']): Scene['shotsOf'] =>
@@ -143,4 +157,5 @@ export const COUNTING_SCENES: Scene[] = [
   {title: 'Passing glare, phone held', copies: 1, shotsOf: handHeld(passingGlare)},
   {title: 'A second copy on a playmat', copies: 2, shotsOf: onPlaymat(secondCopy)},
   {title: 'A resting hand on a playmat', copies: 1, shotsOf: onPlaymat(restingHand)},
+  {title: 'A shaken phone', copies: 1, shotsOf: shakenPhone},
 ].map(onAnyTable);
