@@ -6,15 +6,24 @@ const transform = {
 
 module.exports = {
   projects: [
-    {displayName: 'core', roots: ['core'], testRegex: '\\.test\\.ts$', transform},
+    {
+      displayName: 'core',
+      roots: ['core'],
+      testRegex: '\\.test\\.ts$',
+      transform,
+      transformIgnorePatterns: ['node_modules/(?!(nanoevents|@exodus)/)'],
+    },
     {
       displayName: 'app',
       roots: ['app'],
       testRegex: '\\.test\\.tsx?$',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
-      // Metro takes the source. In the CommonJS build, worklets capture all of React Native.
-      moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
+      moduleNameMapper: {
+        '^@/(.*)$': '<rootDir>/app/src/$1',
+        // Metro takes the source. In the CommonJS build, worklets capture all of React Native.
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      },
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
         '<rootDir>/testing/support/jestSetup.js',
@@ -22,7 +31,7 @@ module.exports = {
       ],
       transform,
       transformIgnorePatterns: [
-        'node_modules/(?!((jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@d11|standard-navigation|nanoid|axios|@exodus)/)',
+        'node_modules/(?!((jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@d11|standard-navigation|nanoid|nanoevents|axios|@exodus)/)',
       ],
     },
   ],

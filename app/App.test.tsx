@@ -1,13 +1,13 @@
+import {answerBatch} from '@deckbuilder/server/localCards/cardBatch';
+import {runSearch} from '@deckbuilder/server/localCards/cardSearch';
+import {CardShelf} from '@deckbuilder/server/localCards/cardShelf';
+import {SAMPLE_CARDS} from '@deckbuilder/server/localCards/sample/sampleCards';
 import {appleAuth} from '@invertase/react-native-apple-authentication';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import axios, {AxiosError} from 'axios';
 import {InferenceSession} from 'onnxruntime-react-native';
 import stored from '../testing/fixtures/device-format-1.json';
-import {answerBatch} from '../testing/scryfall/cardBatch';
-import {runSearch} from '../testing/scryfall/cardSearch';
-import {CardShelf} from '../testing/scryfall/cardShelf';
-import {SAMPLE_CARDS} from '../testing/scryfall/sample/sampleCards';
 import {App} from './App';
 import {HomeTabs} from './src/navigation/HomeTabs';
 

@@ -45,7 +45,10 @@ export default defineConfig(({mode}) => ({
   plugins: [worklets, react()],
   resolve: {
     extensions: [...SOURCE_TYPES.map(type => `.web${type}`), ...SOURCE_TYPES, '.json'],
-    alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+    alias: [
+      {find: /^react-native$/, replacement: 'react-native-web'},
+      {find: '@', replacement: join(import.meta.dirname, 'src')},
+    ],
   },
   define: {__DEV__: String(mode !== 'production'), global: 'globalThis'},
   worker: {format: 'es'},

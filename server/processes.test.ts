@@ -3,11 +3,11 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {test} from 'node:test';
-import {setTimeout as sleep} from 'node:timers/promises';
 import pg from 'pg';
 import {spawnServer} from '../testing/support/serverProcess';
 import {numberedNames, openDevice} from '../testing/support/syncDevice';
 import {createTestDatabase} from '../testing/support/testServer';
+import {until} from '../testing/support/until';
 
 const hasPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
@@ -70,7 +70,7 @@ test(
     });
     const interrupted = assert.rejects(phone.client.sync());
     const blocked = `from pg_locks where relation = 'records'::regclass and not granted`;
-    while ((await count(blocked)) === 0) await sleep(20);
+    await until(() => count(blocked));
     await doomed.stop('SIGKILL');
     await interrupted;
     await observer.query('rollback');

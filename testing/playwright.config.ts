@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 
 export default defineConfig({
@@ -5,7 +6,8 @@ export default defineConfig({
   outputDir: '../test-results',
   globalSetup: './e2e/support/build.mjs',
   forbidOnly: Boolean(process.env.CI),
-  workers: Number(process.env.E2E_WORKERS) || 1,
+  workers: Number(process.env.E2E_WORKERS) || Math.min(availableParallelism(), 6),
+  fullyParallel: true,
   reporter: 'list',
   timeout: 120_000,
   expect: {timeout: 20_000},

@@ -1,4 +1,5 @@
 import type {AxiosInstance} from 'axios';
+import {createNanoEvents} from 'nanoevents';
 import {z} from 'zod';
 import {
   type Account,
@@ -9,9 +10,8 @@ import {
   sessionSchema,
   type SignIn,
 } from '../api/account';
-import {createBackend} from '../api/backend';
+import {createBackend, failureOf} from '../api/backend';
 import {configSchema, type ServerConfig} from '../api/config';
-import {failureOf} from '../api/failure';
 
 const savedSchema = z.object({
   serverUrl: z.string().optional(),
@@ -44,7 +44,7 @@ export type Authorize = (
 /** Who is signed in on this device. It keeps enough to start without a connection. */
 export class SessionKeeper {
   state: SessionState = {deletedIds: []};
-  private readonly listeners = new Set<() => void>();
+  private readonly events = createNanoEvents<{change(): void}>();
   private client?: {token: string; backend: AxiosInstance};
 
   constructor(private readonly device: SessionDevice) {}
@@ -68,12 +68,7 @@ export class SessionKeeper {
     return backend;
   }
 
-  subscribe = (listener: () => void) => {
-    this.listeners.add(listener);
-    return () => {
-      this.listeners.delete(listener);
-    };
-  };
+  subscribe = (listener: () => void) => this.events.on('change', listener);
 
   async restore() {
     try {
@@ -146,7 +141,7 @@ export class SessionKeeper {
 
   private change(change: Partial<SessionState>) {
     this.state = {...this.state, ...change};
-    for (const listener of this.listeners) listener();
+    this.events.emit('change');
     return this.device.writeSecret(JSON.stringify(this.state));
   }
 }

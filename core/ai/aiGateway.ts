@@ -1,5 +1,5 @@
 import type {AxiosInstance} from 'axios';
-import {failureOf} from '../api/failure';
+import {failureOf} from '../api/backend';
 import {usageSchema} from './allowance';
 import {type AiJob, type JobReply, jobReplySchema} from './job';
 import type {AiRequest} from './request';

@@ -1,9 +1,9 @@
-import {sampleCard} from '../../testing/scryfall/sample/sampleCards';
+import {sampleCard} from '@deckbuilder/server/localCards/sample/sampleCards';
 import {MemoryDisk} from '../../testing/support/memoryDisk';
 import {refOf} from '../cards/cardRef';
 import {addToDeck, appointCommander, startDeck, swapInDeck} from '../decks/edits';
 import {DeckHistory} from '../decks/history';
-import {LocalStore} from '../store/localStore';
+import {openRecords} from '../records/tables';
 import {
   acceptRecommendation,
   deckListOf,
@@ -24,7 +24,7 @@ const swaps = [{add: refOf(volley), cut: refOf(trinket), reason: 'Faster.'}];
 const done = {...queued, status: 'done', result: {engine: 'builtIn', cards: [], swaps, notes: []}};
 
 async function withPendingSwap() {
-  const store = await LocalStore.open(new MemoryDisk());
+  const store = await openRecords(new MemoryDisk());
   const {result: deckId} = await store.transact(tx => {
     const deck = startDeck(tx, {name: 'Deck'}, [
       {card: orrin, qty: 1, section: 'commander'},

@@ -1,11 +1,11 @@
 import type {Card, Currency} from '../cards/card';
 import {cardFor} from '../cards/cardCache';
 import type {CardRef} from '../cards/cardRef';
-import {deckIdentity, fitsIdentity} from '../decks/commanders';
-import {type Deck, linesOf} from '../decks/deck';
+import {deckIdentity, fitsIdentity} from '../deckRules/commanders';
+import {type Deck, linesOf} from '../deckRules/deck';
+import {copyLimit} from '../deckRules/warnings';
 import {requireDeck, swapInDeck} from '../decks/edits';
 import {copiesInDeck, deckPriceOf} from '../decks/ownership';
-import {copyLimit} from '../decks/warnings';
 import {Refusal} from '../shared/refusal';
 import type {StoreReader, Transaction} from '../store/transaction';
 import {type AiJob, isUnfinished, type JobReply} from './job';

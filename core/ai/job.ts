@@ -1,10 +1,11 @@
 import {z} from 'zod';
 import {CURRENCIES} from '../cards/card';
 import {cardRefSchema} from '../cards/cardRef';
-import {deckCardSchema} from '../decks/deck';
+import {deckCardSchema} from '../deckRules/deck';
 import {idSchema, instantSchema, recordSchema} from '../shared/record';
-import {MAX_REASON_LENGTH} from './recommendation';
 import {aiRequestSchema} from './request';
+
+export const MAX_REASON_LENGTH = 1_000;
 
 /** What the user must be told about an answer. The app has a sentence for each code. */
 const noteSchema = z.discriminatedUnion('code', [
@@ -59,3 +60,20 @@ export const aiJobSchema = recordSchema.extend({
 export type AiJob = z.infer<typeof aiJobSchema>;
 
 export const isUnfinished = ({status}: JobReply) => status === 'queued' || status === 'running';
+
+export const recommendationSchema = recordSchema.extend({
+  aiJobId: idSchema,
+  deckId: idSchema,
+  add: cardRefSchema.nullable(),
+  cut: cardRefSchema.nullable(),
+  reason: z.string().max(MAX_REASON_LENGTH),
+  state: z.enum(['pending', 'accepted', 'rejected']),
+});
+export type Recommendation = z.infer<typeof recommendationSchema>;
+
+declare module '../store/tables' {
+  interface SyncedTables {
+    aiJobs: AiJob;
+    recommendations: Recommendation;
+  }
+}

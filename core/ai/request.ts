@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {CURRENCIES, type Currency} from '../cards/card';
 import {toCents} from '../cards/money';
-import {MAX_DECK_COPIES, MAX_DECK_ROWS, MAX_THEME_LENGTH} from '../decks/deck';
+import {MAX_DECK_COPIES, MAX_DECK_ROWS, MAX_THEME_LENGTH} from '../deckRules/deck';
 import {idSchema} from '../shared/record';
 
 export const PACKAGE_SIZE = {min: 5, max: 30};

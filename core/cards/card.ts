@@ -1,3 +1,6 @@
+import {z} from 'zod';
+import {instantSchema} from '../shared/record';
+
 export const COLORS = ['W', 'U', 'B', 'R', 'G'] as const;
 export type Color = (typeof COLORS)[number];
 
@@ -7,56 +10,60 @@ export type Finish = (typeof FINISHES)[number];
 export const CURRENCIES = ['usd', 'eur'] as const;
 export type Currency = (typeof CURRENCIES)[number];
 
-export type Legality = 'legal' | 'banned' | 'notLegal' | 'unknown';
+const text = z.string();
+const colors = z.array(z.enum(COLORS));
 
-export interface CardFace {
-  name: string;
-  manaCost: string;
-  typeLine: string;
-  oracleText: string;
-  power?: string;
-  toughness?: string;
-}
+const faceSchema = z.object({
+  name: text,
+  manaCost: text,
+  typeLine: text,
+  oracleText: text,
+  power: text.optional(),
+  toughness: text.optional(),
+});
+export type CardFace = z.infer<typeof faceSchema>;
+
+export const cardSchema = z.object({
+  scryfallId: text.min(1),
+  oracleId: text,
+  /** The full name, `A // B` for a card with several faces. */
+  name: text,
+  /** Flavour and localised titles, which are what the card shows in print. */
+  otherNames: z.array(text).optional(),
+  /** Lower case. */
+  setCode: text,
+  setName: text,
+  collectorNumber: text,
+  releasedAt: text,
+  rarity: text,
+  language: text,
+  layout: text,
+  manaValue: z.number(),
+  colors,
+  colorIdentity: colors,
+  keywords: z.array(text),
+  /** Front first. A card with one face has one item. */
+  faces: z.tuple([faceSchema], faceSchema),
+  imageUrl: text.optional(),
+  backImageUrl: text.optional(),
+  /** Whole cents. An absent price is "no price". */
+  prices: z.record(z.enum(CURRENCIES), z.partialRecord(z.enum(FINISHES), z.number().int())),
+  /** Empty when Scryfall does not say. */
+  finishes: z.array(z.enum(FINISHES)),
+  legality: z.enum(['legal', 'banned', 'notLegal', 'unknown']),
+  gameChanger: z.boolean(),
+  isUniversesBeyond: z.boolean(),
+  digital: z.boolean(),
+  /** Absent when Scryfall does not say. */
+  onArena: z.boolean().optional(),
+  /** Popularity in Commander; 1 is the most played card. */
+  edhrecRank: z.number().optional(),
+  fetchedAt: instantSchema,
+});
 
 /** One printing. Immutable: a refresh replaces the object, so results may be cached against it. */
-export interface Card {
-  scryfallId: string;
-  oracleId: string;
-  /** The full name, `A // B` for a card with several faces. */
-  name: string;
-  /** Flavour and localised titles, which are what the card shows in print. */
-  otherNames?: string[];
-  /** Lower case. */
-  setCode: string;
-  setName: string;
-  collectorNumber: string;
-  releasedAt: string;
-  rarity: string;
-  language: string;
-  layout: string;
-  manaValue: number;
-  colors: Color[];
-  colorIdentity: Color[];
-  keywords: string[];
-  /** Front first. A card with one face has one item. */
-  faces: [CardFace, ...CardFace[]];
-  imageUrl?: string;
-  backImageUrl?: string;
-  /** Whole cents. An absent price is "no price". */
-  prices: Record<Currency, Partial<Record<Finish, number>>>;
-  /** Empty when Scryfall does not say. */
-  finishes: Finish[];
-  legality: Legality;
-  gameChanger: boolean;
-  isUniversesBeyond: boolean;
-  digital: boolean;
-  /** Absent when Scryfall does not say. */
-  onArena?: boolean;
-  /** Popularity in Commander; 1 is the most played card. */
-  edhrecRank?: number;
-  /** Milliseconds since 1970. */
-  fetchedAt: number;
-}
+export type Card = z.infer<typeof cardSchema>;
+export type Legality = Card['legality'];
 
 export const typeLineOf = (card: Card) => card.faces.map(face => face.typeLine).join(' // ');
 

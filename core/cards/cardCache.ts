@@ -16,3 +16,9 @@ const FRESH_FOR_MS = 24 * 60 * 60 * 1000;
 
 export const isFresh = ({fetchedAt}: {fetchedAt: number}, now = Date.now()) =>
   Math.abs(now - fetchedAt) < FRESH_FOR_MS;
+
+declare module '../store/tables' {
+  interface LocalTables {
+    cards: Card;
+  }
+}

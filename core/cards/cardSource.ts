@@ -63,3 +63,12 @@ export interface IdChange {
   oldId: string;
   newId?: string;
 }
+
+/** Everything that the app asks about cards, whoever answers. */
+export interface CardService extends CardSource, CardFinder {
+  migrations(options?: LookupOptions): Promise<IdChange[]>;
+  /** While a rate limit holds every request, the time at which they will go on. */
+  pausedUntil(): number | null;
+  /** Calls `listener` when a pause begins or ends, until the returned function is called. */
+  onPause(listener: () => void): () => void;
+}

@@ -1,4 +1,4 @@
-import {sampleCard, sampleRaw} from '../../testing/scryfall/sample/sampleCards';
+import {sampleCard, sampleRaw} from '@deckbuilder/server/localCards/sample/sampleCards';
 
 test('a reversible card takes its oracle id and mana value from its first face', () => {
   expect(sampleRaw('Quillon, Mirror Duelist', 'far')).not.toHaveProperty('oracle_id');

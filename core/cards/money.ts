@@ -1,3 +1,4 @@
+import {defineSlot} from '../store/tables';
 import type {Card, Currency, Finish} from './card';
 
 /** Scryfall's decimal strings as whole cents. */
@@ -14,3 +15,5 @@ export function nearestFinish(card: Card, wanted: Finish): Finish {
   const otherFoil = wanted !== 'plain' && card.finishes.find(finish => finish !== 'plain');
   return otherFoil || first;
 }
+
+export const currencySlot = defineSlot<Currency>('currency', 'usd');

@@ -1,4 +1,5 @@
 import {CanceledError} from 'axios';
+import {createNanoEvents} from 'nanoevents';
 import {Refusal} from '../shared/refusal';
 import type {LookupOptions} from './cardSource';
 
@@ -45,12 +46,11 @@ export class RequestQueue {
   pausedUntil: number | null = null;
   private readonly jobs = new Map<string, Job>();
   private readonly holds = {slow: 0, fast: 0, quiet: 0};
-  private readonly listeners = new Set<() => void>();
+  private readonly events = createNanoEvents<{change(): void}>();
 
   /** Calls `listener` when a pause begins or ends. */
   onPause(listener: () => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.events.on('change', listener);
   }
 
   /** Callers that give the same `key` share one request, which is dropped if they all abort. */
@@ -144,6 +144,6 @@ export class RequestQueue {
 
   private setPausedUntil(time: number | null) {
     this.pausedUntil = time;
-    for (const listener of this.listeners) listener();
+    this.events.emit('change');
   }
 }

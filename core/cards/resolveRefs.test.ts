@@ -1,4 +1,5 @@
-import {makeCard, uuidFor} from '../../testing/support/makeCard';
+import {uuidFor} from '@deckbuilder/server/localCards/sample/design';
+import {makeCard} from '../../testing/support/makeCard';
 import {CardCatalog} from './cardCatalog';
 import type {CardQuery} from './cardQuery';
 import {resolveRefs} from './resolveRefs';

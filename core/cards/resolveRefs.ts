@@ -1,4 +1,5 @@
-import {ensure, inChunks} from '../shared/collections';
+import {chunk} from 'es-toolkit/array';
+import {ensure} from '../shared/collections';
 import {Pacer, stopIfCancelled} from '../shared/pace';
 import {CARDS_PER_BATCH} from './batchLookup';
 import type {Card} from './card';
@@ -115,7 +116,7 @@ class Resolver {
       this.options.onProgress?.(this.asked, total);
       await this.pacer.rest();
     };
-    for (const batch of inChunks(questions.filter(isIdentifier), CARDS_PER_BATCH)) {
+    for (const batch of chunk(questions.filter(isIdentifier), CARDS_PER_BATCH)) {
       const cards = await this.source.lookUp(batch, this.lookup);
       await record(
         batch,

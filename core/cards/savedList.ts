@@ -1,4 +1,4 @@
-import {inChunks} from '../shared/collections';
+import {chunk} from 'es-toolkit/array';
 import type {KeyValue} from '../store/keyValue';
 import {isFresh} from './cardCache';
 import type {LookupOptions} from './cardSource';
@@ -47,7 +47,7 @@ export class SavedList<T> {
   private write({fetchedAt, items}: Saved<T>) {
     const itemsPerPart = Math.ceil((items.length * PART_LENGTH) / JSON.stringify(items).length);
     const parts = Object.fromEntries(
-      inChunks(items, itemsPerPart).map((part, at) => [`${this.key}/${at}`, JSON.stringify(part)]),
+      chunk(items, itemsPerPart).map((part, at) => [`${this.key}/${at}`, JSON.stringify(part)]),
     );
     const head = JSON.stringify({fetchedAt, partKeys: Object.keys(parts)});
     return this.disk.setMany({...parts, [this.key]: head});

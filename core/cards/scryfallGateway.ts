@@ -1,5 +1,5 @@
+import {chunk} from 'es-toolkit/array';
 import {LRUCache} from 'lru-cache';
-import {inChunks} from '../shared/collections';
 import {Refusal} from '../shared/refusal';
 import type {KeyValue} from '../store/keyValue';
 import {
@@ -15,11 +15,10 @@ import {CardCatalog} from './cardCatalog';
 import {SCRYFALL_ID} from './cardQuery';
 import type {
   BatchOptions,
-  CardFinder,
   CardIdentifier,
   CardPage,
+  CardService,
   CardSet,
-  CardSource,
   FuzzyAnswer,
   IdChange,
   LookupOptions,
@@ -54,7 +53,7 @@ const tierOf = ({path}: ScryfallRequest) => (SLOW_PATHS.includes(path) ? 'slow' 
 const cardOf = (reply: RawCard | Miss) => ('id' in reply ? fromScryfall(reply, Date.now()) : null);
 
 /** Scryfall's API. Failures are refusals: `offline`, `rateLimited`, `badSearch` or `cardService`. */
-export class ScryfallGateway implements CardSource, CardFinder {
+export class ScryfallGateway implements CardService {
   private readonly queue = new RequestQueue();
   private readonly http: ScryfallHttp;
   private readonly savedNames: SavedList<string>;
@@ -133,7 +132,7 @@ export class ScryfallGateway implements CardSource, CardFinder {
       else if (batchIdentifier(identifier)) batched.push(identifier);
       else answers.set(key, await this.alone(identifier, options));
     }
-    for (const batch of inChunks(batched, CARDS_PER_BATCH)) {
+    for (const batch of chunk(batched, CARDS_PER_BATCH)) {
       onProgress?.(answers.size, distinct.size);
       const cards = await this.batch(batch, options);
       batch

@@ -3,7 +3,7 @@ import {makeCard} from '../../testing/support/makeCard';
 import {MemoryDisk} from '../../testing/support/memoryDisk';
 import {refOf} from '../cards/cardRef';
 import {nearestFinish, toCents} from '../cards/money';
-import {LocalStore} from '../store/localStore';
+import {openRecords} from '../records/tables';
 import {addCopies, changeStack, editStack, removeStack, splitStack} from './edits';
 import {filterHoldings, NO_FILTER} from './filter';
 import {holdingsOf, tallyOf} from './holdings';
@@ -25,7 +25,7 @@ const trinket = makeCard('Trinket', {collector_number: '2'});
 
 async function collectionOf(...additions) {
   const disk = new MemoryDisk();
-  const store = await LocalStore.open(disk);
+  const store = await openRecords(disk);
   const stacks = new StackIndex(store);
   for (const copies of additions)
     await store.transact(tx => addCopies(tx, [{quantity: 1, ...copies}]));
@@ -100,7 +100,7 @@ describe('stacks', () => {
           });
         }
         expect(tallyOf(holdings()).cards).toBe(expected);
-        expect(new Set(new StackIndex(await LocalStore.open(disk)).all())).toEqual(
+        expect(new Set(new StackIndex(await openRecords(disk)).all())).toEqual(
           new Set(stacks.all()),
         );
       }),

@@ -46,3 +46,9 @@ export const DEFAULT_TRAITS = {
   location: '',
   notes: '',
 } satisfies Partial<Traits>;
+
+declare module '../store/tables' {
+  interface SyncedTables {
+    entries: CollectionEntry;
+  }
+}

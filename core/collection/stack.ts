@@ -1,5 +1,5 @@
+import {sumBy} from 'es-toolkit/math';
 import {refKey} from '../cards/cardRef';
-import {sumOf} from '../shared/collections';
 import type {LocalStore} from '../store/localStore';
 import type {CollectionEntry, Traits} from './entry';
 
@@ -20,7 +20,7 @@ function stackOf(entries: CollectionEntry[]): Stack | undefined {
   entries.sort((a, b) => a.addedAt - b.addedAt || (a.id < b.id ? -1 : 1));
   const [oldest] = entries;
   if (!oldest) return undefined;
-  const quantity = sumOf(entries, entry => entry.quantity);
+  const quantity = sumBy(entries, entry => entry.quantity);
   return {...oldest, quantity, addedAt: entries.at(-1)?.addedAt ?? 0, entries};
 }
 

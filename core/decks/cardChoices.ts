@@ -1,11 +1,11 @@
 import {type Card, type Color, isExtra, oracleTextOf, typeLineOf} from '../cards/card';
 import {cardFor} from '../cards/cardCache';
 import {foldText} from '../cards/names';
+import {perCard} from '../cards/perCard';
 import type {Stack} from '../collection/stack';
-import {perCard} from '../scoring/perCard';
+import {canLead, canPair, fitsIdentity, partnerTerms} from '../deckRules/commanders';
 import {ensure} from '../shared/collections';
 import type {StoreReader} from '../store/transaction';
-import {canLead, canPair, fitsIdentity, partnerTerms} from './commanders';
 import {ownedByName} from './ownership';
 
 /** Which cards to offer, said both as Scryfall search terms and as a test of a card at hand. */

@@ -1,9 +1,9 @@
 import {makeLegend} from '../../testing/support/deckLines';
 import {makeCard} from '../../testing/support/makeCard';
 import {MemoryDisk} from '../../testing/support/memoryDisk';
-import {LocalStore} from '../store/localStore';
+import {deckSchema} from '../deckRules/deck';
+import {openRecords} from '../records/tables';
 import {undoChanges} from '../store/undo';
-import {deckSchema} from './deck';
 import {
   addToDeck,
   appointCommander,
@@ -25,7 +25,7 @@ const one = (card, section = 'main', qty = 1) => ({card, qty, section});
 
 async function open(...additions) {
   const disk = new MemoryDisk();
-  const store = await LocalStore.open(disk);
+  const store = await openRecords(disk);
   const {result} = await store.transact(tx => startDeck(tx, {name: 'Deck'}, additions));
   const deck = () => store.get('decks', result.id);
   return {
@@ -40,7 +40,7 @@ async function open(...additions) {
 test('an edit is on disk with its card, in a record that sync accepts', async () => {
   const {disk, deck, edit} = await open();
   await edit(addToDeck, [one(ring), one(ring), one(ring, 'maybe')]);
-  const reopened = await LocalStore.open(disk);
+  const reopened = await openRecords(disk);
   expect(deckSchema.parse(reopened.get('decks', deck().id)).cards).toMatchObject([
     {name: 'Sol Ring', qty: 2, section: 'main'},
     {name: 'Sol Ring', qty: 1, section: 'maybe'},

@@ -2,12 +2,7 @@ import type {Card} from '../cards/card';
 import {cardFor, keepCard} from '../cards/cardCache';
 import {type CardRef, refKey, refOf} from '../cards/cardRef';
 import {frontName, nameKey} from '../cards/names';
-import {ratingsOf} from '../scoring/ratings/storedRatings';
-import {scoreDeck} from '../scoring/scoreDeck';
-import {newId} from '../shared/record';
-import {Refusal} from '../shared/refusal';
-import type {StoreReader, Transaction} from '../store/transaction';
-import {canPair} from './commanders';
+import {canPair} from '../deckRules/commanders';
 import {
   type Deck,
   type DeckCard,
@@ -18,7 +13,12 @@ import {
   MAX_DECK_ROWS,
   MAX_THEME_LENGTH,
   type Section,
-} from './deck';
+} from '../deckRules/deck';
+import {ratingsOf} from '../scoring/ratings/storedRatings';
+import {scoreDeck} from '../scoring/scoreDeck';
+import {newId} from '../shared/record';
+import {Refusal} from '../shared/refusal';
+import type {StoreReader, Transaction} from '../store/transaction';
 
 export interface DeckAddition {
   /** A bare reference adds a row whose card is looked up later. */
@@ -205,3 +205,5 @@ export function appointCommander(tx: Transaction, deckId: string, card: Card, sl
     ];
   });
 }
+
+export const deleteDeck = (tx: Transaction, deckId: string) => tx.remove('decks', deckId);

@@ -1,6 +1,6 @@
+import type {Deck} from '../deckRules/deck';
 import type {Changes, LocalStore} from '../store/localStore';
 import {outboxId, type Tables} from '../store/tables';
-import type {Deck} from './deck';
 import {putDeck, requireDeck, rowKey} from './edits';
 
 const MAX_STEPS = 100;

@@ -1,8 +1,8 @@
+import {sumBy} from 'es-toolkit/math';
 import {isLand} from '../cards/card';
+import type {DeckLine} from '../deckRules/deck';
+import {hasLandBack} from '../deckRules/manaSources';
 import {hasRole} from '../scoring/roles';
-import {sumOf} from '../shared/collections';
-import type {DeckLine} from './deck';
-import {hasLandBack} from './manaSources';
 
 const CHEAP = 2;
 /** Fewer spells than this say too little about the deck's costs. */
@@ -19,12 +19,12 @@ export function landAdviceOf(
   lines: readonly DeckLine[],
   averageManaValue: number | null,
 ): LandAdvice {
-  const lands = sumOf(lines, line => (isLand(line.card) ? line.qty : 0));
+  const lands = sumBy(lines, line => (isLand(line.card) ? line.qty : 0));
   const spells = lines.filter(line => !isLand(line.card));
-  if (averageManaValue === null || sumOf(spells, line => line.qty) < ENOUGH_SPELLS) {
+  if (averageManaValue === null || sumBy(spells, line => line.qty) < ENOUGH_SPELLS) {
     return {lands, suggested: null};
   }
-  const relief = sumOf(spells, ({card, qty}) => {
+  const relief = sumBy(spells, ({card, qty}) => {
     if (hasLandBack(card)) return 0.5 * qty;
     const isHelp = card.manaValue <= CHEAP && (hasRole(card, 'ramp') || hasRole(card, 'draw'));
     return isHelp ? 0.28 * qty : 0;

@@ -2,7 +2,7 @@ import {makeCard} from '../../testing/support/makeCard';
 import {MemoryDisk} from '../../testing/support/memoryDisk';
 import {addCopies} from '../collection/edits';
 import {StackIndex} from '../collection/stack';
-import {LocalStore} from '../store/localStore';
+import {openRecords} from '../records/tables';
 import {startDeck} from './edits';
 import {billOf, holdingFinder, missingFrom} from './ownership';
 import {surveyDeck} from './survey';
@@ -13,7 +13,7 @@ const foilOnly = makeCard('Shiny', {finishes: ['foil'], prices: {usd_foil: '9.00
 const unpriced = makeCard('Plain', {prices: {usd_foil: '20.00'}});
 
 async function open(copies, ...lists) {
-  const store = await LocalStore.open(new MemoryDisk());
+  const store = await openRecords(new MemoryDisk());
   const {result: decks} = await store.transact(tx => {
     addCopies(tx, copies);
     return lists.map(list =>

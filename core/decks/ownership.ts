@@ -1,9 +1,10 @@
+import {sumBy} from 'es-toolkit/math';
 import type {Card, Currency} from '../cards/card';
 import {nearestFinish, priceOf} from '../cards/money';
 import {frontName} from '../cards/names';
 import type {Stack} from '../collection/stack';
-import {ensure, groupBy, sumOf} from '../shared/collections';
-import type {Deck, DeckItem} from './deck';
+import type {Deck, DeckItem} from '../deckRules/deck';
+import {ensure, groupBy} from '../shared/collections';
 
 export interface Holding {
   /** Copies in the collection, in any printing. Proxies do not count. */
@@ -44,7 +45,7 @@ const copiesOf = (deck: Deck) => ensure(copiesByName, deck, () => countCopies(de
 export const copiesInDeck = (deck: Deck, card: {name: string}) =>
   copiesOf(deck).get(frontName(card.name)) ?? 0;
 
-const quantityOf = (stacks: readonly Stack[]) => sumOf(stacks, stack => stack.quantity);
+const quantityOf = (stacks: readonly Stack[]) => sumBy(stacks, stack => stack.quantity);
 
 function holdingOf(name: string, stacks: readonly Stack[], decks: readonly Deck[]): Holding {
   const held = ownedByName(stacks).get(name);
@@ -54,7 +55,7 @@ function holdingOf(name: string, stacks: readonly Stack[], decks: readonly Deck[
     ([location, stored]) => ({location, quantity: quantityOf(stored)}),
   ).sort((a, b) => b.quantity - a.quantity);
   const otherDecks = decks.filter(deck => copiesOf(deck).has(name));
-  const free = quantityOf(held) - sumOf(otherDecks, deck => copiesOf(deck).get(name) ?? 0);
+  const free = quantityOf(held) - sumBy(otherDecks, deck => copiesOf(deck).get(name) ?? 0);
   return {owned: quantityOf(held), places, free: Math.max(free, 0), otherDecks};
 }
 

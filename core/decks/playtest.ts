@@ -1,9 +1,10 @@
 import {type Card, hasType, isLand} from '../cards/card';
 import {type CardRef, refOf} from '../cards/cardRef';
+import {type Deck, OPENING_HAND, sizeOf} from '../deckRules/deck';
 import {type Random, shuffled} from '../shared/random';
 import {Refusal} from '../shared/refusal';
 import {defineSlot} from '../store/tables';
-import {type Deck, OPENING_HAND, sizeOf} from './deck';
+import type {Transaction} from '../store/transaction';
 
 const MAX_PIECES = 1_000;
 
@@ -128,3 +129,11 @@ export const toggleTapped = (test: Playtest, id: number): Playtest => ({
   ...test,
   pieces: test.pieces.map(piece => (piece.id === id ? {...piece, tapped: !piece.tapped} : piece)),
 });
+
+export const dealPlaytest = (tx: Transaction, deck: Deck, random: Random) =>
+  tx.write(playtestSlot, newHand(deck, random));
+
+export function movePlaytest(tx: Transaction, move: (test: Playtest) => Playtest) {
+  const test = tx.read(playtestSlot);
+  if (test) tx.write(playtestSlot, move(test));
+}

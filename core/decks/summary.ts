@@ -1,7 +1,7 @@
 import type {Currency} from '../cards/card';
 import {cardFor} from '../cards/cardCache';
+import {type Deck, sizeOf} from '../deckRules/deck';
 import type {StoreReader} from '../store/transaction';
-import {type Deck, sizeOf} from './deck';
 import {billOf} from './ownership';
 
 /** What a list of decks shows beside the scores that each deck already stores. */

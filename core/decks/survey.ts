@@ -1,15 +1,15 @@
 import {cardFor} from '../cards/cardCache';
+import {pieOf} from '../deckRules/colorPie';
+import {deckIdentity, fitsIdentity} from '../deckRules/commanders';
+import {curveOf} from '../deckRules/curve';
+import {type Deck, type DeckItem, linesOf, sizeOf} from '../deckRules/deck';
+import {balanceOf} from '../deckRules/manaBalance';
+import {typeGroupsOf} from '../deckRules/typeGroups';
+import {warningsOf} from '../deckRules/warnings';
 import {ratingsOf} from '../scoring/ratings/storedRatings';
 import {scoreDeck} from '../scoring/scoreDeck';
 import type {StoreReader} from '../store/transaction';
-import {pieOf} from './colorPie';
-import {deckIdentity, fitsIdentity} from './commanders';
-import {curveOf} from './curve';
-import {type Deck, type DeckItem, linesOf, sizeOf} from './deck';
 import {landAdviceOf} from './landCount';
-import {balanceOf} from './manaBalance';
-import {typeGroupsOf} from './typeGroups';
-import {warningsOf} from './warnings';
 
 /** Everything that the editor shows about a deck's cards, worked out afresh after each edit. */
 export function surveyDeck(reader: StoreReader, deck: Deck) {

@@ -1,13 +1,18 @@
 import {z} from 'zod';
-import type {Card} from '../cards/card';
+import {type Card, cardSchema} from '../cards/card';
 import {keepCard} from '../cards/cardCache';
 import {Pacer} from '../shared/pace';
 import {instantSchema} from '../shared/record';
 import {Refusal} from '../shared/refusal';
 import type {LocalStore} from '../store/localStore';
-import {isSynced, SYNCED_SCHEMAS, type SyncedTable, type Tables} from '../store/tables';
+import {
+  isSynced,
+  type SyncedTable,
+  syncedTablesOf,
+  type Tables,
+  type TableSet,
+} from '../store/tables';
 import type {StoreReader, Transaction} from '../store/transaction';
-import {cardSchema} from './cardSchema';
 
 const VERSION = 1;
 export const BACKUP_START = '{"backup":';
@@ -28,7 +33,7 @@ export interface Backup {
 
 /** JSON Lines: a header, then `[table, row]` for every record and for the card data beside them. */
 export async function writeBackup(store: LocalStore, createdAt: number): Promise<string> {
-  const tables = [...Object.keys(SYNCED_SCHEMAS).filter(isSynced), 'cards' as const];
+  const tables = [...syncedTablesOf(store.tables), 'cards' as const];
   const rows = tables.flatMap(table => Array.from(store.all(table).values(), row => [table, row]));
   const lines = await new Pacer().map(rows, row => JSON.stringify(row));
   const header = JSON.stringify({backup: VERSION, createdAt, lines: lines.length});
@@ -47,7 +52,11 @@ function checked<T>(line: number, read: () => T): T {
 const fromNewerApp = () => new Refusal('newerBackup', 'The backup is from a newer version.');
 
 /** Checks every line, so that a damaged or cut-off backup is refused whole. */
-export async function readBackup(text: string, signal?: AbortSignal): Promise<Backup> {
+export async function readBackup(
+  tables: TableSet,
+  text: string,
+  signal?: AbortSignal,
+): Promise<Backup> {
   const [first = '', ...rest] = text.trim().split('\n');
   if (!first.startsWith(BACKUP_START)) throw new Refusal('notBackup', 'This is not a backup.');
   const header = checked(1, () => headerSchema.parse(JSON.parse(first)));
@@ -59,8 +68,8 @@ export async function readBackup(text: string, signal?: AbortSignal): Promise<Ba
     if (!content.trim()) return;
     const [table, row] = checked(line, () => lineSchema.parse(JSON.parse(content)));
     if (table === 'cards') backup.cards.push(checked(line, () => cardSchema.parse(row)));
-    else if (!isSynced(table)) throw fromNewerApp();
-    else backup.records.push({table, row: checked(line, () => SYNCED_SCHEMAS[table].parse(row))});
+    else if (!isSynced(tables, table)) throw fromNewerApp();
+    else backup.records.push({table, row: checked(line, () => tables.synced[table].parse(row))});
   });
   if (backup.records.length + backup.cards.length < header.lines) {
     throw new Refusal('shortBackup', 'The end of the backup is missing.');

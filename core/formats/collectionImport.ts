@@ -1,6 +1,6 @@
+import {sumBy} from 'es-toolkit/math';
 import {addCopies, type Copies} from '../collection/edits';
 import type {CollectionEntry} from '../collection/entry';
-import {sumOf} from '../shared/collections';
 import type {LocalStore} from '../store/localStore';
 import {defineSlot} from '../store/tables';
 import type {Transaction} from '../store/transaction';
@@ -59,7 +59,7 @@ export function standingImports(store: LocalStore): StandingImport[] {
   for (const entry of store.all('entries').values()) added.get(entry.addedAt)?.push(entry);
   return past.flatMap(item => {
     const entries = added.get(item.at) ?? [];
-    const cards = sumOf(entries, entry => entry.quantity);
+    const cards = sumBy(entries, entry => entry.quantity);
     return cards > 0 ? [{...item, entries, cards}] : [];
   });
 }

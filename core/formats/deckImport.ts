@@ -1,5 +1,5 @@
 import type {Card} from '../cards/card';
-import {canLead} from '../decks/commanders';
+import {canLead} from '../deckRules/commanders';
 import type {DeckAddition} from '../decks/edits';
 import {cardOrRef, type PlannedRow} from './importPlan';
 

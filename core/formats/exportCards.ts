@@ -1,5 +1,5 @@
 import {foldText} from '../cards/names';
-import type {Deck} from '../decks/deck';
+import type {Deck} from '../deckRules/deck';
 import {
   type CardLookup,
   type OwnedRow,

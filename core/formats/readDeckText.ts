@@ -1,5 +1,5 @@
-import {COMMANDER_DECK_CARDS} from '../decks/deck';
-import {sumOf} from '../shared/collections';
+import {sumBy} from 'es-toolkit/math';
+import {COMMANDER_DECK_CARDS} from '../deckRules/deck';
 import type {Pacer} from '../shared/pace';
 import {readDeckLine} from './deckLine';
 import {admitRow} from './limits';
@@ -14,7 +14,7 @@ const TYPE_HEADING =
 const MAX_SIDEBOARD = 15;
 const MAIN_DECK_SIZES = [60, 80, COMMANDER_DECK_CARDS];
 
-const cardsIn = (rows: ImportRow[]) => sumOf(rows, row => row.quantity);
+const cardsIn = (rows: ImportRow[]) => sumBy(rows, row => row.quantity);
 
 /** Null for a heading that only groups cards, and undefined for a line that is no heading. */
 function headingOf(text: string): ListSection | null | undefined {

@@ -10,8 +10,7 @@ import {addCopies} from '../collection/edits';
 import {CONDITIONS} from '../collection/entry';
 import {StackIndex, stackKey} from '../collection/stack';
 import {startDeck} from '../decks/edits';
-import {LocalStore} from '../store/localStore';
-import {SYNCED_SCHEMAS} from '../store/tables';
+import {openRecords, TABLES} from '../records/tables';
 import {readBackup, restoreBackup, writeBackup} from './backup';
 import {importToCollection, standingImports, takeBackImport} from './collectionImport';
 import {deckAdditions, marksCommander, possibleCommanders} from './deckImport';
@@ -59,7 +58,7 @@ const unresolved = {
 };
 
 let time = 1000;
-const openStore = (disk = new MemoryDisk()) => LocalStore.open(disk, () => time++);
+const openStore = (disk = new MemoryDisk()) => openRecords(disk, () => time++);
 const stacksIn = store => new StackIndex(store).all();
 const contents = store =>
   stacksIn(store)
@@ -254,12 +253,12 @@ describe('a deck', () => {
 
 describe('a backup', () => {
   const restore = async (store, text) => {
-    const backup = await readBackup(text);
+    const backup = await readBackup(TABLES, text);
     await store.transact(tx => restoreBackup(tx, backup));
     return store;
   };
   const records = store =>
-    Object.keys(SYNCED_SCHEMAS).map(table =>
+    Object.keys(TABLES.synced).map(table =>
       store.list(table).map(({updatedAt: _, ...rest}) => rest),
     );
 
@@ -297,6 +296,6 @@ describe('a backup', () => {
     ['newerBackup', text => text.replace('"entries"', '"holograms"')],
   ])('is refused whole with %s', async (code, spoil) => {
     const text = await writeBackup(await holding([{card: opt, quantity: 1}]), 5);
-    await expect(readBackup(spoil(text))).rejects.toMatchObject({code});
+    await expect(readBackup(TABLES, spoil(text))).rejects.toMatchObject({code});
   });
 });

@@ -1,9 +1,9 @@
+import {chunk} from 'es-toolkit/array';
 import Papa from 'papaparse';
 import type {Card} from '../cards/card';
 import type {CardRef} from '../cards/cardRef';
 import type {Condition, Traits} from '../collection/entry';
-import type {DeckCard} from '../decks/deck';
-import {inChunks} from '../shared/collections';
+import type {DeckCard} from '../deckRules/deck';
 import {Pacer} from '../shared/pace';
 import {guardText} from './spreadsheetText';
 import {LANGUAGES} from './vocabulary';
@@ -20,8 +20,8 @@ async function writeTable<Row>(rows: readonly Row[], columns: Columns<Row>, quot
   const pacer = new Pacer();
   const cellWriters = Object.values(columns);
   const parts = [Papa.unparse([Object.keys(columns)], {quotes})];
-  for (const chunk of inChunks(rows, ROWS_AT_ONCE)) {
-    const cells = chunk.map(row => cellWriters.map(write => String(write(row))));
+  for (const batch of chunk(rows, ROWS_AT_ONCE)) {
+    const cells = batch.map(row => cellWriters.map(write => String(write(row))));
     parts.push(Papa.unparse(cells, {quotes}));
     await pacer.rest();
   }

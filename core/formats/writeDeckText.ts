@@ -1,7 +1,8 @@
+import {sumBy} from 'es-toolkit/math';
 import {type Card, isExtra} from '../cards/card';
 import type {CardRef} from '../cards/cardRef';
-import type {DeckCard, Section} from '../decks/deck';
-import {sumOf, groupBy} from '../shared/collections';
+import type {DeckCard, Section} from '../deckRules/deck';
+import {groupBy} from '../shared/collections';
 import type {CardLookup} from './writeCsv';
 
 type ListRow = CardRef & Pick<DeckCard, 'qty' | 'section'>;
@@ -44,7 +45,7 @@ export function writeArenaList(rows: readonly ListRow[], cardOf: CardLookup): st
   const lines = (section: Section) =>
     [...groupBy(inSection(rows, section), nameOf)]
       .filter(([name]) => name)
-      .map(([name, copies]) => `${sumOf(copies, row => row.qty)} ${name}`);
+      .map(([name, copies]) => `${sumBy(copies, row => row.qty)} ${name}`);
   return paragraphs(['Commander', lines('commander')], ['Deck', lines('main')]);
 }
 

@@ -24,3 +24,9 @@ export const gameSchema = recordSchema.extend({
     .max(MAX_PLAYERS),
 });
 export type Game = z.infer<typeof gameSchema>;
+
+declare module '../store/tables' {
+  interface SyncedTables {
+    games: Game;
+  }
+}

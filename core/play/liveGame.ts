@@ -106,3 +106,7 @@ export function endGame(tx: Transaction, winnerSeat: number | null): Game {
     })),
   });
 }
+
+export const abandonGame = (tx: Transaction) => tx.write(liveGameSlot, null);
+
+export const deleteGame = (tx: Transaction, gameId: string) => tx.remove('games', gameId);

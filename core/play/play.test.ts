@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {MemoryDisk} from '../../testing/support/memoryDisk';
+import {openRecords} from '../records/tables';
 import {seededRandom} from '../shared/random';
-import {LocalStore} from '../store/localStore';
 import {DICE, roll} from './dice';
 import {gameSchema} from './game';
 import {endGame, isOut, liveGameSlot, makeMove, startGame, undoMove} from './liveGame';
@@ -22,7 +22,7 @@ const outs = () => players().map(player => isOut(player, SEATS.length));
 
 beforeEach(async () => {
   disk = new MemoryDisk();
-  store = await LocalStore.open(disk);
+  store = await openRecords(disk);
   await store.transact(tx => startGame(tx, SEATS, 40));
 });
 
@@ -51,7 +51,7 @@ test('ten poison is out; life may go negative, and the other counters may not', 
 test('undoing a lethal hit restores life, damage and the player, after a restart too', async () => {
   await move(0, 'commander1', 20);
   await move(0, 'commander1', 1);
-  store = await LocalStore.open(disk);
+  store = await openRecords(disk);
   expect(outs()[0]).toBe(true);
   await store.transact(undoMove);
   expect(players()[0]).toMatchObject({life: 20, commander1: 20});

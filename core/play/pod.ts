@@ -1,4 +1,4 @@
-import type {Deck} from '../decks/deck';
+import type {Deck} from '../deckRules/deck';
 import {damagedCode, readCode, writeCode} from '../shared/appCode';
 import {Refusal} from '../shared/refusal';
 import {defineSlot} from '../store/tables';

@@ -1,7 +1,7 @@
+import {sumBy} from 'es-toolkit/math';
 import {type Card, isBasicLand} from '../cards/card';
 import type {CardSource, LookupOptions} from '../cards/cardSource';
 import {nameKey} from '../cards/names';
-import {sumOf} from '../shared/collections';
 import {similarityOf} from './nameIndex';
 import {printingFit, printOn, THE_LIST} from './printingFit';
 import type {Reading} from './reading';
@@ -142,7 +142,7 @@ async function byName(reading: Reading, source: CardSource, options: IdentifyOpt
     sure:
       nameSure &&
       (!mayBeList || best.card.setCode === options.setLock) &&
-      best.fit >= Math.max(LEAST_SURE_FIT, SURE_SHARE * sumOf(ranked, ({fit}) => fit)),
+      best.fit >= Math.max(LEAST_SURE_FIT, SURE_SHARE * sumBy(ranked, ({fit}) => fit)),
   };
 }
 

@@ -1,4 +1,4 @@
-import {sumOf} from '../shared/collections';
+import {sumBy} from 'es-toolkit/math';
 import {type Box, boxAround, flipped, offsetFrom, skew, startOf} from './geometry';
 
 /** Perspective turns the lines of one card against each other by up to about this much. */
@@ -84,7 +84,7 @@ export function cardRegions(lines: readonly Box[], limit: number): Box[] {
         .filter(({drop}) => Math.abs(drop) < 5)
         .map(other => other.line),
     ]);
-    const weight = (block: Box[]) => sumOf(block, line => line.length / line.height);
+    const weight = (block: Box[]) => sumBy(block, line => line.length / line.height);
     const block = blocks.reduce((a, b) => (weight(b) > weight(a) ? b : a));
     const text = boxAround(block, block[0]!.angle);
     const cardWidth = Math.max(1.2 * text.length, 13 * block[0]!.height);

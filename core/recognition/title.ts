@@ -1,4 +1,4 @@
-import {sumOf} from '../shared/collections';
+import {sumBy} from 'es-toolkit/math';
 import {type Box, moved, stretchOf} from './geometry';
 import {CAREFUL, type Lens} from './lens';
 import type {NameIndex, NameMatch} from './nameIndex';
@@ -57,7 +57,7 @@ function judge(line: Box, strips: Strip[], index: NameIndex): Title {
     .map(match => {
       const costs = pricers.map(costOf => costOf(match.key));
       // A good reading is not undone by a poor one, which more often means a badly placed strip.
-      const cost = (Math.min(...costs) + sumOf(costs, Number) / costs.length) / 2;
+      const cost = (Math.min(...costs) + sumBy(costs, Number) / costs.length) / 2;
       const letters = match.key.replace(/_/g, '').length;
       const evidence = TOLERANCE_PER_LETTER * letters - CHANCE_FIT - cost;
       return {...match, cost, letters, evidence, strip: strips[costs.indexOf(Math.min(...costs))]!};
@@ -73,7 +73,7 @@ function judge(line: Box, strips: Strip[], index: NameIndex): Title {
     place: placeOf(line, strip),
   };
   if (!best) return {...title, names: [], evidence: LEAST_EVIDENCE, clear: false};
-  const total = sumOf(fits, fit => Math.exp(best.cost - fit.cost)) + Math.exp(-best.evidence);
+  const total = sumBy(fits, fit => Math.exp(best.cost - fit.cost)) + Math.exp(-best.evidence);
   return {
     ...title,
     names: fits.map(({name, face, cost}) => ({

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {makeCard} from '../../testing/support/makeCard';
 import type {Card} from '../cards/card';
-import type {DeckLine} from '../decks/deck';
+import type {DeckLine} from '../deckRules/deck';
 import {crispiChange, crispiOf} from './crispi';
 import {AXES} from './crispiWeight';
 

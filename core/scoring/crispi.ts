@@ -1,6 +1,6 @@
+import {sumBy} from 'es-toolkit/math';
 import type {Card} from '../cards/card';
-import {COMMANDER_DECK_CARDS, type DeckLine} from '../decks/deck';
-import {sumOf} from '../shared/collections';
+import {COMMANDER_DECK_CARDS, type DeckLine} from '../deckRules/deck';
 import {AXES, type Axis, byAxis, crispiPartsOf, crispiWeightOf} from './crispiWeight';
 
 export interface AxisScore {
@@ -33,11 +33,11 @@ const normalised = (points: number, size: number) =>
   scale((points * COMMANDER_DECK_CARDS) / Math.max(size, COMMANDER_DECK_CARDS));
 
 const copiesOf = (line: DeckLine) => line.qty * (line.isCommander ? COMMANDER_COPIES : 1);
-const sizeOf = (lines: readonly DeckLine[]) => sumOf(lines, line => line.qty);
+const sizeOf = (lines: readonly DeckLine[]) => sumBy(lines, line => line.qty);
 
 /** The sum of a deck's weights, before it is put on the scale. */
 export const deckWeightOf = (lines: readonly DeckLine[], weightOf = crispiWeightOf) =>
-  sumOf(lines, line => copiesOf(line) * weightOf(line.card));
+  sumBy(lines, line => copiesOf(line) * weightOf(line.card));
 
 function axisOf(lines: readonly DeckLine[], axis: Axis): AxisScore {
   const cards = lines
@@ -45,7 +45,7 @@ function axisOf(lines: readonly DeckLine[], axis: Axis): AxisScore {
     .filter(({points}) => points > 0)
     .sort((a, b) => b.points - a.points);
   // An axis scores what the deck would if every axis were as strong.
-  const points = AXES.length * sumOf(cards, entry => entry.points);
+  const points = AXES.length * sumBy(cards, entry => entry.points);
   return {score: toTenth(normalised(points, sizeOf(lines))), cards};
 }
 

@@ -1,6 +1,6 @@
+import {sumBy} from 'es-toolkit/math';
 import {type Card, hasType, isBasicLand, isLand} from '../cards/card';
-import {sumOf} from '../shared/collections';
-import {perCard} from './perCard';
+import {perCard} from '../cards/perCard';
 import {hasRole, type Role} from './roles';
 import {drawsOutright, drawsRepeatedly, searchTarget} from './roles/cardFlow';
 import {entersTapped, isFree, manaGain} from './roles/mana';
@@ -82,7 +82,7 @@ function landParts(card: Card): CrispiParts {
 export const byAxis = <T>(valueOf: (axis: Axis) => T) =>
   Object.fromEntries(AXES.map(axis => [axis, valueOf(axis)])) as Record<Axis, T>;
 
-const totalOf = (parts: CrispiParts) => sumOf(AXES, axis => parts[axis]);
+const totalOf = (parts: CrispiParts) => sumBy(AXES, axis => parts[axis]);
 
 /** What one copy of a card adds to each axis. A Game Changer's bonus goes where its points are. */
 export const crispiPartsOf = perCard((card: Card): CrispiParts => {

@@ -1,6 +1,6 @@
 import {makeCard} from '../../testing/support/makeCard';
+import {rulesText} from '../cards/rulesText';
 import {rolesOf} from './roles';
-import {rulesText} from './rulesText';
 
 const rolesFor = (oracle_text: string, type_line = 'Sorcery') =>
   rolesOf(makeCard('Test Card', {oracle_text, type_line}));

@@ -1,7 +1,7 @@
 import type {Card} from '../cards/card';
+import {perCard} from '../cards/perCard';
 import {givesExtraTurn} from './brackets/extraTurns';
 import {isMassLandDenial} from './brackets/landDenial';
-import {perCard} from './perCard';
 import {counters, hatesGraveyards, protects, removesOne, restricts, sweeps} from './roles/answers';
 import {draws, recurs, searchTarget, selects} from './roles/cardFlow';
 import {isRamp, reducesCosts} from './roles/mana';

@@ -1,6 +1,6 @@
 import type {Card} from '../cards/card';
+import {rulesText} from '../cards/rulesText';
 import {ensure} from '../shared/collections';
-import {rulesText} from './rulesText';
 
 export interface CardTest {
   (card: Card): boolean;

@@ -1,5 +1,5 @@
 import type {Card} from '../cards/card';
-import type {DeckLine} from '../decks/deck';
+import type {DeckLine} from '../deckRules/deck';
 import {
   type Bracket,
   bracketFor,
@@ -12,7 +12,7 @@ import {powerReasons} from './brackets/power';
 import {type Combo, findCombos, linesByKey} from './combos/findCombos';
 import {type Crispi, crispiOf} from './crispi';
 import {NO_RATINGS, type Ratings} from './ratings/ratings';
-import {deckSalt, type DeckSalt} from './salt/deckSalt';
+import {type DeckSalt, deckSalt} from './salt/deckSalt';
 
 export interface ScoreOptions {
   intent: Intent;

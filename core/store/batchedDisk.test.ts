@@ -1,6 +1,6 @@
 import {MemoryDisk} from '../../testing/support/memoryDisk';
+import {openRecords} from '../records/tables';
 import {BatchedDisk} from './batchedDisk';
-import {LocalStore} from './localStore';
 
 const MAX_KEYS = 12;
 const ROWS = 1_500;
@@ -34,7 +34,7 @@ class LimitedDatabase extends MemoryDisk {
   }
 }
 
-const open = database => LocalStore.open(new BatchedDisk(database, MAX_KEYS));
+const open = database => openRecords(new BatchedDisk(database, MAX_KEYS));
 
 const label = (store, value, count = ROWS) =>
   store.transact(tx => {
@@ -50,7 +50,7 @@ function labelCounts(store) {
 const journalKeys = database => [...database.values.keys()].filter(key => /^journal/.test(key));
 
 test('a store with more keys than one call may name is written and read whole', async () => {
-  await expect(label(await LocalStore.open(new LimitedDatabase()), 'a')).rejects.toThrow(
+  await expect(label(await openRecords(new LimitedDatabase()), 'a')).rejects.toThrow(
     'too many SQL variables',
   );
 

@@ -1,4 +1,4 @@
-import {inChunks} from '../shared/collections';
+import {chunk} from 'es-toolkit/array';
 import type {KeyValue} from './keyValue';
 
 const JOURNAL_PREFIX = 'journal/';
@@ -76,7 +76,7 @@ export class BatchedDisk implements KeyValue {
 
   private async read(keys: string[]) {
     const values: Record<string, string | null> = {};
-    for (const batch of inChunks(keys, Math.min(KEYS_PER_READ, this.maxKeys))) {
+    for (const batch of chunk(keys, Math.min(KEYS_PER_READ, this.maxKeys))) {
       Object.assign(values, await this.database.getMany(batch));
     }
     return values;
@@ -93,7 +93,7 @@ export class BatchedDisk implements KeyValue {
   private async emptyJournal() {
     const {pageKeys, entries} = await this.openJournal();
     if (pageKeys.length === 0) return;
-    for (const batch of inChunks(entries, this.maxKeys)) {
+    for (const batch of chunk(entries, this.maxKeys)) {
       await this.database.setMany(Object.fromEntries(batch));
     }
     await this.database.removeMany(pageKeys);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {MemoryDisk} from '../../testing/support/memoryDisk';
-import {LocalStore} from './localStore';
+import {openRecords} from '../records/tables';
 import {defineSlot} from './tables';
 import {undoChanges} from './undo';
 
@@ -25,7 +25,7 @@ test('any run of writes and removals reads back the same after a restart', async
     fc.asyncProperty(fc.array(fc.tuple(step, fc.boolean())), async steps => {
       const disk = new MemoryDisk();
       const expected = new Map();
-      let store = await LocalStore.open(disk);
+      let store = await openRecords(disk);
       for (const [writes, restart] of steps) {
         await store.transact(tx => {
           for (const [number, label] of writes) {
@@ -38,9 +38,9 @@ test('any run of writes and removals reads back the same after a restart', async
             }
           }
         });
-        if (restart) store = await LocalStore.open(disk);
+        if (restart) store = await openRecords(disk);
       }
-      expect((await LocalStore.open(disk)).all('games')).toEqual(expected);
+      expect((await openRecords(disk)).all('games')).toEqual(expected);
     }),
     {seed: 2, numRuns: 25},
   );
@@ -48,47 +48,47 @@ test('any run of writes and removals reads back the same after a restart', async
 
 test('a failed write is reported and changes nothing', async () => {
   const disk = new MemoryDisk();
-  const store = await LocalStore.open(disk);
+  const store = await openRecords(disk);
   await putGames(store, 40);
   disk.failure = new Error('disk full');
   await expect(putGames(store, 500, 'B')).rejects.toThrow('disk full');
   expect(store.all('games').size).toBe(40);
   disk.failure = undefined;
   await store.transact(tx => tx.put('games', game('later')));
-  const reopened = await LocalStore.open(disk);
+  const reopened = await openRecords(disk);
   expect(reopened.all('games').size).toBe(41);
   expect(reopened.get('games', 'g1').players[0].label).toBe('A');
 });
 
 test('large rows are spread so that no value nears the Android limit', async () => {
   const disk = new MemoryDisk();
-  await putGames(await LocalStore.open(disk), 40, 'x'.repeat(90_000));
+  await putGames(await openRecords(disk), 40, 'x'.repeat(90_000));
   expect(Math.max(...[...disk.values.values()].map(text => text.length))).toBeLessThan(200_001);
 });
 
 test('a damaged bucket is reported and kept, and the rest opens', async () => {
   const disk = new MemoryDisk();
-  await putGames(await LocalStore.open(disk), 300);
+  await putGames(await openRecords(disk), 300);
   const [key, text] = [...disk.values].find(([name]) => name.startsWith('games:'));
   disk.values.set(key, text.slice(0, -9));
 
-  const store = await LocalStore.open(disk);
+  const store = await openRecords(disk);
   expect(store.all('games').size).toBe(300 - JSON.parse(text).length);
   await putGames(store, 300);
-  const reopened = await LocalStore.open(disk);
+  const reopened = await openRecords(disk);
   expect(reopened.all('games').size).toBe(300);
   expect(Object.values(await reopened.readDamaged())).toEqual([text.slice(0, -9)]);
 });
 
 test('data from a newer version is refused and left alone', async () => {
   const disk = new MemoryDisk(new Map([['format', '2']]));
-  await expect(LocalStore.open(disk)).rejects.toMatchObject({code: 'newerFormat'});
+  await expect(openRecords(disk)).rejects.toMatchObject({code: 'newerFormat'});
   expect(disk.values.size).toBe(1);
 });
 
 test('an edit is stamped after the version it replaces, also when the clock steps back', async () => {
   let now = 1000;
-  const store = await LocalStore.open(new MemoryDisk(), () => now);
+  const store = await openRecords(new MemoryDisk(), () => now);
   await putGames(store, 1);
   now = 5;
   await putGames(store, 1, 'B');
@@ -97,14 +97,14 @@ test('an edit is stamped after the version it replaces, also when the clock step
 });
 
 test('transactions run in turn, each seeing the one before', async () => {
-  const store = await LocalStore.open(new MemoryDisk());
+  const store = await openRecords(new MemoryDisk());
   const count = defineSlot('count', 0);
   await Promise.all([1, 2, 3].map(() => store.transact(tx => tx.write(count, tx.read(count) + 1))));
   expect(store.read(count)).toBe(3);
 });
 
 test('undo restores records, and refuses once one has changed again', async () => {
-  const store = await LocalStore.open(new MemoryDisk());
+  const store = await openRecords(new MemoryDisk());
   await putGames(store, 2);
   const removal = await store.transact(tx => tx.remove('games', 'g0'));
   await store.transact(tx => undoChanges(tx, removal.changes));

@@ -1,9 +1,17 @@
+import {createNanoEvents} from 'nanoevents';
 import {ensure} from '../shared/collections';
 import {Pacer} from '../shared/pace';
 import {Refusal} from '../shared/refusal';
 import {type BucketPlan, BucketTable, EMPTY_BUCKET} from './bucketTable';
 import type {KeyValue} from './keyValue';
-import {idFieldOf, type Slot, TABLE_NAMES, type TableName, type Tables} from './tables';
+import {
+  idFieldOf,
+  type Slot,
+  type TableName,
+  tableNamesOf,
+  type Tables,
+  type TableSet,
+} from './tables';
 import {type StoreReader, Transaction} from './transaction';
 
 export const STORE_FORMAT = 1;
@@ -32,27 +40,30 @@ type Buckets = {[T in TableName]: BucketTable<Tables[T]>};
 export class LocalStore implements StoreReader {
   /** Keys of buckets that could not be read. Their text is kept under these keys for recovery. */
   readonly damagedKeys: string[] = [];
-  private readonly tables = Object.fromEntries(
-    TABLE_NAMES.map(table => [table, new BucketTable(idFieldOf(table))]),
-  ) as Buckets;
+  private readonly buckets: Buckets;
   private readonly versions = new Map<TableName, number>();
   private readonly lists = new Map<TableName, unknown[]>();
-  private readonly listeners = new Set<(changes: Changes) => void>();
+  private readonly events = createNanoEvents<{change(changes: Changes): void}>();
   private lastWrite: Promise<unknown> = Promise.resolve();
 
   private constructor(
     private readonly disk: KeyValue,
+    readonly tables: TableSet,
     private readonly clock: () => number,
-  ) {}
+  ) {
+    this.buckets = Object.fromEntries(
+      tableNamesOf(tables).map(table => [table, new BucketTable(idFieldOf(tables, table))]),
+    ) as Buckets;
+  }
 
-  static async open(disk: KeyValue, clock: () => number = Date.now): Promise<LocalStore> {
-    const store = new LocalStore(disk, clock);
+  static async open(disk: KeyValue, tables: TableSet, clock = Date.now): Promise<LocalStore> {
+    const store = new LocalStore(disk, tables, clock);
     await store.load();
     return store;
   }
 
   all<T extends TableName>(table: T): ReadonlyMap<string, Tables[T]> {
-    return this.tables[table].rows;
+    return this.buckets[table].rows;
   }
 
   /** The same array until the table changes. */
@@ -61,7 +72,7 @@ export class LocalStore implements StoreReader {
   }
 
   get<T extends TableName>(table: T, id: string): Tables[T] | undefined {
-    return this.tables[table].rows.get(id);
+    return this.buckets[table].rows.get(id);
   }
 
   read<T>(slot: Slot<T>): T {
@@ -74,8 +85,7 @@ export class LocalStore implements StoreReader {
   }
 
   subscribe(listener: (changes: Changes) => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.events.on('change', listener);
   }
 
   /** Runs `action` after all earlier transactions. If it throws or the write fails, nothing changes. */
@@ -101,7 +111,7 @@ export class LocalStore implements StoreReader {
     // A large import would otherwise freeze the screen. No other transaction can start meanwhile.
     const pacer = new Pacer();
     for (const [table, rows] of tx.pending) {
-      const plan = await (this.tables[table] as BucketTable<unknown>).plan(rows, pacer);
+      const plan = await (this.buckets[table] as BucketTable<unknown>).plan(rows, pacer);
       for (const [path, text] of plan.writes) writes[`${table}:${path}`] = text;
       plans.push(plan);
       changes[table] = await pacer.map([...rows.keys()], id => ({
@@ -116,7 +126,7 @@ export class LocalStore implements StoreReader {
       this.versions.set(table, this.versionOf(table) + 1);
       this.lists.delete(table);
     }
-    for (const listener of this.listeners) listener(changes);
+    this.events.emit('change', changes);
     return changes;
   }
 
@@ -140,7 +150,7 @@ export class LocalStore implements StoreReader {
     const repairs: Record<string, string> = format ? {} : {[FORMAT_KEY]: String(STORE_FORMAT)};
     for (const [key, text] of Object.entries(stored)) {
       const [, table, path = ''] = BUCKET_KEY.exec(key) ?? [];
-      const buckets = this.tables[table as TableName];
+      const buckets = this.buckets[table as TableName];
       if (!buckets || buckets.load(path, text ?? '')) continue;
       // The damaged text moves aside in the same write that frees its key.
       const refuge = `${DAMAGED_PREFIX}${this.clock()}/${key}`;

@@ -1,26 +1,38 @@
 import type {z} from 'zod';
-import {aiJobSchema} from '../ai/job';
-import {recommendationSchema} from '../ai/recommendation';
-import type {Card} from '../cards/card';
-import {entrySchema} from '../collection/entry';
-import {deckSchema} from '../decks/deck';
-import {gameSchema} from '../play/game';
-import type {TrayRow} from '../scanning/trayRow';
-import {tradeSchema} from '../trades/trade';
 
-/** The user's own records. Sync and "export all" cover whatever is listed here. */
-export const SYNCED_SCHEMAS = {
-  entries: entrySchema,
-  decks: deckSchema,
-  trades: tradeSchema,
-  games: gameSchema,
-  aiJobs: aiJobSchema,
-  recommendations: recommendationSchema,
-};
-export type SyncedTable = keyof typeof SYNCED_SCHEMAS;
+/**
+ * The user's own records, by table. Sync and "export all" cover them. Each feature adds its own
+ * with `declare module`, so the store knows none.
+ */
+export interface SyncedTables {}
 
-export const isSynced = (table: string): table is SyncedTable =>
-  Object.hasOwn(SYNCED_SCHEMAS, table);
+/** What stays on this device. Features add to it in the same way. */
+export interface LocalTables {
+  outbox: Unsent;
+  slots: {id: string; value: unknown};
+}
+
+export type SyncedTable = keyof SyncedTables;
+export type Tables = SyncedTables & LocalTables;
+export type TableName = keyof Tables;
+
+/** What a store is opened with. A table that is declared but left out here does not compile. */
+export interface TableSet {
+  synced: {[T in SyncedTable]: z.ZodType<SyncedTables[T]>};
+  /** The field that identifies each table's rows. A synced record's is always `id`. */
+  local: {[T in keyof LocalTables]: keyof LocalTables[T] & string};
+}
+
+export const isSynced = ({synced}: TableSet, table: string): table is SyncedTable =>
+  Object.hasOwn(synced, table);
+
+export const syncedTablesOf = ({synced}: TableSet) => Object.keys(synced) as SyncedTable[];
+
+export const tableNamesOf = ({synced, local}: TableSet) =>
+  Object.keys({...synced, ...local}) as TableName[];
+
+export const idFieldOf = (tables: TableSet, table: TableName): string =>
+  isSynced(tables, table) ? 'id' : tables.local[table];
 
 /** A change that the server has not acknowledged. The record's absence makes it a deletion. */
 export interface Unsent {
@@ -28,24 +40,6 @@ export interface Unsent {
   id: string;
   updatedAt: number;
 }
-
-export type Tables = {[T in SyncedTable]: z.infer<(typeof SYNCED_SCHEMAS)[T]>} & {
-  cards: Card;
-  outbox: Unsent;
-  tray: TrayRow;
-  slots: {id: string; value: unknown};
-};
-export type TableName = keyof Tables;
-
-export const TABLE_NAMES = [
-  ...Object.keys(SYNCED_SCHEMAS),
-  'cards',
-  'outbox',
-  'tray',
-  'slots',
-] as TableName[];
-
-export const idFieldOf = (table: TableName) => (table === 'cards' ? 'scryfallId' : 'id');
 
 /** One value kept on this device only, such as a preference or the game in progress. */
 export interface Slot<T> {

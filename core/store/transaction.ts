@@ -8,6 +8,7 @@ import {
   type SyncedTable,
   type TableName,
   type Tables,
+  type TableSet,
 } from './tables';
 
 /** The server's clock less this device's, in milliseconds, as of the last sync. */
@@ -15,6 +16,7 @@ export const clockOffsetSlot = defineSlot('clockOffset', 0);
 
 /** What both the store and a transaction can answer. */
 export interface StoreReader {
+  readonly tables: TableSet;
   get<T extends TableName>(table: T, id: string): Tables[T] | undefined;
   read<T>(slot: Slot<T>): T;
 }
@@ -26,12 +28,14 @@ export class Transaction implements StoreReader {
   readonly pending = new Map<TableName, Map<string, unknown>>();
   /** The time by the server's clock, as near as this device knows it. */
   readonly now: number;
+  readonly tables: TableSet;
   private isUpkeep = false;
 
   constructor(
     private readonly committed: StoreReader,
     deviceTime: number,
   ) {
+    this.tables = committed.tables;
     this.now = deviceTime + committed.read(clockOffsetSlot);
   }
 
@@ -50,9 +54,9 @@ export class Transaction implements StoreReader {
 
   /** Stores a row. A synced record gets its `updatedAt` and a place in the outbox. */
   put<T extends TableName>(table: T, draft: Draft<T>): Tables[T] {
-    const id = (draft as Record<string, unknown>)[idFieldOf(table)] as string;
+    const id = (draft as Record<string, unknown>)[idFieldOf(this.tables, table)] as string;
     const row = (
-      isSynced(table) ? {...draft, updatedAt: this.enqueue(table, id)} : draft
+      isSynced(this.tables, table) ? {...draft, updatedAt: this.enqueue(table, id)} : draft
     ) as Tables[T];
     this.set(table, id, row);
     return row;
@@ -60,7 +64,7 @@ export class Transaction implements StoreReader {
 
   remove(table: TableName, id: string) {
     if (!this.get(table, id)) return;
-    if (isSynced(table)) this.enqueue(table, id);
+    if (isSynced(this.tables, table)) this.enqueue(table, id);
     this.set(table, id, undefined);
   }
 

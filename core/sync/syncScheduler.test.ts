@@ -1,5 +1,5 @@
 import {MemoryDisk} from '../../testing/support/memoryDisk';
-import {LocalStore} from '../store/localStore';
+import {openRecords} from '../records/tables';
 import {SyncScheduler} from './syncScheduler';
 
 let store, scheduler, sync, stop;
@@ -8,7 +8,7 @@ const pass = seconds => jest.advanceTimersByTimeAsync(seconds * 1000);
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  store = await LocalStore.open(new MemoryDisk());
+  store = await openRecords(new MemoryDisk());
   sync = jest.fn(async () => {});
   scheduler = new SyncScheduler(store, {sync, refused: [], retryRefused() {}});
   stop = scheduler.start();

@@ -124,3 +124,5 @@ export const namePartner = (tx: Transaction, tradeId: string, label: string) =>
 
 export const markTrade = (tx: Transaction, tradeId: string, status: 'shared' | 'cancelled') =>
   putTrade(tx, {...requireOpenTrade(tx, tradeId), status});
+
+export const deleteTrade = (tx: Transaction, tradeId: string) => tx.remove('trades', tradeId);

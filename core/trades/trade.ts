@@ -39,3 +39,9 @@ export const isOpen = ({status}: Pick<Trade, 'status'>) =>
 /** Items with the same key are one line. */
 export const itemKey = (item: TradeItem) =>
   [item.side, refKey(item), item.finish, item.condition, item.language, item.stackId].join('\0');
+
+declare module '../store/tables' {
+  interface SyncedTables {
+    trades: Trade;
+  }
+}

@@ -1,9 +1,9 @@
-import {sampleCard} from '../../testing/scryfall/sample/sampleCards';
+import {sampleCard} from '@deckbuilder/server/localCards/sample/sampleCards';
 import {MemoryDisk} from '../../testing/support/memoryDisk';
+import {currencySlot} from '../cards/money';
 import {addCopies} from '../collection/edits';
 import {StackIndex} from '../collection/stack';
-import {LocalStore} from '../store/localStore';
-import {currencySlot} from '../store/preferences';
+import {openRecords} from '../records/tables';
 import {completeTrade} from './complete';
 import {addToTrade, changeItem, markTrade, offerStack, startTrade} from './edits';
 import {acceptProposal, proposalOf} from './proposal';
@@ -27,7 +27,7 @@ const owned = () =>
 
 beforeEach(async () => {
   disk = new MemoryDisk();
-  store = await LocalStore.open(disk);
+  store = await openRecords(disk);
   stacks = new StackIndex(store);
   ({id} = await run(tx => startTrade(tx)));
 });
@@ -133,7 +133,7 @@ test('copies leave the stack that was picked, and otherwise the binder before th
 
 test('two devices that complete the same trade write the same entries', async () => {
   await add('get', scholar);
-  const other = await LocalStore.open(new MemoryDisk(new Map(disk.values)));
+  const other = await openRecords(new MemoryDisk(new Map(disk.values)));
   await other.transact(tx => completeTrade(tx, new StackIndex(other), id));
   await complete();
   expect([...other.all('entries').keys()]).toEqual([...store.all('entries').keys()]);

@@ -1,9 +1,8 @@
+import {sumBy} from 'es-toolkit/math';
 import type {Card, Currency} from '../cards/card';
 import {cardFor} from '../cards/cardCache';
-import {priceOf} from '../cards/money';
+import {currencySlot, priceOf} from '../cards/money';
 import type {Condition, Traits} from '../collection/entry';
-import {sumOf} from '../shared/collections';
-import {currencySlot} from '../store/preferences';
 import type {StoreReader} from '../store/transaction';
 import type {Side, Trade, TradeItem} from './trade';
 
@@ -50,8 +49,8 @@ function verdictOf(give: number, get: number): Verdict {
 
 export function fairnessOf(items: readonly TradeItem[]): Fairness {
   const sum = (side: Side) =>
-    sumOf(items, item => (item.side === side ? item.qty * (item.unitValue ?? 0) : 0));
+    sumBy(items, item => (item.side === side ? item.qty * (item.unitValue ?? 0) : 0));
   const [give, get] = [sum('give'), sum('get')];
-  const unpriced = sumOf(items, item => (item.unitValue === null ? item.qty : 0));
+  const unpriced = sumBy(items, item => (item.unitValue === null ? item.qty : 0));
   return {give, get, verdict: verdictOf(give, get), unpriced};
 }

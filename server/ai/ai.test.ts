@@ -3,14 +3,14 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {after, before, beforeEach, test} from 'node:test';
-import {setTimeout as pause} from 'node:timers/promises';
 import {isUnfinished, jobReplySchema} from '@deckbuilder/core/ai/job';
 import {eq} from 'drizzle-orm';
-import {SAMPLE_CARDS} from '../../testing/scryfall/sample/sampleCards';
 import {startStandIn} from '../../testing/scryfall/standIn';
 import {startTestServer, type TestServer} from '../../testing/support/testServer';
+import {until} from '../../testing/support/until';
 import {carelessAdvice, COMMANDER} from '../../testing/vendors/carelessAdvice';
 import {type ModelStandIn, startModelStandIn} from '../../testing/vendors/modelStandIn';
+import {SAMPLE_CARDS} from '../localCards/sample/sampleCards';
 import {aiJobs} from './schema';
 
 type User = Awaited<ReturnType<TestServer['signIn']>>;
@@ -43,13 +43,11 @@ after(async () => {
 const post = (user: User, body: object = BUILD) => user.call('POST', '/ai/jobs', body);
 const usage = async (user: User) => (await user.call('GET', '/ai/usage')).json();
 
-async function outcome(user: User, id: string) {
-  for (;;) {
+const outcome = (user: User, id: string) =>
+  until(async () => {
     const job = jobReplySchema.parse((await user.call('GET', `/ai/jobs/${id}`)).json());
-    if (!isUnfinished(job)) return job;
-    await pause(25);
-  }
-}
+    return !isUnfinished(job) && job;
+  });
 const run = async (user: User, body?: object) => outcome(user, (await post(user, body)).json().id);
 
 /** Sends `count` requests at once, and gives how many were let in. */
@@ -167,10 +165,10 @@ test('deleting an account deletes its jobs, unfinished ones too', async () => {
   await run(user);
   model.faults = ['hang'];
   await post(user);
-  while (model.faults.length > 0) await pause(25);
+  await until(() => model.faults.length === 0);
   assert.equal((await user.call('DELETE', '/account')).statusCode, 200);
   assert.equal(await server.db.$count(aiJobs, eq(aiJobs.userId, user.id)), 0);
-  while (model.asked.length < 3) await pause(25);
+  await until(() => model.asked.length >= 3);
 });
 
 test('a job that a restart interrupts is finished by the next process', async t => {
@@ -178,7 +176,7 @@ test('a job that a restart interrupts is finished by the next process', async t 
   const first = await start(env);
   model.faults = ['hang'];
   const {id} = (await post(await first.signIn({subject: 'brewer'}))).json();
-  while (model.faults.length > 0) await pause(25);
+  await until(() => model.faults.length === 0);
   await first.close();
 
   const second = await start(env);

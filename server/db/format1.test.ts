@@ -3,8 +3,8 @@ import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {test} from 'node:test';
-import {SYNCED_SCHEMAS} from '@deckbuilder/core/store/tables';
-import {splitKey} from '@deckbuilder/core/sync/keys';
+import {TABLES} from '@deckbuilder/core/records/tables';
+import {splitKey} from '@deckbuilder/core/sync/merge';
 import {PGlite} from '@electric-sql/pglite';
 import pg from 'pg';
 import {callerFor, createTestDatabase} from '../../testing/support/testServer';
@@ -43,7 +43,7 @@ test('a database in format 1 opens with its session, plan, records and marks', a
   assert.equal((await call('GET', '/account')).json().plan, 'premium');
   const {changes} = (await call('GET', '/sync')).json();
   const [entry, deck, trade, game, advice, removed] = changes.map(
-    ({key, record}) => record && SYNCED_SCHEMAS[splitKey(key)[0]].parse(record),
+    ({key, record}) => record && TABLES.synced[splitKey(key)[0]].parse(record),
   );
   assert.deepEqual(
     [

@@ -1,4 +1,4 @@
-import type {Failure} from '@deckbuilder/core/api/failure';
+import type {Failure} from '@deckbuilder/core/api/backend';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {ZodError} from 'zod';
 

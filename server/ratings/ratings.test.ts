@@ -5,9 +5,9 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {after, before, test} from 'node:test';
 import {createBackend} from '@deckbuilder/core/api/backend';
+import {openRecords} from '@deckbuilder/core/records/tables';
 import {updateRatings} from '@deckbuilder/core/scoring/ratings/ratingsGateway';
 import {ratingsOf} from '@deckbuilder/core/scoring/ratings/storedRatings';
-import {LocalStore} from '@deckbuilder/core/store/localStore';
 import {MemoryDisk} from '../../testing/support/memoryDisk';
 import {startTestServer, type TestServer} from '../../testing/support/testServer';
 import {databaseShelf, readShelf} from './shelf';
@@ -31,7 +31,7 @@ test('a device picks up what the operator loads into a running server, and keeps
   const address = await server.app.listen({host: '127.0.0.1', port: 0});
   const backend = createBackend(address, (await server.signIn()).token);
   const disk = new MemoryDisk();
-  const store = await LocalStore.open(disk);
+  const store = await openRecords(disk);
   const fetched = () => updateRatings(backend, store).then(() => ratingsOf(store));
   assert.equal((await fetched()).salt.size, 0);
 
@@ -41,7 +41,7 @@ test('a device picks up what the operator loads into a running server, and keeps
   assert.equal(runCommand('salt.csv', 'combos.jsonl').status, 0);
   const loaded = await fetched();
   assert.equal(loaded.combos.get('frostorb')?.get('lamp')?.pace, 'early');
-  assert.equal(ratingsOf(await LocalStore.open(disk)).salt.get('frostorb'), 2.5);
+  assert.equal(ratingsOf(await openRecords(disk)).salt.get('frostorb'), 2.5);
 
   writeFileSync(join(folder, 'salt.csv'), 'name,salt\nFrost Orb,1\nLamp,9\n');
   const refused = runCommand('combos.jsonl', 'salt.csv');

@@ -1,7 +1,7 @@
 import type {Card} from '@deckbuilder/core/cards/card';
 import {addCopies} from '@deckbuilder/core/collection/edits';
+import {SAMPLE_CARDS} from '@deckbuilder/server/localCards/sample/sampleCards';
 import type {Page} from '@playwright/test';
-import {SAMPLE_CARDS} from '../scryfall/sample/sampleCards';
 import {button} from './support/controls';
 import {type Listed, openDeck, seedDeck} from './support/decks';
 import {expect, openTab, test} from './support/fixtures';

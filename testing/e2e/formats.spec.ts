@@ -1,10 +1,10 @@
 import {readFile} from 'node:fs/promises';
 import {addCopies} from '@deckbuilder/core/collection/edits';
 import {startDeck} from '@deckbuilder/core/decks/edits';
-import {sumOf} from '@deckbuilder/core/shared/collections';
+import {SAMPLE_CARDS} from '@deckbuilder/server/localCards/sample/sampleCards';
 import type {Page} from '@playwright/test';
+import {sumBy} from 'es-toolkit/math';
 import Papa from 'papaparse';
-import {SAMPLE_CARDS} from '../scryfall/sample/sampleCards';
 import {button} from './support/controls';
 import {savedStore, seed} from './support/deviceStore';
 import {expect, openTab, test} from './support/fixtures';
@@ -13,7 +13,7 @@ import {checkScreen} from './support/looks';
 test.use({viewport: {width: 360, height: 740}, permissions: ['clipboard-read', 'clipboard-write']});
 
 const ownedCards = async (page: Page) =>
-  sumOf((await savedStore(page)).list('entries'), entry => entry.quantity);
+  sumBy((await savedStore(page)).list('entries'), entry => entry.quantity);
 
 async function choose(page: Page, label: string, name: string, contents: string | Buffer) {
   const [chooser] = await Promise.all([
@@ -195,7 +195,7 @@ function largeMoxfieldFile() {
 
 function cardsInMoxfieldFile(text: string) {
   const {data} = Papa.parse<{Count: string}>(text, {header: true, skipEmptyLines: true});
-  return sumOf(data, row => Number(row.Count));
+  return sumBy(data, row => Number(row.Count));
 }
 
 /** Returns a function that gives the longest task, in milliseconds, since it was last called. */

@@ -1,9 +1,9 @@
 import {addCopies} from '@deckbuilder/core/collection/edits';
-import {handsFreeSlot, scanModeSlot} from '@deckbuilder/core/scanning/scanSettings';
 import {seededRandom} from '@deckbuilder/core/shared/random';
+import {handsFreeSlot, scanModeSlot} from '@deckbuilder/core/tray/scanSettings';
+import {sampleRaw} from '@deckbuilder/server/localCards/sample/sampleCards';
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
-import {sampleRaw} from '../scryfall/sample/sampleCards';
 import {clipOf, drawShot, emptyTable} from '../support/cameraClip';
 import {cardPng} from '../support/cardPhoto';
 import {showCards} from '../support/handling';

@@ -1,6 +1,6 @@
 import {addToTrade, startTrade} from '@deckbuilder/core/trades/edits';
+import {sampleRaw} from '@deckbuilder/server/localCards/sample/sampleCards';
 import type {Page} from '@playwright/test';
-import {sampleRaw} from '../scryfall/sample/sampleCards';
 import {drawShot} from '../support/cameraClip';
 import {cardPng} from '../support/cardPhoto';
 import {button} from './support/controls';

@@ -1,7 +1,7 @@
 import {addCopies} from '@deckbuilder/core/collection/edits';
 import {addToTrade, startTrade} from '@deckbuilder/core/trades/edits';
+import {SAMPLE_CARDS, sampleRaw} from '@deckbuilder/server/localCards/sample/sampleCards';
 import QRCode from 'qrcode';
-import {SAMPLE_CARDS, sampleRaw} from '../scryfall/sample/sampleCards';
 import {drawShot} from '../support/cameraClip';
 import {cardPng} from '../support/cardPhoto';
 import {tap} from './support/controls';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {SAMPLE_CARDS} from '../scryfall/sample/sampleCards';
+import {SAMPLE_CARDS} from '@deckbuilder/server/localCards/sample/sampleCards';
 import {loadAsOnPhone} from './hermesContext';
 import * as inNode from './mainPaths';
 

@@ -1,7 +1,7 @@
 import {createBackend} from '@deckbuilder/core/api/backend';
 import type {Push} from '@deckbuilder/core/api/sync';
-import {CardCatalog} from '@deckbuilder/core/cards/cardCatalog';
 import {cardFor} from '@deckbuilder/core/cards/cardCache';
+import {CardCatalog} from '@deckbuilder/core/cards/cardCatalog';
 import {fromScryfall, type RawCard} from '@deckbuilder/core/cards/fromScryfall';
 import {ScryfallGateway} from '@deckbuilder/core/cards/scryfallGateway';
 import {addCopies} from '@deckbuilder/core/collection/edits';
@@ -11,7 +11,7 @@ import {locationsOf} from '@deckbuilder/core/collection/locations';
 import {naturalOrder, sortHoldings} from '@deckbuilder/core/collection/order';
 import {setProgressOf} from '@deckbuilder/core/collection/sets';
 import {StackIndex} from '@deckbuilder/core/collection/stack';
-import {linesOf} from '@deckbuilder/core/decks/deck';
+import {linesOf} from '@deckbuilder/core/deckRules/deck';
 import {startDeck} from '@deckbuilder/core/decks/edits';
 import {surveyDeck} from '@deckbuilder/core/decks/survey';
 import {readBackup, restoreBackup, writeBackup} from '@deckbuilder/core/formats/backup';
@@ -22,8 +22,9 @@ import {planImport} from '@deckbuilder/core/formats/importPlan';
 import {readCards} from '@deckbuilder/core/formats/readCards';
 import {readScoreCode, scoreCode} from '@deckbuilder/core/play/pod';
 import {NameIndex} from '@deckbuilder/core/recognition/nameIndex';
+import {openRecords, TABLES} from '@deckbuilder/core/records/tables';
 import {scoreDeck} from '@deckbuilder/core/scoring/scoreDeck';
-import {LocalStore} from '@deckbuilder/core/store/localStore';
+import type {LocalStore} from '@deckbuilder/core/store/localStore';
 import {SyncClient} from '@deckbuilder/core/sync/syncClient';
 import {addToTrade, requireOpenTrade, startTrade} from '@deckbuilder/core/trades/edits';
 import {type Pages, receivedItems, tradeCodes, withPage} from '@deckbuilder/core/trades/tradeCode';
@@ -32,7 +33,7 @@ import {MemoryDisk} from '../support/memoryDisk';
 
 const catalogOf = (raws: RawCard[]) => new CardCatalog(raws.map(raw => fromScryfall(raw, 1)));
 
-const emptyStore = (disk = new MemoryDisk()) => LocalStore.open(disk, () => 1_000);
+const emptyStore = (disk = new MemoryDisk()) => openRecords(disk, () => 1_000);
 
 const holdingsIn = (store: LocalStore) =>
   sortHoldings(holdingsOf(new StackIndex(store).all(), store, 'usd'), naturalOrder('name'));
@@ -98,7 +99,7 @@ const PATHS = {
   },
 
   async backup(catalog: CardCatalog) {
-    const backup = await readBackup(await writeBackup(await stockedStore(catalog), 1));
+    const backup = await readBackup(TABLES, await writeBackup(await stockedStore(catalog), 1));
     const store = await emptyStore();
     await store.transact(tx => restoreBackup(tx, backup));
     return tallyOf(holdingsIn(store));

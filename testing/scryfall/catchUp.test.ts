@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import {after, before, beforeEach, test} from 'node:test';
-import {setTimeout as sleep} from 'node:timers/promises';
 import {ScryfallGateway} from '@deckbuilder/core/cards/scryfallGateway';
-import {CatchUp} from '@deckbuilder/core/scanning/catchUp';
-import {lookUpReading, matchesOf} from '@deckbuilder/core/scanning/lookUp';
-import {runSlot} from '@deckbuilder/core/scanning/scanSettings';
-import {Tray} from '@deckbuilder/core/scanning/tray';
-import {scanOf, subjectOf} from '@deckbuilder/core/scanning/trayRow';
-import {LocalStore} from '@deckbuilder/core/store/localStore';
+import {openRecords} from '@deckbuilder/core/records/tables';
+import {CatchUp} from '@deckbuilder/core/tray/catchUp';
+import {lookUpReading, matchesOf} from '@deckbuilder/core/tray/lookUp';
+import {runSlot} from '@deckbuilder/core/tray/scanSettings';
+import {Tray} from '@deckbuilder/core/tray/tray';
+import {scanOf, subjectOf} from '@deckbuilder/core/tray/trayRow';
+import {SAMPLE_CARDS, sampleRaw} from '@deckbuilder/server/localCards/sample/sampleCards';
 import {makeReading} from '../support/makeReading';
 import {MemoryDisk} from '../support/memoryDisk';
-import {SAMPLE_CARDS, sampleRaw} from './sample/sampleCards';
+import {until} from '../support/until';
 import {startStandIn} from './standIn';
 
 let service, gateway, tray;
@@ -24,7 +24,7 @@ beforeEach(async () => {
     userAgent: 'Test/1',
     cache: new MemoryDisk(),
   });
-  tray = new Tray(await LocalStore.open(new MemoryDisk()), 'collection');
+  tray = new Tray(await openRecords(new MemoryDisk()), 'collection');
 });
 
 const legible = name => makeReading(name, sampleRaw(name).set, sampleRaw(name).collector_number);
@@ -43,9 +43,6 @@ function start(context) {
   return {catchUp, failures};
 }
 
-async function until(condition) {
-  while (!condition()) await sleep(10);
-}
 const caughtUp = () => until(() => tray.rows().every(row => row.standing !== 'waiting'));
 
 test('sure cards settle, doubtful ones are marked, and a set lock settles them', async context => {

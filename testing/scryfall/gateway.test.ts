@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {after, before, beforeEach, test} from 'node:test';
 import {ScryfallGateway} from '@deckbuilder/core/cards/scryfallGateway';
+import {SAMPLE_CARDS, sampleRaw} from '@deckbuilder/server/localCards/sample/sampleCards';
 import {makeRawCard} from '../support/makeCard';
 import {MemoryDisk} from '../support/memoryDisk';
-import {SAMPLE_CARDS, sampleRaw} from './sample/sampleCards';
 import {startStandIn} from './standIn';
 
 const VERSION_5_ID = '11111111-1111-5111-8111-111111111111';

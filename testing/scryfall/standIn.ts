@@ -1,132 +1,81 @@
-import {Readable} from 'node:stream';
-import {createGzip} from 'node:zlib';
-import type {Card} from '@deckbuilder/core/cards/card';
-import type {RawMigration} from '@deckbuilder/core/cards/scryfallLists';
-import fastify, {type FastifyInstance, type FastifyRequest} from 'fastify';
-import {ApiError, notFound} from './apiError';
-import {answerBatch} from './cardBatch';
-import {drawCard} from './cardPicture';
-import {namedCard, type Params, runSearch, suggestNames} from './cardSearch';
-import {CardShelf, type ServedCard} from './cardShelf';
-import {Gate} from './gate';
+import {ensure} from '@deckbuilder/core/shared/collections';
+import {ApiError, badRequest} from '@deckbuilder/server/localCards/apiError';
+import {LocalCardService} from '@deckbuilder/server/localCards/cardService';
+import {CardShelf, type ServedCard} from '@deckbuilder/server/localCards/cardShelf';
+import fastify, {type FastifyReply, type FastifyRequest} from 'fastify';
 
-type Request = FastifyRequest<{Querystring: Params; Params: Params}>;
+const LIBRARY_AGENT = /^(okhttp|axios|node|undici|python|java|go-http|dalvik)/i;
+const SLOW_PATH = /^\/cards\/(search|named|random|collection)/;
+const UNLIMITED_PATH = /^\/(pictures|files)\//;
+const LOCKOUT_SECONDS = 60;
 
-const PAGE_SIZE = 175;
-const BULK_TYPES = ['default_cards', 'oracle_cards'];
+export interface Visit {
+  /** With its query, without the stand-in's prefix. */
+  path: string;
+  at: number;
+  /** Refused with 429. */
+  limited: boolean;
+}
 
-const catalogOf = (data: string[]) => ({object: 'catalog', total_values: data.length, data});
+/**
+ * The local card service with Scryfall's demands on every request, a log and fault switches.
+ * A test may replace its `shelf`, to change prices or withdraw a card.
+ */
+export class ScryfallStandIn extends LocalCardService {
+  /** Every API request so far. Pictures and bulk files are left out. */
+  visits: Visit[] = [];
+  /** While set, API requests fail: with this status, by a dropped connection, or by silence. */
+  fault?: number | 'drop' | 'hang';
+  private lockedUntil = 0;
+  private readonly recent = new Map<string, number[]>();
 
-/** Scryfall's API and picture host, answering from cards in memory and as strict as the real ones. */
-export class ScryfallStandIn extends Gate {
-  /** What `/migrations` lists, newest first. */
-  migrations: RawMigration[] = [];
-  private readonly startedAt = new Date();
-
-  /** A test may put another shelf in this one's place, to change prices or withdraw a card. */
-  constructor(public shelf: CardShelf) {
-    super();
+  lockOut(seconds: number) {
+    this.lockedUntil = Date.now() + seconds * 1000;
   }
 
-  /** A Fastify plugin; register it under any prefix. */
-  readonly routes = async (app: FastifyInstance) => {
-    const baseUrl = (request: FastifyRequest) =>
-      `${request.protocol}://${request.host}${app.prefix}`;
-    const pathOf = (request: FastifyRequest) => request.url.slice(app.prefix.length);
-    const cardRoute = (path: string, find: (params: Params) => Card | null) =>
-      app.get(path, async (request: Request) => {
-        const card = find({...request.query, ...request.params});
-        if (!card)
-          throw notFound('No card found with the given ID or set code and collector number.');
-        return this.shelf.served(card, baseUrl(request));
+  reset() {
+    this.visits = [];
+    this.fault = undefined;
+    this.lockedUntil = 0;
+    this.recent.clear();
+  }
+
+  protected admit(path: string, request: FastifyRequest, reply: FastifyReply) {
+    const {'user-agent': agent, accept} = request.headers;
+    if (!agent || !accept) throw badRequest('Send the User-Agent and Accept headers.');
+    if (LIBRARY_AGENT.test(agent)) {
+      throw new ApiError(400, 'bad_request', 'Name your app in the User-Agent header.', {
+        subcode: 'generic_user_agent',
       });
-    const pageOf = <T>(request: Request, items: T[]) => {
-      const page = Math.max(1, Number(request.query.page) || 1);
-      const data = items.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE);
-      if (page > 1 && data.length === 0)
-        throw new ApiError(422, 'validation_error', 'You have paginated beyond the end.');
-      const next = new URL(baseUrl(request) + pathOf(request));
-      next.searchParams.set('page', String(page + 1));
-      const hasMore = page * PAGE_SIZE < items.length;
-      return {object: 'list', has_more: hasMore, next_page: hasMore ? next.href : undefined, data};
-    };
-    const bulkItem = (request: Request, type: string) => ({
-      object: 'bulk_data',
-      type,
-      updated_at: this.startedAt,
-      jsonl_download_uri: `${baseUrl(request)}/files/${type}.jsonl.gz`,
-    });
+    }
+    if (UNLIMITED_PATH.test(path)) return;
 
-    app.addHook('onRequest', async (request, reply) => this.admit(pathOf(request), request, reply));
-    app.setErrorHandler((error: Error & {statusCode?: number}, _request, reply) => {
-      const known =
-        error instanceof ApiError
-          ? error
-          : new ApiError(error.statusCode ?? 500, 'error', error.message);
-      return reply.code(known.status).send(known.toJSON());
-    });
+    const at = Date.now();
+    if (at >= this.lockedUntil && this.isTooFast(agent, path, at)) this.lockOut(LOCKOUT_SECONDS);
+    const limited = at < this.lockedUntil;
+    this.visits.push({path, at, limited});
+    if (limited) {
+      const seconds = Math.ceil((this.lockedUntil - at) / 1000);
+      reply.header('Retry-After', seconds);
+      throw new ApiError(
+        429,
+        'rate_limited',
+        `You are being rate-limited, try again after ${seconds} seconds.`,
+      );
+    }
+    if (typeof this.fault === 'number')
+      throw new ApiError(this.fault, 'fault', 'The service failed.');
+    if (this.fault) reply.hijack();
+    if (this.fault === 'drop') request.socket.destroy();
+  }
 
-    app.get('/cards/search', async (request: Request) => {
-      const {cards, warnings} = runSearch(this.shelf, request.query);
-      const page = pageOf(request, cards);
-      const data = page.data.map(card => this.shelf.served(card, baseUrl(request)));
-      return {...page, total_cards: cards.length, warnings: warnings[0] && warnings, data};
-    });
-    app.post('/cards/collection', async request => {
-      const {found, missed} = answerBatch(this.shelf, request.body);
-      const data = found.map(card => this.shelf.served(card, baseUrl(request)));
-      return {object: 'list', not_found: missed, data};
-    });
-    app.get('/cards/autocomplete', async (request: Request) =>
-      catalogOf(suggestNames(this.shelf, request.query.q)),
-    );
-    cardRoute('/cards/named', params => namedCard(this.shelf, params));
-    cardRoute('/cards/tcgplayer/:id', ({id = ''}) => this.shelf.byMarketId('tcgplayer', id));
-    cardRoute('/cards/mtgo/:id', ({id = ''}) => this.shelf.byMarketId('mtgo', id));
-    cardRoute('/cards/:id', ({id = ''}) => this.shelf.catalog.find({scryfallId: id}));
-    cardRoute('/cards/:set/:number', ({set = '', number = ''}) =>
-      this.shelf.catalog.find({setCode: set, collectorNumber: number}),
-    );
-
-    app.get('/catalog/card-names', async () => catalogOf(await this.shelf.catalog.names()));
-    app.get('/sets', async () => {
-      const data = (await this.shelf.catalog.sets()).map(set => ({
-        object: 'set',
-        code: set.code,
-        name: set.name,
-        card_count: set.cardCount,
-        released_at: set.releasedAt,
-        digital: set.digital,
-      }));
-      return {object: 'list', has_more: false, data};
-    });
-    app.get('/migrations', async (request: Request) => pageOf(request, this.migrations));
-
-    app.get('/bulk-data', async (request: Request) =>
-      pageOf(
-        request,
-        BULK_TYPES.map(type => bulkItem(request, type)),
-      ),
-    );
-    app.get('/bulk-data/:type', async (request: Request) => {
-      const type = request.params.type?.replace('-', '_') ?? '';
-      if (!BULK_TYPES.includes(type)) throw notFound('No such bulk data.');
-      return bulkItem(request, type);
-    });
-    app.get('/files/:file', (request: Request, reply) => {
-      const lines = this.shelf.lines({onePerCard: request.params.file === 'oracle_cards.jsonl.gz'});
-      return reply.type('application/gzip').send(Readable.from(lines).pipe(createGzip({level: 1})));
-    });
-    app.get('/pictures/:size/:side/:a/:b/:id.jpg', async (request: Request, reply) => {
-      const raw = this.shelf.raw(request.params.id ?? '');
-      if (!raw) throw notFound('No such picture.');
-      reply.type('image/svg+xml').header('Cache-Control', 'max-age=86400');
-      return drawCard(raw, {back: request.params.side === 'back'});
-    });
-    app.all('/*', async () => {
-      throw notFound('The requested object or REST method was not found.');
-    });
-  };
+  /** All clients share one address here, so the agent tells devices apart. */
+  private isTooFast(agent: string, path: string, at: number) {
+    const perSecond = SLOW_PATH.test(path) ? 2 : 10;
+    const times = ensure(this.recent, `${perSecond} ${agent}`, () => []);
+    times.push(at);
+    return times.length > perSecond && at - (times.shift() ?? 0) < 1000;
+  }
 }
 
 /** A stand-in by itself on a free loopback port. */

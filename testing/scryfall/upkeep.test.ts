@@ -3,14 +3,14 @@ import {after, before, beforeEach, test} from 'node:test';
 import {refOf} from '@deckbuilder/core/cards/cardRef';
 import {isMissingCard} from '@deckbuilder/core/cards/missingCards';
 import {ScryfallGateway} from '@deckbuilder/core/cards/scryfallGateway';
-import {keepCardsCurrent, needsUpkeep} from '@deckbuilder/core/cards/upkeep';
 import {addCopies} from '@deckbuilder/core/collection/edits';
 import {startDeck} from '@deckbuilder/core/decks/edits';
-import {LocalStore} from '@deckbuilder/core/store/localStore';
+import {openRecords} from '@deckbuilder/core/records/tables';
 import {addToTrade, markTrade, startTrade} from '@deckbuilder/core/trades/edits';
-import {uuidFor} from '../support/makeCard';
+import {keepCardsCurrent, needsUpkeep} from '@deckbuilder/core/upkeep/cardUpkeep';
+import {uuidFor} from '@deckbuilder/server/localCards/sample/design';
+import {SAMPLE_CARDS, sampleCard} from '@deckbuilder/server/localCards/sample/sampleCards';
 import {MemoryDisk} from '../support/memoryDisk';
-import {SAMPLE_CARDS, sampleCard} from './sample/sampleCards';
 import {startStandIn} from './standIn';
 
 const YESTERDAY = Date.now() - 25 * 3_600_000;
@@ -55,7 +55,7 @@ before(async () => (service = await startStandIn(SAMPLE_CARDS)));
 after(() => service.close());
 beforeEach(async () => {
   service.standIn.reset();
-  store = await LocalStore.open(new MemoryDisk());
+  store = await openRecords(new MemoryDisk());
 });
 
 test('day-old prices are renewed 75 at a time, and fresh ones are left alone', async () => {

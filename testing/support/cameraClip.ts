@@ -1,7 +1,8 @@
 import {createHash} from 'node:crypto';
+import {ensure} from '@deckbuilder/core/shared/collections';
+import type {Size} from '@deckbuilder/core/tracking/guide';
+import {chunk} from 'es-toolkit/array';
 import sharp, {type OutputInfo, type OverlayOptions} from 'sharp';
-import type {Size} from '@deckbuilder/core/scanning/guide';
-import {ensure, inChunks} from '@deckbuilder/core/shared/collections';
 
 const FULL_SIZE = {width: 840, height: 1176};
 /** Chromium plays an .mjpeg file at 30 frames a second, and each shot is written twice. */
@@ -93,7 +94,7 @@ export async function drawShot(
 export async function clipOf(shots: Shot[]): Promise<Buffer> {
   const drawn = new Map<Shot, Promise<Buffer>>();
   const jpegs = [];
-  for (const second of inChunks(shots, SHOTS_A_SECOND)) {
+  for (const second of chunk(shots, SHOTS_A_SECOND)) {
     jpegs.push(
       ...(await Promise.all(second.map(shot => ensure(drawn, shot, () => drawShot(shot))))),
     );

@@ -1,5 +1,5 @@
+import type {ServedCard} from '@deckbuilder/server/localCards/cardShelf';
 import sharp from 'sharp';
-import type {ServedCard} from '../scryfall/cardShelf';
 import {cardPng} from './cardPhoto';
 
 export interface Placed {

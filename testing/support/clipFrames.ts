@@ -1,5 +1,5 @@
 import type {Picture} from '@deckbuilder/core/recognition/reading';
-import {THUMBNAIL_SIZE} from '@deckbuilder/core/scanning/cameraFrame';
+import {THUMBNAIL_SIZE} from '@deckbuilder/core/tracking/cameraFrame';
 import sharp from 'sharp';
 import {drawShot, type Shot} from './cameraClip';
 

@@ -1,6 +1,6 @@
 import type {Card, Color} from '@deckbuilder/core/cards/card';
 import type {RawCard} from '@deckbuilder/core/cards/fromScryfall';
-import type {DeckLine} from '@deckbuilder/core/decks/deck';
+import type {DeckLine} from '@deckbuilder/core/deckRules/deck';
 import {makeCard} from './makeCard';
 
 export const line = (card: Card, qty = 1): DeckLine => ({card, qty, isCommander: false});

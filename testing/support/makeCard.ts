@@ -1,12 +1,6 @@
-import {createHash} from 'node:crypto';
 import type {Card} from '@deckbuilder/core/cards/card';
 import {fromScryfall, type RawCard} from '@deckbuilder/core/cards/fromScryfall';
-
-/** The same id for the same text, shaped like the version-4 UUIDs that Scryfall insists on. */
-export function uuidFor(text: string): string {
-  const hex = createHash('sha256').update(text).digest('hex');
-  return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
-}
+import {uuidFor} from '@deckbuilder/server/localCards/sample/design';
 
 /** A card in Scryfall's shape, with plain defaults for whatever a test does not care about. */
 export function makeRawCard(name: string, fields: Partial<RawCard> = {}): RawCard {

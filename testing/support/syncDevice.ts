@@ -1,7 +1,7 @@
 import {createBackend} from '@deckbuilder/core/api/backend';
 import {addCopies} from '@deckbuilder/core/collection/edits';
-import {LocalStore} from '@deckbuilder/core/store/localStore';
-import {isSynced, TABLE_NAMES} from '@deckbuilder/core/store/tables';
+import {openRecords} from '@deckbuilder/core/records/tables';
+import {syncedTablesOf} from '@deckbuilder/core/store/tables';
 import {SyncClient} from '@deckbuilder/core/sync/syncClient';
 import {MemoryDisk} from './memoryDisk';
 
@@ -11,7 +11,7 @@ export async function openDevice(
   token: string,
   {disk = new MemoryDisk(), clock = Date.now} = {},
 ) {
-  const store = await LocalStore.open(disk, clock);
+  const store = await openRecords(disk, clock);
   const backend = createBackend(address, token);
   backend.defaults.proxy = false;
   const client = new SyncClient(store, backend);
@@ -27,7 +27,7 @@ export async function openDevice(
   /** Every synced record, in a form that can be compared with another device's. */
   const records = () =>
     Object.fromEntries(
-      TABLE_NAMES.filter(isSynced).flatMap(table =>
+      syncedTablesOf(store.tables).flatMap(table =>
         Array.from(store.all(table), ([id, row]) => [`${table}/${id}`, JSON.stringify(row)]),
       ),
     );

@@ -1,5 +1,5 @@
 import type {CardCatalog} from '@deckbuilder/core/cards/cardCatalog';
-import type {DeckLine} from '@deckbuilder/core/decks/deck';
+import type {DeckLine} from '@deckbuilder/core/deckRules/deck';
 import {readJsonLines} from '@deckbuilder/server/cards/jsonLines';
 import {z} from 'zod';
 

@@ -4,7 +4,7 @@ import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {after, test} from 'node:test';
-import {sampleRaw} from '../../testing/scryfall/sample/sampleCards';
+import {sampleRaw} from '@deckbuilder/server/localCards/sample/sampleCards';
 import {cardPng} from '../../testing/support/cardPhoto';
 
 const folder = mkdtempSync(join(tmpdir(), 'scan-'));

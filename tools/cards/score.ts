@@ -1,5 +1,5 @@
-import {curveOf} from '@deckbuilder/core/decks/curve';
-import {warningsOf} from '@deckbuilder/core/decks/warnings';
+import {curveOf} from '@deckbuilder/core/deckRules/curve';
+import {warningsOf} from '@deckbuilder/core/deckRules/warnings';
 import {byAxis} from '@deckbuilder/core/scoring/crispiWeight';
 import {scoreDeck} from '@deckbuilder/core/scoring/scoreDeck';
 import {userPath} from '@deckbuilder/server/userPath';

@@ -1,6 +1,7 @@
 // Runs the tests that need Node itself (database, sockets, text model): the named files, or all.
 import {spawnSync} from 'node:child_process';
 import {readdirSync} from 'node:fs';
+import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
 
 const named = process.argv.slice(2);
@@ -9,7 +10,12 @@ const all = () =>
     .flatMap(folder => readdirSync(folder, {recursive: true}).map(file => join(folder, file)))
     .filter(file => file.endsWith('.test.ts') && !file.includes('node_modules'));
 
-const flags = ['--import=tsx', '--test', '--test-reporter=spec', '--test-concurrency=2'];
+const flags = [
+  '--import=tsx',
+  '--test',
+  '--test-reporter=spec',
+  `--test-concurrency=${availableParallelism()}`,
+];
 const {status} = spawnSync(process.execPath, [...flags, ...(named.length > 0 ? named : all())], {
   stdio: 'inherit',
 });

@@ -3,10 +3,10 @@ import {stat} from 'node:fs/promises';
 import type {CardsConfig} from '@deckbuilder/core/api/config';
 import {type AppOptions, buildApp} from '@deckbuilder/server/app';
 import {readRawCards} from '@deckbuilder/server/cards/cardFile';
+import {LocalCardService} from '@deckbuilder/server/localCards/cardService';
+import {CardShelf} from '@deckbuilder/server/localCards/cardShelf';
+import {SAMPLE_CARDS} from '@deckbuilder/server/localCards/sample/sampleCards';
 import {type Environment, readSettings} from '@deckbuilder/server/settings';
-import {CardShelf} from '../../testing/scryfall/cardShelf';
-import {SAMPLE_CARDS} from '../../testing/scryfall/sample/sampleCards';
-import {ScryfallStandIn} from '../../testing/scryfall/standIn';
 
 /** With neither, cards come from Scryfall itself. */
 export interface CardChoice {
@@ -30,13 +30,18 @@ async function localCards(file?: string): Promise<{config: CardsConfig; shelf: C
   return {config: {kind: 'file', apiUrl: `/scryfall/${edition}`}, shelf};
 }
 
-/** The server, the web app and, if chosen, a stand-in for Scryfall on one origin; not yet listening. */
-export async function assembleProduct(choice: CardChoice, env: Environment, options: AppOptions) {
+/** The server, the web app and, if chosen, the local card service on one origin; not yet listening. */
+export async function assembleProduct(
+  choice: CardChoice,
+  env: Environment,
+  options: AppOptions,
+  Service = LocalCardService,
+) {
   const settings = readSettings(env);
   const local = choice.cards || choice.demo ? await localCards(choice.cards) : undefined;
   const app = await buildApp(settings, {...options, cards: local?.config});
   if (!local) return {app};
-  const standIn = new ScryfallStandIn(local.shelf);
-  await app.register(standIn.routes, {prefix: local.config.apiUrl});
-  return {app, standIn, cardsPath: local.config.apiUrl};
+  const cardService = new Service(local.shelf);
+  await app.register(cardService.routes, {prefix: local.config.apiUrl});
+  return {app, cardService, cardsPath: local.config.apiUrl};
 }

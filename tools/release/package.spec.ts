@@ -5,10 +5,10 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {createInterface} from 'node:readline';
 import {pathToFileURL} from 'node:url';
-import {expect, test as base} from '../../testing/e2e/support/fixtures';
+import {sampleRaw} from '@deckbuilder/server/localCards/sample/sampleCards';
 import {button} from '../../testing/e2e/support/controls';
+import {expect, test as base} from '../../testing/e2e/support/fixtures';
 import {openScanner} from '../../testing/e2e/support/scannerPage';
-import {sampleRaw} from '../../testing/scryfall/sample/sampleCards';
 import {drawShot} from '../../testing/support/cameraClip';
 import {cardPng} from '../../testing/support/cardPhoto';
 

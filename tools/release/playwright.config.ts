@@ -6,5 +6,6 @@ export default defineConfig({
   testDir: '.',
   outputDir: '../../test-results',
   globalSetup: '../../testing/e2e/support/build.mjs',
+  workers: 1,
   timeout: 900_000,
 });

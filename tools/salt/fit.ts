@@ -1,9 +1,9 @@
 import {writeFileSync} from 'node:fs';
-import {cardKey} from '@deckbuilder/core/scoring/ratings/cardKey';
+import {cardKey} from '@deckbuilder/core/scoring/ratings/ratings';
 import {saltFeatures} from '@deckbuilder/core/scoring/salt/features';
 import {NOTORIOUS} from '@deckbuilder/core/scoring/salt/notorious';
-import {sumOf} from '@deckbuilder/core/shared/collections';
 import {loadCatalog} from '@deckbuilder/server/cards/cardFile';
+import {sumBy} from 'es-toolkit/math';
 import {dataPath} from '../bench/measure';
 import {legalCards} from '../cards/legalCards';
 import {isHeldOut, readSurvey, surveyedCards} from './survey';
@@ -38,8 +38,8 @@ const columns = [...new Set(examples.flatMap(({features}) => Object.keys(feature
 for (let sweep = 0; sweep < SWEEPS; sweep++) {
   for (const column of columns) {
     const slope =
-      sumOf(column.cells, ({example, value}) => value * example.error) - RIDGE * column.weight;
-    const step = slope / (sumOf(column.cells, ({value}) => value ** 2) + RIDGE);
+      sumBy(column.cells, ({example, value}) => value * example.error) - RIDGE * column.weight;
+    const step = slope / (sumBy(column.cells, ({value}) => value ** 2) + RIDGE);
     column.weight += step;
     for (const {example, value} of column.cells) example.error -= step * value;
   }

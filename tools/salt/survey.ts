@@ -1,8 +1,7 @@
 import {createHash} from 'node:crypto';
 import {readFileSync} from 'node:fs';
-import {cardKey} from '@deckbuilder/core/scoring/ratings/cardKey';
-import {ratingKey} from '@deckbuilder/core/scoring/ratings/ratings';
 import {type Card, isBasicLand} from '@deckbuilder/core/cards/card';
+import {cardKey, ratingKey} from '@deckbuilder/core/scoring/ratings/ratings';
 import Papa from 'papaparse';
 import {dataPath} from '../bench/measure';
 

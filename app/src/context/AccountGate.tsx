@@ -1,8 +1,8 @@
 import {type ReactNode, useEffect, useMemo, useState} from 'react';
 import {useErrorBoundary} from 'react-error-boundary';
-import {Page} from '../components/shared/Page';
-import {LoadingState} from '../components/shared/States';
-import {SignInPage} from '../screens/signIn/SignInPage';
+import {Page} from '@/components/shared/Page';
+import {LoadingState} from '@/components/shared/States';
+import {SignInPage} from '@/screens/signIn/SignInPage';
 import type {SignedIn} from './services';
 import {sessionKeeper, useSessionState} from './session';
 

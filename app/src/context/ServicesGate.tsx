@@ -1,13 +1,13 @@
 import {ScryfallGateway} from '@deckbuilder/core/cards/scryfallGateway';
 import {StackIndex} from '@deckbuilder/core/collection/stack';
-import {LocalStore} from '@deckbuilder/core/store/localStore';
+import {openRecords} from '@deckbuilder/core/records/tables';
 import {QueryClient, QueryClientProvider, useQuery} from '@tanstack/react-query';
 import {type ReactNode, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Page} from '../components/shared/Page';
-import {ErrorState, LoadingState} from '../components/shared/States';
-import {accountDatabase, catalogDatabase} from '../database/openDatabase';
-import {CLIENT_NAME} from '../services/clientName';
+import {Page} from '@/components/shared/Page';
+import {ErrorState, LoadingState} from '@/components/shared/States';
+import {accountDatabase, catalogDatabase} from '@/database/openDatabase';
+import {CLIENT_NAME} from '@/services/clientName';
 import {ServicesContext, type SignedIn} from './services';
 
 interface Props {
@@ -24,8 +24,8 @@ const makeQueryClient = () =>
     },
   });
 
-async function openRecords(accountId: string) {
-  const store = await LocalStore.open(accountDatabase(accountId));
+async function openAccount(accountId: string) {
+  const store = await openRecords(accountDatabase(accountId));
   return {store, stacks: new StackIndex(store)};
 }
 
@@ -34,7 +34,7 @@ export function ServicesGate({account, children}: Props) {
   const {t} = useTranslation();
   const [queries] = useState(makeQueryClient);
   const records = useQuery(
-    {queryKey: ['records'], queryFn: () => openRecords(account.accountId), staleTime: 'static'},
+    {queryKey: ['records'], queryFn: () => openAccount(account.accountId), staleTime: 'static'},
     queries,
   );
   const {kind, apiUrl} = account.config.cards;

@@ -1,8 +1,8 @@
 import {type ReactNode, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Page} from '../components/shared/Page';
-import {EmptyState} from '../components/shared/States';
-import {claimWindow} from '../services/windowLock';
+import {Page} from '@/components/shared/Page';
+import {EmptyState} from '@/components/shared/States';
+import {claimWindow} from '@/services/windowLock';
 
 /** Asked for once: the lock is held until the window closes, whatever is remounted meanwhile. */
 let claim: Promise<void> | undefined;

@@ -1,5 +1,5 @@
 import type {ServerConfig} from '@deckbuilder/core/api/config';
-import type {ScryfallGateway} from '@deckbuilder/core/cards/scryfallGateway';
+import type {CardService} from '@deckbuilder/core/cards/cardSource';
 import type {StackIndex} from '@deckbuilder/core/collection/stack';
 import type {LocalStore} from '@deckbuilder/core/store/localStore';
 import type {AxiosInstance} from 'axios';
@@ -16,7 +16,7 @@ export interface SignedIn {
 export interface Services extends SignedIn {
   store: LocalStore;
   stacks: StackIndex;
-  cards: ScryfallGateway;
+  cards: CardService;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

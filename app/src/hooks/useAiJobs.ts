@@ -3,10 +3,10 @@ import {LIMIT_REACHED, requestsLeft} from '@deckbuilder/core/ai/allowance';
 import {closeJob, deckIdOf, finishJob, recordJob} from '@deckbuilder/core/ai/edits';
 import {type AiJob, isUnfinished} from '@deckbuilder/core/ai/job';
 import type {AiKind, AiRequest} from '@deckbuilder/core/ai/request';
-import {failureOf} from '@deckbuilder/core/api/failure';
+import {failureOf} from '@deckbuilder/core/api/backend';
 import {useMutation, useQueries, useQuery, useQueryClient} from '@tanstack/react-query';
-import {useServices} from '../context/services';
-import {usePlan} from '../context/session';
+import {useServices} from '@/context/services';
+import {usePlan} from '@/context/session';
 import {useRows} from './useStore';
 
 const USAGE_KEY = ['aiUsage'];

@@ -1,7 +1,7 @@
 import {standInBilling} from '@deckbuilder/core/account/billing';
 import {useMemo} from 'react';
-import {useServices} from '../context/services';
-import {storeBilling} from '../services/billing';
+import {useServices} from '@/context/services';
+import {storeBilling} from '@/services/billing';
 
 /** Undefined where nothing can be bought. */
 export function useBilling() {

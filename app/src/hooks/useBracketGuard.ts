@@ -1,12 +1,12 @@
 import type {Card} from '@deckbuilder/core/cards/card';
-import {linesOf, type Section} from '@deckbuilder/core/decks/deck';
+import {linesOf, type Section} from '@deckbuilder/core/deckRules/deck';
 import {bracketRise} from '@deckbuilder/core/scoring/brackets/bracketRise';
 import {ratingsOf} from '@deckbuilder/core/scoring/ratings/storedRatings';
 import {t} from 'i18next';
 import {useCallback} from 'react';
-import {reasonLine} from '../components/power/powerText';
-import {useConfirm} from '../components/shared/ConfirmHost';
-import {useServices} from '../context/services';
+import {useConfirm} from '@/context/confirm';
+import {useServices} from '@/context/services';
+import {reasonLine} from '@/locale/powerText';
 
 /** `if (await allow(deckId, cards))` add them. It asks only when they would raise the bracket. */
 export function useBracketGuard() {

@@ -1,7 +1,7 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useDebounce} from 'use-debounce';
-import {useServices} from '../context/services';
+import {useServices} from '@/context/services';
 
 const TYPING_PAUSE_MS = 350;
 

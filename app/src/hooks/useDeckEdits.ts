@@ -1,5 +1,5 @@
 import type {Card} from '@deckbuilder/core/cards/card';
-import type {DeckCard, Section} from '@deckbuilder/core/decks/deck';
+import type {DeckCard, Section} from '@deckbuilder/core/deckRules/deck';
 import {
   addToDeck,
   appointCommander,

@@ -1,7 +1,7 @@
 import {DeckHistory} from '@deckbuilder/core/decks/history';
 import {useCallback, useMemo, useSyncExternalStore} from 'react';
-import {showError} from '../components/shared/ToastHost';
-import {useServices} from '../context/services';
+import {useServices} from '@/context/services';
+import {showError} from '@/services/toast';
 
 /** Steps back through the edits made to a deck since the calling page opened. */
 export function useDeckHistory(deckId: string) {

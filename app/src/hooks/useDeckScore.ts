@@ -1,6 +1,6 @@
-import type {Deck} from '@deckbuilder/core/decks/deck';
+import type {Deck} from '@deckbuilder/core/deckRules/deck';
 import {ratingsOf} from '@deckbuilder/core/scoring/ratings/storedRatings';
-import {useServices} from '../context/services';
+import {useServices} from '@/context/services';
 import {useDeckSurvey} from './useDeckSurvey';
 
 /** A deck's scores, with the cards and the ratings that they were worked out from. */

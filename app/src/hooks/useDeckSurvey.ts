@@ -1,10 +1,10 @@
-import type {Deck} from '@deckbuilder/core/decks/deck';
+import type {Deck} from '@deckbuilder/core/deckRules/deck';
 import {holdingFinder} from '@deckbuilder/core/decks/ownership';
 import {type DeckSurvey, surveyDeck} from '@deckbuilder/core/decks/survey';
 import type {Ratings} from '@deckbuilder/core/scoring/ratings/ratings';
 import {ratingsOf} from '@deckbuilder/core/scoring/ratings/storedRatings';
 import {useMemo} from 'react';
-import {useServices} from '../context/services';
+import {useServices} from '@/context/services';
 import {useRows, useStacks, useStoreValue, useVersion} from './useStore';
 
 /** The editor stays mounted under the pages that it opens, and they share one survey. */

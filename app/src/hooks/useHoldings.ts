@@ -1,7 +1,7 @@
 import {type Holding, holdingsOf} from '@deckbuilder/core/collection/holdings';
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useSyncExternalStore} from 'react';
-import {useServices} from '../context/services';
+import {useServices} from '@/context/services';
 import {useMoney} from './useMoney';
 
 /** The last answer for each store, shared by the pages that show the collection. */

@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useConfirm} from '../components/shared/ConfirmHost';
+import {useConfirm} from '@/context/confirm';
 
 /** Asks before the page is left with unsaved input. Call the result just before leaving on purpose. */
 export function useLeaveGuard(hasUnsaved: boolean) {

@@ -1,8 +1,8 @@
 import type {Currency} from '@deckbuilder/core/cards/card';
+import {currencySlot} from '@deckbuilder/core/cards/money';
 import {ensure} from '@deckbuilder/core/shared/collections';
-import {currencySlot} from '@deckbuilder/core/store/preferences';
 import {t} from 'i18next';
-import {useServices} from '../context/services';
+import {useServices} from '@/context/services';
 import {useStoreValue} from './useStore';
 
 const formats = new Map<Currency, Intl.NumberFormat>();

@@ -2,7 +2,7 @@ import type {Card} from '@deckbuilder/core/cards/card';
 import {type NearCombo, nearCombos} from '@deckbuilder/core/scoring/combos/nearCombos';
 import {useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
-import {useServices} from '../context/services';
+import {useServices} from '@/context/services';
 import type {ScoredDeck} from './useDeckScore';
 
 /** Two of Scryfall's batches. */

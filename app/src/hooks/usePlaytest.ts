@@ -1,5 +1,11 @@
-import type {Deck} from '@deckbuilder/core/decks/deck';
-import {isDealtFrom, newHand, type Playtest, playtestSlot} from '@deckbuilder/core/decks/playtest';
+import type {Deck} from '@deckbuilder/core/deckRules/deck';
+import {
+  dealPlaytest,
+  isDealtFrom,
+  movePlaytest,
+  type Playtest,
+  playtestSlot,
+} from '@deckbuilder/core/decks/playtest';
 import {useCallback, useEffect, useMemo} from 'react';
 import {useSave, useSlot} from './useStore';
 
@@ -8,18 +14,11 @@ export function usePlaytest(deck: Deck) {
   const save = useSave();
   const [stored] = useSlot(playtestSlot);
   const isCurrent = useMemo(() => stored !== null && isDealtFrom(stored, deck), [stored, deck]);
-  const deal = useCallback(
-    () => save(tx => tx.write(playtestSlot, newHand(deck, Math.random))),
-    [save, deck],
-  );
+  const deal = useCallback(() => save(tx => dealPlaytest(tx, deck, Math.random)), [save, deck]);
   useEffect(() => {
     if (!isCurrent) void deal();
   }, [isCurrent, deal]);
 
-  const play = (move: (test: Playtest) => Playtest) =>
-    save(tx => {
-      const test = tx.read(playtestSlot);
-      if (test) tx.write(playtestSlot, move(test));
-    });
+  const play = (move: (test: Playtest) => Playtest) => save(tx => movePlaytest(tx, move));
   return {test: isCurrent ? stored : null, deal, play};
 }

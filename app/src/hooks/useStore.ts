@@ -3,8 +3,8 @@ import type {Transaction} from '@deckbuilder/core/store/transaction';
 import {undoChanges} from '@deckbuilder/core/store/undo';
 import {t} from 'i18next';
 import {useCallback, useSyncExternalStore} from 'react';
-import {showError, showToast} from '../components/shared/ToastHost';
-import {useServices} from '../context/services';
+import {useServices} from '@/context/services';
+import {showError, showToast} from '@/services/toast';
 
 /** Re-renders when `read` gives another value. It must give the same value until the store changes. */
 export function useStoreValue<T>(read: () => T): T {

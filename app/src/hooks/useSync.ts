@@ -3,7 +3,7 @@ import type {LocalStore} from '@deckbuilder/core/store/localStore';
 import {SyncClient} from '@deckbuilder/core/sync/syncClient';
 import {SyncScheduler} from '@deckbuilder/core/sync/syncScheduler';
 import {useSyncExternalStore} from 'react';
-import {useServices} from '../context/services';
+import {useServices} from '@/context/services';
 import {useStoreValue} from './useStore';
 
 const schedulers = new WeakMap<LocalStore, SyncScheduler>();

@@ -1,6 +1,6 @@
 import {isOpen, type Trade} from '@deckbuilder/core/trades/trade';
 import {atCurrentPrices} from '@deckbuilder/core/trades/value';
-import {useServices} from '../context/services';
+import {useServices} from '@/context/services';
 import {useMoney} from './useMoney';
 import {useVersion} from './useStore';
 

@@ -1,4 +1,4 @@
-import {failureOf} from '@deckbuilder/core/api/failure';
+import {failureOf} from '@deckbuilder/core/api/backend';
 import {Refusal} from '@deckbuilder/core/shared/refusal';
 import {isAxiosError} from 'axios';
 import {t} from 'i18next';

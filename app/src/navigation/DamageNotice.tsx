@@ -1,13 +1,13 @@
 import {defineSlot} from '@deckbuilder/core/store/tables';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button} from '../components/shared/Button';
-import {Column, Row} from '../components/shared/Layout';
-import {Notice} from '../components/shared/Notice';
-import {showError} from '../components/shared/ToastHost';
-import {useServices} from '../context/services';
-import {useSlot} from '../hooks/useStore';
-import {shareFile} from '../services/sharing';
+import {Button} from '@/components/shared/Button';
+import {Column, Row} from '@/components/shared/Layout';
+import {Notice} from '@/components/shared/Notice';
+import {useServices} from '@/context/services';
+import {useSlot} from '@/hooks/useStore';
+import {shareFile} from '@/services/sharing';
+import {showError} from '@/services/toast';
 
 const acknowledgedSlot = defineSlot('damageAcknowledged', 0);
 

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../components/shared/AppText';
-import {Column} from '../components/shared/Layout';
-import {ProgressBar} from '../components/shared/ProgressBar';
-import {useUpkeepProgress} from '../hooks/useCardUpkeep';
-import {useSyncStatus} from '../hooks/useSync';
-import {defineLook} from '../theme/look';
+import {AppText} from '@/components/shared/AppText';
+import {Column} from '@/components/shared/Layout';
+import {ProgressBar} from '@/components/shared/ProgressBar';
+import {useUpkeepProgress} from '@/hooks/useCardUpkeep';
+import {useSyncStatus} from '@/hooks/useSync';
+import {defineLook} from '@/theme/look';
 
 /** Shows while many records are moving, and then while their cards arrive, as on a new device. */
 export function ProgressStrip() {

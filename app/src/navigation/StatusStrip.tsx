@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../components/shared/AppText';
-import {useServices} from '../context/services';
-import {useOnline} from '../hooks/useOnline';
-import {defineLook} from '../theme/look';
+import {AppText} from '@/components/shared/AppText';
+import {useServices} from '@/context/services';
+import {useOnline} from '@/hooks/useOnline';
+import {defineLook} from '@/theme/look';
 
 /** Says when the device is offline, and when cards do not come from Scryfall itself. */
 export function StatusStrip() {

@@ -5,15 +5,15 @@ import type {
 } from '@react-navigation/native-stack';
 import type {ParseKeys} from 'i18next';
 import type {ComponentType} from 'react';
-import type {AccountRoutes} from '../screens/settings/routes';
-import type {AiRoutes} from '../screens/ai/routes';
-import type {CollectionRoutes} from '../screens/collection/routes';
-import type {DeckRoutes} from '../screens/decks/routes';
-import type {FormatRoutes} from '../screens/formats/routes';
-import type {PlayRoutes} from '../screens/play/routes';
-import type {PowerRoutes} from '../screens/power/routes';
-import type {ScannerRoutes} from '../screens/scanner/routes';
-import type {TradeRoutes} from '../screens/trades/routes';
+import type {AiRoutes} from '@/screens/ai/routes';
+import type {CollectionRoutes} from '@/screens/collection/routes';
+import type {DeckRoutes} from '@/screens/decks/routes';
+import type {FormatRoutes} from '@/screens/formats/routes';
+import type {PlayRoutes} from '@/screens/play/routes';
+import type {PowerRoutes} from '@/screens/power/routes';
+import type {ScannerRoutes} from '@/screens/scanner/routes';
+import type {AccountRoutes} from '@/screens/settings/routes';
+import type {TradeRoutes} from '@/screens/trades/routes';
 
 export type TabRoutes = Record<'Collection' | 'Decks' | 'Trades' | 'Play' | 'Settings', undefined>;
 

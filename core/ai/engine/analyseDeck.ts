@@ -1,4 +1,4 @@
-import {sumOf} from '../../shared/collections';
+import {sumBy} from 'es-toolkit/math';
 import {Refusal} from '../../shared/refusal';
 import type {AnalysisKind, RequestOf} from '../request';
 import {type Answer, countNote, questionFor, type Resources, universeNote} from './adviser';
@@ -45,7 +45,7 @@ export async function analyseDeck(request: Analysis, resources: Resources): Prom
   }
   const ranking = new Ranking(pool, brief);
   const bench = new Workbench(lines, ranking, landJudge(pool, brief.colors), ratings, currency);
-  const unknownCents = sumOf(unknown, row => (row.cents ?? 0) * row.qty);
+  const unknownCents = sumBy(unknown, row => (row.cents ?? 0) * row.qty);
   const goal = goalOf(request, bench, unknownCents);
 
   const cards = lines.map(({card: {name, gameChanger}, cents}) => ({name, gameChanger, cents}));

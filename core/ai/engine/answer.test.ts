@@ -1,14 +1,19 @@
+import {SAMPLE_CARDS} from '@deckbuilder/server/localCards/sample/sampleCards';
+import {sumBy} from 'es-toolkit/math';
 import fc from 'fast-check';
-import {SAMPLE_CARDS} from '../../../testing/scryfall/sample/sampleCards';
 import {makeCard} from '../../../testing/support/makeCard';
-import {BAD_PICKS, carelessAdvice, COMMANDER, GOOD_PICK} from '../../../testing/vendors/carelessAdvice';
+import {
+  BAD_PICKS,
+  carelessAdvice,
+  COMMANDER,
+  GOOD_PICK,
+} from '../../../testing/vendors/carelessAdvice';
 import {isBasicLand, isLand} from '../../cards/card';
 import {fromScryfall} from '../../cards/fromScryfall';
-import {canLead} from '../../decks/commanders';
-import {warningsOf} from '../../decks/warnings';
+import {canLead} from '../../deckRules/commanders';
+import {warningsOf} from '../../deckRules/warnings';
 import {hasRole} from '../../scoring/roles';
 import {scoreDeck} from '../../scoring/scoreDeck';
-import {sumOf} from '../../shared/collections';
 import {aiRequestSchema} from '../request';
 import {answer} from './answer';
 import {CardPool, lowestPrice} from './cardPool';
@@ -21,7 +26,8 @@ pool.add(makeCard('Second Supper', middleEarth));
 
 const FIVE_COLORS = 'Orrin, Prism Sovereign';
 const usd = cents => ({cents, currency: 'usd'});
-const ask = (kind, input, adviser?) => answer(aiRequestSchema.parse({kind, input}), {pool, adviser});
+const ask = (kind, input, adviser?) =>
+  answer(aiRequestSchema.parse({kind, input}), {pool, adviser});
 const saying = ({cards = [], swaps = []}) => ({
   pickCards: async () => cards,
   pickSwaps: async () => swaps,
@@ -34,7 +40,7 @@ const linesOf = rows =>
     isCommander,
   }));
 const costOf = lines =>
-  sumOf(lines, ({card, qty}) => qty * lowestPrice(pool.named(card.name), 'usd'));
+  sumBy(lines, ({card, qty}) => qty * lowestPrice(pool.named(card.name), 'usd'));
 const deckOf = (commander, names, theme = '') => ({
   id: 'deck',
   theme,
@@ -46,7 +52,9 @@ const swapped = (deck, swaps) =>
     ...swaps.map(swap => ({name: swap.add.name, qty: 1})),
   ]);
 const bracketOf = lines => scoreDeck(lines, {intent: 'normal'}).bracket;
-const gameChangers = namesOf(pool.playable.map(entry => entry.card).filter(card => card.gameChanger));
+const gameChangers = namesOf(
+  pool.playable.map(entry => entry.card).filter(card => card.gameChanger),
+);
 const spellsOf = async commander =>
   namesOf(
     linesOf((await ask('build', {commanders: [commander]})).cards)
@@ -56,14 +64,16 @@ const spellsOf = async commander =>
 
 describe('building', () => {
   test('every commander gets a legal deck of 100 cards with 33 to 40 lands', async () => {
-    const leaders = pool.playable.filter(entry => canLead(entry.card)).map(entry => [entry.card.name]);
+    const leaders = pool.playable
+      .filter(entry => canLead(entry.card))
+      .map(entry => [entry.card.name]);
     expect(leaders.length).toBeGreaterThan(3);
     for (const commanders of [...leaders, ['Tamsin, Tide Caller', 'Corvin, Night Courier']]) {
       const result = await ask('build', {commanders});
       const lines = linesOf(result.cards);
       expect(result.engine).toBe('builtIn');
       expect(warningsOf(lines)).toEqual([]);
-      const lands = sumOf(lines, line => (isLand(line.card) ? line.qty : 0));
+      const lands = sumBy(lines, line => (isLand(line.card) ? line.qty : 0));
       expect(lands).toBeGreaterThanOrEqual(33);
       expect(lands).toBeLessThanOrEqual(40);
     }
@@ -91,7 +101,10 @@ describe('building', () => {
 
   test('a cap is kept without unpriced cards, or said to be out of reach', async () => {
     const build = async cents => {
-      const input = {commanders: [FIVE_COLORS], budget: cents === undefined ? undefined : usd(cents)};
+      const input = {
+        commanders: [FIVE_COLORS],
+        budget: cents === undefined ? undefined : usd(cents),
+      };
       const {cards, notes} = await ask('build', input, saying({cards: [GOOD_PICK, 'Old Pipe']}));
       const paid = linesOf(cards).filter(line => !line.isCommander && !isBasicLand(line.card));
       return {names: namesOf(cards), cents: costOf(paid), over: notes.find(note => note.cents)};
@@ -132,21 +145,30 @@ describe('analysis', () => {
 
   test("only a model's sound swaps are shown", async () => {
     const deck = deckOf(COMMANDER, ['Old Pipe']);
-    const advice = [{add: GOOD_PICK, cut: COMMANDER, reason: 'No.'}, ...carelessAdvice('Old Pipe').swaps];
+    const advice = [
+      {add: GOOD_PICK, cut: COMMANDER, reason: 'No.'},
+      ...carelessAdvice('Old Pipe').swaps,
+    ];
     const {swaps, notes} = await ask('synergy', {deck}, saying({swaps: advice}));
     expect(swaps).toMatchObject([{add: {name: GOOD_PICK}, cut: {name: 'Old Pipe'}}]);
     expect(notes).toEqual([{code: 'dropped', count: 6}]);
   });
 
-  test.each(['optimise', 'synergy', 'budget'])('%s cuts no card of the deck’s universe', async kind => {
-    const cutsWith = async (theme, adviser?) => {
-      const input = {deck: deckOf(FIVE_COLORS, ['Old Pipe', 'Cinder Volley'], theme), budget: usd(100)};
-      return namesOf((await ask(kind, input, adviser)).swaps.map(swap => swap.cut));
-    };
-    expect(await cutsWith('')).toContain('Old Pipe');
-    const adviser = saying({swaps: [{add: 'Meridian Ring', cut: 'Old Pipe', reason: 'Better.'}]});
-    expect(await cutsWith('Lord of the Rings', adviser)).not.toContain('Old Pipe');
-  });
+  test.each(['optimise', 'synergy', 'budget'])(
+    '%s cuts no card of the deck’s universe',
+    async kind => {
+      const cutsWith = async (theme, adviser?) => {
+        const input = {
+          deck: deckOf(FIVE_COLORS, ['Old Pipe', 'Cinder Volley'], theme),
+          budget: usd(100),
+        };
+        return namesOf((await ask(kind, input, adviser)).swaps.map(swap => swap.cut));
+      };
+      expect(await cutsWith('')).toContain('Old Pipe');
+      const adviser = saying({swaps: [{add: 'Meridian Ring', cut: 'Old Pipe', reason: 'Better.'}]});
+      expect(await cutsWith('Lord of the Rings', adviser)).not.toContain('Old Pipe');
+    },
+  );
 
   test.each([
     [4, 3, []],
@@ -176,7 +198,9 @@ describe('analysis', () => {
     expect(costOf(swapped(deck, met.swaps))).toBeLessThanOrEqual(cents);
     expect(met.notes).toEqual([]);
     const missed = await ask('budget', {deck, budget: usd(0)});
-    expect(missed.notes).toEqual([{code: 'overBudget', ...usd(costOf(swapped(deck, missed.swaps)))}]);
+    expect(missed.notes).toEqual([
+      {code: 'overBudget', ...usd(costOf(swapped(deck, missed.swaps)))},
+    ]);
   });
 
   test('a deck without a commander is refused', async () => {

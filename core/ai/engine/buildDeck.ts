@@ -1,8 +1,8 @@
 import {refOf} from '../../cards/cardRef';
-import {basicsFor} from '../../decks/basics';
-import {identityOf} from '../../decks/commanders';
-import {COMMANDER_DECK_CARDS, type DeckCard, type Section} from '../../decks/deck';
-import {warningsOf} from '../../decks/warnings';
+import {basicsFor} from '../../deckRules/basics';
+import {identityOf} from '../../deckRules/commanders';
+import {COMMANDER_DECK_CARDS, type DeckCard, type Section} from '../../deckRules/deck';
+import {warningsOf} from '../../deckRules/warnings';
 import {Refusal} from '../../shared/refusal';
 import type {Note} from '../job';
 import type {Budget, RequestOf} from '../request';
@@ -39,7 +39,10 @@ function commandersNamed(pool: CardPool, names: string[]): PoolCard[] {
 const budgetNote = (cents: number, budget?: Budget): Note[] =>
   budget && cents > budget.cents ? [{code: 'overBudget', cents, currency: budget.currency}] : [];
 
-export async function buildDeck({input}: RequestOf<'build'>, resources: Resources): Promise<Answer> {
+export async function buildDeck(
+  {input}: RequestOf<'build'>,
+  resources: Resources,
+): Promise<Answer> {
   const {theme, budget} = input;
   const leaders = commandersNamed(resources.pool, input.commanders);
   const commanders = leaders.map(entry => entry.card);

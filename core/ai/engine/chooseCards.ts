@@ -1,5 +1,6 @@
+import {sumBy} from 'es-toolkit/math';
 import {isLand} from '../../cards/card';
-import {groupBy, sumOf} from '../../shared/collections';
+import {groupBy} from '../../shared/collections';
 import type {PoolCard} from './cardPool';
 import {NEEDS} from './duties';
 import {highestFirst} from './ranking';
@@ -27,7 +28,7 @@ const LAND_MERIT = 3;
 /** Thrift is the merit given up to save a cent: from hardly any, to so much that only price counts. */
 const THRIFT = {least: 1e-5, most: 100, steps: 10};
 
-export const costOf = (chosen: Candidate[]) => sumOf(chosen, candidate => candidate.cents);
+export const costOf = (chosen: Candidate[]) => sumBy(chosen, candidate => candidate.cents);
 
 /** Leaves out each card for which `room` others of its slot are both better and no dearer. */
 function contenders(candidates: Candidate[], room: number): Candidate[] {

@@ -1,6 +1,6 @@
 import {COLORS, type Currency} from '../../cards/card';
-import {commandersOf, deckIdentity} from '../../decks/commanders';
-import type {DeckLine} from '../../decks/deck';
+import {commandersOf, deckIdentity} from '../../deckRules/commanders';
+import type {DeckLine} from '../../deckRules/deck';
 import type {DeckList} from '../request';
 import {type CardPool, lowestPrice, type PoolCard} from './cardPool';
 import type {Brief} from './ranking';
@@ -12,7 +12,11 @@ export interface HeldLine extends DeckLine {
 }
 
 /** The rows of a user's deck that are in the pool, and those that are not. */
-export function resolveDeck(pool: CardPool, deck: DeckList | undefined, currency: Currency = 'usd') {
+export function resolveDeck(
+  pool: CardPool,
+  deck: DeckList | undefined,
+  currency: Currency = 'usd',
+) {
   const lines: HeldLine[] = [];
   const unknown: DeckList['cards'] = [];
   for (const row of deck?.cards ?? []) {

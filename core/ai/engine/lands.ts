@@ -1,5 +1,5 @@
 import type {Card, Color} from '../../cards/card';
-import {BASIC_LANDS, sourcesOf} from '../../decks/manaSources';
+import {BASIC_LANDS, sourcesOf} from '../../deckRules/manaSources';
 import {Refusal} from '../../shared/refusal';
 import type {CardPool, PoolCard} from './cardPool';
 

@@ -1,5 +1,5 @@
 import {type Card, type Color, isBasicLand, isLand} from '../../cards/card';
-import {fitsIdentity} from '../../decks/commanders';
+import {fitsIdentity} from '../../deckRules/commanders';
 import type {CardPool, PoolCard} from './cardPool';
 import {interestsOf, isTypeTerm} from './terms';
 import {matchTerms, matchTheme} from './theme';
@@ -51,7 +51,10 @@ export class Ranking {
     this.universe = universeOf(brief.theme, pool);
     this.themed = matchTheme(pool, brief.theme);
     this.synergies = matchTerms(pool, interestsIn(brief));
-    const best = this.allowed.reduce((top, entry) => Math.max(top, this.synergies.get(entry) ?? 0), 0);
+    const best = this.allowed.reduce(
+      (top, entry) => Math.max(top, this.synergies.get(entry) ?? 0),
+      0,
+    );
     this.bestSynergy = best || 1;
   }
 

@@ -1,6 +1,6 @@
 import {type Card, type Color, COLORS} from '../../cards/card';
+import {rulesText} from '../../cards/rulesText';
 import {crispiWeightOf} from '../../scoring/crispiWeight';
-import {rulesText} from '../../scoring/rulesText';
 
 export const COLOR_WORDS: Record<Color, string> = {
   W: 'white',

@@ -1,6 +1,6 @@
 import {type Card, typeLineOf} from '../../cards/card';
 import {foldText} from '../../cards/names';
-import {rulesText} from '../../scoring/rulesText';
+import {rulesText} from '../../cards/rulesText';
 
 const FILLER = new Set(
   (

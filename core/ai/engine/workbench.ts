@@ -1,10 +1,9 @@
 import {type Currency, isBasicLand, isLand} from '../../cards/card';
 import {refOf} from '../../cards/cardRef';
-import type {DeckLine} from '../../decks/deck';
+import type {DeckLine} from '../../deckRules/deck';
 import type {Ratings} from '../../scoring/ratings/ratings';
 import {scoreDeck} from '../../scoring/scoreDeck';
-import {MAX_REASON_LENGTH} from '../recommendation';
-import type {AiResult} from '../job';
+import {type AiResult, MAX_REASON_LENGTH} from '../job';
 import {lowestPrice, type PoolCard, printingOf} from './cardPool';
 import type {Duty} from './duties';
 import type {HeldLine} from './heldDeck';

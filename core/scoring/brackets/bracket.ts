@@ -1,5 +1,5 @@
 import type {Card} from '../../cards/card';
-import type {Deck} from '../../decks/deck';
+import type {Deck} from '../../deckRules/deck';
 import type {Combo} from '../combos/findCombos';
 import {canChainTurns, givesExtraTurn, repeatsExtraTurns} from './extraTurns';
 import {isMassLandDenial} from './landDenial';

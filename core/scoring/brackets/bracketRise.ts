@@ -1,4 +1,4 @@
-import type {DeckLine} from '../../decks/deck';
+import type {DeckLine} from '../../deckRules/deck';
 import {type DeckScore, scoreDeck, type ScoreOptions} from '../scoreDeck';
 import {type Bracket, bracketFor, type Reason} from './bracket';
 

@@ -1,6 +1,6 @@
+import {sumBy} from 'es-toolkit/math';
 import type {Card} from '../../cards/card';
-import type {DeckLine} from '../../decks/deck';
-import {sumOf} from '../../shared/collections';
+import type {DeckLine} from '../../deckRules/deck';
 import {findCombos, linesByKey} from '../combos/findCombos';
 import {crispiWeightOf} from '../crispiWeight';
 import {NO_RATINGS, type Ratings} from '../ratings/ratings';
@@ -61,11 +61,11 @@ function cheapestCuts(problem: Problem, forced: Card[]): Card[] {
     const open = problem.pairs.filter(pair => !pair.some(card => cut.includes(card)));
     const surplus = surplusOf(problem, cut);
     const plain = open.filter(pair => !pair.some(card => card.gameChanger));
-    const spent = sumOf(cut, problem.costOf);
+    const spent = sumBy(cut, problem.costOf);
     const stillNeeded = Math.max(disjointCount(open), disjointCount(plain) + surplus.length);
     if (spent + stillNeeded >= best.cost) return;
     if (open.length === 0) {
-      const cost = spent + sumOf(surplus, problem.costOf);
+      const cost = spent + sumBy(surplus, problem.costOf);
       if (cost < best.cost) best = {cut: [...cut, ...surplus], cost};
       return;
     }

@@ -1,5 +1,5 @@
 import {hasType} from '../../cards/card';
-import {perCard} from '../perCard';
+import {perCard} from '../../cards/perCard';
 import {anyOf, says} from '../says';
 
 export const givesExtraTurn = perCard(says('extra turn', /\btakes? (?:an|\w+) extra turns?\b/));

@@ -1,5 +1,5 @@
 import {hasType} from '../../cards/card';
-import {perCard} from '../perCard';
+import {perCard} from '../../cards/perCard';
 import {allOf, anyOf, says, sieve} from '../says';
 
 const BASIC_TYPES = 'plains|islands|swamps|mountains|forests';

@@ -1,11 +1,10 @@
 import type {Card} from '../../cards/card';
-import type {DeckLine} from '../../decks/deck';
+import type {DeckLine} from '../../deckRules/deck';
 import {ensure} from '../../shared/collections';
-import {cardKey} from '../ratings/cardKey';
-import {type ComboRow, ratingKey, type Ratings} from '../ratings/ratings';
+import {cardKey, type ComboRow, ratingKey, type Ratings} from '../ratings/ratings';
 import type {Part} from './comboRule';
-import {COMBO_RULES, partsOf} from './parts';
 import {isEarly} from './pace';
+import {COMBO_RULES, partsOf} from './parts';
 
 export interface Combo {
   cards: [Card, Card];

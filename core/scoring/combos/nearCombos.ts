@@ -1,8 +1,7 @@
 import type {Card} from '../../cards/card';
-import type {DeckLine} from '../../decks/deck';
+import type {DeckLine} from '../../deckRules/deck';
 import {ensure} from '../../shared/collections';
-import {cardKey} from '../ratings/cardKey';
-import {ratingKey, type Ratings} from '../ratings/ratings';
+import {cardKey, ratingKey, type Ratings} from '../ratings/ratings';
 import {cardsByPart, hasCommandersFor, linesByKey} from './findCombos';
 import {COMBO_RULES} from './parts';
 

@@ -1,6 +1,6 @@
+import {sumBy} from 'es-toolkit/math';
 import type {Card} from '../../cards/card';
-import {sumOf} from '../../shared/collections';
-import {rulesText} from '../rulesText';
+import {rulesText} from '../../cards/rulesText';
 import type {ComboRule} from './comboRule';
 import {isSpell} from './sharedParts';
 
@@ -22,6 +22,6 @@ export function isEarly({needsHelp, mana = 0}: ComboRule, cards: [Card, Card]): 
     .filter(card => !isSpell(card))
     .map(likelyCost)
     .filter(cost => cost <= EARLY_MANA);
-  const total = mana + sumOf(cards, card => likelyCost(card) + equipCost(card));
+  const total = mana + sumBy(cards, card => likelyCost(card) + equipCost(card));
   return total - Math.max(0, ...castAhead) <= EARLY_MANA;
 }

@@ -1,7 +1,6 @@
+import {perCard} from '../../cards/perCard';
 import {ensure} from '../../shared/collections';
-import {perCard} from '../perCard';
-import {cardKey} from '../ratings/cardKey';
-import {ratingKey} from '../ratings/ratings';
+import {cardKey, ratingKey} from '../ratings/ratings';
 import {sieve} from '../says';
 import type {Part} from './comboRule';
 import {COMBAT_LOOPS} from './rules/combatLoops';

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {frontName, nameKey} from '../../cards/names';
+import {perCard} from '../../cards/perCard';
 import {ensure} from '../../shared/collections';
 
 export const MAX_SALT = 4;
@@ -52,3 +53,6 @@ export function indexRatings(rows: Omit<RatingRows, 'version'>): Ratings {
 }
 
 export const NO_RATINGS = indexRatings({salt: [], combos: []});
+
+/** The key under which ratings and our own tables know a card, whatever its printing. */
+export const cardKey = perCard(card => ratingKey(card.name));

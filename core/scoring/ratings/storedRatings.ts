@@ -1,4 +1,5 @@
-import {ensure, inChunks} from '../../shared/collections';
+import {chunk} from 'es-toolkit/array';
+import {ensure} from '../../shared/collections';
 import {defineSlot} from '../../store/tables';
 import type {StoreReader, Transaction} from '../../store/transaction';
 import {type ComboRow, indexRatings, type RatingRows, type Ratings, type SaltRow} from './ratings';
@@ -26,8 +27,8 @@ export function keepRatings(tx: Transaction, {version, salt, combos}: RatingRows
   const old = tx.read(ratingsHeaderSlot);
   tx.write(ratingsHeaderSlot, {
     version,
-    saltPages: replacePages(tx, 'salt', old.saltPages, inChunks(salt, SALT_ROWS_PER_PAGE)),
-    comboPages: replacePages(tx, 'combos', old.comboPages, inChunks(combos, COMBO_ROWS_PER_PAGE)),
+    saltPages: replacePages(tx, 'salt', old.saltPages, chunk(salt, SALT_ROWS_PER_PAGE)),
+    comboPages: replacePages(tx, 'combos', old.comboPages, chunk(combos, COMBO_ROWS_PER_PAGE)),
   });
 }
 

@@ -1,7 +1,7 @@
 import type {Card} from '../../cards/card';
-import {perCard} from '../perCard';
-import {rulesText} from '../rulesText';
-import {union, mentions} from './pattern';
+import {perCard} from '../../cards/perCard';
+import {rulesText} from '../../cards/rulesText';
+import {mentions, union} from './pattern';
 
 /** Cards outside the battlefield, our own permanents and spells are not what removal is aimed at. */
 const NOT_A_THREAT =

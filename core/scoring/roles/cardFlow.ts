@@ -1,5 +1,5 @@
 import type {Card} from '../../cards/card';
-import {rulesText} from '../rulesText';
+import {rulesText} from '../../cards/rulesText';
 import {mentions} from './pattern';
 
 const DRAWS = /\bdraws? (?:[^.,\n]{0,24} )?cards?\b/g;

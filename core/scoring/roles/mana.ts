@@ -1,7 +1,7 @@
 import {type Card, isLand} from '../../cards/card';
-import {perCard} from '../perCard';
-import {faceText, rulesText} from '../rulesText';
-import {union, mentions} from './pattern';
+import {perCard} from '../../cards/perCard';
+import {faceText, rulesText} from '../../cards/rulesText';
+import {mentions, union} from './pattern';
 
 const ADDS = /\badds? (?:an additional )?((?:\{.\})+|\w+)([^.\n]*)/;
 const AMOUNTS: Record<string, number> = {one: 1, a: 1, two: 2, three: 3, four: 4, five: 5};

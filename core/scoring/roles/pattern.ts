@@ -1,5 +1,5 @@
 import type {Card} from '../../cards/card';
-import {rulesText} from '../rulesText';
+import {rulesText} from '../../cards/rulesText';
 
 /** One expression that matches wherever any of the given ones does. `^` starts an ability. */
 export const union = (...patterns: RegExp[]) =>

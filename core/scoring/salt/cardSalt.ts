@@ -1,7 +1,6 @@
 import {type Card, isBasicLand} from '../../cards/card';
-import {perCard} from '../perCard';
-import {cardKey} from '../ratings/cardKey';
-import {MAX_SALT, NO_RATINGS, type Ratings} from '../ratings/ratings';
+import {perCard} from '../../cards/perCard';
+import {cardKey, MAX_SALT, NO_RATINGS, type Ratings} from '../ratings/ratings';
 import {saltFeatures} from './features';
 import {NOTORIOUS} from './notorious';
 import {type Annoyance, TRAITS, traitsOf} from './traits';

@@ -1,6 +1,6 @@
+import {sumBy} from 'es-toolkit/math';
 import {type Card, isBasicLand} from '../../cards/card';
-import type {DeckLine} from '../../decks/deck';
-import {sumOf} from '../../shared/collections';
+import type {DeckLine} from '../../deckRules/deck';
 import type {Ratings} from '../ratings/ratings';
 import {type CardSalt, saltOf, toHundredths} from './cardSalt';
 
@@ -23,5 +23,5 @@ export function deckSalt(lines: readonly DeckLine[], ratings: Ratings): DeckSalt
     .filter(({card}) => !isBasicLand(card))
     .map(({card, qty}) => ({card, qty, ...saltOf(card, ratings)}))
     .sort((a, b) => b.salt - a.salt);
-  return {total: toHundredths(sumOf(cards, ({salt, qty}) => salt * qty)), cards};
+  return {total: toHundredths(sumBy(cards, ({salt, qty}) => salt * qty)), cards};
 }

@@ -1,7 +1,7 @@
 import {type Card, FINISHES, hasType, isLand} from '../../cards/card';
+import {rulesText} from '../../cards/rulesText';
 import {partsOf} from '../combos/parts';
 import {hasRole} from '../roles';
-import {rulesText} from '../rulesText';
 import {traitsOf} from './traits';
 
 const UNRANKED = 25_000;

@@ -1,6 +1,6 @@
+import {perCard} from '../../cards/perCard';
 import {givesExtraTurn} from '../brackets/extraTurns';
 import {isMassLandDenial} from '../brackets/landDenial';
-import {perCard} from '../perCard';
 import {anyOf, type CardTest, says, sieve} from '../says';
 
 export type Annoyance =

@@ -1,5 +1,5 @@
-import {linesOf, sizeOf} from '@deckbuilder/core/decks/deck';
-import {warningsOf} from '@deckbuilder/core/decks/warnings';
+import {linesOf, sizeOf} from '@deckbuilder/core/deckRules/deck';
+import {warningsOf} from '@deckbuilder/core/deckRules/warnings';
 import type {Page} from '@playwright/test';
 import {COMMANDER} from '../../vendors/carelessAdvice';
 import {openDeck} from './decks';

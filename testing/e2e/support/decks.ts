@@ -1,5 +1,5 @@
 import type {Card} from '@deckbuilder/core/cards/card';
-import type {Section} from '@deckbuilder/core/decks/deck';
+import type {Section} from '@deckbuilder/core/deckRules/deck';
 import {startDeck} from '@deckbuilder/core/decks/edits';
 import type {Transaction} from '@deckbuilder/core/store/transaction';
 import type {Page} from '@playwright/test';

@@ -1,7 +1,7 @@
-import {inChunks} from '@deckbuilder/core/shared/collections';
-import {LocalStore} from '@deckbuilder/core/store/localStore';
+import {openRecords} from '@deckbuilder/core/records/tables';
 import type {Transaction} from '@deckbuilder/core/store/transaction';
 import type {Page} from '@playwright/test';
+import {chunk} from 'es-toolkit/array';
 import {MemoryDisk} from '../../support/memoryDisk';
 
 type Pairs = [string, string][];
@@ -26,7 +26,7 @@ async function exchange(pairs: Pairs): Promise<Pairs> {
 const diskOf = async (page: Page) => new MemoryDisk(new Map(await page.evaluate(exchange, [])));
 
 /** A copy of what the app has saved on this page's device. */
-export const savedStore = async (page: Page) => LocalStore.open(await diskOf(page));
+export const savedStore = async (page: Page) => openRecords(await diskOf(page));
 
 const PAIRS_AT_ONCE = 500;
 
@@ -35,12 +35,11 @@ export async function alterDisk<R>(page: Page, alter: (disk: MemoryDisk) => R | 
   await page.goto('/health');
   const disk = await diskOf(page);
   const result = await alter(disk);
-  for (const pairs of inChunks([...disk.values], PAIRS_AT_ONCE))
-    await page.evaluate(exchange, pairs);
+  for (const pairs of chunk([...disk.values], PAIRS_AT_ONCE)) await page.evaluate(exchange, pairs);
   await page.goto('/');
   return result;
 }
 
 /** Changes the device's data with the app's own rules. */
 export const seed = <R>(page: Page, action: (tx: Transaction) => R) =>
-  alterDisk(page, async disk => (await (await LocalStore.open(disk)).transact(action)).result);
+  alterDisk(page, async disk => (await (await openRecords(disk)).transact(action)).result);

@@ -4,7 +4,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import type {Card} from '@deckbuilder/core/cards/card';
 import {fromScryfall, type RawCard} from '@deckbuilder/core/cards/fromScryfall';
-import {test as base, type BrowserContext, expect, type Page} from '@playwright/test';
+import {type BrowserContext, expect, type Page, test as base} from '@playwright/test';
 import sharp from 'sharp';
 import type {ScryfallStandIn} from '../../scryfall/standIn';
 import {chromiumOptions} from './chromium';

@@ -9,7 +9,11 @@ export async function startProduct(env: Record<string, string> = {}) {
     '../../../tools/launch/product.ts',
     __filename,
   );
-  const {app, standIn, cardsPath} = await assembleProduct(
+  const standIn: typeof import('../../scryfall/standIn') = requireTypeScript(
+    '../../scryfall/standIn.ts',
+    __filename,
+  );
+  const {app, cardService, cardsPath} = await assembleProduct(
     {demo: true, cards: process.env.CARDS_FILE},
     {
       DATA_DIR: ':memory:',
@@ -20,8 +24,9 @@ export async function startProduct(env: Record<string, string> = {}) {
       ...env,
     },
     {webRoot: join(__dirname, '../../../app/dist')},
+    standIn.ScryfallStandIn,
   );
   const url = await app.listen({host: '127.0.0.1', port: 0});
-  return {app, url, cardsUrl: url + cardsPath, scryfall: standIn as ScryfallStandIn};
+  return {app, url, cardsUrl: url + cardsPath, scryfall: cardService as ScryfallStandIn};
 }
 export type Product = Awaited<ReturnType<typeof startProduct>>;

@@ -1,10 +1,10 @@
 import {POLICIES} from '@deckbuilder/core/api/config';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
-import {useSessionState} from '../../context/session';
-import {Button} from '../shared/Button';
-import {Row} from '../shared/Layout';
-import {showError} from '../shared/ToastHost';
+import {Button} from '@/components/shared/Button';
+import {Row} from '@/components/shared/Layout';
+import {useSessionState} from '@/context/session';
+import {showError} from '@/services/toast';
 
 export function PolicyLinks() {
   const {t} = useTranslation();

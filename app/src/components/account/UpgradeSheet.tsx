@@ -1,17 +1,17 @@
-import {DAILY_REQUESTS} from '@deckbuilder/core/ai/allowance';
 import {type Billing, redeem} from '@deckbuilder/core/account/billing';
+import {DAILY_REQUESTS} from '@deckbuilder/core/ai/allowance';
 import {Refusal} from '@deckbuilder/core/shared/refusal';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {sessionKeeper, usePlan} from '../../context/session';
-import {useBilling} from '../../hooks/useBilling';
-import {describeError} from '../../locale/describeError';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {Notice} from '../shared/Notice';
-import {Sheet} from '../shared/Sheet';
-import {LoadingState} from '../shared/States';
-import {showToast} from '../shared/ToastHost';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Notice} from '@/components/shared/Notice';
+import {Sheet} from '@/components/shared/Sheet';
+import {LoadingState} from '@/components/shared/States';
+import {sessionKeeper, usePlan} from '@/context/session';
+import {useBilling} from '@/hooks/useBilling';
+import {describeError} from '@/locale/describeError';
+import {showToast} from '@/services/toast';
 import {PolicyLinks} from './PolicyLinks';
 
 interface Props {

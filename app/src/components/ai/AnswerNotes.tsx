@@ -1,7 +1,7 @@
 import type {AiResult, Note} from '@deckbuilder/core/ai/job';
 import {t} from 'i18next';
-import {moneyText} from '../../hooks/useMoney';
-import {Notice, type NoticeProps} from '../shared/Notice';
+import {Notice, type NoticeProps} from '@/components/shared/Notice';
+import {moneyText} from '@/hooks/useMoney';
 
 function noticeFor(note: Note): NoticeProps {
   switch (note.code) {

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useMoney} from '../../hooks/useMoney';
-import {Field} from '../shared/Field';
+import {Field} from '@/components/shared/Field';
+import {useMoney} from '@/hooks/useMoney';
 
 interface Props {
   kind: 'cap' | 'target';

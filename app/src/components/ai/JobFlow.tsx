@@ -6,17 +6,17 @@ import {Refusal} from '@deckbuilder/core/shared/refusal';
 import {useQuery} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {usePlan} from '../../context/session';
-import {useJobQuery, useJobStarter} from '../../hooks/useAiJobs';
-import {useOnline} from '../../hooks/useOnline';
-import {useSave} from '../../hooks/useStore';
-import {describeError} from '../../locale/describeError';
-import {UpgradeSheet} from '../account/UpgradeSheet';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {Notice} from '../shared/Notice';
-import {Page} from '../shared/Page';
-import {EmptyState, LoadingState} from '../shared/States';
+import {UpgradeSheet} from '@/components/account/UpgradeSheet';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Notice} from '@/components/shared/Notice';
+import {Page} from '@/components/shared/Page';
+import {EmptyState, LoadingState} from '@/components/shared/States';
+import {usePlan} from '@/context/session';
+import {useJobQuery, useJobStarter} from '@/hooks/useAiJobs';
+import {useOnline} from '@/hooks/useOnline';
+import {useSave} from '@/hooks/useStore';
+import {describeError} from '@/locale/describeError';
 import {type AnswerProps, LookedUpAnswer} from './LookedUpAnswer';
 
 interface Props {
@@ -34,7 +34,9 @@ function Progress({job}: {job: AiJob}) {
   const {data: status, error} = useQuery(useJobQuery()(job));
   return (
     <Page>
-      {error && <Notice tone="warning" text={t('ai.stillWaiting', {cause: describeError(error)})} />}
+      {error && (
+        <Notice tone="warning" text={t('ai.stillWaiting', {cause: describeError(error)})} />
+      )}
       <LoadingState label={t(status === 'running' ? 'ai.running' : 'ai.queued')} />
       <AppText variant="caption" centered>
         {t('ai.mayLeave')}

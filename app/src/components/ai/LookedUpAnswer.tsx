@@ -4,9 +4,9 @@ import type {CardRef} from '@deckbuilder/core/cards/cardRef';
 import {useQuery} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../context/services';
-import {Page} from '../shared/Page';
-import {ErrorState, LoadingState} from '../shared/States';
+import {Page} from '@/components/shared/Page';
+import {ErrorState, LoadingState} from '@/components/shared/States';
+import {useServices} from '@/context/services';
 
 export interface AnswerProps {
   job: AiJob;

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../shared/IconButton';
+import {IconButton} from '@/components/shared/IconButton';
 
 /** Opens the package generator for no deck in particular. */
 export function PackageButton() {

@@ -3,14 +3,14 @@ import {addToDeck, requireDeck} from '@deckbuilder/core/decks/edits';
 import {copiesInDeck} from '@deckbuilder/core/decks/ownership';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useBracketGuard} from '../../hooks/useBracketGuard';
-import {useRows, useSave} from '../../hooks/useStore';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {ListRow} from '../shared/ListRow';
-import {Page} from '../shared/Page';
-import {Sheet} from '../shared/Sheet';
-import {EmptyState} from '../shared/States';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {ListRow} from '@/components/shared/ListRow';
+import {Page} from '@/components/shared/Page';
+import {Sheet} from '@/components/shared/Sheet';
+import {EmptyState} from '@/components/shared/States';
+import {useBracketGuard} from '@/hooks/useBracketGuard';
+import {useRows, useSave} from '@/hooks/useStore';
 import {AnswerNotes} from './AnswerNotes';
 import type {AnswerProps} from './LookedUpAnswer';
 import {SuggestedCard} from './SuggestedCard';
@@ -31,16 +31,28 @@ export function PackageCards({job, result, cardOf, deckId, onAdded}: Props) {
   const chosen = result.cards.filter(row => !leftOut.includes(row.name));
 
   const toggle = (name: string) =>
-    setLeftOut(leftOut.includes(name) ? leftOut.filter(other => other !== name) : [...leftOut, name]);
+    setLeftOut(
+      leftOut.includes(name) ? leftOut.filter(other => other !== name) : [...leftOut, name],
+    );
 
   async function addTo(id: string) {
     setChoosingDeck(false);
-    if (!(await allow(id, chosen.flatMap(row => cardOf(row) ?? [])))) return;
+    if (
+      !(await allow(
+        id,
+        chosen.flatMap(row => cardOf(row) ?? []),
+      ))
+    )
+      return;
     const saved = await save(
       tx => {
         const deck = requireDeck(tx, id);
         const absent = chosen.filter(row => copiesInDeck(deck, row) === 0);
-        addToDeck(tx, id, absent.map(row => ({...row, card: cardOf(row) ?? row})));
+        addToDeck(
+          tx,
+          id,
+          absent.map(row => ({...row, card: cardOf(row) ?? row})),
+        );
         closeJob(tx, job.id);
       },
       {done: t('ai.package.added'), undoable: true},
@@ -56,7 +68,9 @@ export function PackageCards({job, result, cardOf, deckId, onAdded}: Props) {
       <Button grow kind="outlined" label={t('common.discard')} onPress={discard} />
       <Button
         grow
-        label={t(leftOut.length > 0 ? 'ai.package.addSome' : 'ai.package.addAll', {size: chosen.length})}
+        label={t(leftOut.length > 0 ? 'ai.package.addSome' : 'ai.package.addAll', {
+          size: chosen.length,
+        })}
         disabled={chosen.length === 0}
         onPress={() => (deckId ? addTo(deckId) : setChoosingDeck(true))}
       />

@@ -1,10 +1,10 @@
 import {typeLineOf} from '@deckbuilder/core/cards/card';
 import {deckPriceOf} from '@deckbuilder/core/decks/ownership';
 import type {ComponentProps} from 'react';
-import {useMoney} from '../../hooks/useMoney';
-import {Amount} from '../cards/Amount';
-import {CardLine} from '../cards/CardLine';
-import {GameChangerBadge} from '../cards/GameChangerBadge';
+import {Amount} from '@/components/cards/Amount';
+import {CardLine} from '@/components/cards/CardLine';
+import {GameChangerBadge} from '@/components/cards/cardTags';
+import {useMoney} from '@/hooks/useMoney';
 
 /** A card in an answer, with its type and price. */
 export function SuggestedCard({card, children, ...line}: ComponentProps<typeof CardLine>) {

@@ -1,12 +1,12 @@
 import type {Card, Finish} from '@deckbuilder/core/cards/card';
-import {addToTarget, type AddTarget} from '@deckbuilder/core/collection/target';
+import {type AddTarget, addToTarget} from '@deckbuilder/core/tray/target';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useBracketGuard} from '../../hooks/useBracketGuard';
-import {useSave} from '../../hooks/useStore';
-import {AppText} from '../shared/AppText';
-import {Column, Row} from '../shared/Layout';
-import {Stepper} from '../shared/Stepper';
+import {AppText} from '@/components/shared/AppText';
+import {Column, Row} from '@/components/shared/Layout';
+import {Stepper} from '@/components/shared/Stepper';
+import {useBracketGuard} from '@/hooks/useBracketGuard';
+import {useSave} from '@/hooks/useStore';
 import {PrintingSheet} from './PrintingSheet';
 
 interface Props {

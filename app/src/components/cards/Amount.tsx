@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {useMoney} from '../../hooks/useMoney';
-import {AppText} from '../shared/AppText';
+import {AppText} from '@/components/shared/AppText';
+import {useMoney} from '@/hooks/useMoney';
 
 interface Props {
   /** In the user's currency. Null is "No price". */

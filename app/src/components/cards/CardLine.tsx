@@ -1,11 +1,11 @@
 import type {Card} from '@deckbuilder/core/cards/card';
 import type {ReactNode} from 'react';
 import {type StyleProp, View, type ViewStyle} from 'react-native';
-import {defineLook} from '../../theme/look';
-import {AppText} from '../shared/AppText';
-import {Glyph} from '../shared/Glyph';
-import {Column, Row} from '../shared/Layout';
-import {Touchable} from '../shared/Touchable';
+import {AppText} from '@/components/shared/AppText';
+import {Glyph} from '@/components/shared/Glyph';
+import {Column, Row} from '@/components/shared/Layout';
+import {Touchable} from '@/components/shared/Touchable';
+import {defineLook} from '@/theme/look';
 import {CardPicture} from './CardPicture';
 
 interface Props {

@@ -1,7 +1,7 @@
 import {useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../context/services';
-import {LoadingState} from '../shared/States';
+import {LoadingState} from '@/components/shared/States';
+import {useServices} from '@/context/services';
 
 /** A wait for Scryfall. A lockout can last a minute, so it says when that is the cause. */
 export function CardLoading({label}: {label: string}) {

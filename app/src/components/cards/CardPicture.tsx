@@ -1,8 +1,8 @@
 import type {Card} from '@deckbuilder/core/cards/card';
 import {t} from 'i18next';
 import {View} from 'react-native';
-import {defineLook} from '../../theme/look';
-import {Glyph} from '../shared/Glyph';
+import {Glyph} from '@/components/shared/Glyph';
+import {defineLook} from '@/theme/look';
 import {RemotePicture} from './RemotePicture';
 
 /** Height over width of Scryfall's pictures. */

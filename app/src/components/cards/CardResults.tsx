@@ -2,8 +2,8 @@ import type {Card} from '@deckbuilder/core/cards/card';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {useCardSearch} from '../../hooks/useCardSearch';
-import {EmptyState, ErrorState} from '../shared/States';
+import {EmptyState, ErrorState} from '@/components/shared/States';
+import {useCardSearch} from '@/hooks/useCardSearch';
 import {CardLoading} from './CardLoading';
 
 interface Props {

@@ -2,10 +2,10 @@ import {MAX_LOCATION_LENGTH} from '@deckbuilder/core/collection/entry';
 import {locationsOf, suggestLocations} from '@deckbuilder/core/collection/locations';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStacks} from '../../hooks/useStore';
-import {Chip, ChipRow} from '../shared/Chip';
-import {Field} from '../shared/Field';
-import {Column} from '../shared/Layout';
+import {Chip, ChipRow} from '@/components/shared/Chip';
+import {Field} from '@/components/shared/Field';
+import {Column} from '@/components/shared/Layout';
+import {useStacks} from '@/hooks/useStore';
 
 /** A location, typed or picked from those in use. */
 export function LocationField({

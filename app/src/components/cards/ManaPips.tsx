@@ -1,5 +1,5 @@
 import {StyleSheet, Text, View} from 'react-native';
-import {INK, MANA_FILLS} from '../../theme/palette';
+import {INK, MANA_FILLS} from '@/theme/palette';
 
 const fillOf = (symbol: string) =>
   MANA_FILLS[(/[WUBRG]/.exec(symbol)?.[0] ?? 'C') as keyof typeof MANA_FILLS];

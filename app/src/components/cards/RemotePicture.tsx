@@ -1,6 +1,6 @@
 import FastImage from '@d11/react-native-fast-image';
 import {StyleSheet} from 'react-native';
-import {CLIENT_NAME} from '../../services/clientName';
+import {CLIENT_NAME} from '@/services/clientName';
 
 const headers = {'User-Agent': CLIENT_NAME ?? '', Accept: 'image/*'};
 

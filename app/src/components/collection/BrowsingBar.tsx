@@ -1,12 +1,12 @@
 import {filterCount} from '@deckbuilder/core/collection/filter';
 import {SORT_KEYS} from '@deckbuilder/core/collection/order';
 import {useTranslation} from 'react-i18next';
-import type {Browsing} from '../../hooks/useBrowsing';
-import {defineLook, usePalette} from '../../theme/look';
-import {IconButton} from '../shared/IconButton';
-import {Column, Row} from '../shared/Layout';
-import {SearchField} from '../shared/SearchField';
-import {Segments} from '../shared/Segments';
+import {IconButton} from '@/components/shared/IconButton';
+import {Column, Row} from '@/components/shared/Layout';
+import {SearchField} from '@/components/shared/SearchField';
+import {Segments} from '@/components/shared/Segments';
+import type {Browsing} from '@/hooks/useBrowsing';
+import {defineLook, usePalette} from '@/theme/look';
 import {TallyText} from './TallyText';
 
 export function BrowsingBar({browsing, onFilter}: {browsing: Browsing; onFilter(): void}) {

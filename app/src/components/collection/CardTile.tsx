@@ -1,10 +1,10 @@
 import type {Card} from '@deckbuilder/core/cards/card';
 import type {ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
-import {defineLook} from '../../theme/look';
-import {CardPicture, PICTURE_RATIO} from '../cards/CardPicture';
-import {AppText} from '../shared/AppText';
-import {Touchable, type TouchableProps} from '../shared/Touchable';
+import {CardPicture, PICTURE_RATIO} from '@/components/cards/CardPicture';
+import {AppText} from '@/components/shared/AppText';
+import {Touchable, type TouchableProps} from '@/components/shared/Touchable';
+import {defineLook} from '@/theme/look';
 
 export const GRID_COLUMNS = 3;
 export const GRID_GUTTER = 12;

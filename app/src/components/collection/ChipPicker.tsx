@@ -1,9 +1,9 @@
 import {foldText} from '@deckbuilder/core/cards/names';
 import {type ReactNode, useState} from 'react';
-import {AppText} from '../shared/AppText';
-import {Chip, ChipRow} from '../shared/Chip';
-import {Column} from '../shared/Layout';
-import {SearchField} from '../shared/SearchField';
+import {AppText} from '@/components/shared/AppText';
+import {Chip, ChipRow} from '@/components/shared/Chip';
+import {Column} from '@/components/shared/Layout';
+import {SearchField} from '@/components/shared/SearchField';
 
 interface Props<T> {
   title: string;

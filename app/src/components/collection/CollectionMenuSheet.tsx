@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {ListRow} from '../shared/ListRow';
-import {Sheet} from '../shared/Sheet';
+import {ListRow} from '@/components/shared/ListRow';
+import {Sheet} from '@/components/shared/Sheet';
 
 export function CollectionMenuSheet({onSelect, onClose}: {onSelect(): void; onClose(): void}) {
   const {t} = useTranslation();

@@ -1,17 +1,16 @@
 import {MAX_NOTES_LENGTH, MAX_QUANTITY} from '@deckbuilder/core/collection/entry';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import type {EntryForm} from '../../hooks/useEntryForm';
-import {usePalette} from '../../theme/look';
-import {ConditionChoice} from '../cards/ConditionChoice';
-import {FinishChoice} from '../cards/FinishChoice';
-import {LocationField} from '../cards/LocationField';
-import {AppText} from '../shared/AppText';
-import {Field} from '../shared/Field';
-import {IconButton} from '../shared/IconButton';
-import {Column, Row} from '../shared/Layout';
-import {Panel} from '../shared/Panel';
-import {Toggle} from '../shared/Toggle';
+import {ConditionChoice, FinishChoice} from '@/components/cards/copyChoices';
+import {LocationField} from '@/components/cards/LocationField';
+import {AppText} from '@/components/shared/AppText';
+import {Field} from '@/components/shared/Field';
+import {IconButton} from '@/components/shared/IconButton';
+import {Column, Row} from '@/components/shared/Layout';
+import {Panel} from '@/components/shared/Panel';
+import {Toggle} from '@/components/shared/Toggle';
+import type {EntryForm} from '@/hooks/useEntryForm';
+import {usePalette} from '@/theme/look';
 
 export function EntryFields({form: {values, card, quantity, change}}: {form: EntryForm}) {
   const {t} = useTranslation();

@@ -3,17 +3,17 @@ import {priceOf} from '@deckbuilder/core/cards/money';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useMoney} from '../../hooks/useMoney';
-import {defineLook} from '../../theme/look';
-import {Amount} from '../cards/Amount';
-import {CardPicture} from '../cards/CardPicture';
-import {GameChangerBadge} from '../cards/GameChangerBadge';
-import {detailText, printingText} from '../cards/printingText';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {Column, Row} from '../shared/Layout';
-import {Panel} from '../shared/Panel';
-import {Touchable} from '../shared/Touchable';
+import {Amount} from '@/components/cards/Amount';
+import {CardPicture} from '@/components/cards/CardPicture';
+import {GameChangerBadge} from '@/components/cards/cardTags';
+import {detailText, printingText} from '@/components/cards/printingText';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Column, Row} from '@/components/shared/Layout';
+import {Panel} from '@/components/shared/Panel';
+import {Touchable} from '@/components/shared/Touchable';
+import {useMoney} from '@/hooks/useMoney';
+import {defineLook} from '@/theme/look';
 
 interface Props {
   card: Card;

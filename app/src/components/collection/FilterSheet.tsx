@@ -5,12 +5,12 @@ import {locationTallies} from '@deckbuilder/core/collection/locations';
 import {setProgressOf} from '@deckbuilder/core/collection/sets';
 import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Browsing} from '../../hooks/useBrowsing';
-import {ManaPips} from '../cards/ManaPips';
-import {Button} from '../shared/Button';
-import {Row} from '../shared/Layout';
-import {Segments} from '../shared/Segments';
-import {Sheet} from '../shared/Sheet';
+import {ManaPips} from '@/components/cards/ManaPips';
+import {Button} from '@/components/shared/Button';
+import {Row} from '@/components/shared/Layout';
+import {Segments} from '@/components/shared/Segments';
+import {Sheet} from '@/components/shared/Sheet';
+import type {Browsing} from '@/hooks/useBrowsing';
 import {ChipPicker} from './ChipPicker';
 
 interface Props {

@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCardSearch} from '../../hooks/useCardSearch';
-import {describeError} from '../../locale/describeError';
-import {CardLine} from '../cards/CardLine';
-import {AppText} from '../shared/AppText';
-import {Notice} from '../shared/Notice';
-import {SearchField} from '../shared/SearchField';
-import {Sheet} from '../shared/Sheet';
+import {CardLine} from '@/components/cards/CardLine';
+import {AppText} from '@/components/shared/AppText';
+import {Notice} from '@/components/shared/Notice';
+import {SearchField} from '@/components/shared/SearchField';
+import {Sheet} from '@/components/shared/Sheet';
+import {useCardSearch} from '@/hooks/useCardSearch';
+import {describeError} from '@/locale/describeError';
 
 interface Props {
   initialText: string;

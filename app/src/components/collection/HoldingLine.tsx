@@ -1,14 +1,14 @@
 import {nameOf} from '@deckbuilder/core/cards/cardRef';
 import type {Holding} from '@deckbuilder/core/collection/holdings';
-import {memo} from 'react';
 import {t} from 'i18next';
+import {memo} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
-import {Amount} from '../cards/Amount';
-import {CardLine} from '../cards/CardLine';
-import {LookupTag} from '../cards/LookupTag';
-import {detailText, languageText, printingText} from '../cards/printingText';
-import {AppText} from '../shared/AppText';
-import {Tag} from '../shared/Tag';
+import {Amount} from '@/components/cards/Amount';
+import {CardLine} from '@/components/cards/CardLine';
+import {LookupTag} from '@/components/cards/cardTags';
+import {detailText, languageText, printingText} from '@/components/cards/printingText';
+import {AppText} from '@/components/shared/AppText';
+import {Tag} from '@/components/shared/Tag';
 
 export interface HoldingProps {
   holding: Holding;

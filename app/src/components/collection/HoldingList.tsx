@@ -1,7 +1,7 @@
 import type {Holding} from '@deckbuilder/core/collection/holdings';
 import {memo, useEffect, useMemo, useRef} from 'react';
 import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
-import {FLOATING_CLEARANCE} from '../shared/FloatingButton';
+import {FLOATING_CLEARANCE} from '@/components/shared/FloatingButton';
 import {GRID_COLUMNS, GRID_GUTTER, useTileSize} from './CardTile';
 import {HoldingLine, type HoldingProps} from './HoldingLine';
 import {HoldingTile} from './HoldingTile';

@@ -1,8 +1,8 @@
 import {nameOf} from '@deckbuilder/core/cards/cardRef';
-import {memo} from 'react';
 import {t} from 'i18next';
-import {Amount} from '../cards/Amount';
-import {AppText} from '../shared/AppText';
+import {memo} from 'react';
+import {Amount} from '@/components/cards/Amount';
+import {AppText} from '@/components/shared/AppText';
 import {CardTile} from './CardTile';
 import type {HoldingProps} from './HoldingLine';
 

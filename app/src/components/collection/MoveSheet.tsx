@@ -1,7 +1,7 @@
 import {type ReactNode, useState} from 'react';
-import {LocationField} from '../cards/LocationField';
-import {Button} from '../shared/Button';
-import {Sheet} from '../shared/Sheet';
+import {LocationField} from '@/components/cards/LocationField';
+import {Button} from '@/components/shared/Button';
+import {Sheet} from '@/components/shared/Sheet';
 
 interface Props {
   title: string;

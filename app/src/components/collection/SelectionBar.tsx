@@ -1,16 +1,16 @@
 import {changeStack, removeStack} from '@deckbuilder/core/collection/edits';
 import type {Stack} from '@deckbuilder/core/collection/stack';
-import {sumOf} from '@deckbuilder/core/shared/collections';
 import type {Transaction} from '@deckbuilder/core/store/transaction';
+import {sumBy} from 'es-toolkit/math';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useBackButton} from '../../hooks/useBackButton';
-import {useSave} from '../../hooks/useStore';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {useConfirm} from '../shared/ConfirmHost';
-import {IconButton} from '../shared/IconButton';
-import {Column, Row} from '../shared/Layout';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {IconButton} from '@/components/shared/IconButton';
+import {Column, Row} from '@/components/shared/Layout';
+import {useConfirm} from '@/context/confirm';
+import {useBackButton} from '@/hooks/useBackButton';
+import {useSave} from '@/hooks/useStore';
 import {MoveSheet} from './MoveSheet';
 
 interface Props {
@@ -26,7 +26,7 @@ export function SelectionBar({chosen, onSelectAll, onStop}: Props) {
   const confirm = useConfirm();
   const [isMoving, setMoving] = useState(false);
   useBackButton(onStop);
-  const count = sumOf(chosen, stack => stack.quantity);
+  const count = sumBy(chosen, stack => stack.quantity);
   const cards = t('cards.count', {count});
   const tradeable = count === 0 || chosen.some(stack => !stack.tradeable);
 

@@ -2,10 +2,10 @@ import {splitStack} from '@deckbuilder/core/collection/edits';
 import type {Stack} from '@deckbuilder/core/collection/stack';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSave} from '../../hooks/useStore';
-import {AppText} from '../shared/AppText';
-import {Column, Row} from '../shared/Layout';
-import {Stepper} from '../shared/Stepper';
+import {AppText} from '@/components/shared/AppText';
+import {Column, Row} from '@/components/shared/Layout';
+import {Stepper} from '@/components/shared/Stepper';
+import {useSave} from '@/hooks/useStore';
 import {MoveSheet} from './MoveSheet';
 
 export function SplitSheet({stack, onClose}: {stack: Stack; onClose(): void}) {

@@ -1,9 +1,9 @@
 import type {Tally} from '@deckbuilder/core/collection/holdings';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useMoney} from '../../hooks/useMoney';
-import {detailText} from '../cards/printingText';
-import {AppText} from '../shared/AppText';
+import {detailText} from '@/components/cards/printingText';
+import {AppText} from '@/components/shared/AppText';
+import {useMoney} from '@/hooks/useMoney';
 
 /** What the cards on show are worth, how many they are, and how many have no price. */
 export function TallyText({tally}: {tally: Tally}) {

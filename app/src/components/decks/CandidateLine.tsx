@@ -2,12 +2,12 @@ import {type Card, typeLineOf} from '@deckbuilder/core/cards/card';
 import {deckPriceOf, type Holding} from '@deckbuilder/core/decks/ownership';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useMoney} from '../../hooks/useMoney';
-import {Amount} from '../cards/Amount';
-import {CardLine} from '../cards/CardLine';
-import {GameChangerBadge} from '../cards/GameChangerBadge';
-import {ManaPips} from '../cards/ManaPips';
-import {Tag} from '../shared/Tag';
+import {Amount} from '@/components/cards/Amount';
+import {CardLine} from '@/components/cards/CardLine';
+import {GameChangerBadge} from '@/components/cards/cardTags';
+import {ManaPips} from '@/components/cards/ManaPips';
+import {Tag} from '@/components/shared/Tag';
+import {useMoney} from '@/hooks/useMoney';
 import {costSymbols, holdingText} from './deckText';
 
 interface Props {

@@ -8,14 +8,14 @@ import {
 import {type ReactElement, type ReactNode, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {useServices} from '../../context/services';
-import {useOnline} from '../../hooks/useOnline';
-import {useStacks} from '../../hooks/useStore';
-import {CardResults} from '../cards/CardResults';
-import {Column} from '../shared/Layout';
-import {SearchField} from '../shared/SearchField';
-import {Segments} from '../shared/Segments';
-import {EmptyState} from '../shared/States';
+import {CardResults} from '@/components/cards/CardResults';
+import {Column} from '@/components/shared/Layout';
+import {SearchField} from '@/components/shared/SearchField';
+import {Segments} from '@/components/shared/Segments';
+import {EmptyState} from '@/components/shared/States';
+import {useServices} from '@/context/services';
+import {useOnline} from '@/hooks/useOnline';
+import {useStacks} from '@/hooks/useStore';
 
 const SOURCES = ['all', 'owned'] as const;
 

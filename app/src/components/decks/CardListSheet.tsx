@@ -1,12 +1,12 @@
 import {type Card, typeLineOf} from '@deckbuilder/core/cards/card';
-import type {DeckLine} from '@deckbuilder/core/decks/deck';
+import type {DeckLine} from '@deckbuilder/core/deckRules/deck';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CardLine} from '../cards/CardLine';
-import {ManaPips} from '../cards/ManaPips';
-import {AppText} from '../shared/AppText';
-import {Column} from '../shared/Layout';
-import {Sheet} from '../shared/Sheet';
+import {CardLine} from '@/components/cards/CardLine';
+import {ManaPips} from '@/components/cards/ManaPips';
+import {AppText} from '@/components/shared/AppText';
+import {Column} from '@/components/shared/Layout';
+import {Sheet} from '@/components/shared/Sheet';
 import {costSymbols} from './deckText';
 
 export interface ListedCard {

@@ -1,15 +1,15 @@
-import type {PieSlice, SliceKind} from '@deckbuilder/core/decks/colorPie';
-import {sumOf} from '@deckbuilder/core/shared/collections';
+import type {PieSlice, SliceKind} from '@deckbuilder/core/deckRules/colorPie';
+import {sumBy} from 'es-toolkit/math';
 import {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, Text, View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
-import {usePalette} from '../../theme/look';
-import {INK, MANA_FILLS, MULTICOLOR_FILL} from '../../theme/palette';
-import {AppText} from '../shared/AppText';
-import {Column, Row} from '../shared/Layout';
-import {Panel} from '../shared/Panel';
-import {Touchable} from '../shared/Touchable';
+import {AppText} from '@/components/shared/AppText';
+import {Column, Row} from '@/components/shared/Layout';
+import {Panel} from '@/components/shared/Panel';
+import {Touchable} from '@/components/shared/Touchable';
+import {usePalette} from '@/theme/look';
+import {INK, MANA_FILLS, MULTICOLOR_FILL} from '@/theme/palette';
 import {CardListSheet, listedLines} from './CardListSheet';
 import {colorText, percentText} from './deckText';
 
@@ -38,7 +38,7 @@ function Pie({slices, label}: {slices: PieSlice[]; label: string}) {
   const {faint} = usePalette();
   const placed = slices.map((slice, index) => ({
     ...slice,
-    start: sumOf(slices.slice(0, index), before => before.share),
+    start: sumBy(slices.slice(0, index), before => before.share),
   }));
   return (
     <View accessible role="img" aria-label={label}>
@@ -85,7 +85,7 @@ export function ColorPie({slices}: {slices: PieSlice[]}) {
       title={t('decks.colors.title')}
       aside={
         <AppText variant="small" tone="muted">
-          {t('decks.colors.spells', {count: sumOf(slices, slice => slice.count)})}
+          {t('decks.colors.spells', {count: sumBy(slices, slice => slice.count)})}
         </AppText>
       }>
       <Row wrap gap={16} style={styles.chart}>

@@ -1,18 +1,18 @@
-import {partnerTerms} from '@deckbuilder/core/decks/commanders';
-import type {DeckItem} from '@deckbuilder/core/decks/deck';
+import {partnerTerms} from '@deckbuilder/core/deckRules/commanders';
+import type {DeckItem} from '@deckbuilder/core/deckRules/deck';
 import {rowKey} from '@deckbuilder/core/decks/edits';
 import type {DeckSurvey} from '@deckbuilder/core/decks/survey';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {CardPicture} from '../cards/CardPicture';
-import {GameChangerBadge} from '../cards/GameChangerBadge';
-import {ManaPips} from '../cards/ManaPips';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {Glyph} from '../shared/Glyph';
-import {Column, Row} from '../shared/Layout';
-import {Touchable} from '../shared/Touchable';
+import {CardPicture} from '@/components/cards/CardPicture';
+import {GameChangerBadge} from '@/components/cards/cardTags';
+import {ManaPips} from '@/components/cards/ManaPips';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Glyph} from '@/components/shared/Glyph';
+import {Column, Row} from '@/components/shared/Layout';
+import {Touchable} from '@/components/shared/Touchable';
 import {identitySymbols} from './deckText';
 
 interface Props {

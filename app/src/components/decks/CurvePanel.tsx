@@ -1,13 +1,13 @@
-import {type Curve, type CurveBar, TOP_BAR} from '@deckbuilder/core/decks/curve';
+import {type Curve, type CurveBar, TOP_BAR} from '@deckbuilder/core/deckRules/curve';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {defineLook, usePalette} from '../../theme/look';
-import {CURVE_FILLS, TOUCH_TARGET} from '../../theme/palette';
-import {AppText} from '../shared/AppText';
-import {Row} from '../shared/Layout';
-import {Panel} from '../shared/Panel';
-import {Touchable} from '../shared/Touchable';
+import {AppText} from '@/components/shared/AppText';
+import {Row} from '@/components/shared/Layout';
+import {Panel} from '@/components/shared/Panel';
+import {Touchable} from '@/components/shared/Touchable';
+import {defineLook, usePalette} from '@/theme/look';
+import {CURVE_FILLS, TOUCH_TARGET} from '@/theme/palette';
 import {CardListSheet, listedLines} from './CardListSheet';
 
 const TALLEST = 84;

@@ -1,17 +1,17 @@
-import {canLead, canPair} from '@deckbuilder/core/decks/commanders';
-import type {DeckItem} from '@deckbuilder/core/decks/deck';
+import {canLead, canPair} from '@deckbuilder/core/deckRules/commanders';
+import type {DeckItem} from '@deckbuilder/core/deckRules/deck';
 import type {Holding} from '@deckbuilder/core/decks/ownership';
 import type {DeckSurvey} from '@deckbuilder/core/decks/survey';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import type {DeckEdits} from '../../hooks/useDeckEdits';
-import {PrintingSheet} from '../cards/PrintingSheet';
-import {Column} from '../shared/Layout';
-import {ListRow} from '../shared/ListRow';
-import {Notice} from '../shared/Notice';
-import {Sheet} from '../shared/Sheet';
+import {PrintingSheet} from '@/components/cards/PrintingSheet';
+import {Column} from '@/components/shared/Layout';
+import {ListRow} from '@/components/shared/ListRow';
+import {Notice} from '@/components/shared/Notice';
+import {Sheet} from '@/components/shared/Sheet';
+import type {DeckEdits} from '@/hooks/useDeckEdits';
 import {CardFacts} from './CardFacts';
 
 interface Props {

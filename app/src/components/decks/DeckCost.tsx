@@ -1,15 +1,15 @@
+import type {DeckItem} from '@deckbuilder/core/deckRules/deck';
 import {billOf, missingFrom} from '@deckbuilder/core/decks/ownership';
-import type {DeckItem} from '@deckbuilder/core/decks/deck';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useMoney} from '../../hooks/useMoney';
-import {useStacks} from '../../hooks/useStore';
-import {Amount} from '../cards/Amount';
-import {AppText} from '../shared/AppText';
-import {Glyph} from '../shared/Glyph';
-import {Column} from '../shared/Layout';
-import {Touchable} from '../shared/Touchable';
+import {Amount} from '@/components/cards/Amount';
+import {AppText} from '@/components/shared/AppText';
+import {Glyph} from '@/components/shared/Glyph';
+import {Column} from '@/components/shared/Layout';
+import {Touchable} from '@/components/shared/Touchable';
+import {useMoney} from '@/hooks/useMoney';
+import {useStacks} from '@/hooks/useStore';
 import {CardListSheet} from './CardListSheet';
 
 /** What the deck is worth, and what its missing cards would cost. Tapping lists those. */

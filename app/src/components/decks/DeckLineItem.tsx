@@ -1,19 +1,18 @@
 import type {Card} from '@deckbuilder/core/cards/card';
-import {type DeckCard, type DeckItem, MAX_DECK_COPIES} from '@deckbuilder/core/decks/deck';
+import {type DeckCard, type DeckItem, MAX_DECK_COPIES} from '@deckbuilder/core/deckRules/deck';
+import {copyLimit} from '@deckbuilder/core/deckRules/warnings';
 import {deckPriceOf} from '@deckbuilder/core/decks/ownership';
-import {copyLimit} from '@deckbuilder/core/decks/warnings';
-import {memo} from 'react';
 import {t} from 'i18next';
-import type {DeckEdits} from '../../hooks/useDeckEdits';
-import {useMoney} from '../../hooks/useMoney';
-import {Amount} from '../cards/Amount';
-import {CardLine} from '../cards/CardLine';
-import {GameChangerBadge} from '../cards/GameChangerBadge';
-import {LookupTag} from '../cards/LookupTag';
-import {ManaPips} from '../cards/ManaPips';
-import {IconButton} from '../shared/IconButton';
-import {Stepper} from '../shared/Stepper';
-import {Tag} from '../shared/Tag';
+import {memo} from 'react';
+import {Amount} from '@/components/cards/Amount';
+import {CardLine} from '@/components/cards/CardLine';
+import {GameChangerBadge, LookupTag} from '@/components/cards/cardTags';
+import {ManaPips} from '@/components/cards/ManaPips';
+import {IconButton} from '@/components/shared/IconButton';
+import {Stepper} from '@/components/shared/Stepper';
+import {Tag} from '@/components/shared/Tag';
+import type {DeckEdits} from '@/hooks/useDeckEdits';
+import {useMoney} from '@/hooks/useMoney';
 import {costSymbols} from './deckText';
 
 interface Props {

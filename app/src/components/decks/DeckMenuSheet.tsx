@@ -1,12 +1,12 @@
-import type {Deck} from '@deckbuilder/core/decks/deck';
-import {copyDeck} from '@deckbuilder/core/decks/edits';
+import type {Deck} from '@deckbuilder/core/deckRules/deck';
+import {copyDeck, deleteDeck} from '@deckbuilder/core/decks/edits';
 import {useTranslation} from 'react-i18next';
-import {useSave} from '../../hooks/useStore';
-import type {PageProps} from '../../navigation/pages';
-import {useConfirm} from '../shared/ConfirmHost';
-import type {GlyphName} from '../shared/Glyph';
-import {ListRow} from '../shared/ListRow';
-import {Sheet} from '../shared/Sheet';
+import type {GlyphName} from '@/components/shared/Glyph';
+import {ListRow} from '@/components/shared/ListRow';
+import {Sheet} from '@/components/shared/Sheet';
+import {useConfirm} from '@/context/confirm';
+import {useSave} from '@/hooks/useStore';
+import type {PageProps} from '@/navigation/pages';
 
 interface Props {
   deck: Deck;
@@ -34,7 +34,7 @@ export function DeckMenuSheet({deck: {id: deckId, name}, navigation, onClose}: P
     if (!(await confirm({...question, confirmLabel: t('common.delete'), destructive: true})))
       return;
     navigation.goBack();
-    await save(tx => tx.remove('decks', deckId), {
+    await save(tx => deleteDeck(tx, deckId), {
       done: t('decks.menu.deleted', {name}),
       undoable: true,
     });

@@ -1,19 +1,19 @@
-import {COMMANDER_DECK_CARDS, type Deck} from '@deckbuilder/core/decks/deck';
+import {COMMANDER_DECK_CARDS, type Deck} from '@deckbuilder/core/deckRules/deck';
 import {summaryOf} from '@deckbuilder/core/decks/summary';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../context/services';
-import {useMoney} from '../../hooks/useMoney';
-import {useVersion} from '../../hooks/useStore';
-import {defineLook, SHADOWS} from '../../theme/look';
-import {Amount} from '../cards/Amount';
-import {CardPicture} from '../cards/CardPicture';
-import {ManaPips} from '../cards/ManaPips';
-import {AppText} from '../shared/AppText';
-import {Column, Row} from '../shared/Layout';
-import {Tag} from '../shared/Tag';
-import {Touchable} from '../shared/Touchable';
+import {Amount} from '@/components/cards/Amount';
+import {CardPicture} from '@/components/cards/CardPicture';
+import {ManaPips} from '@/components/cards/ManaPips';
+import {AppText} from '@/components/shared/AppText';
+import {Column, Row} from '@/components/shared/Layout';
+import {Tag} from '@/components/shared/Tag';
+import {Touchable} from '@/components/shared/Touchable';
+import {useServices} from '@/context/services';
+import {useMoney} from '@/hooks/useMoney';
+import {useVersion} from '@/hooks/useStore';
+import {defineLook, SHADOWS} from '@/theme/look';
 import {identitySymbols, sizeTone} from './deckText';
 
 /** One deck in the list. Its scores are the stored ones, so showing it scores nothing. */

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
-import {defineLook} from '../../theme/look';
-import {Figure, type FigureProps} from '../shared/Figure';
-import {Column, Row} from '../shared/Layout';
+import {Figure, type FigureProps} from '@/components/shared/Figure';
+import {Column, Row} from '@/components/shared/Layout';
+import {defineLook} from '@/theme/look';
 
 /** A bar of labelled numbers that stays under a page's header. */
 export function Figures({figures, children}: {figures: FigureProps[]; children?: ReactNode}) {

@@ -1,14 +1,14 @@
-import {basicsFor} from '@deckbuilder/core/decks/basics';
-import {COMMANDER_DECK_CARDS} from '@deckbuilder/core/decks/deck';
+import {basicsFor} from '@deckbuilder/core/deckRules/basics';
+import {COMMANDER_DECK_CARDS} from '@deckbuilder/core/deckRules/deck';
 import {addToDeck} from '@deckbuilder/core/decks/edits';
 import type {DeckSurvey} from '@deckbuilder/core/decks/survey';
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../context/services';
-import {useSave} from '../../hooks/useStore';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {Panel} from '../shared/Panel';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Panel} from '@/components/shared/Panel';
+import {useServices} from '@/context/services';
+import {useSave} from '@/hooks/useStore';
 
 export function LandPanel({survey}: {survey: DeckSurvey}) {
   const {t} = useTranslation();

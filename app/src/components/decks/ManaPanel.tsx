@@ -1,16 +1,16 @@
-import type {ColorBalance} from '@deckbuilder/core/decks/manaBalance';
+import type {ColorBalance} from '@deckbuilder/core/deckRules/manaBalance';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {defineLook} from '../../theme/look';
-import {MANA_FILLS} from '../../theme/palette';
-import {detailText} from '../cards/printingText';
-import {ManaPips} from '../cards/ManaPips';
-import {AppText} from '../shared/AppText';
-import {Column, Row} from '../shared/Layout';
-import {Notice} from '../shared/Notice';
-import {Panel} from '../shared/Panel';
-import {Touchable} from '../shared/Touchable';
+import {ManaPips} from '@/components/cards/ManaPips';
+import {detailText} from '@/components/cards/printingText';
+import {AppText} from '@/components/shared/AppText';
+import {Column, Row} from '@/components/shared/Layout';
+import {Notice} from '@/components/shared/Notice';
+import {Panel} from '@/components/shared/Panel';
+import {Touchable} from '@/components/shared/Touchable';
+import {defineLook} from '@/theme/look';
+import {MANA_FILLS} from '@/theme/palette';
 import {CardListSheet, listedLines} from './CardListSheet';
 import {colorText, percentText} from './deckText';
 

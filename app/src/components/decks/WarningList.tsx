@@ -1,12 +1,12 @@
-import type {RuleWarning} from '@deckbuilder/core/decks/warnings';
+import type {RuleWarning} from '@deckbuilder/core/deckRules/warnings';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {usePalette} from '../../theme/look';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {Glyph} from '../shared/Glyph';
-import {Column, Row} from '../shared/Layout';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Glyph} from '@/components/shared/Glyph';
+import {Column, Row} from '@/components/shared/Layout';
+import {usePalette} from '@/theme/look';
 import {warningText} from './deckText';
 
 const AT_FIRST = 3;

@@ -1,11 +1,11 @@
-import type {Deck} from '@deckbuilder/core/decks/deck';
+import type {Deck} from '@deckbuilder/core/deckRules/deck';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useRow} from '../../hooks/useStore';
-import {Button} from '../shared/Button';
-import {Page} from '../shared/Page';
-import {EmptyState} from '../shared/States';
+import {Button} from '@/components/shared/Button';
+import {Page} from '@/components/shared/Page';
+import {EmptyState} from '@/components/shared/States';
+import {useRow} from '@/hooks/useStore';
 
 /** Renders a deck's page, or says that the deck is gone: another device may delete it at any time. */
 export function WithDeck({deckId, children}: {deckId: string; children(deck: Deck): ReactNode}) {

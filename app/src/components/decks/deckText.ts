@@ -1,12 +1,12 @@
 import type {Card} from '@deckbuilder/core/cards/card';
-import type {SliceKind} from '@deckbuilder/core/decks/colorPie';
-import {identityOf} from '@deckbuilder/core/decks/commanders';
-import {COMMANDER_DECK_CARDS} from '@deckbuilder/core/decks/deck';
+import type {SliceKind} from '@deckbuilder/core/deckRules/colorPie';
+import {identityOf} from '@deckbuilder/core/deckRules/commanders';
+import {COMMANDER_DECK_CARDS} from '@deckbuilder/core/deckRules/deck';
+import type {RuleWarning} from '@deckbuilder/core/deckRules/warnings';
 import type {Holding} from '@deckbuilder/core/decks/ownership';
-import type {RuleWarning} from '@deckbuilder/core/decks/warnings';
 import {t} from 'i18next';
-import type {Tone} from '../../theme/palette';
-import {detailText} from '../cards/printingText';
+import {detailText} from '@/components/cards/printingText';
+import type {Tone} from '@/theme/palette';
 
 export const percentText = (share: number) => `${Math.round(share * 100)}%`;
 

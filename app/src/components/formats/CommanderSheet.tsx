@@ -1,10 +1,10 @@
 import {type Card, typeLineOf} from '@deckbuilder/core/cards/card';
-import {canLead, canPair} from '@deckbuilder/core/decks/commanders';
+import {canLead, canPair} from '@deckbuilder/core/deckRules/commanders';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CardLine} from '../cards/CardLine';
-import {Button} from '../shared/Button';
-import {Sheet} from '../shared/Sheet';
+import {CardLine} from '@/components/cards/CardLine';
+import {Button} from '@/components/shared/Button';
+import {Sheet} from '@/components/shared/Sheet';
 
 interface Props {
   /** The list's cards, likeliest commander first. */

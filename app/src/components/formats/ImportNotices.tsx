@@ -1,11 +1,11 @@
 import {standingImports} from '@deckbuilder/core/formats/collectionImport';
 import type {ImportPlan} from '@deckbuilder/core/formats/importPlan';
 import {LEAVES_OUT} from '@deckbuilder/core/formats/reading';
-import {format} from 'date-fns/format';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../context/services';
-import {Notice} from '../shared/Notice';
+import {Notice} from '@/components/shared/Notice';
+import {useServices} from '@/context/services';
+import {dateText} from '@/locale/dateText';
 
 interface Props {
   plan: ImportPlan;
@@ -28,10 +28,7 @@ export function ImportNotices({plan, destination, onRetry}: Props) {
   return (
     <>
       {earlier && destination === 'collection' && (
-        <Notice
-          tone="warning"
-          text={t('formats.preview.repeated', {date: format(earlier.at, 'PP')})}
-        />
+        <Notice tone="warning" text={t('formats.preview.repeated', {date: dateText(earlier.at)})} />
       )}
       {leftOut > 0 && (
         <Notice tone="danger" text={t('formats.preview.leftOut', {count: leftOut})} />

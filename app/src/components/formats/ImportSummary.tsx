@@ -1,9 +1,9 @@
 import type {ImportPlan, totalsOf} from '@deckbuilder/core/formats/importPlan';
 import {useTranslation} from 'react-i18next';
-import {Amount} from '../cards/Amount';
-import {AppText} from '../shared/AppText';
-import {Column, Row} from '../shared/Layout';
-import {Panel} from '../shared/Panel';
+import {Amount} from '@/components/cards/Amount';
+import {AppText} from '@/components/shared/AppText';
+import {Column, Row} from '@/components/shared/Layout';
+import {Panel} from '@/components/shared/Panel';
 
 interface Props {
   plan: ImportPlan;

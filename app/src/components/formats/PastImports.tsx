@@ -3,16 +3,16 @@ import {
   standingImports,
   takeBackImport,
 } from '@deckbuilder/core/formats/collectionImport';
-import {format} from 'date-fns/format';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../context/services';
-import {useSave, useVersion} from '../../hooks/useStore';
-import {detailText} from '../cards/printingText';
-import {Button} from '../shared/Button';
-import {useConfirm} from '../shared/ConfirmHost';
-import {ListRow} from '../shared/ListRow';
-import {Panel} from '../shared/Panel';
+import {detailText} from '@/components/cards/printingText';
+import {Button} from '@/components/shared/Button';
+import {ListRow} from '@/components/shared/ListRow';
+import {Panel} from '@/components/shared/Panel';
+import {useConfirm} from '@/context/confirm';
+import {useServices} from '@/context/services';
+import {useSave, useVersion} from '@/hooks/useStore';
+import {dateTimeText} from '@/locale/dateText';
 
 /** Memoised because it walks the whole collection, and its page renders on every keystroke. */
 export const PastImports = memo(() => {
@@ -42,7 +42,7 @@ export const PastImports = memo(() => {
           <ListRow
             key={past.at}
             title={label}
-            subtitle={detailText(t('cards.count', {count: past.cards}), format(past.at, 'PPp'))}
+            subtitle={detailText(t('cards.count', {count: past.cards}), dateTimeText(past.at))}
             trailing={
               <Button
                 kind="plain"

@@ -2,14 +2,14 @@ import {priceOf} from '@deckbuilder/core/cards/money';
 import {cardOrRef, type PlannedRow} from '@deckbuilder/core/formats/importPlan';
 import {LEAVES_OUT, type Problem} from '@deckbuilder/core/formats/reading';
 import {useTranslation} from 'react-i18next';
-import {useMoney} from '../../hooks/useMoney';
-import {Amount} from '../cards/Amount';
-import {CardLine} from '../cards/CardLine';
-import {detailText, languageText, printingText} from '../cards/printingText';
-import {AppText} from '../shared/AppText';
-import {Column, Row} from '../shared/Layout';
-import {Panel} from '../shared/Panel';
-import {Tag} from '../shared/Tag';
+import {Amount} from '@/components/cards/Amount';
+import {CardLine} from '@/components/cards/CardLine';
+import {detailText, languageText, printingText} from '@/components/cards/printingText';
+import {AppText} from '@/components/shared/AppText';
+import {Column, Row} from '@/components/shared/Layout';
+import {Panel} from '@/components/shared/Panel';
+import {Tag} from '@/components/shared/Tag';
+import {useMoney} from '@/hooks/useMoney';
 
 export function PlannedLine({row}: {row: PlannedRow}) {
   const {t} = useTranslation();

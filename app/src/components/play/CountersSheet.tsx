@@ -8,13 +8,13 @@ import {
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useSave} from '../../hooks/useStore';
-import {detailText} from '../cards/printingText';
-import {AppText} from '../shared/AppText';
-import {Column, Row} from '../shared/Layout';
-import {Sheet} from '../shared/Sheet';
-import {Stepper} from '../shared/Stepper';
-import {Toggle} from '../shared/Toggle';
+import {detailText} from '@/components/cards/printingText';
+import {AppText} from '@/components/shared/AppText';
+import {Column, Row} from '@/components/shared/Layout';
+import {Sheet} from '@/components/shared/Sheet';
+import {Stepper} from '@/components/shared/Stepper';
+import {Toggle} from '@/components/shared/Toggle';
+import {useSave} from '@/hooks/useStore';
 
 /** What the player in `seat` has taken: poison, and damage from each commander. */
 export function CountersSheet({

@@ -1,8 +1,8 @@
-import type {Deck} from '@deckbuilder/core/decks/deck';
+import type {Deck} from '@deckbuilder/core/deckRules/deck';
 import {useTranslation} from 'react-i18next';
-import {useRows} from '../../hooks/useStore';
-import {ListRow} from '../shared/ListRow';
-import {Sheet} from '../shared/Sheet';
+import {ListRow} from '@/components/shared/ListRow';
+import {Sheet} from '@/components/shared/Sheet';
+import {useRows} from '@/hooks/useStore';
 import {deckText} from './seatText';
 
 export function DeckChoiceSheet({

@@ -2,10 +2,10 @@ import {COIN, DICE, roll} from '@deckbuilder/core/play/dice';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {Column, Row} from '../shared/Layout';
-import {Sheet} from '../shared/Sheet';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Column, Row} from '@/components/shared/Layout';
+import {Sheet} from '@/components/shared/Sheet';
 
 const EARLIER_SHOWN = 7;
 

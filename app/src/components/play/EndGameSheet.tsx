@@ -1,10 +1,10 @@
-import {endGame, isOut, liveGameSlot, type Player} from '@deckbuilder/core/play/liveGame';
+import {abandonGame, endGame, isOut, type Player} from '@deckbuilder/core/play/liveGame';
 import {useTranslation} from 'react-i18next';
-import {useSave} from '../../hooks/useStore';
-import {detailText} from '../cards/printingText';
-import {useConfirm} from '../shared/ConfirmHost';
-import {ListRow} from '../shared/ListRow';
-import {Sheet} from '../shared/Sheet';
+import {detailText} from '@/components/cards/printingText';
+import {ListRow} from '@/components/shared/ListRow';
+import {Sheet} from '@/components/shared/Sheet';
+import {useConfirm} from '@/context/confirm';
+import {useSave} from '@/hooks/useStore';
 
 export function EndGameSheet({
   players,
@@ -30,7 +30,7 @@ export function EndGameSheet({
       confirmLabel: t('common.discard'),
       destructive: true,
     };
-    if ((await confirm(question)) && (await save(tx => tx.write(liveGameSlot, null)))) onEnded();
+    if ((await confirm(question)) && (await save(abandonGame))) onEnded();
   }
 
   return (

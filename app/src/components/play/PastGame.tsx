@@ -1,16 +1,17 @@
 import type {Game} from '@deckbuilder/core/play/game';
+import {deleteGame} from '@deckbuilder/core/play/liveGame';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useSave} from '../../hooks/useStore';
-import {dateText} from '../../locale/dateText';
-import {usePalette} from '../../theme/look';
-import {AppText} from '../shared/AppText';
-import {Glyph} from '../shared/Glyph';
-import {IconButton} from '../shared/IconButton';
-import {Column, Row} from '../shared/Layout';
-import {Panel} from '../shared/Panel';
+import {AppText} from '@/components/shared/AppText';
+import {Glyph} from '@/components/shared/Glyph';
+import {IconButton} from '@/components/shared/IconButton';
+import {Column, Row} from '@/components/shared/Layout';
+import {Panel} from '@/components/shared/Panel';
+import {useSave} from '@/hooks/useStore';
+import {dateText} from '@/locale/dateText';
+import {usePalette} from '@/theme/look';
 import {deckText} from './seatText';
 
 export const PastGame = memo(function Summary({game}: {game: Game}) {
@@ -21,7 +22,7 @@ export const PastGame = memo(function Summary({game}: {game: Game}) {
   const date = dateText(game.endedAt);
   const minutes = differenceInMinutes(game.endedAt, game.startedAt);
   const remove = () =>
-    save(tx => tx.remove('games', game.id), {done: t('play.history.deleted'), undoable: true});
+    save(tx => deleteGame(tx, game.id), {done: t('play.history.deleted'), undoable: true});
 
   return (
     <Panel testID="past-game">

@@ -1,11 +1,11 @@
-import type {Deck} from '@deckbuilder/core/decks/deck';
+import type {Deck} from '@deckbuilder/core/deckRules/deck';
 import {scoreCode} from '@deckbuilder/core/play/pod';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {QrPicture} from '../shared/QrPicture';
-import {Sheet} from '../shared/Sheet';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {QrPicture} from '@/components/shared/QrPicture';
+import {Sheet} from '@/components/shared/Sheet';
 import {deckText} from './seatText';
 
 /** Shows a deck's CRISPI score as a QR code, for other players' pod matchers. */

@@ -1,6 +1,6 @@
 import type {Seat} from '@deckbuilder/core/play/game';
 import {t} from 'i18next';
-import {detailText} from '../cards/printingText';
+import {detailText} from '@/components/cards/printingText';
 
 export const seatName = (seat: number) => t('play.playerName', {number: seat + 1});
 

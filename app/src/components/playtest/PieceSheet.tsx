@@ -1,13 +1,13 @@
 import {isLand} from '@deckbuilder/core/cards/card';
-import {hasLandBack} from '@deckbuilder/core/decks/manaSources';
+import {hasLandBack} from '@deckbuilder/core/deckRules/manaSources';
 import type {Piece, Zone} from '@deckbuilder/core/decks/playtest';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useRow} from '../../hooks/useStore';
-import {CardPicture} from '../cards/CardPicture';
-import {Row} from '../shared/Layout';
-import {ListRow} from '../shared/ListRow';
-import {Sheet} from '../shared/Sheet';
+import {CardPicture} from '@/components/cards/CardPicture';
+import {Row} from '@/components/shared/Layout';
+import {ListRow} from '@/components/shared/ListRow';
+import {Sheet} from '@/components/shared/Sheet';
+import {useRow} from '@/hooks/useStore';
 
 const ZONES: Zone[] = ['battlefield', 'hand', 'graveyard', 'exile', 'library', 'command'];
 

@@ -1,10 +1,10 @@
 import type {Piece} from '@deckbuilder/core/decks/playtest';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useRow} from '../../hooks/useStore';
-import {CardPicture, PICTURE_RATIO} from '../cards/CardPicture';
-import {AppText} from '../shared/AppText';
-import {Touchable} from '../shared/Touchable';
+import {CardPicture, PICTURE_RATIO} from '@/components/cards/CardPicture';
+import {AppText} from '@/components/shared/AppText';
+import {Touchable} from '@/components/shared/Touchable';
+import {useRow} from '@/hooks/useStore';
 
 export type PieceAction = 'play' | 'tap' | 'untap' | 'bottom' | 'look';
 

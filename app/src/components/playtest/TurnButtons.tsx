@@ -9,9 +9,9 @@ import {
   type Playtest,
 } from '@deckbuilder/core/decks/playtest';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../shared/Button';
-import {Column} from '../shared/Layout';
-import {Notice} from '../shared/Notice';
+import {Button} from '@/components/shared/Button';
+import {Column} from '@/components/shared/Layout';
+import {Notice} from '@/components/shared/Notice';
 
 interface Props {
   test: Playtest;

@@ -1,12 +1,12 @@
 import {changeDetails} from '@deckbuilder/core/decks/edits';
 import {useTranslation} from 'react-i18next';
-import type {ScoredDeck} from '../../hooks/useDeckScore';
-import {useSave} from '../../hooks/useStore';
-import {AppText} from '../shared/AppText';
-import {Panel} from '../shared/Panel';
-import {Segments} from '../shared/Segments';
+import {AppText} from '@/components/shared/AppText';
+import {Panel} from '@/components/shared/Panel';
+import {Segments} from '@/components/shared/Segments';
+import type {ScoredDeck} from '@/hooks/useDeckScore';
+import {useSave} from '@/hooks/useStore';
+import {verdictText} from '@/locale/powerText';
 import {BracketScale} from './BracketScale';
-import {verdictText} from './powerText';
 import {ReasonList} from './ReasonList';
 
 const INTENTS = ['casual', 'normal', 'cedh'] as const;

@@ -2,9 +2,9 @@ import {BRACKETS} from '@deckbuilder/core/scoring/brackets/bracket';
 import type {DeckScore} from '@deckbuilder/core/scoring/scoreDeck';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {defineLook} from '../../theme/look';
-import {AppText} from '../shared/AppText';
-import {Column, Row} from '../shared/Layout';
+import {AppText} from '@/components/shared/AppText';
+import {Column, Row} from '@/components/shared/Layout';
+import {defineLook} from '@/theme/look';
 
 /** The five brackets with the deck's place marked. The words beside it say the same. */
 export function BracketScale({score: {bracket, playsLike}}: {score: DeckScore}) {

@@ -2,15 +2,15 @@ import type {Card} from '@deckbuilder/core/cards/card';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import type {ScoredDeck} from '../../hooks/useDeckScore';
-import {useNearCombos} from '../../hooks/useNearCombos';
-import {CardPicture} from '../cards/CardPicture';
-import {AppText} from '../shared/AppText';
-import {Column, Row} from '../shared/Layout';
-import {Notice} from '../shared/Notice';
-import {Panel} from '../shared/Panel';
-import {Tag} from '../shared/Tag';
-import {namesText, pairText} from './powerText';
+import {CardPicture} from '@/components/cards/CardPicture';
+import {AppText} from '@/components/shared/AppText';
+import {Column, Row} from '@/components/shared/Layout';
+import {Notice} from '@/components/shared/Notice';
+import {Panel} from '@/components/shared/Panel';
+import {Tag} from '@/components/shared/Tag';
+import type {ScoredDeck} from '@/hooks/useDeckScore';
+import {useNearCombos} from '@/hooks/useNearCombos';
+import {namesText, pairText} from '@/locale/powerText';
 import {ShortList} from './ShortList';
 
 export function CombosPanel(scored: ScoredDeck) {

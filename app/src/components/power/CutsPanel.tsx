@@ -1,21 +1,21 @@
 import type {Card} from '@deckbuilder/core/cards/card';
+import {intentFor, lowerBracket} from '@deckbuilder/core/decks/lowerBracket';
 import {type CutTarget, fewestCuts} from '@deckbuilder/core/scoring/brackets/cuts';
-import {intentFor, lowerBracket} from '@deckbuilder/core/scoring/brackets/lowerBracket';
 import {scoreDeck} from '@deckbuilder/core/scoring/scoreDeck';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ScoredDeck} from '../../hooks/useDeckScore';
-import {useSave} from '../../hooks/useStore';
-import {CardLine} from '../cards/CardLine';
-import {GameChangerBadge} from '../cards/GameChangerBadge';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {Notice} from '../shared/Notice';
-import {Panel} from '../shared/Panel';
-import {Segments} from '../shared/Segments';
-import {Tag} from '../shared/Tag';
-import {Toggle} from '../shared/Toggle';
-import {reasonTitle} from './powerText';
+import {CardLine} from '@/components/cards/CardLine';
+import {GameChangerBadge} from '@/components/cards/cardTags';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Notice} from '@/components/shared/Notice';
+import {Panel} from '@/components/shared/Panel';
+import {Segments} from '@/components/shared/Segments';
+import {Tag} from '@/components/shared/Tag';
+import {Toggle} from '@/components/shared/Toggle';
+import type {ScoredDeck} from '@/hooks/useDeckScore';
+import {useSave} from '@/hooks/useStore';
+import {reasonTitle} from '@/locale/powerText';
 
 const TARGETS: CutTarget[] = [1, 2, 3];
 

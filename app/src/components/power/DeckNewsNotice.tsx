@@ -1,8 +1,8 @@
-import {type DeckNews, deckNewsSlot, dismissNews} from '@deckbuilder/core/scoring/rescoring';
+import {type DeckNews, deckNewsSlot, dismissNews} from '@deckbuilder/core/upkeep/rescoring';
 import {t} from 'i18next';
-import {useSave, useSlot} from '../../hooks/useStore';
-import {Notice} from '../shared/Notice';
-import {saltText} from './powerText';
+import {Notice} from '@/components/shared/Notice';
+import {useSave, useSlot} from '@/hooks/useStore';
+import {saltText} from '@/locale/powerText';
 
 function newsText({cards, hasNewRatings, bracket, salt}: DeckNews): string {
   const lines: string[] = cards.map(({name, status}) => t(`power.news.${status}`, {name}));

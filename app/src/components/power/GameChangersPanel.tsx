@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import type {ScoredDeck} from '../../hooks/useDeckScore';
-import {CardLine} from '../cards/CardLine';
-import {AppText} from '../shared/AppText';
-import {Panel} from '../shared/Panel';
+import {CardLine} from '@/components/cards/CardLine';
+import {AppText} from '@/components/shared/AppText';
+import {Panel} from '@/components/shared/Panel';
+import type {ScoredDeck} from '@/hooks/useDeckScore';
 import {ShortList} from './ShortList';
 
 export function GameChangersPanel({score: {gameChangers}}: ScoredDeck) {

@@ -1,11 +1,11 @@
-import type {Deck} from '@deckbuilder/core/decks/deck';
+import type {Deck} from '@deckbuilder/core/deckRules/deck';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useDeckScore} from '../../hooks/useDeckScore';
-import {Button} from '../shared/Button';
-import {Notice} from '../shared/Notice';
-import {Panel} from '../shared/Panel';
-import {reasonLine, saltText, verdictText} from './powerText';
+import {Button} from '@/components/shared/Button';
+import {Notice} from '@/components/shared/Notice';
+import {Panel} from '@/components/shared/Panel';
+import {useDeckScore} from '@/hooks/useDeckScore';
+import {reasonLine, saltText, verdictText} from '@/locale/powerText';
 import {ScoreFigures} from './ScoreFigures';
 
 /** The editor's short view of a deck's bracket, salt and Game Changers. */

@@ -1,12 +1,12 @@
 import type {Reason} from '@deckbuilder/core/scoring/brackets/bracket';
 import {groupBy} from '@deckbuilder/core/shared/collections';
 import {StyleSheet} from 'react-native';
-import {usePalette} from '../../theme/look';
-import type {Tone} from '../../theme/palette';
-import {AppText} from '../shared/AppText';
-import {Glyph, type GlyphName} from '../shared/Glyph';
-import {Column, Row} from '../shared/Layout';
-import {reasonCards, reasonTitle} from './powerText';
+import {AppText} from '@/components/shared/AppText';
+import {Glyph, type GlyphName} from '@/components/shared/Glyph';
+import {Column, Row} from '@/components/shared/Layout';
+import {reasonCards, reasonTitle} from '@/locale/powerText';
+import {usePalette} from '@/theme/look';
+import type {Tone} from '@/theme/palette';
 
 const ICONS: Record<Reason['kind'], GlyphName> = {
   gameChangers: 'star-four-points',

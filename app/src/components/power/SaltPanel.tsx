@@ -2,14 +2,14 @@ import {annoyanceOf} from '@deckbuilder/core/scoring/salt/cardSalt';
 import {type SaltLine, TYPICAL_PRECON_SALT} from '@deckbuilder/core/scoring/salt/deckSalt';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import type {ScoredDeck} from '../../hooks/useDeckScore';
-import {CardLine} from '../cards/CardLine';
-import {AppText} from '../shared/AppText';
-import {Column, Row} from '../shared/Layout';
-import {Panel} from '../shared/Panel';
-import {ProgressBar} from '../shared/ProgressBar';
-import {Tag} from '../shared/Tag';
-import {saltComparison, saltText} from './powerText';
+import {CardLine} from '@/components/cards/CardLine';
+import {AppText} from '@/components/shared/AppText';
+import {Column, Row} from '@/components/shared/Layout';
+import {Panel} from '@/components/shared/Panel';
+import {ProgressBar} from '@/components/shared/ProgressBar';
+import {Tag} from '@/components/shared/Tag';
+import type {ScoredDeck} from '@/hooks/useDeckScore';
+import {saltComparison, saltText} from '@/locale/powerText';
 import {ShortList} from './ShortList';
 
 /** Below this a card hardly annoys anyone, and a reason would only puzzle. */

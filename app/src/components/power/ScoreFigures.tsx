@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {Figure, type FigureProps} from '../shared/Figure';
-import {Row} from '../shared/Layout';
+import {Figure, type FigureProps} from '@/components/shared/Figure';
+import {Row} from '@/components/shared/Layout';
 
 export function ScoreFigures({figures}: {figures: FigureProps[]}) {
   return (

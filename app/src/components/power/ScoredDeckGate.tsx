@@ -1,10 +1,10 @@
-import type {Deck} from '@deckbuilder/core/decks/deck';
+import type {Deck} from '@deckbuilder/core/deckRules/deck';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type ScoredDeck, useDeckScore} from '../../hooks/useDeckScore';
-import {WithDeck} from '../decks/WithDeck';
-import {Page} from '../shared/Page';
-import {EmptyState} from '../shared/States';
+import {WithDeck} from '@/components/decks/WithDeck';
+import {Page} from '@/components/shared/Page';
+import {EmptyState} from '@/components/shared/States';
+import {type ScoredDeck, useDeckScore} from '@/hooks/useDeckScore';
 
 type Render = (scored: ScoredDeck) => ReactNode;
 

@@ -1,6 +1,6 @@
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../shared/Button';
+import {Button} from '@/components/shared/Button';
 
 const FIRST_ITEMS = 5;
 const MORE_ITEMS = 15;

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import type {ScoredDeck} from '../../hooks/useDeckScore';
-import {Notice} from '../shared/Notice';
+import {Notice} from '@/components/shared/Notice';
+import type {ScoredDeck} from '@/hooks/useDeckScore';
 
 export const unscoredCount = ({played, lines}: ScoredDeck) => played.length - lines.length;
 

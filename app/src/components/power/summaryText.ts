@@ -1,6 +1,13 @@
 import {t} from 'i18next';
-import type {ScoredDeck} from '../../hooks/useDeckScore';
-import {namesText, pairText, reasonLine, saltComparison, saltText, verdictText} from './powerText';
+import type {ScoredDeck} from '@/hooks/useDeckScore';
+import {
+  namesText,
+  pairText,
+  reasonLine,
+  saltComparison,
+  saltText,
+  verdictText,
+} from '@/locale/powerText';
 import {unscoredCount} from './UnscoredNotice';
 
 export const commandersText = ({lines}: ScoredDeck) =>

@@ -1,12 +1,12 @@
 import {type ReactNode, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState, ScrollView} from 'react-native';
-import {openCameraSettings} from '../../services/camera/cameraSettings';
-import type {CameraFault} from '../../services/camera/previewProps';
-import {defineLook} from '../../theme/look';
-import {Button} from '../shared/Button';
-import {Notice} from '../shared/Notice';
-import {EmptyState} from '../shared/States';
+import {Button} from '@/components/shared/Button';
+import {Notice} from '@/components/shared/Notice';
+import {EmptyState} from '@/components/shared/States';
+import {openCameraSettings} from '@/services/camera/cameraSettings';
+import type {CameraFault} from '@/services/camera/cameraTypes';
+import {defineLook} from '@/theme/look';
 
 interface Props {
   fault: CameraFault;

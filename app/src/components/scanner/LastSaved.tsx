@@ -1,9 +1,9 @@
-import type {Scan} from '@deckbuilder/core/scanning/trayRow';
+import type {Scan} from '@deckbuilder/core/tray/trayRow';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {Tag} from '../shared/Tag';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Tag} from '@/components/shared/Tag';
 import {ScanLine} from './ScanLine';
 
 /** The foot of the single scanner: the card that was just added. */

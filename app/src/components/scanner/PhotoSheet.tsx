@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {PHOTO_SOURCES, type PhotoSource} from '../../services/camera/photoSource';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {Sheet} from '../shared/Sheet';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Sheet} from '@/components/shared/Sheet';
+import {PHOTO_SOURCES, type PhotoSource} from '@/services/camera/cameraTypes';
 
 const ICONS = {camera: 'camera', library: 'image-multiple'} as const;
 

@@ -1,9 +1,9 @@
-import type {CameraFrame} from '@deckbuilder/core/scanning/cameraFrame';
-import {QrWatcher} from '@deckbuilder/core/scanning/qrWatcher';
+import type {CameraFrame} from '@deckbuilder/core/tracking/cameraFrame';
+import {QrWatcher} from '@deckbuilder/core/tracking/qrWatcher';
 import {type ReactNode, useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {tick} from '../../services/haptics';
-import {CAMERA} from '../../theme/palette';
+import {tick} from '@/services/haptics';
+import {CAMERA} from '@/theme/palette';
 import {Viewfinder} from './Viewfinder';
 
 interface Props {

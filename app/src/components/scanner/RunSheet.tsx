@@ -1,19 +1,18 @@
-import type {AddTarget} from '@deckbuilder/core/collection/target';
-import {runSlot} from '@deckbuilder/core/scanning/scanSettings';
-import type {Tray} from '@deckbuilder/core/scanning/tray';
-import type {RunSettings} from '@deckbuilder/core/scanning/trayRow';
+import {runSlot} from '@deckbuilder/core/tray/scanSettings';
+import type {AddTarget} from '@deckbuilder/core/tray/target';
+import type {Tray} from '@deckbuilder/core/tray/tray';
+import type {RunSettings} from '@deckbuilder/core/tray/trayRow';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useTrayContents} from '../../hooks/scanner/useTray';
-import {useSlot} from '../../hooks/useStore';
-import {ConditionChoice} from '../cards/ConditionChoice';
-import {FinishChoice} from '../cards/FinishChoice';
-import {LocationField} from '../cards/LocationField';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {Sheet} from '../shared/Sheet';
-import {showError} from '../shared/ToastHost';
-import {Toggle} from '../shared/Toggle';
+import {ConditionChoice, FinishChoice} from '@/components/cards/copyChoices';
+import {LocationField} from '@/components/cards/LocationField';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Sheet} from '@/components/shared/Sheet';
+import {Toggle} from '@/components/shared/Toggle';
+import {useTrayContents} from '@/hooks/scanner/useTray';
+import {useSlot} from '@/hooks/useStore';
+import {showError} from '@/services/toast';
 import {SetLockField} from './SetLockField';
 
 interface Props {

@@ -1,13 +1,13 @@
-import type {AddTarget} from '@deckbuilder/core/collection/target';
-import type {Tray} from '@deckbuilder/core/scanning/tray';
+import type {AddTarget} from '@deckbuilder/core/tray/target';
+import type {Tray} from '@deckbuilder/core/tray/tray';
 import {useTranslation} from 'react-i18next';
-import {useTrayContents} from '../../hooks/scanner/useTray';
-import {useMoney} from '../../hooks/useMoney';
-import {useRow} from '../../hooks/useStore';
-import {defineLook, usePalette} from '../../theme/look';
-import {AppText} from '../shared/AppText';
-import {IconButton} from '../shared/IconButton';
-import {Column, Row} from '../shared/Layout';
+import {AppText} from '@/components/shared/AppText';
+import {IconButton} from '@/components/shared/IconButton';
+import {Column, Row} from '@/components/shared/Layout';
+import {useTrayContents} from '@/hooks/scanner/useTray';
+import {useMoney} from '@/hooks/useMoney';
+import {useRow} from '@/hooks/useStore';
+import {defineLook, usePalette} from '@/theme/look';
 
 interface Props {
   target: AddTarget;

@@ -1,13 +1,13 @@
 import {priceOf} from '@deckbuilder/core/cards/money';
-import {finishOf, type Scan, subjectOf} from '@deckbuilder/core/scanning/trayRow';
+import {finishOf, type Scan, subjectOf} from '@deckbuilder/core/tray/trayRow';
 import {t} from 'i18next';
 import type {ReactNode} from 'react';
-import {useMoney} from '../../hooks/useMoney';
-import {Amount} from '../cards/Amount';
-import {CardLine} from '../cards/CardLine';
-import {GameChangerBadge} from '../cards/GameChangerBadge';
-import {detailText, printingText} from '../cards/printingText';
-import {Tag} from '../shared/Tag';
+import {Amount} from '@/components/cards/Amount';
+import {CardLine} from '@/components/cards/CardLine';
+import {GameChangerBadge} from '@/components/cards/cardTags';
+import {detailText, printingText} from '@/components/cards/printingText';
+import {Tag} from '@/components/shared/Tag';
+import {useMoney} from '@/hooks/useMoney';
 
 interface Props {
   scan: Scan;

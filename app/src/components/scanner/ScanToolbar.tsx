@@ -1,14 +1,14 @@
-import {runSlot, SCAN_MODES, scanModeSlot} from '@deckbuilder/core/scanning/scanSettings';
+import {runSlot, SCAN_MODES, scanModeSlot} from '@deckbuilder/core/tray/scanSettings';
 import {useTranslation} from 'react-i18next';
-import {useSlot} from '../../hooks/useStore';
-import {defineLook, usePalette} from '../../theme/look';
-import {detailText} from '../cards/printingText';
-import {AppText} from '../shared/AppText';
-import {Glyph} from '../shared/Glyph';
-import {IconButton} from '../shared/IconButton';
-import {Row} from '../shared/Layout';
-import {Segments} from '../shared/Segments';
-import {Touchable} from '../shared/Touchable';
+import {detailText} from '@/components/cards/printingText';
+import {AppText} from '@/components/shared/AppText';
+import {Glyph} from '@/components/shared/Glyph';
+import {IconButton} from '@/components/shared/IconButton';
+import {Row} from '@/components/shared/Layout';
+import {Segments} from '@/components/shared/Segments';
+import {Touchable} from '@/components/shared/Touchable';
+import {useSlot} from '@/hooks/useStore';
+import {defineLook, usePalette} from '@/theme/look';
 
 interface Props {
   onSettings(): void;

@@ -2,14 +2,14 @@ import {foldText} from '@deckbuilder/core/cards/names';
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../context/services';
-import {describeError} from '../../locale/describeError';
-import {detailText} from '../cards/printingText';
-import {AppText} from '../shared/AppText';
-import {Chip, ChipRow} from '../shared/Chip';
-import {Column} from '../shared/Layout';
-import {Notice} from '../shared/Notice';
-import {SearchField} from '../shared/SearchField';
+import {detailText} from '@/components/cards/printingText';
+import {AppText} from '@/components/shared/AppText';
+import {Chip, ChipRow} from '@/components/shared/Chip';
+import {Column} from '@/components/shared/Layout';
+import {Notice} from '@/components/shared/Notice';
+import {SearchField} from '@/components/shared/SearchField';
+import {useServices} from '@/context/services';
+import {describeError} from '@/locale/describeError';
 
 const MAX_SUGGESTIONS = 5;
 

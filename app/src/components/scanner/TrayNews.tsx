@@ -1,9 +1,9 @@
-import type {Tray} from '@deckbuilder/core/scanning/tray';
+import type {Tray} from '@deckbuilder/core/tray/tray';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {type useCatchUp, useTrayContents} from '../../hooks/scanner/useTray';
-import {Notice} from '../shared/Notice';
+import {Notice} from '@/components/shared/Notice';
+import {type useCatchUp, useTrayContents} from '@/hooks/scanner/useTray';
 import {OwnedTag} from './OwnedTag';
 import {ScanLine} from './ScanLine';
 

@@ -1,19 +1,19 @@
-import {handsFreeSlot} from '@deckbuilder/core/scanning/scanSettings';
-import type {Tray} from '@deckbuilder/core/scanning/tray';
-import type {TrayRow} from '@deckbuilder/core/scanning/trayRow';
+import {handsFreeSlot} from '@deckbuilder/core/tray/scanSettings';
+import type {Tray} from '@deckbuilder/core/tray/tray';
+import type {TrayRow} from '@deckbuilder/core/tray/trayRow';
 import {useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {useTrayContents} from '../../hooks/scanner/useTray';
-import {useSlot} from '../../hooks/useStore';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {Glyph} from '../shared/Glyph';
-import {Column, Row} from '../shared/Layout';
-import {Tag} from '../shared/Tag';
-import {showError} from '../shared/ToastHost';
-import {Toggle} from '../shared/Toggle';
-import {Touchable} from '../shared/Touchable';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Glyph} from '@/components/shared/Glyph';
+import {Column, Row} from '@/components/shared/Layout';
+import {Tag} from '@/components/shared/Tag';
+import {Toggle} from '@/components/shared/Toggle';
+import {Touchable} from '@/components/shared/Touchable';
+import {useTrayContents} from '@/hooks/scanner/useTray';
+import {useSlot} from '@/hooks/useStore';
+import {showError} from '@/services/toast';
 import {TrayTile} from './TrayTile';
 
 /** Older scans are in the review list, so that a scan costs the same however full the tray is. */

@@ -1,20 +1,20 @@
 import {MAX_QUANTITY} from '@deckbuilder/core/collection/entry';
-import type {Tray} from '@deckbuilder/core/scanning/tray';
-import {needsChecking, type TrayRow} from '@deckbuilder/core/scanning/trayRow';
+import type {Tray} from '@deckbuilder/core/tray/tray';
+import {needsChecking, type TrayRow} from '@deckbuilder/core/tray/trayRow';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {useBackButton} from '../../hooks/useBackButton';
-import {useTrayContents} from '../../hooks/scanner/useTray';
-import {defineLook, usePalette} from '../../theme/look';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {Chip} from '../shared/Chip';
-import {IconButton} from '../shared/IconButton';
-import {Column, Row} from '../shared/Layout';
-import {EmptyState} from '../shared/States';
-import {Stepper} from '../shared/Stepper';
-import {showError} from '../shared/ToastHost';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Chip} from '@/components/shared/Chip';
+import {IconButton} from '@/components/shared/IconButton';
+import {Column, Row} from '@/components/shared/Layout';
+import {EmptyState} from '@/components/shared/States';
+import {Stepper} from '@/components/shared/Stepper';
+import {useTrayContents} from '@/hooks/scanner/useTray';
+import {useBackButton} from '@/hooks/useBackButton';
+import {showError} from '@/services/toast';
+import {defineLook, usePalette} from '@/theme/look';
 import {ScanLine, scanName} from './ScanLine';
 
 interface Props {

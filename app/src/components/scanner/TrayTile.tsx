@@ -1,16 +1,16 @@
 import {priceOf} from '@deckbuilder/core/cards/money';
-import {finishOf, type TrayRow} from '@deckbuilder/core/scanning/trayRow';
+import {finishOf, type TrayRow} from '@deckbuilder/core/tray/trayRow';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useMoney} from '../../hooks/useMoney';
-import {defineLook} from '../../theme/look';
-import {GOLD, INK} from '../../theme/palette';
-import {CardPicture} from '../cards/CardPicture';
-import {detailText} from '../cards/printingText';
-import {AppText} from '../shared/AppText';
-import {Glyph} from '../shared/Glyph';
-import {Touchable} from '../shared/Touchable';
+import {CardPicture} from '@/components/cards/CardPicture';
+import {detailText} from '@/components/cards/printingText';
+import {AppText} from '@/components/shared/AppText';
+import {Glyph} from '@/components/shared/Glyph';
+import {Touchable} from '@/components/shared/Touchable';
+import {useMoney} from '@/hooks/useMoney';
+import {defineLook} from '@/theme/look';
+import {GOLD, INK} from '@/theme/palette';
 import {scanName} from './ScanLine';
 
 const PICTURE_WIDTH = 56;

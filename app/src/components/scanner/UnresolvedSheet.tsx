@@ -1,10 +1,10 @@
-import type {Scan} from '@deckbuilder/core/scanning/trayRow';
+import type {Scan} from '@deckbuilder/core/tray/trayRow';
 import {useTranslation} from 'react-i18next';
-import {describeError} from '../../locale/describeError';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {Notice} from '../shared/Notice';
-import {Sheet} from '../shared/Sheet';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Notice} from '@/components/shared/Notice';
+import {Sheet} from '@/components/shared/Sheet';
+import {describeError} from '@/locale/describeError';
 import {ScanLine, scanName} from './ScanLine';
 
 interface Props {

@@ -1,14 +1,14 @@
-import type {CameraFrame} from '@deckbuilder/core/scanning/cameraFrame';
-import {framingIn, type Rect, type Size} from '@deckbuilder/core/scanning/guide';
+import type {CameraFrame} from '@deckbuilder/core/tracking/cameraFrame';
+import {framingIn, type Rect, type Size} from '@deckbuilder/core/tracking/guide';
 import {useIsFocused} from '@react-navigation/native';
 import {type ReactNode, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
-import {CameraPreview} from '../../services/camera/CameraPreview';
-import type {CameraFault} from '../../services/camera/previewProps';
-import {CAMERA} from '../../theme/palette';
-import {AppText} from '../shared/AppText';
-import {IconButton} from '../shared/IconButton';
+import {AppText} from '@/components/shared/AppText';
+import {IconButton} from '@/components/shared/IconButton';
+import {CameraPreview} from '@/services/camera/CameraPreview';
+import type {CameraFault} from '@/services/camera/cameraTypes';
+import {CAMERA} from '@/theme/palette';
 import {CameraHelp} from './CameraHelp';
 
 interface Props {

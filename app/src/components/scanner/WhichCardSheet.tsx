@@ -1,12 +1,12 @@
-import type {Match} from '@deckbuilder/core/scanning/lookUp';
 import {typeLineOf} from '@deckbuilder/core/cards/card';
+import type {Match} from '@deckbuilder/core/tray/lookUp';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {NameSuggestions} from '../../screens/search/NameSuggestions';
-import {CardLine} from '../cards/CardLine';
-import {Column} from '../shared/Layout';
-import {SearchField} from '../shared/SearchField';
-import {Sheet} from '../shared/Sheet';
+import {CardLine} from '@/components/cards/CardLine';
+import {Column} from '@/components/shared/Layout';
+import {SearchField} from '@/components/shared/SearchField';
+import {Sheet} from '@/components/shared/Sheet';
+import {NameSuggestions} from '@/screens/search/NameSuggestions';
 
 interface Props {
   matches: Match[];

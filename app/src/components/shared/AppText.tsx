@@ -1,6 +1,6 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
-import {defineLook} from '../../theme/look';
-import type {Tone} from '../../theme/palette';
+import {defineLook} from '@/theme/look';
+import type {Tone} from '@/theme/palette';
 
 interface Props extends TextProps {
   variant?: keyof typeof variants;

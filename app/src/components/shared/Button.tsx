@@ -1,6 +1,6 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {usePalette} from '../../theme/look';
-import type {Tone} from '../../theme/palette';
+import {usePalette} from '@/theme/look';
+import type {Tone} from '@/theme/palette';
 import {AppText} from './AppText';
 import {Glyph, type GlyphName} from './Glyph';
 import {Touchable, type TouchableProps} from './Touchable';

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {defineLook} from '../../theme/look';
+import {defineLook} from '@/theme/look';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 

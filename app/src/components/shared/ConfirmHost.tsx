@@ -1,22 +1,11 @@
-import {createContext, type ReactNode, useCallback, useContext, useState} from 'react';
+import {type ReactNode, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, ScrollView, View} from 'react-native';
-import {defineLook} from '../../theme/look';
+import {ConfirmContext, type Question} from '@/context/confirm';
+import {defineLook} from '@/theme/look';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Row} from './Layout';
-
-interface Question {
-  title: string;
-  message?: string;
-  confirmLabel: string;
-  destructive?: boolean;
-}
-
-const ConfirmContext = createContext<(question: Question) => Promise<boolean>>(async () => false);
-
-/** `if (await confirm({title, confirmLabel})) …` */
-export const useConfirm = () => useContext(ConfirmContext);
 
 export function ConfirmHost({children}: {children: ReactNode}) {
   const {t} = useTranslation();

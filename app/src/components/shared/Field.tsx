@@ -1,7 +1,7 @@
 import {BottomSheetTextInput, useBottomSheetInternal} from '@gorhom/bottom-sheet';
 import {Platform, TextInput, type TextInputProps} from 'react-native';
-import {defineLook, usePalette} from '../../theme/look';
-import {TOUCH_TARGET} from '../../theme/palette';
+import {defineLook, usePalette} from '@/theme/look';
+import {TOUCH_TARGET} from '@/theme/palette';
 import {AppText} from './AppText';
 import {Column} from './Layout';
 

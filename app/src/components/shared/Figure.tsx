@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import type {Tone} from '../../theme/palette';
+import type {Tone} from '@/theme/palette';
 import {AppText} from './AppText';
 import {Column} from './Layout';
 

@@ -1,4 +1,4 @@
-import {defineLook, SHADOWS, usePalette} from '../../theme/look';
+import {defineLook, SHADOWS, usePalette} from '@/theme/look';
 import type {GlyphName} from './Glyph';
 import {IconButton} from './IconButton';
 

@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import {usePalette} from '../../theme/look';
+import {usePalette} from '@/theme/look';
 
 export type GlyphName = MaterialDesignIconsIconName;
 

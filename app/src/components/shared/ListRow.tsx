@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {usePalette} from '../../theme/look';
-import type {Tone} from '../../theme/palette';
+import {usePalette} from '@/theme/look';
+import type {Tone} from '@/theme/palette';
 import {AppText} from './AppText';
 import {Glyph, type GlyphName} from './Glyph';
 import {Column} from './Layout';

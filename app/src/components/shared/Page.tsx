@@ -1,9 +1,9 @@
-import {HeaderHeightContext} from '@react-navigation/elements';
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {HeaderHeightContext} from '@react-navigation/elements';
 import {type ReactNode, useContext} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {defineLook} from '../../theme/look';
+import {defineLook} from '@/theme/look';
 
 interface Props {
   children: ReactNode;

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {View, type ViewProps} from 'react-native';
-import {defineLook, SHADOWS} from '../../theme/look';
+import {defineLook, SHADOWS} from '@/theme/look';
 import {AppText} from './AppText';
 import {Row} from './Layout';
 

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import {defineLook, usePalette} from '../../theme/look';
-import type {Tone} from '../../theme/palette';
+import {defineLook, usePalette} from '@/theme/look';
+import type {Tone} from '@/theme/palette';
 
 interface Props {
   label: string;

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type TextInputProps, View} from 'react-native';
-import {TOUCH_TARGET} from '../../theme/palette';
+import {TOUCH_TARGET} from '@/theme/palette';
 import {Field} from './Field';
 import {Glyph} from './Glyph';
 import {IconButton} from './IconButton';

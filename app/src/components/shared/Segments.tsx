@@ -1,5 +1,5 @@
 import {type StyleProp, View, type ViewStyle} from 'react-native';
-import {defineLook} from '../../theme/look';
+import {defineLook} from '@/theme/look';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 

@@ -8,11 +8,11 @@ import {
 import {useContext, useEffect, useLayoutEffect, useRef} from 'react';
 import {Keyboard, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useBackButton} from '../../hooks/useBackButton';
-import {defineLook, SchemeContext} from '../../theme/look';
+import {useBackButton} from '@/hooks/useBackButton';
+import {hideToast} from '@/services/toast';
+import {defineLook, SchemeContext} from '@/theme/look';
 import {AfterFirstFrame} from './AfterFirstFrame';
 import {SheetBody, type SheetBodyHandle, type SheetProps} from './SheetBody';
-import {hideToast} from './ToastHost';
 
 const SLIDE = {duration: 220};
 /** A drag that starts sideways belongs to a row that scrolls, not to the sheet. */

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {describeError, isOffline} from '../../locale/describeError';
-import {usePalette} from '../../theme/look';
+import {describeError, isOffline} from '@/locale/describeError';
+import {usePalette} from '@/theme/look';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Glyph, type GlyphName} from './Glyph';

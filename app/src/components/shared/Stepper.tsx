@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {usePalette} from '../../theme/look';
+import {usePalette} from '@/theme/look';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Row} from './Layout';

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {usePalette} from '../../theme/look';
-import type {Tone} from '../../theme/palette';
+import {usePalette} from '@/theme/look';
+import type {Tone} from '@/theme/palette';
 import {AppText} from './AppText';
 
 export function Tag({label, tone}: {label: string; tone?: Tone}) {

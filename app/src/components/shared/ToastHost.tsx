@@ -1,39 +1,17 @@
-import {Keyboard, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
-import {describeError} from '../../locale/describeError';
-import {defineLook, SchemeContext, SHADOWS} from '../../theme/look';
-import {Notice, type NoticeProps} from './Notice';
+import {hideToast, type ToastContent} from '@/services/toast';
+import {defineLook, SchemeContext, SHADOWS} from '@/theme/look';
+import {Notice} from './Notice';
 
 /** High enough to clear the tab bar, a page's footer and the floating button. */
 const BOTTOM_CLEARANCE = 140;
 /** Low enough to clear the header. */
 const TOP_CLEARANCE = 64;
 
-export const hideToast = () => Toast.hide();
-
-export function showToast({action, ...notice}: NoticeProps) {
-  const dismissing = action && {
-    label: action.label,
-    onPress() {
-      hideToast();
-      action.onPress();
-    },
-  };
-  Toast.show({
-    type: 'notice',
-    // The library lifts a toast above the keyboard only on iOS.
-    position: Keyboard.isVisible() ? 'top' : 'bottom',
-    visibilityTime: action || notice.tone === 'danger' ? 6_000 : 2_500,
-    props: {...notice, action: dismissing},
-  });
-}
-
-export const showError = (error: unknown) =>
-  showToast({text: describeError(error), tone: 'danger'});
-
 /** A touch beside its button puts it away, to reach what it covers. */
-function ToastBody(notice: NoticeProps) {
+function ToastBody(notice: ToastContent) {
   return (
     <View
       aria-live="polite"

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {defineLook} from '../../theme/look';
+import {defineLook} from '@/theme/look';
 import {AppText} from './AppText';
 import {Column} from './Layout';
 import {Touchable} from './Touchable';

@@ -5,7 +5,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import {TOUCH_TARGET} from '../../theme/palette';
+import {TOUCH_TARGET} from '@/theme/palette';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;

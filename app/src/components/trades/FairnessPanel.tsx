@@ -2,13 +2,13 @@ import type {Currency} from '@deckbuilder/core/cards/card';
 import type {Fairness, Verdict} from '@deckbuilder/core/trades/value';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {moneyText} from '../../hooks/useMoney';
-import {defineLook, usePalette} from '../../theme/look';
-import type {Tone} from '../../theme/palette';
-import {AppText} from '../shared/AppText';
-import {Row} from '../shared/Layout';
-import {Notice} from '../shared/Notice';
-import {Panel} from '../shared/Panel';
+import {AppText} from '@/components/shared/AppText';
+import {Row} from '@/components/shared/Layout';
+import {Notice} from '@/components/shared/Notice';
+import {Panel} from '@/components/shared/Panel';
+import {moneyText} from '@/hooks/useMoney';
+import {defineLook, usePalette} from '@/theme/look';
+import type {Tone} from '@/theme/palette';
 
 export const VERDICT_TONES: Record<Verdict, Tone | undefined> = {
   empty: undefined,

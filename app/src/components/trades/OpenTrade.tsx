@@ -1,4 +1,3 @@
-import {sumOf} from '@deckbuilder/core/shared/collections';
 import {completeTrade, planGiving} from '@deckbuilder/core/trades/complete';
 import {markTrade, namePartner} from '@deckbuilder/core/trades/edits';
 import {
@@ -8,15 +7,16 @@ import {
   type TradeItem,
 } from '@deckbuilder/core/trades/trade';
 import {useNavigation} from '@react-navigation/native';
+import {sumBy} from 'es-toolkit/math';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../context/services';
-import {useSave, useStacks} from '../../hooks/useStore';
-import {useValuedTrade} from '../../hooks/useValuedTrade';
-import {Button} from '../shared/Button';
-import {useConfirm} from '../shared/ConfirmHost';
-import {Field} from '../shared/Field';
-import {Page} from '../shared/Page';
+import {Button} from '@/components/shared/Button';
+import {Field} from '@/components/shared/Field';
+import {Page} from '@/components/shared/Page';
+import {useConfirm} from '@/context/confirm';
+import {useServices} from '@/context/services';
+import {useSave, useStacks} from '@/hooks/useStore';
+import {useValuedTrade} from '@/hooks/useValuedTrade';
 import {TradeColumns} from './TradeColumns';
 import {TradeItemSheet} from './TradeItemSheet';
 import {TradeSourceSheet} from './TradeSourceSheet';
@@ -46,7 +46,7 @@ export function OpenTrade({stored}: {stored: Trade}) {
 
   async function complete() {
     const cardsOn = (side: Side) =>
-      t('cards.count', {count: sumOf(items, item => (item.side === side ? item.qty : 0))});
+      t('cards.count', {count: sumBy(items, item => (item.side === side ? item.qty : 0))});
     const agreed = await confirm({
       title: t('trades.completeTitle'),
       message: t('trades.completeMessage', {give: cardsOn('give'), get: cardsOn('get')}),

@@ -4,13 +4,13 @@ import type {Trade, TradeItem} from '@deckbuilder/core/trades/trade';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../context/services';
-import {useMoney} from '../../hooks/useMoney';
-import {useRows, useSave, useStacks} from '../../hooks/useStore';
-import {describeError} from '../../locale/describeError';
-import {Button} from '../shared/Button';
-import {Notice} from '../shared/Notice';
-import {Page} from '../shared/Page';
+import {Button} from '@/components/shared/Button';
+import {Notice} from '@/components/shared/Notice';
+import {Page} from '@/components/shared/Page';
+import {useServices} from '@/context/services';
+import {useMoney} from '@/hooks/useMoney';
+import {useRows, useSave, useStacks} from '@/hooks/useStore';
+import {describeError} from '@/locale/describeError';
 import {TradeColumns} from './TradeColumns';
 
 interface Props {

@@ -3,11 +3,11 @@ import {fairnessOf} from '@deckbuilder/core/trades/value';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {moneyText} from '../../hooks/useMoney';
-import {usePalette} from '../../theme/look';
-import {AppText} from '../shared/AppText';
-import {IconButton} from '../shared/IconButton';
-import {Column, Row} from '../shared/Layout';
+import {AppText} from '@/components/shared/AppText';
+import {IconButton} from '@/components/shared/IconButton';
+import {Column, Row} from '@/components/shared/Layout';
+import {moneyText} from '@/hooks/useMoney';
+import {usePalette} from '@/theme/look';
 import {FairnessPanel} from './FairnessPanel';
 import {TradeLine} from './TradeLine';
 

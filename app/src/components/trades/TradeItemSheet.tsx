@@ -1,22 +1,21 @@
 import {nameOf} from '@deckbuilder/core/cards/cardRef';
 import {MAX_QUANTITY} from '@deckbuilder/core/collection/entry';
 import {changeItem} from '@deckbuilder/core/trades/edits';
-import {type TradeItem} from '@deckbuilder/core/trades/trade';
+import type {TradeItem} from '@deckbuilder/core/trades/trade';
 import {tradeValue} from '@deckbuilder/core/trades/value';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useMoney} from '../../hooks/useMoney';
-import {useRow, useSave} from '../../hooks/useStore';
-import {Amount} from '../cards/Amount';
-import {CardPicture} from '../cards/CardPicture';
-import {ConditionChoice} from '../cards/ConditionChoice';
-import {FinishChoice} from '../cards/FinishChoice';
-import {detailText, printingText} from '../cards/printingText';
-import {AppText} from '../shared/AppText';
-import {Button} from '../shared/Button';
-import {Column, Row} from '../shared/Layout';
-import {Sheet} from '../shared/Sheet';
-import {Stepper} from '../shared/Stepper';
+import {Amount} from '@/components/cards/Amount';
+import {CardPicture} from '@/components/cards/CardPicture';
+import {ConditionChoice, FinishChoice} from '@/components/cards/copyChoices';
+import {detailText, printingText} from '@/components/cards/printingText';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Column, Row} from '@/components/shared/Layout';
+import {Sheet} from '@/components/shared/Sheet';
+import {Stepper} from '@/components/shared/Stepper';
+import {useMoney} from '@/hooks/useMoney';
+import {useRow, useSave} from '@/hooks/useStore';
 
 export function TradeItemSheet({
   tradeId,

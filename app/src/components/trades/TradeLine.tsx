@@ -3,14 +3,14 @@ import {nameOf} from '@deckbuilder/core/cards/cardRef';
 import type {TradeItem} from '@deckbuilder/core/trades/trade';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {moneyText} from '../../hooks/useMoney';
-import {defineLook} from '../../theme/look';
-import {LookupTag} from '../cards/LookupTag';
-import {detailText, languageText, printingText} from '../cards/printingText';
-import {AppText} from '../shared/AppText';
-import {Row} from '../shared/Layout';
-import {Tag} from '../shared/Tag';
-import {Touchable} from '../shared/Touchable';
+import {LookupTag} from '@/components/cards/cardTags';
+import {detailText, languageText, printingText} from '@/components/cards/printingText';
+import {AppText} from '@/components/shared/AppText';
+import {Row} from '@/components/shared/Layout';
+import {Tag} from '@/components/shared/Tag';
+import {Touchable} from '@/components/shared/Touchable';
+import {moneyText} from '@/hooks/useMoney';
+import {defineLook} from '@/theme/look';
 
 interface Props {
   item: TradeItem;

@@ -1,8 +1,8 @@
 import type {Side} from '@deckbuilder/core/trades/trade';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {ListRow} from '../shared/ListRow';
-import {Sheet} from '../shared/Sheet';
+import {ListRow} from '@/components/shared/ListRow';
+import {Sheet} from '@/components/shared/Sheet';
 
 export function TradeSourceSheet({
   tradeId,

@@ -1,14 +1,14 @@
 import {isOpen, type Trade} from '@deckbuilder/core/trades/trade';
 import {fairnessOf} from '@deckbuilder/core/trades/value';
 import {useTranslation} from 'react-i18next';
-import {moneyText} from '../../hooks/useMoney';
-import {useValuedTrade} from '../../hooks/useValuedTrade';
-import {dateText} from '../../locale/dateText';
-import {AppText} from '../shared/AppText';
-import {Row} from '../shared/Layout';
-import {ListRow} from '../shared/ListRow';
-import {Panel} from '../shared/Panel';
-import {Tag} from '../shared/Tag';
+import {AppText} from '@/components/shared/AppText';
+import {Row} from '@/components/shared/Layout';
+import {ListRow} from '@/components/shared/ListRow';
+import {Panel} from '@/components/shared/Panel';
+import {Tag} from '@/components/shared/Tag';
+import {moneyText} from '@/hooks/useMoney';
+import {useValuedTrade} from '@/hooks/useValuedTrade';
+import {dateText} from '@/locale/dateText';
 import {VERDICT_TONES} from './FairnessPanel';
 
 export function TradeSummary({trade, onPress}: {trade: Trade; onPress(): void}) {

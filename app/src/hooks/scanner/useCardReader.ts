@@ -2,8 +2,8 @@ import type {CardSource} from '@deckbuilder/core/cards/cardSource';
 import type {Picture} from '@deckbuilder/core/recognition/reading';
 import {queryOptions, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useMemo} from 'react';
-import {useServices} from '../../context/services';
-import {startReader} from '../../services/inference/startReader';
+import {useServices} from '@/context/services';
+import {startReader} from '@/services/inference/startReader';
 
 const NAMES_FRESH_MS = 6 * 60 * 60 * 1000;
 const NAMES_RETRY_MS = 10_000;

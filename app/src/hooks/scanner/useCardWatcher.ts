@@ -1,9 +1,9 @@
 import type {Reading} from '@deckbuilder/core/recognition/reading';
-import type {CameraFrame} from '@deckbuilder/core/scanning/cameraFrame';
-import {CardWatcher, type WatchState} from '@deckbuilder/core/scanning/cardWatcher';
-import type {Tray} from '@deckbuilder/core/scanning/tray';
+import type {CameraFrame} from '@deckbuilder/core/tracking/cameraFrame';
+import {CardWatcher, type WatchState} from '@deckbuilder/core/tracking/cardWatcher';
+import type {Tray} from '@deckbuilder/core/tray/tray';
 import {useCallback, useEffect, useRef, useState} from 'react';
-import {showError} from '../../components/shared/ToastHost';
+import {showError} from '@/services/toast';
 import type {Reads} from './useCardReader';
 
 interface Options {

@@ -1,9 +1,9 @@
-import {lookUpReading} from '@deckbuilder/core/scanning/lookUp';
-import type {Scan} from '@deckbuilder/core/scanning/trayRow';
+import {lookUpReading} from '@deckbuilder/core/tray/lookUp';
+import type {Scan} from '@deckbuilder/core/tray/trayRow';
 import {useQuery} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
-import {useServices} from '../../context/services';
-import {useOnline} from '../useOnline';
+import {useServices} from '@/context/services';
+import {useOnline} from '@/hooks/useOnline';
 
 /** A quick answer is not worth a sheet that would only flash. */
 const SLOW_MS = 800;

@@ -1,9 +1,9 @@
 import type {Reading} from '@deckbuilder/core/recognition/reading';
 import {Refusal} from '@deckbuilder/core/shared/refusal';
 import {useState} from 'react';
-import {showError} from '../../components/shared/ToastHost';
-import type {PhotoSource} from '../../services/camera/photoSource';
-import {takePhoto} from '../../services/camera/stillPhoto';
+import type {PhotoSource} from '@/services/camera/cameraTypes';
+import {takePhoto} from '@/services/camera/stillPhoto';
+import {showError} from '@/services/toast';
 import type {Reads} from './useCardReader';
 
 /** Reads a still photo. `stage` is its source while it is being taken. */

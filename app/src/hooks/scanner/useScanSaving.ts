@@ -1,17 +1,17 @@
-import {type AddTarget, addToTarget} from '@deckbuilder/core/collection/target';
-import {endRun} from '@deckbuilder/core/scanning/scanSettings';
-import {totalsOf, type Tray} from '@deckbuilder/core/scanning/tray';
-import {copiesOf, type Scan} from '@deckbuilder/core/scanning/trayRow';
 import type {Changes} from '@deckbuilder/core/store/localStore';
 import {undoChanges} from '@deckbuilder/core/store/undo';
+import {endRun} from '@deckbuilder/core/tray/scanSettings';
+import {type AddTarget, addToTarget} from '@deckbuilder/core/tray/target';
+import {totalsOf, type Tray} from '@deckbuilder/core/tray/tray';
+import {copiesOf, type Scan} from '@deckbuilder/core/tray/trayRow';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useConfirm} from '../../components/shared/ConfirmHost';
-import {showError, showToast} from '../../components/shared/ToastHost';
-import {tick} from '../../services/haptics';
-import {useBracketGuard} from '../useBracketGuard';
-import {useMoney} from '../useMoney';
-import {useSave} from '../useStore';
+import {useConfirm} from '@/context/confirm';
+import {useBracketGuard} from '@/hooks/useBracketGuard';
+import {useMoney} from '@/hooks/useMoney';
+import {useSave} from '@/hooks/useStore';
+import {tick} from '@/services/haptics';
+import {showError, showToast} from '@/services/toast';
 
 /** The ways that a scan is kept. Each shows its own failure, and resolves to whether it saved. */
 export function useScanSaving(target: AddTarget, tray: Tray) {

@@ -1,13 +1,13 @@
-import type {AddTarget} from '@deckbuilder/core/collection/target';
-import {CatchUp} from '@deckbuilder/core/scanning/catchUp';
-import {trayIdOf} from '@deckbuilder/core/scanning/scanSettings';
-import {Tray, totalsOf} from '@deckbuilder/core/scanning/tray';
+import {CatchUp} from '@deckbuilder/core/tray/catchUp';
+import {trayIdOf} from '@deckbuilder/core/tray/scanSettings';
+import type {AddTarget} from '@deckbuilder/core/tray/target';
+import {totalsOf, Tray} from '@deckbuilder/core/tray/tray';
 import {useEffect, useMemo, useRef, useState, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../context/services';
-import {describeError} from '../../locale/describeError';
-import {useMoney} from '../useMoney';
-import {useOnline} from '../useOnline';
+import {useServices} from '@/context/services';
+import {useMoney} from '@/hooks/useMoney';
+import {useOnline} from '@/hooks/useOnline';
+import {describeError} from '@/locale/describeError';
 
 export function useTrayContents(tray: Tray) {
   const {currency} = useMoney();

@@ -5,22 +5,22 @@ import {
   type AnalysisKind,
   budgetFrom,
 } from '@deckbuilder/core/ai/request';
-import type {Deck} from '@deckbuilder/core/decks/deck';
+import type {Deck} from '@deckbuilder/core/deckRules/deck';
 import {BRACKETS} from '@deckbuilder/core/scoring/brackets/bracket';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BudgetField} from '../../components/ai/BudgetField';
-import {JobFlow} from '../../components/ai/JobFlow';
-import {Recommendations} from '../../components/ai/Recommendations';
-import {WithDeck} from '../../components/decks/WithDeck';
-import {AppText} from '../../components/shared/AppText';
-import {Chip, ChipRow} from '../../components/shared/Chip';
-import {Panel} from '../../components/shared/Panel';
-import {Segments} from '../../components/shared/Segments';
-import {useServices} from '../../context/services';
-import {useOpenJob} from '../../hooks/useAiJobs';
-import {useMoney} from '../../hooks/useMoney';
-import type {PageProps} from '../../navigation/pages';
+import {BudgetField} from '@/components/ai/BudgetField';
+import {JobFlow} from '@/components/ai/JobFlow';
+import {Recommendations} from '@/components/ai/Recommendations';
+import {WithDeck} from '@/components/decks/WithDeck';
+import {AppText} from '@/components/shared/AppText';
+import {Chip, ChipRow} from '@/components/shared/Chip';
+import {Panel} from '@/components/shared/Panel';
+import {Segments} from '@/components/shared/Segments';
+import {useServices} from '@/context/services';
+import {useOpenJob} from '@/hooks/useAiJobs';
+import {useMoney} from '@/hooks/useMoney';
+import type {PageProps} from '@/navigation/pages';
 
 function Analysis({deck}: {deck: Deck}) {
   const {t} = useTranslation();

@@ -1,21 +1,21 @@
 import {deckListOf} from '@deckbuilder/core/ai/edits';
 import {type AiRequest, PACKAGE_SIZE} from '@deckbuilder/core/ai/request';
-import {MAX_THEME_LENGTH} from '@deckbuilder/core/decks/deck';
+import {MAX_THEME_LENGTH} from '@deckbuilder/core/deckRules/deck';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {JobFlow} from '../../components/ai/JobFlow';
-import {PackageCards} from '../../components/ai/PackageCards';
-import {AppText} from '../../components/shared/AppText';
-import {Field} from '../../components/shared/Field';
-import {Column, Row} from '../../components/shared/Layout';
-import {Panel} from '../../components/shared/Panel';
-import {Stepper} from '../../components/shared/Stepper';
-import {useServices} from '../../context/services';
-import {useOpenJob} from '../../hooks/useAiJobs';
-import {useLeaveGuard} from '../../hooks/useLeaveGuard';
-import {useMoney} from '../../hooks/useMoney';
-import {useRow} from '../../hooks/useStore';
-import type {PageProps} from '../../navigation/pages';
+import {JobFlow} from '@/components/ai/JobFlow';
+import {PackageCards} from '@/components/ai/PackageCards';
+import {AppText} from '@/components/shared/AppText';
+import {Field} from '@/components/shared/Field';
+import {Column, Row} from '@/components/shared/Layout';
+import {Panel} from '@/components/shared/Panel';
+import {Stepper} from '@/components/shared/Stepper';
+import {useServices} from '@/context/services';
+import {useOpenJob} from '@/hooks/useAiJobs';
+import {useLeaveGuard} from '@/hooks/useLeaveGuard';
+import {useMoney} from '@/hooks/useMoney';
+import {useRow} from '@/hooks/useStore';
+import type {PageProps} from '@/navigation/pages';
 
 const USUAL_SIZE = 10;
 

@@ -1,5 +1,5 @@
-import type {PageTable} from '../../navigation/pages';
-import type {NewDeck} from '../decks/routes';
+import type {PageTable} from '@/navigation/pages';
+import type {NewDeck} from '@/screens/decks/routes';
 import {AiAnalysisPage} from './AiAnalysisPage';
 import {AiBuildPage} from './AiBuildPage';
 import {AiPackagePage} from './AiPackagePage';

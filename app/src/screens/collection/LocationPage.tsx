@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {HoldingBrowser} from '../../components/collection/HoldingBrowser';
-import {IconButton} from '../../components/shared/IconButton';
-import {useHeader} from '../../hooks/useHeader';
-import {useHoldings} from '../../hooks/useHoldings';
-import {useSelection} from '../../hooks/useSelection';
-import type {PageProps} from '../../navigation/pages';
+import {HoldingBrowser} from '@/components/collection/HoldingBrowser';
+import {IconButton} from '@/components/shared/IconButton';
+import {useHeader} from '@/hooks/useHeader';
+import {useHoldings} from '@/hooks/useHoldings';
+import {useSelection} from '@/hooks/useSelection';
+import type {PageProps} from '@/navigation/pages';
 
 /** The cards in one location. */
 export function LocationPage({route}: PageProps<'Location'>) {

@@ -1,18 +1,18 @@
 import {locationTallies, renameLocation} from '@deckbuilder/core/collection/locations';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Amount} from '../../components/cards/Amount';
-import {MoveSheet} from '../../components/collection/MoveSheet';
-import {IconButton} from '../../components/shared/IconButton';
-import {Column, Row} from '../../components/shared/Layout';
-import {ListPage} from '../../components/shared/ListPage';
-import {ListRow} from '../../components/shared/ListRow';
-import {Panel} from '../../components/shared/Panel';
-import {EmptyState} from '../../components/shared/States';
-import {useServices} from '../../context/services';
-import {useHoldings} from '../../hooks/useHoldings';
-import {useSave} from '../../hooks/useStore';
-import type {PageProps} from '../../navigation/pages';
+import {Amount} from '@/components/cards/Amount';
+import {MoveSheet} from '@/components/collection/MoveSheet';
+import {IconButton} from '@/components/shared/IconButton';
+import {Column, Row} from '@/components/shared/Layout';
+import {ListPage} from '@/components/shared/ListPage';
+import {ListRow} from '@/components/shared/ListRow';
+import {Panel} from '@/components/shared/Panel';
+import {EmptyState} from '@/components/shared/States';
+import {useServices} from '@/context/services';
+import {useHoldings} from '@/hooks/useHoldings';
+import {useSave} from '@/hooks/useStore';
+import type {PageProps} from '@/navigation/pages';
 
 export function LocationsPage({navigation}: PageProps<'Locations'>) {
   const {t} = useTranslation();

@@ -3,17 +3,17 @@ import {ownedNumbers} from '@deckbuilder/core/collection/sets';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {AddCardSheet} from '../../components/cards/AddCardSheet';
-import {SearchStatus} from '../../components/cards/CardResults';
-import {CardTile, GRID_COLUMNS, GRID_GUTTER} from '../../components/collection/CardTile';
-import {AppText} from '../../components/shared/AppText';
-import {Page} from '../../components/shared/Page';
-import {Segments} from '../../components/shared/Segments';
-import {Tag} from '../../components/shared/Tag';
-import {useCardSearch} from '../../hooks/useCardSearch';
-import {useHeader} from '../../hooks/useHeader';
-import {useHoldings} from '../../hooks/useHoldings';
-import type {PageProps} from '../../navigation/pages';
+import {AddCardSheet} from '@/components/cards/AddCardSheet';
+import {SearchStatus} from '@/components/cards/CardResults';
+import {CardTile, GRID_COLUMNS, GRID_GUTTER} from '@/components/collection/CardTile';
+import {AppText} from '@/components/shared/AppText';
+import {Page} from '@/components/shared/Page';
+import {Segments} from '@/components/shared/Segments';
+import {Tag} from '@/components/shared/Tag';
+import {useCardSearch} from '@/hooks/useCardSearch';
+import {useHeader} from '@/hooks/useHeader';
+import {useHoldings} from '@/hooks/useHoldings';
+import type {PageProps} from '@/navigation/pages';
 
 const VIEWS = ['all', 'owned', 'missing'] as const;
 

@@ -2,14 +2,14 @@ import {mostValuable} from '@deckbuilder/core/collection/order';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {HoldingLine} from '../../components/collection/HoldingLine';
-import {AppText} from '../../components/shared/AppText';
-import {Row} from '../../components/shared/Layout';
-import {ListPage} from '../../components/shared/ListPage';
-import {EmptyState} from '../../components/shared/States';
-import {useHoldings} from '../../hooks/useHoldings';
-import type {PageProps} from '../../navigation/pages';
-import {INK, MEDALS} from '../../theme/palette';
+import {HoldingLine} from '@/components/collection/HoldingLine';
+import {AppText} from '@/components/shared/AppText';
+import {Row} from '@/components/shared/Layout';
+import {ListPage} from '@/components/shared/ListPage';
+import {EmptyState} from '@/components/shared/States';
+import {useHoldings} from '@/hooks/useHoldings';
+import type {PageProps} from '@/navigation/pages';
+import {INK, MEDALS} from '@/theme/palette';
 
 const RANKED = 25;
 

@@ -1,6 +1,6 @@
-import type {AddTarget} from '@deckbuilder/core/collection/target';
-import type {PageTable} from '../../navigation/pages';
-import {SearchPage} from '../search/SearchPage';
+import type {AddTarget} from '@deckbuilder/core/tray/target';
+import type {PageTable} from '@/navigation/pages';
+import {SearchPage} from '@/screens/search/SearchPage';
 import {EntryPage} from './EntryPage';
 import {LocationPage} from './LocationPage';
 import {LocationsPage} from './LocationsPage';

@@ -2,15 +2,15 @@ import type {Card} from '@deckbuilder/core/cards/card';
 import {COMMANDER_SCOPE, partnerScope} from '@deckbuilder/core/decks/cardChoices';
 import {useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CandidateLine} from '../../components/decks/CandidateLine';
-import {CardChooser} from '../../components/decks/CardChooser';
-import {Page} from '../../components/shared/Page';
-import {Tag} from '../../components/shared/Tag';
-import {useDeckEdits} from '../../hooks/useDeckEdits';
-import {useOwnership} from '../../hooks/useDeckSurvey';
-import {useHeader} from '../../hooks/useHeader';
-import {useRow} from '../../hooks/useStore';
-import type {PageProps} from '../../navigation/pages';
+import {CandidateLine} from '@/components/decks/CandidateLine';
+import {CardChooser} from '@/components/decks/CardChooser';
+import {Page} from '@/components/shared/Page';
+import {Tag} from '@/components/shared/Tag';
+import {useDeckEdits} from '@/hooks/useDeckEdits';
+import {useOwnership} from '@/hooks/useDeckSurvey';
+import {useHeader} from '@/hooks/useHeader';
+import {useRow} from '@/hooks/useStore';
+import type {PageProps} from '@/navigation/pages';
 
 export function ChooseCommanderPage({route, navigation}: PageProps<'ChooseCommander'>) {
   const {deckId, slot} = route.params;

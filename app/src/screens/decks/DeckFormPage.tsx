@@ -1,16 +1,20 @@
-import {deckNameSchema, MAX_DECK_NAME_LENGTH, MAX_THEME_LENGTH} from '@deckbuilder/core/decks/deck';
+import {
+  deckNameSchema,
+  MAX_DECK_NAME_LENGTH,
+  MAX_THEME_LENGTH,
+} from '@deckbuilder/core/deckRules/deck';
 import {changeDetails, startDeck} from '@deckbuilder/core/decks/edits';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/shared/Button';
-import {Field} from '../../components/shared/Field';
-import {ListRow} from '../../components/shared/ListRow';
-import {Page} from '../../components/shared/Page';
-import {Panel} from '../../components/shared/Panel';
-import {useHeader} from '../../hooks/useHeader';
-import {useLeaveGuard} from '../../hooks/useLeaveGuard';
-import {useRow, useSave} from '../../hooks/useStore';
-import type {PageProps} from '../../navigation/pages';
+import {Button} from '@/components/shared/Button';
+import {Field} from '@/components/shared/Field';
+import {ListRow} from '@/components/shared/ListRow';
+import {Page} from '@/components/shared/Page';
+import {Panel} from '@/components/shared/Panel';
+import {useHeader} from '@/hooks/useHeader';
+import {useLeaveGuard} from '@/hooks/useLeaveGuard';
+import {useRow, useSave} from '@/hooks/useStore';
+import type {PageProps} from '@/navigation/pages';
 
 const isValid = (name: string) => deckNameSchema.safeParse(name).success;
 

@@ -1,5 +1,5 @@
 import {cardFor} from '@deckbuilder/core/cards/cardCache';
-import type {Deck} from '@deckbuilder/core/decks/deck';
+import type {Deck} from '@deckbuilder/core/deckRules/deck';
 import {
   landsInPlay,
   movePiece,
@@ -14,20 +14,20 @@ import {
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
-import {Figures} from '../../components/decks/Figures';
-import {WithDeck} from '../../components/decks/WithDeck';
-import {PieceSheet} from '../../components/playtest/PieceSheet';
-import {type PieceAction, PieceTile} from '../../components/playtest/PieceTile';
-import {TurnButtons} from '../../components/playtest/TurnButtons';
-import {AppText} from '../../components/shared/AppText';
-import {Button} from '../../components/shared/Button';
-import {Column, Row} from '../../components/shared/Layout';
-import {Page} from '../../components/shared/Page';
-import {EmptyState} from '../../components/shared/States';
-import {useServices} from '../../context/services';
-import {useHeader} from '../../hooks/useHeader';
-import {usePlaytest} from '../../hooks/usePlaytest';
-import type {PageProps} from '../../navigation/pages';
+import {Figures} from '@/components/decks/Figures';
+import {WithDeck} from '@/components/decks/WithDeck';
+import {PieceSheet} from '@/components/playtest/PieceSheet';
+import {type PieceAction, PieceTile} from '@/components/playtest/PieceTile';
+import {TurnButtons} from '@/components/playtest/TurnButtons';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Column, Row} from '@/components/shared/Layout';
+import {Page} from '@/components/shared/Page';
+import {EmptyState} from '@/components/shared/States';
+import {useServices} from '@/context/services';
+import {useHeader} from '@/hooks/useHeader';
+import {usePlaytest} from '@/hooks/usePlaytest';
+import type {PageProps} from '@/navigation/pages';
 
 /** The hand comes first, so that it stays put while the battlefield grows. */
 const SHOWN_ZONES: Zone[] = ['hand', 'battlefield', 'command', 'graveyard', 'exile'];

@@ -1,6 +1,6 @@
 import type {CommanderSlot} from '@deckbuilder/core/decks/edits';
-import type {PageTable} from '../../navigation/pages';
-import {TOUCH_TARGET} from '../../theme/palette';
+import type {PageTable} from '@/navigation/pages';
+import {TOUCH_TARGET} from '@/theme/palette';
 import {AddCardsPage} from './AddCardsPage';
 import {ChooseCommanderPage} from './ChooseCommanderPage';
 import {DeckEditorPage} from './DeckEditorPage';

@@ -6,20 +6,21 @@ import {
 } from '@deckbuilder/core/formats/backup';
 import {MAX_BACKUP_MEGABYTES} from '@deckbuilder/core/formats/limits';
 import {useMutation} from '@tanstack/react-query';
-import {format} from 'date-fns/format';
+import {formatISO} from 'date-fns/formatISO';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/shared/AppText';
-import {Button} from '../../components/shared/Button';
-import {useConfirm} from '../../components/shared/ConfirmHost';
-import {Notice} from '../../components/shared/Notice';
-import {Page} from '../../components/shared/Page';
-import {Panel} from '../../components/shared/Panel';
-import {showToast} from '../../components/shared/ToastHost';
-import {useServices} from '../../context/services';
-import {useSave} from '../../hooks/useStore';
-import {describeError} from '../../locale/describeError';
-import {pickTextFile} from '../../services/filePicker';
-import {shareFile} from '../../services/sharing';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Notice} from '@/components/shared/Notice';
+import {Page} from '@/components/shared/Page';
+import {Panel} from '@/components/shared/Panel';
+import {useConfirm} from '@/context/confirm';
+import {useServices} from '@/context/services';
+import {useSave} from '@/hooks/useStore';
+import {dateText} from '@/locale/dateText';
+import {describeError} from '@/locale/describeError';
+import {pickTextFile} from '@/services/filePicker';
+import {shareFile} from '@/services/sharing';
+import {showToast} from '@/services/toast';
 
 export function BackupPage() {
   const {t} = useTranslation();
@@ -29,18 +30,18 @@ export function BackupPage() {
 
   async function exportAll() {
     const now = Date.now();
-    const name = `deck-builder-${format(now, 'yyyy-MM-dd')}.jsonl`;
+    const name = `deck-builder-${formatISO(now, {representation: 'date'})}.jsonl`;
     await shareFile({name, text: await writeBackup(store, now)});
   }
 
   async function restore() {
     const file = await pickTextFile(MAX_BACKUP_MEGABYTES);
     if (!file) return;
-    const backup = await readBackup(file.text);
+    const backup = await readBackup(store.tables, file.text);
     const count = recordsToRestore(store, backup).length;
     if (count === 0) return showToast({text: t('formats.backup.nothingNew')});
     const agreed = await confirm({
-      title: t('formats.backup.confirmTitle', {date: format(backup.createdAt, 'PP')}),
+      title: t('formats.backup.confirmTitle', {date: dateText(backup.createdAt)}),
       message: t('formats.backup.confirmMessage', {count}),
       confirmLabel: t('formats.backup.restore'),
     });

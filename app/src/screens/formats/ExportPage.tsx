@@ -6,25 +6,25 @@ import {
   exportDeck,
   type ExportFormat,
 } from '@deckbuilder/core/formats/exportCards';
-import {sumOf} from '@deckbuilder/core/shared/collections';
 import {useQuery} from '@tanstack/react-query';
+import {sumBy} from 'es-toolkit/math';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet} from 'react-native';
-import {AppText} from '../../components/shared/AppText';
-import {Button} from '../../components/shared/Button';
-import {Column, Row} from '../../components/shared/Layout';
-import {Notice} from '../../components/shared/Notice';
-import {Page} from '../../components/shared/Page';
-import {Panel} from '../../components/shared/Panel';
-import {Segments} from '../../components/shared/Segments';
-import {EmptyState, ErrorState, LoadingState} from '../../components/shared/States';
-import {showError, showToast} from '../../components/shared/ToastHost';
-import {useServices} from '../../context/services';
-import {useRow, useStacks, useVersion} from '../../hooks/useStore';
-import type {PageProps} from '../../navigation/pages';
-import {copyText} from '../../services/clipboard';
-import {shareFile} from '../../services/sharing';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Column, Row} from '@/components/shared/Layout';
+import {Notice} from '@/components/shared/Notice';
+import {Page} from '@/components/shared/Page';
+import {Panel} from '@/components/shared/Panel';
+import {Segments} from '@/components/shared/Segments';
+import {EmptyState, ErrorState, LoadingState} from '@/components/shared/States';
+import {useServices} from '@/context/services';
+import {useRow, useStacks, useVersion} from '@/hooks/useStore';
+import type {PageProps} from '@/navigation/pages';
+import {copyText} from '@/services/clipboard';
+import {shareFile} from '@/services/sharing';
+import {showError, showToast} from '@/services/toast';
 
 const SAMPLE_LINES = 12;
 const NAMED_CARDS = 3;
@@ -50,8 +50,8 @@ export function ExportPage({route}: PageProps<'Export'>) {
   });
 
   const count = deckId
-    ? sumOf(deck?.cards ?? [], row => row.qty)
-    : sumOf(stacks, row => row.quantity);
+    ? sumBy(deck?.cards ?? [], row => row.qty)
+    : sumBy(stacks, row => row.quantity);
   if (count === 0) {
     return (
       <Page>

@@ -1,9 +1,9 @@
-import {MAX_DECK_NAME_LENGTH} from '@deckbuilder/core/decks/deck';
+import {MAX_DECK_NAME_LENGTH} from '@deckbuilder/core/deckRules/deck';
 import {useTranslation} from 'react-i18next';
-import {Field} from '../../components/shared/Field';
-import {Panel} from '../../components/shared/Panel';
-import {Segments} from '../../components/shared/Segments';
-import {Toggle} from '../../components/shared/Toggle';
+import {Field} from '@/components/shared/Field';
+import {Panel} from '@/components/shared/Panel';
+import {Segments} from '@/components/shared/Segments';
+import {Toggle} from '@/components/shared/Toggle';
 import type {ImportChoices} from './useImportChoices';
 
 const DESTINATIONS = ['collection', 'deck'] as const;

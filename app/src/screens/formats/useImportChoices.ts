@@ -1,5 +1,5 @@
 import type {Card} from '@deckbuilder/core/cards/card';
-import {MAX_DECK_NAME_LENGTH} from '@deckbuilder/core/decks/deck';
+import {MAX_DECK_NAME_LENGTH} from '@deckbuilder/core/deckRules/deck';
 import {addToDeck, startDeck} from '@deckbuilder/core/decks/edits';
 import {importToCollection} from '@deckbuilder/core/formats/collectionImport';
 import {
@@ -12,12 +12,12 @@ import {
   type PlannedRow,
   withoutRepeats,
 } from '@deckbuilder/core/formats/importPlan';
-import {sumOf} from '@deckbuilder/core/shared/collections';
 import type {Transaction} from '@deckbuilder/core/store/transaction';
+import {sumBy} from 'es-toolkit/math';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useBracketGuard} from '../../hooks/useBracketGuard';
-import {useRow} from '../../hooks/useStore';
+import {useBracketGuard} from '@/hooks/useBracketGuard';
+import {useRow} from '@/hooks/useStore';
 import type {FormatRoutes} from './routes';
 
 export type ImportChoices = ReturnType<typeof useImportChoices>;
@@ -48,7 +48,7 @@ export function useImportChoices(
     const unowned = isForDeck ? [] : listed.filter(mayNotBeOwned);
     return {
       rows: isForDeck || takesUnowned ? listed : listed.filter(row => !mayNotBeOwned(row)),
-      unownedCards: sumOf(unowned, row => row.quantity),
+      unownedCards: sumBy(unowned, row => row.quantity),
     };
   }, [plan, isForDeck, takesUnowned]);
 

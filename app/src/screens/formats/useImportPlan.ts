@@ -2,7 +2,7 @@ import type {TextFile} from '@deckbuilder/core/formats/exportCards';
 import {type ImportPlan, planImport} from '@deckbuilder/core/formats/importPlan';
 import {readCards} from '@deckbuilder/core/formats/readCards';
 import {useEffect, useRef, useState} from 'react';
-import {useServices} from '../../context/services';
+import {useServices} from '@/context/services';
 
 export interface Progress {
   done: number;

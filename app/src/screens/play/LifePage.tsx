@@ -1,20 +1,20 @@
 import {type LiveGame, liveGameSlot, undoMove} from '@deckbuilder/core/play/liveGame';
-import {inChunks} from '@deckbuilder/core/shared/collections';
 import {useFocusEffect} from '@react-navigation/native';
+import {chunk} from 'es-toolkit/array';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {CountersSheet} from '../../components/play/CountersSheet';
-import {DiceSheet} from '../../components/play/DiceSheet';
-import {EndGameSheet} from '../../components/play/EndGameSheet';
-import {PlayerTile} from '../../components/play/PlayerTile';
-import {Button} from '../../components/shared/Button';
-import {Row} from '../../components/shared/Layout';
-import {Page} from '../../components/shared/Page';
-import {EmptyState} from '../../components/shared/States';
-import {useSave, useSlot} from '../../hooks/useStore';
-import type {PageProps} from '../../navigation/pages';
-import {keepAwake} from '../../services/keepAwake';
+import {CountersSheet} from '@/components/play/CountersSheet';
+import {DiceSheet} from '@/components/play/DiceSheet';
+import {EndGameSheet} from '@/components/play/EndGameSheet';
+import {PlayerTile} from '@/components/play/PlayerTile';
+import {Button} from '@/components/shared/Button';
+import {Row} from '@/components/shared/Layout';
+import {Page} from '@/components/shared/Page';
+import {EmptyState} from '@/components/shared/States';
+import {useSave, useSlot} from '@/hooks/useStore';
+import type {PageProps} from '@/navigation/pages';
+import {keepAwake} from '@/services/keepAwake';
 
 function Table({game: {players, moves}, onEnded}: {game: LiveGame; onEnded(): void}) {
   const {t} = useTranslation();
@@ -24,7 +24,7 @@ function Table({game: {players, moves}, onEnded}: {game: LiveGame; onEnded(): vo
   const close = () => setSheet(undefined);
   useFocusEffect(keepAwake);
 
-  const rows = inChunks([...players.entries()], players.length > 2 ? 2 : 1);
+  const rows = chunk([...players.entries()], players.length > 2 ? 2 : 1);
   const footer = (
     <>
       <Button

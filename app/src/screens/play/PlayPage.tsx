@@ -2,16 +2,16 @@ import {liveGameSlot} from '@deckbuilder/core/play/liveGame';
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {DiceSheet} from '../../components/play/DiceSheet';
-import {PastGame} from '../../components/play/PastGame';
-import {AppText} from '../../components/shared/AppText';
-import {Button} from '../../components/shared/Button';
-import {FloatingButton} from '../../components/shared/FloatingButton';
-import {Column, Row} from '../../components/shared/Layout';
-import {ListPage} from '../../components/shared/ListPage';
-import {EmptyState} from '../../components/shared/States';
-import {useServices} from '../../context/services';
-import {useRows, useStoreValue} from '../../hooks/useStore';
+import {DiceSheet} from '@/components/play/DiceSheet';
+import {PastGame} from '@/components/play/PastGame';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {FloatingButton} from '@/components/shared/FloatingButton';
+import {Column, Row} from '@/components/shared/Layout';
+import {ListPage} from '@/components/shared/ListPage';
+import {EmptyState} from '@/components/shared/States';
+import {useServices} from '@/context/services';
+import {useRows, useStoreValue} from '@/hooks/useStore';
 
 export function PlayPage() {
   const {t} = useTranslation();

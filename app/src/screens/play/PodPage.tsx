@@ -2,20 +2,20 @@ import {addRival, parseScore, podBalance, podSlot} from '@deckbuilder/core/play/
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {DeckChoiceSheet} from '../../components/play/DeckChoiceSheet';
-import {ScoreCodeButton} from '../../components/play/ScoreCodeButton';
-import {deckText, seatName} from '../../components/play/seatText';
-import {AppText} from '../../components/shared/AppText';
-import {Button} from '../../components/shared/Button';
-import {Field} from '../../components/shared/Field';
-import {IconButton} from '../../components/shared/IconButton';
-import {Column, Row} from '../../components/shared/Layout';
-import {ListRow} from '../../components/shared/ListRow';
-import {Notice} from '../../components/shared/Notice';
-import {Page} from '../../components/shared/Page';
-import {Panel} from '../../components/shared/Panel';
-import {useRow, useSave, useSlot} from '../../hooks/useStore';
-import type {PageProps} from '../../navigation/pages';
+import {DeckChoiceSheet} from '@/components/play/DeckChoiceSheet';
+import {ScoreCodeButton} from '@/components/play/ScoreCodeButton';
+import {deckText, seatName} from '@/components/play/seatText';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Field} from '@/components/shared/Field';
+import {IconButton} from '@/components/shared/IconButton';
+import {Column, Row} from '@/components/shared/Layout';
+import {ListRow} from '@/components/shared/ListRow';
+import {Notice} from '@/components/shared/Notice';
+import {Page} from '@/components/shared/Page';
+import {Panel} from '@/components/shared/Panel';
+import {useRow, useSave, useSlot} from '@/hooks/useStore';
+import type {PageProps} from '@/navigation/pages';
 
 function Balance({scores}: {scores: number[]}) {
   const {t} = useTranslation();

@@ -1,9 +1,9 @@
 import {addRival, readScoreCode} from '@deckbuilder/core/play/pod';
 import {useTranslation} from 'react-i18next';
-import {QrCamera} from '../../components/scanner/QrCamera';
-import {Button} from '../../components/shared/Button';
-import {useSave} from '../../hooks/useStore';
-import type {PageProps} from '../../navigation/pages';
+import {QrCamera} from '@/components/scanner/QrCamera';
+import {Button} from '@/components/shared/Button';
+import {useSave} from '@/hooks/useStore';
+import type {PageProps} from '@/navigation/pages';
 
 export function ScanScorePage({navigation}: PageProps<'ScanScore'>) {
   const {t} = useTranslation();

@@ -1,5 +1,5 @@
 import type {Seat} from '@deckbuilder/core/play/game';
-import type {PageTable} from '../../navigation/pages';
+import type {PageTable} from '@/navigation/pages';
 import {LifePage} from './LifePage';
 import {NewGamePage} from './NewGamePage';
 import {PodPage} from './PodPage';

@@ -1,15 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {BracketPanel} from '../../components/power/BracketPanel';
-import {CombosPanel} from '../../components/power/CombosPanel';
-import {CutsPanel} from '../../components/power/CutsPanel';
-import {DeckNewsNotice} from '../../components/power/DeckNewsNotice';
-import {GameChangersPanel} from '../../components/power/GameChangersPanel';
-import {SaltPanel} from '../../components/power/SaltPanel';
-import {ScoredDeckGate} from '../../components/power/ScoredDeckGate';
-import {UnscoredNotice} from '../../components/power/UnscoredNotice';
-import {Button} from '../../components/shared/Button';
-import {Page} from '../../components/shared/Page';
-import type {PageProps} from '../../navigation/pages';
+import {BracketPanel} from '@/components/power/BracketPanel';
+import {CombosPanel} from '@/components/power/CombosPanel';
+import {CutsPanel} from '@/components/power/CutsPanel';
+import {DeckNewsNotice} from '@/components/power/DeckNewsNotice';
+import {GameChangersPanel} from '@/components/power/GameChangersPanel';
+import {SaltPanel} from '@/components/power/SaltPanel';
+import {ScoredDeckGate} from '@/components/power/ScoredDeckGate';
+import {UnscoredNotice} from '@/components/power/UnscoredNotice';
+import {Button} from '@/components/shared/Button';
+import {Page} from '@/components/shared/Page';
+import type {PageProps} from '@/navigation/pages';
 
 export function DeckPowerPage({route, navigation}: PageProps<'DeckPower'>) {
   const {t} = useTranslation();

@@ -1,26 +1,21 @@
 import {frontName} from '@deckbuilder/core/cards/names';
 import {t} from 'i18next';
-import {BracketScale} from '../../components/power/BracketScale';
-import {reasonLine, saltText, verdictText} from '../../components/power/powerText';
-import {ScoredDeckGate} from '../../components/power/ScoredDeckGate';
-import {ScoreFigures} from '../../components/power/ScoreFigures';
-import {
-  comboTexts,
-  commandersText,
-  saltLabel,
-  summaryText,
-} from '../../components/power/summaryText';
-import {UnscoredNotice} from '../../components/power/UnscoredNotice';
-import {CardPicture} from '../../components/cards/CardPicture';
-import {AppText} from '../../components/shared/AppText';
-import {Button} from '../../components/shared/Button';
-import {Column, Row} from '../../components/shared/Layout';
-import {Page} from '../../components/shared/Page';
-import {Panel} from '../../components/shared/Panel';
-import {showError, showToast} from '../../components/shared/ToastHost';
-import type {ScoredDeck} from '../../hooks/useDeckScore';
-import type {PageProps} from '../../navigation/pages';
-import {shareText} from '../../services/sharing';
+import {CardPicture} from '@/components/cards/CardPicture';
+import {BracketScale} from '@/components/power/BracketScale';
+import {ScoredDeckGate} from '@/components/power/ScoredDeckGate';
+import {ScoreFigures} from '@/components/power/ScoreFigures';
+import {comboTexts, commandersText, saltLabel, summaryText} from '@/components/power/summaryText';
+import {UnscoredNotice} from '@/components/power/UnscoredNotice';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {Column, Row} from '@/components/shared/Layout';
+import {Page} from '@/components/shared/Page';
+import {Panel} from '@/components/shared/Panel';
+import type {ScoredDeck} from '@/hooks/useDeckScore';
+import {reasonLine, saltText, verdictText} from '@/locale/powerText';
+import type {PageProps} from '@/navigation/pages';
+import {shareText} from '@/services/sharing';
+import {showError, showToast} from '@/services/toast';
 
 export function TableSummaryPage({route}: PageProps<'TableSummary'>) {
   return (

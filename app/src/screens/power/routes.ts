@@ -1,4 +1,4 @@
-import type {PageTable} from '../../navigation/pages';
+import type {PageTable} from '@/navigation/pages';
 import {DeckPowerPage} from './DeckPowerPage';
 import {TableSummaryPage} from './TableSummaryPage';
 

@@ -1,5 +1,5 @@
-import type {AddTarget} from '@deckbuilder/core/collection/target';
-import type {PageTable} from '../../navigation/pages';
+import type {AddTarget} from '@deckbuilder/core/tray/target';
+import type {PageTable} from '@/navigation/pages';
 import {ScannerPage} from './ScannerPage';
 
 export type ScannerRoutes = {Scanner: {target: AddTarget}};

@@ -1,8 +1,8 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useDebounce} from 'use-debounce';
-import {Chip} from '../../components/shared/Chip';
-import {useServices} from '../../context/services';
+import {Chip} from '@/components/shared/Chip';
+import {useServices} from '@/context/services';
 
 const TYPING_PAUSE_MS = 120;
 const SHORTEST_TEXT = 2;

@@ -3,15 +3,15 @@ import {nearestFinish, priceOf} from '@deckbuilder/core/cards/money';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
-import {AddCardSheet} from '../../components/cards/AddCardSheet';
-import {Amount} from '../../components/cards/Amount';
-import {CardLine} from '../../components/cards/CardLine';
-import {CardResults} from '../../components/cards/CardResults';
-import {GameChangerBadge} from '../../components/cards/GameChangerBadge';
-import {Page} from '../../components/shared/Page';
-import {SearchField} from '../../components/shared/SearchField';
-import {useMoney} from '../../hooks/useMoney';
-import type {PageProps} from '../../navigation/pages';
+import {AddCardSheet} from '@/components/cards/AddCardSheet';
+import {Amount} from '@/components/cards/Amount';
+import {CardLine} from '@/components/cards/CardLine';
+import {CardResults} from '@/components/cards/CardResults';
+import {GameChangerBadge} from '@/components/cards/cardTags';
+import {Page} from '@/components/shared/Page';
+import {SearchField} from '@/components/shared/SearchField';
+import {useMoney} from '@/hooks/useMoney';
+import type {PageProps} from '@/navigation/pages';
 import {NameSuggestions} from './NameSuggestions';
 
 export function SearchPage({route}: PageProps<'Search'>) {

@@ -1,11 +1,11 @@
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {useConfirm} from '../../components/shared/ConfirmHost';
-import {ListRow} from '../../components/shared/ListRow';
-import {Panel} from '../../components/shared/Panel';
-import {showError} from '../../components/shared/ToastHost';
-import {sessionKeeper, useSessionState} from '../../context/session';
-import {useUnsentCount} from '../../hooks/useSync';
+import {ListRow} from '@/components/shared/ListRow';
+import {Panel} from '@/components/shared/Panel';
+import {useConfirm} from '@/context/confirm';
+import {sessionKeeper, useSessionState} from '@/context/session';
+import {useUnsentCount} from '@/hooks/useSync';
+import {showError} from '@/services/toast';
 
 export function AccountPanel() {
   const {t} = useTranslation();

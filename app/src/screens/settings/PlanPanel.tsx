@@ -2,13 +2,13 @@ import {DAILY_REQUESTS} from '@deckbuilder/core/ai/allowance';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
-import {UpgradeSheet} from '../../components/account/UpgradeSheet';
-import {Button} from '../../components/shared/Button';
-import {ListRow} from '../../components/shared/ListRow';
-import {Panel} from '../../components/shared/Panel';
-import {showError} from '../../components/shared/ToastHost';
-import {usePlan, useSessionState} from '../../context/session';
-import {MANAGE_SUBSCRIPTION_URL} from '../../services/billing';
+import {UpgradeSheet} from '@/components/account/UpgradeSheet';
+import {Button} from '@/components/shared/Button';
+import {ListRow} from '@/components/shared/ListRow';
+import {Panel} from '@/components/shared/Panel';
+import {usePlan, useSessionState} from '@/context/session';
+import {MANAGE_SUBSCRIPTION_URL} from '@/services/billing';
+import {showError} from '@/services/toast';
 
 export function PlanPanel() {
   const {t} = useTranslation();

@@ -1,13 +1,13 @@
 import {changeFor} from '@deckbuilder/core/sync/merge';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/shared/Button';
-import {Column} from '../../components/shared/Layout';
-import {ListRow} from '../../components/shared/ListRow';
-import {Notice} from '../../components/shared/Notice';
-import {useServices} from '../../context/services';
-import {useUnsentCount, useSyncScheduler, useSyncStatus} from '../../hooks/useSync';
-import {describeError} from '../../locale/describeError';
+import {Button} from '@/components/shared/Button';
+import {Column} from '@/components/shared/Layout';
+import {ListRow} from '@/components/shared/ListRow';
+import {Notice} from '@/components/shared/Notice';
+import {useServices} from '@/context/services';
+import {useSyncScheduler, useSyncStatus, useUnsentCount} from '@/hooks/useSync';
+import {describeError} from '@/locale/describeError';
 
 const REFUSALS_SHOWN = 3;
 

@@ -1,11 +1,11 @@
 import {parseServerAddress} from '@deckbuilder/core/account/serverAddress';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/shared/Button';
-import {Field} from '../../components/shared/Field';
-import {Column} from '../../components/shared/Layout';
-import {showError} from '../../components/shared/ToastHost';
-import {sessionKeeper} from '../../context/session';
+import {Button} from '@/components/shared/Button';
+import {Field} from '@/components/shared/Field';
+import {Column} from '@/components/shared/Layout';
+import {sessionKeeper} from '@/context/session';
+import {showError} from '@/services/toast';
 
 export function ServerChoice({serverUrl}: {serverUrl: string}) {
   const {t} = useTranslation();

@@ -1,4 +1,4 @@
-import '../../locale/setUp';
+import '@/locale/setUp';
 import {appleAuth} from '@invertase/react-native-apple-authentication';
 import {fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import axios from 'axios';

@@ -1,7 +1,7 @@
 import type {Authorize} from '@deckbuilder/core/account/sessionKeeper';
 import {useCallback, useEffect, useState} from 'react';
-import {sessionKeeper} from '../../context/session';
-import {askApple, localSubject, takeAppleReply} from '../../services/appleSignIn';
+import {sessionKeeper} from '@/context/session';
+import {askApple, localSubject, takeAppleReply} from '@/services/appleSignIn';
 
 const authorize: Authorize = async ({apple}, nonce, server) => {
   if (apple) return askApple(apple, nonce);

@@ -1,6 +1,6 @@
 import type {FallbackProps} from 'react-error-boundary';
-import {Page} from '../../components/shared/Page';
-import {ErrorState} from '../../components/shared/States';
+import {Page} from '@/components/shared/Page';
+import {ErrorState} from '@/components/shared/States';
 
 export function FailurePage({error, resetErrorBoundary}: FallbackProps) {
   return (

@@ -2,10 +2,10 @@ import type {TradeItem} from '@deckbuilder/core/trades/trade';
 import {type Pages, pagesRead, receivedItems, withPage} from '@deckbuilder/core/trades/tradeCode';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {QrCamera} from '../../components/scanner/QrCamera';
-import {showError} from '../../components/shared/ToastHost';
-import {ProposalView} from '../../components/trades/ProposalView';
-import type {PageProps} from '../../navigation/pages';
+import {QrCamera} from '@/components/scanner/QrCamera';
+import {ProposalView} from '@/components/trades/ProposalView';
+import type {PageProps} from '@/navigation/pages';
+import {showError} from '@/services/toast';
 
 export function ReceivePage({navigation}: PageProps<'ReceiveTrade'>) {
   const {t} = useTranslation();

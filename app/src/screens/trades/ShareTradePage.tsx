@@ -2,16 +2,16 @@ import {tradeCodes} from '@deckbuilder/core/trades/tradeCode';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText} from '../../components/shared/AppText';
-import {Button} from '../../components/shared/Button';
-import {IconButton} from '../../components/shared/IconButton';
-import {Row} from '../../components/shared/Layout';
-import {Page} from '../../components/shared/Page';
-import {Panel} from '../../components/shared/Panel';
-import {QrPicture} from '../../components/shared/QrPicture';
-import {Toggle} from '../../components/shared/Toggle';
-import {useRow} from '../../hooks/useStore';
-import type {PageProps} from '../../navigation/pages';
+import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
+import {IconButton} from '@/components/shared/IconButton';
+import {Row} from '@/components/shared/Layout';
+import {Page} from '@/components/shared/Page';
+import {Panel} from '@/components/shared/Panel';
+import {QrPicture} from '@/components/shared/QrPicture';
+import {Toggle} from '@/components/shared/Toggle';
+import {useRow} from '@/hooks/useStore';
+import type {PageProps} from '@/navigation/pages';
 
 export function ShareTradePage({route, navigation}: PageProps<'ShareTrade'>) {
   const {t} = useTranslation();

@@ -1,17 +1,17 @@
-import {dropIfBlank} from '@deckbuilder/core/trades/edits';
+import {deleteTrade, dropIfBlank} from '@deckbuilder/core/trades/edits';
 import {isOpen} from '@deckbuilder/core/trades/trade';
 import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../components/shared/IconButton';
-import {Notice} from '../../components/shared/Notice';
-import {Page} from '../../components/shared/Page';
-import {EmptyState} from '../../components/shared/States';
-import {OpenTrade} from '../../components/trades/OpenTrade';
-import {TradeColumns} from '../../components/trades/TradeColumns';
-import {useHeader} from '../../hooks/useHeader';
-import {useRow, useSave} from '../../hooks/useStore';
-import {dateText} from '../../locale/dateText';
-import type {PageProps} from '../../navigation/pages';
+import {IconButton} from '@/components/shared/IconButton';
+import {Notice} from '@/components/shared/Notice';
+import {Page} from '@/components/shared/Page';
+import {EmptyState} from '@/components/shared/States';
+import {OpenTrade} from '@/components/trades/OpenTrade';
+import {TradeColumns} from '@/components/trades/TradeColumns';
+import {useHeader} from '@/hooks/useHeader';
+import {useRow, useSave} from '@/hooks/useStore';
+import {dateText} from '@/locale/dateText';
+import type {PageProps} from '@/navigation/pages';
 
 export function TradePage({route, navigation}: PageProps<'Trade'>) {
   const {tradeId} = route.params;
@@ -21,7 +21,7 @@ export function TradePage({route, navigation}: PageProps<'Trade'>) {
   const buttons = useMemo(() => {
     function remove() {
       navigation.goBack();
-      void save(tx => tx.remove('trades', tradeId), {done: t('trades.deleted'), undoable: true});
+      void save(tx => deleteTrade(tx, tradeId), {done: t('trades.deleted'), undoable: true});
     }
     return <IconButton icon="delete-outline" label={t('trades.delete')} onPress={remove} />;
   }, [navigation, save, t, tradeId]);

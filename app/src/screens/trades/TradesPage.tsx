@@ -3,13 +3,13 @@ import {isOpen} from '@deckbuilder/core/trades/trade';
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/shared/Button';
-import {FloatingButton} from '../../components/shared/FloatingButton';
-import {Row} from '../../components/shared/Layout';
-import {ListPage} from '../../components/shared/ListPage';
-import {EmptyState} from '../../components/shared/States';
-import {TradeSummary} from '../../components/trades/TradeSummary';
-import {useRows, useSave} from '../../hooks/useStore';
+import {Button} from '@/components/shared/Button';
+import {FloatingButton} from '@/components/shared/FloatingButton';
+import {Row} from '@/components/shared/Layout';
+import {ListPage} from '@/components/shared/ListPage';
+import {EmptyState} from '@/components/shared/States';
+import {TradeSummary} from '@/components/trades/TradeSummary';
+import {useRows, useSave} from '@/hooks/useStore';
 
 export function TradesPage() {
   const {t} = useTranslation();

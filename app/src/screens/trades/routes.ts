@@ -1,4 +1,4 @@
-import type {PageTable} from '../../navigation/pages';
+import type {PageTable} from '@/navigation/pages';
 import {BinderPage} from './BinderPage';
 import {ReceivePage} from './ReceivePage';
 import {ShareTradePage} from './ShareTradePage';

@@ -1,3 +1,5 @@
+import {FRAME_GAP_MS, THUMBNAIL_SIZE} from '@deckbuilder/core/tracking/cameraFrame';
+import {cropUnder} from '@deckbuilder/core/tracking/guide';
 import {useCallback, useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import type {Image, RawPixelData} from 'react-native-nitro-image';
@@ -11,10 +13,8 @@ import {
   useFrameOutput,
 } from 'react-native-vision-camera';
 import {createSynchronizable, scheduleOnRN} from 'react-native-worklets';
-import {FRAME_GAP_MS, THUMBNAIL_SIZE} from '@deckbuilder/core/scanning/cameraFrame';
-import {cropUnder} from '@deckbuilder/core/scanning/guide';
+import type {PreviewProps} from './cameraTypes';
 import {pictureOf, toPicture} from './nativePicture';
-import type {PreviewProps} from './previewProps';
 
 /** Frames that may wait for a busy JavaScript thread. Each holds a few megabytes. */
 const MAX_WAITING = 6;

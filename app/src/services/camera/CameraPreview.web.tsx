@@ -1,8 +1,8 @@
+import {FRAME_GAP_MS, THUMBNAIL_SIZE} from '@deckbuilder/core/tracking/cameraFrame';
+import {cropUnder, shrunkTo} from '@deckbuilder/core/tracking/guide';
 import {useEffect, useRef, useState} from 'react';
-import {FRAME_GAP_MS, THUMBNAIL_SIZE} from '@deckbuilder/core/scanning/cameraFrame';
-import {cropUnder, shrunkTo} from '@deckbuilder/core/scanning/guide';
+import type {PreviewProps} from './cameraTypes';
 import {drawPicture} from './canvasPicture.web';
-import type {PreviewProps} from './previewProps';
 
 const BACK_CAMERA = {
   facingMode: 'environment',

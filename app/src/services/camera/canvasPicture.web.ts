@@ -1,5 +1,5 @@
 import type {Picture} from '@deckbuilder/core/recognition/reading';
-import type {Rect, Size} from '@deckbuilder/core/scanning/guide';
+import type {Rect, Size} from '@deckbuilder/core/tracking/guide';
 
 /** The part `from` of a video or image, scaled to `width` by `height`. */
 export function drawPicture(source: CanvasImageSource, from: Rect, {width, height}: Size): Picture {

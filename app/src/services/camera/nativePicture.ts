@@ -1,6 +1,6 @@
-import type {Image, RawPixelData} from 'react-native-nitro-image';
 import type {Picture} from '@deckbuilder/core/recognition/reading';
-import {shrunkTo} from '@deckbuilder/core/scanning/guide';
+import {shrunkTo} from '@deckbuilder/core/tracking/guide';
+import type {Image, RawPixelData} from 'react-native-nitro-image';
 
 export function toPicture({buffer, width, height, pixelFormat}: RawPixelData): Picture {
   // In ARGB and ABGR the colours start one byte in, so the same bytes are read from there.

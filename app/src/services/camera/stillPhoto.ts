@@ -1,9 +1,9 @@
-import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
-import {Images} from 'react-native-nitro-image';
 import type {Picture} from '@deckbuilder/core/recognition/reading';
 import {Refusal} from '@deckbuilder/core/shared/refusal';
+import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {Images} from 'react-native-nitro-image';
+import {corruptPhoto, PHOTO_LONG_SIDE, type PhotoSource} from './cameraTypes';
 import {pictureOf} from './nativePicture';
-import {corruptPhoto, PHOTO_LONG_SIDE, type PhotoSource} from './photoSource';
 
 const PICKERS = {camera: launchCamera, library: launchImageLibrary};
 

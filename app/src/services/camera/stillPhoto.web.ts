@@ -1,8 +1,8 @@
 import {checkPictureSize} from '@deckbuilder/core/recognition/cardReader';
 import type {Picture} from '@deckbuilder/core/recognition/reading';
-import {shrunkTo} from '@deckbuilder/core/scanning/guide';
+import {shrunkTo} from '@deckbuilder/core/tracking/guide';
+import {corruptPhoto, PHOTO_LONG_SIDE, type PhotoSource} from './cameraTypes';
 import {drawPicture} from './canvasPicture.web';
-import {corruptPhoto, PHOTO_LONG_SIDE, type PhotoSource} from './photoSource';
 
 const chooseFile = (source: PhotoSource) =>
   new Promise<File | undefined>(resolve => {

@@ -1,5 +1,5 @@
 import {type LoadModel, onnxModel, SESSION_OPTIONS} from '@deckbuilder/core/recognition/runtime';
-import {scanReaderOn} from '@deckbuilder/core/scanning/scanReader';
+import {scanReaderOn} from '@deckbuilder/core/tracking/scanReader';
 import {expose, proxy} from 'comlink';
 import {env, InferenceSession, Tensor} from 'onnxruntime-web/wasm';
 

@@ -1,9 +1,9 @@
-import {scanReaderOn} from '@deckbuilder/core/scanning/scanReader';
+import {type LoadModel, onnxModel, SESSION_OPTIONS} from '@deckbuilder/core/recognition/runtime';
+import {scanReaderOn} from '@deckbuilder/core/tracking/scanReader';
 import {CachesDirectoryPath, copyFileAssets, MainBundlePath} from '@dr.pogodin/react-native-fs';
-// Metro's inline requires put this off, and so the native bindings, until a model is first loaded.
 import {InferenceSession, Tensor} from 'onnxruntime-react-native';
 import {Platform} from 'react-native';
-import {type LoadModel, onnxModel, SESSION_OPTIONS} from '@deckbuilder/core/recognition/runtime';
+// Metro's inline requires put this off, and so the native bindings, until a model is first loaded.
 
 async function bundledPath(file: string) {
   if (Platform.OS === 'ios') return `${MainBundlePath}/models/${file}`;

@@ -1,4 +1,4 @@
-import type {ScanReader} from '@deckbuilder/core/scanning/scanReader';
+import type {ScanReader} from '@deckbuilder/core/tracking/scanReader';
 import {wrap} from 'comlink';
 import type {StartInWorker} from './readerWorker.web';
 

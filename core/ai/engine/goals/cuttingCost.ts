@@ -1,4 +1,4 @@
-import {sumOf} from '../../../shared/collections';
+import {sumBy} from 'es-toolkit/math';
 import type {Note} from '../../job';
 import type {Budget} from '../../request';
 import type {PoolCard} from '../cardPool';
@@ -9,10 +9,10 @@ import {DUTY_WORDS, type Goal} from './goal';
 
 /** Replaces the dearest cards first, which reaches the target in the fewest swaps. */
 export function cuttingCost(bench: Workbench, budget: Budget, unknownCents: number): Goal {
-  const costOf = (lines: HeldLine[]) => sumOf(lines, line => line.cents * line.qty);
+  const costOf = (lines: HeldLine[]) => sumBy(lines, line => line.cents * line.qty);
   const total = () => unknownCents + costOf(bench.lines);
   // If every card that can go cost no more than this, the deck would be within its budget.
-  const fixed = total() - sumOf(bench.spare, line => line.cents);
+  const fixed = total() - sumBy(bench.spare, line => line.cents);
   const share = Math.max((budget.cents - fixed) / bench.spare.length, 0);
   const priceOf = (entry: PoolCard) => bench.priceOf(entry) ?? Infinity;
   const priced = bench.ranking.best().filter(entry => priceOf(entry) < Infinity);

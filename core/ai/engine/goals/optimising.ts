@@ -1,5 +1,5 @@
-import {fitsIdentity} from '../../../decks/commanders';
-import {sumOf} from '../../../shared/collections';
+import {sumBy} from 'es-toolkit/math';
+import {fitsIdentity} from '../../../deckRules/commanders';
 import type {PoolCard} from '../cardPool';
 import {type Duty, NEEDS, QUOTAS} from '../duties';
 import type {HeldLine} from '../heldDeck';
@@ -20,7 +20,7 @@ export function optimising(bench: Workbench): Goal {
     card.legality === 'banned' || !fitsIdentity(card, ranking.brief.colors);
   const meritOf = (entry: PoolCard) => ranking.meritOf(entry);
   const countOf = (duty: Duty) =>
-    sumOf(bench.lines, line => (line.entry.duty === duty ? line.qty : 0));
+    sumBy(bench.lines, line => (line.entry.duty === duty ? line.qty : 0));
 
   function improve(cut: HeldLine) {
     const {duty} = cut.entry;
@@ -35,9 +35,15 @@ export function optimising(bench: Workbench): Goal {
       bench.make(swap, `${name} is not allowed in this deck. ${add} is.`);
     } else if (lacking) {
       const count = `${countOf(lacking)} cards for ${DUTY_WORDS[lacking]}`;
-      bench.make(swap, `The deck has ${count} and wants about ${QUOTAS[lacking]}. ${add} is one more.`);
+      bench.make(
+        swap,
+        `The deck has ${count} and wants about ${QUOTAS[lacking]}. ${add} is one more.`,
+      );
     } else {
-      const why = ranking.synergyOf(swap.add) > ranking.synergyOf(cut.entry) + 0.3 ? 'suits this deck better' : 'is played more';
+      const why =
+        ranking.synergyOf(swap.add) > ranking.synergyOf(cut.entry) + 0.3
+          ? 'suits this deck better'
+          : 'is played more';
       bench.make(swap, `As ${DUTY_WORDS[duty]}, ${add} ${why} than ${name}.`);
     }
   }
@@ -50,4 +56,3 @@ export function optimising(bench: Workbench): Goal {
   }
   return {ranked, accepts, pursue, notes: () => []};
 }
-

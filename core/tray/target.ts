@@ -1,0 +1,32 @@
+import {addCopies, type Copies} from '../collection/edits';
+import type {Section} from '../deckRules/deck';
+import {addToDeck} from '../decks/edits';
+import type {Transaction} from '../store/transaction';
+import {addToTrade} from '../trades/edits';
+import type {Side} from '../trades/trade';
+
+/** Where scanned or searched cards go. */
+export type AddTarget =
+  | {kind: 'collection'}
+  | {kind: 'deck'; deckId: string; section?: Section}
+  | {kind: 'trade'; tradeId: string; side: Side};
+
+export function addToTarget(tx: Transaction, target: AddTarget, additions: readonly Copies[]) {
+  switch (target.kind) {
+    case 'collection':
+      addCopies(tx, additions);
+      break;
+    case 'deck': {
+      const {deckId, section = 'main'} = target;
+      addToDeck(
+        tx,
+        deckId,
+        additions.map(({card, quantity}) => ({card, qty: quantity, section})),
+      );
+      break;
+    }
+    case 'trade':
+      addToTrade(tx, target.tradeId, target.side, additions);
+      break;
+  }
+}

@@ -1,0 +1,57 @@
+import type {Card} from '../cards/card';
+import {keepCard} from '../cards/cardCache';
+import {type CardRef, refKey, refOf} from '../cards/cardRef';
+import {nearestFinish} from '../cards/money';
+import {changeRows} from '../decks/edits';
+import type {LocalStore} from '../store/localStore';
+import type {Tables} from '../store/tables';
+import type {Transaction} from '../store/transaction';
+import {isOpen} from '../trades/trade';
+
+/** The small tables come first, so that a new device has their cards soon. */
+export const TABLES_WITH_CARDS = ['decks', 'trades', 'entries'] as const;
+
+/** A past trade is a record, so only a row that still lacks its name is looked up. */
+export function refsIn(record: Tables[(typeof TABLES_WITH_CARDS)[number]]): readonly CardRef[] {
+  if ('items' in record)
+    return isOpen(record) ? record.items : record.items.filter(item => !item.name);
+  return 'cards' in record ? record.cards : [record];
+}
+
+/** Each card that the user's records name, by `refKey`. */
+export function namedCards(store: LocalStore): Map<string, CardRef> {
+  const refs = new Map<string, CardRef>();
+  for (const table of TABLES_WITH_CARDS) {
+    for (const record of store.all(table).values()) {
+      for (const ref of refsIn(record)) refs.set(refKey(ref), ref);
+    }
+  }
+  return refs;
+}
+
+/** Points every row whose `refKey` is in `found` at its card. No row is dropped. */
+export function repointRows(tx: Transaction, store: LocalStore, found: Map<string, Card>) {
+  const isFound = (ref: CardRef) => found.has(refKey(ref));
+  function repointed<Row extends CardRef>(row: Row): Row {
+    const card = found.get(refKey(row));
+    if (!card) return row;
+    // "Plain" is also what a row says when nobody chose, and some printings exist only in foil.
+    const finish = 'finish' in row &&
+      row.finish === 'plain' && {finish: nearestFinish(card, 'plain')};
+    return {...row, ...refOf(card), ...finish};
+  }
+
+  for (const card of found.values()) keepCard(tx, card);
+  tx.asUpkeep(() => {
+    for (const entry of store.all('entries').values()) {
+      if (isFound(entry)) tx.put('entries', repointed(entry));
+    }
+    for (const deck of store.all('decks').values()) {
+      if (deck.cards.some(isFound)) changeRows(tx, deck.id, rows => rows.map(repointed));
+    }
+    for (const trade of store.all('trades').values()) {
+      if (refsIn(trade).some(isFound))
+        tx.put('trades', {...trade, items: trade.items.map(repointed)});
+    }
+  });
+}

@@ -1,0 +1,148 @@
+import {chunk} from 'es-toolkit/array';
+import {distance} from 'fastest-levenshtein';
+import {CARDS_PER_BATCH} from '../cards/batchLookup';
+import type {Card} from '../cards/card';
+import {cardFor, isFresh} from '../cards/cardCache';
+import {type CardRef, refKey} from '../cards/cardRef';
+import type {CardService, LookupOptions} from '../cards/cardSource';
+import {flagMissing, wasMissingLately} from '../cards/missingCards';
+import {frontName, nameKey} from '../cards/names';
+import {resolveRefs} from '../cards/resolveRefs';
+import type {Changes, LocalStore} from '../store/localStore';
+import {namedCards, refsIn, repointRows, TABLES_WITH_CARDS} from './cardRows';
+
+/** Each save redraws the lists, so several batches are saved together. */
+const CARDS_PER_SAVE = 4 * CARDS_PER_BATCH;
+/** Each is a slow request of its own. */
+const MAX_RESPELLINGS = 50;
+const LETTERS_PER_MISREADING = 8;
+
+/** Whether a change brought in a row that has no card data yet. */
+export const needsUpkeep = (store: LocalStore, changes: Changes) =>
+  TABLES_WITH_CARDS.some(table =>
+    changes[table]?.some(
+      ({after}) =>
+        after && refsIn(after).some(ref => !cardFor(store, ref) && !wasMissingLately(store, ref)),
+    ),
+  );
+
+export interface UpkeepProgress {
+  done: number;
+  total: number;
+}
+
+/** Hears how far a long fetch of absent cards has come, and null when there is none. */
+type Report = (progress: UpkeepProgress | null) => void;
+
+class Upkeep {
+  constructor(
+    private readonly store: LocalStore,
+    private readonly source: CardService,
+    private readonly options: LookupOptions,
+    private readonly report?: Report,
+  ) {}
+
+  async run() {
+    const {store} = this;
+    const refs = [...namedCards(store).values()];
+    const hopeless = refs.filter(ref => wasMissingLately(store, ref));
+    const asked = refs.filter(ref => !wasMissingLately(store, ref));
+    const absent = asked.filter(ref => ref.scryfallId && !cardFor(store, ref));
+    const stale = asked.filter(ref => !isFresh(cardFor(store, ref) ?? {fetchedAt: Date.now()}));
+
+    // Rows without a card show nothing at all, so they come before day-old prices.
+    const unresolved = asked.filter(ref => !ref.scryfallId);
+    const unmatched = await this.respell(await this.resolve(unresolved));
+    const vanished = await this.refresh(absent, stale);
+    const gone = await this.resolve(await this.migrate(vanished));
+    await store.transact(tx => flagMissing(tx, [...gone, ...unmatched], hopeless));
+  }
+
+  // Each step below returns the rows that it could not settle.
+
+  private async refresh(absent: CardRef[], stale: CardRef[]) {
+    const vanished: CardRef[] = [];
+    const total = absent.length;
+    let done = 0;
+    for (const batch of chunk([...absent, ...stale], CARDS_PER_SAVE)) {
+      this.report?.(total > CARDS_PER_BATCH && done < total ? {done, total} : null);
+      done += batch.length;
+      const cards = await this.byIds(batch.map(refKey));
+      await this.store.transact(tx => cards.forEach(card => card && tx.put('cards', card)));
+      vanished.push(...batch.filter((ref, at) => cards[at]?.scryfallId !== ref.scryfallId));
+    }
+    return vanished;
+  }
+
+  private async migrate(refs: CardRef[]) {
+    if (refs.length === 0) return refs;
+    const changes = await this.source.migrations(this.options);
+    const successors = new Map(changes.map(({oldId, newId}) => [oldId, newId]));
+    const latestId = (ref: CardRef) => {
+      // An id can be merged more than once. A set visits what is added to it, but nothing twice.
+      const trail = new Set([refKey(ref)]);
+      for (const id of trail) trail.add(successors.get(id) ?? id);
+      return [...trail].at(-1) ?? '';
+    };
+    return this.repoint(refs, await this.byIds(refs.map(latestId)));
+  }
+
+  /** Another printing has another price, so only the very card that a row describes is taken. */
+  private async resolve(refs: CardRef[], described = refs) {
+    if (refs.length === 0) return refs;
+    const queries = described.map(({name, setCode, collectorNumber}) => ({
+      scryfallId: null,
+      name,
+      setCode,
+      collectorNumber,
+    }));
+    const {matches, failure} = await resolveRefs(this.source, queries, this.options);
+    const left = await this.repoint(
+      refs,
+      matches.map(match => (match && !match.differs ? match.card : null)),
+    );
+    if (failure) throw failure;
+    return left;
+  }
+
+  /** A name scanned offline may be misread. Scryfall guesses boldly, so only a near guess counts. */
+  private async respell(refs: CardRef[]) {
+    const respelled = new Map<CardRef, CardRef>();
+    for (const ref of refs.filter(({name}) => name).slice(0, MAX_RESPELLINGS)) {
+      const answer = await this.source.fuzzy(ref.name, this.options);
+      if (answer.kind !== 'found') continue;
+      const read = nameKey(frontName(ref.name));
+      const errors = distance(read, nameKey(frontName(answer.card.name)));
+      if (errors * LETTERS_PER_MISREADING <= read.length)
+        respelled.set(ref, {...ref, name: answer.card.name});
+    }
+    const left = await this.resolve([...respelled.keys()], [...respelled.values()]);
+    return [...left, ...refs.filter(ref => !respelled.has(ref))];
+  }
+
+  private async repoint(refs: CardRef[], cards: (Card | null)[]) {
+    const found = new Map<string, Card>();
+    refs.forEach((ref, at) => cards[at] && found.set(refKey(ref), cards[at]));
+    if (found.size > 0) await this.store.transact(tx => repointRows(tx, this.store, found));
+    return refs.filter(ref => !found.has(refKey(ref)));
+  }
+
+  private byIds(ids: string[]) {
+    return this.source.lookUp(
+      ids.map(scryfallId => ({scryfallId})),
+      this.options,
+    );
+  }
+}
+
+/**
+ * Brings the card data behind the user's rows up to date, behind whatever the user is waiting
+ * for. If it fails part-way, what it had settled stays saved.
+ */
+export const keepCardsCurrent = (
+  store: LocalStore,
+  source: CardService,
+  signal?: AbortSignal,
+  report?: Report,
+) =>
+  new Upkeep(store, source, {signal, background: true}, report).run().finally(() => report?.(null));
