@@ -1,5 +1,5 @@
 import {Refusal} from '../shared/refusal';
-import {Lens, type Models} from './lens';
+import {PictureOcr, type Models} from './pictureOcr';
 import type {Lexicon} from './lexicon';
 import {readManyCards} from './manyCards';
 import {readOneCard} from './oneCard';
@@ -8,7 +8,7 @@ import {type LoadModel, MODEL_NAMES} from './runtime';
 
 /** Above the 50 megapixels of a phone's main camera. */
 const MOST_PIXELS = 64_000_000;
-const SHORTEST_SIDE = 32;
+const SHORTEST_SIDE_PX = 32;
 
 export function checkPictureSize(width: number, height: number) {
   if (width * height > MOST_PIXELS) {
@@ -33,17 +33,17 @@ export class CardReader {
 
   /** Null when the picture shows no card. `quick` suits live frames of a card in the guide. */
   async readOne(picture: Picture, lexicon: Lexicon, {quick = false} = {}): Promise<Reading | null> {
-    const lens = this.lensOn(picture);
-    return lens && readOneCard(lens, lexicon, quick);
+    const ocr = this.ocrOf(picture);
+    return ocr && readOneCard(ocr, lexicon, quick);
   }
 
   /** Every readable card of a fan, a spread or a binder page, from top to bottom. */
   async readMany(picture: Picture, lexicon: Lexicon): Promise<Reading[]> {
-    const lens = this.lensOn(picture);
-    return lens ? readManyCards(lens, lexicon) : [];
+    const ocr = this.ocrOf(picture);
+    return ocr ? readManyCards(ocr, lexicon) : [];
   }
 
-  private lensOn(picture: Picture): Lens | null {
+  private ocrOf(picture: Picture): PictureOcr | null {
     const {data, width, height} = picture;
     checkPictureSize(width, height);
     if (data.length !== width * height * 4) {
@@ -52,6 +52,6 @@ export class CardReader {
         `A ${width} × ${height} picture cannot have ${data.length} bytes.`,
       );
     }
-    return Math.min(width, height) < SHORTEST_SIDE ? null : new Lens(this.models, picture);
+    return Math.min(width, height) < SHORTEST_SIDE_PX ? null : new PictureOcr(this.models, picture);
   }
 }

@@ -64,11 +64,11 @@ export interface SetLine {
   to: number;
 }
 
-const PLAIN_LANGUAGE_FIT = 2.2;
-const WORST_LANGUAGE_FIT = 6;
-const WORST_CODE_FIT = 8;
+const PLAIN_LANGUAGE_COST = 2.2;
+const WORST_LANGUAGE_COST = 6;
+const WORST_CODE_COST = 8;
 /** For a code that the lexicon lacks: it may be a new set, or a misreading. */
-const UNKNOWN_CODE = 4;
+const UNKNOWN_CODE_COST = 4;
 /** The line is in capitals, though the model takes an O or an S for a small one now and then. */
 const MOST_SMALL_LETTERS = 2;
 
@@ -92,7 +92,7 @@ function findLanguage(characters: string[], glyphs: Glyph[], steps: number[]) {
           glyphs[at]![code[0]!]! +
           glyphs[at + 1]![code[1]!]! +
           (language === 'en' ? 0 : 2);
-        if (cost < (best?.cost ?? WORST_LANGUAGE_FIT)) best = {cost, start, end: at + 1, language};
+        if (cost < (best?.cost ?? WORST_LANGUAGE_COST)) best = {cost, start, end: at + 1, language};
       }
     }
   }
@@ -112,17 +112,17 @@ export function parseSetLine(strip: Strip, setCodes: readonly string[]): SetLine
   if (!found) return undefined;
   const {start, end, language} = found;
   const [a, b, c] = glyphs.slice(start) as [Glyph, Glyph, Glyph];
-  const doubt = Math.max(0, found.cost - PLAIN_LANGUAGE_FIT);
+  const doubt = Math.max(0, found.cost - PLAIN_LANGUAGE_COST);
   const costs: [string, number][] = [];
   for (const code of setCodes) {
     const cost = a[code[0]!]! + b[code[1]!]! + c[code[2]!]!;
-    if (cost < WORST_CODE_FIT) costs.push([code, cost + doubt]);
+    if (cost < WORST_CODE_COST) costs.push([code, cost + doubt]);
   }
   const asRead = characters
     .slice(start, start + 3)
     .join('')
     .toLowerCase();
-  if (found.cost < 1 && !setCodes.includes(asRead)) costs.push([asRead, UNKNOWN_CODE]);
+  if (found.cost < 1 && !setCodes.includes(asRead)) costs.push([asRead, UNKNOWN_CODE_COST]);
   if (costs.length === 0) return undefined;
   const [from, to] = [distanceTo(strip, places[start]!), distanceTo(strip, places[end]!)];
   return {setCodes: ranked(costs), language, box: strip.box, from, to};

@@ -10,8 +10,8 @@ export interface Corner extends Pose {
 }
 
 // Distances on a card, in card widths.
-export const TITLE_TO_TYPE = 0.715;
-export const TITLE_TO_FOOTER = 1.225;
+export const TITLE_TO_TYPE_WIDTHS = 0.715;
+export const TITLE_TO_FOOTER_WIDTHS = 1.225;
 const FOOTER = {left: 0.06, length: 0.3, y: 1.325, height: 0.03};
 
 export function cornerOf(plane: CardPlane): Corner {
@@ -31,15 +31,16 @@ export function cornerBelow({place, line}: Title, lines: readonly Box[]): Corner
     )
     .sort((a, b) => a.down - b.down);
   const [typeLine] = starts;
-  if (!typeLine) return {...place, ...moved(place, -0.03 * cardWidth, TITLE_TO_FOOTER * cardWidth)};
+  if (!typeLine)
+    return {...place, ...moved(place, -0.03 * cardWidth, TITLE_TO_FOOTER_WIDTHS * cardWidth)};
   // The type line may have been found in pieces, so the left edge is the straightest of all starts.
   const [lean] = starts
     .map(({along, down}) => along / down)
     .sort((a, b) => Math.abs(a) - Math.abs(b));
-  const down = (typeLine.down * TITLE_TO_FOOTER) / TITLE_TO_TYPE;
+  const down = (typeLine.down * TITLE_TO_FOOTER_WIDTHS) / TITLE_TO_TYPE_WIDTHS;
   return {
     ...moved(place, lean! * down, down),
     angle: typeLine.angle,
-    cardWidth: typeLine.down / TITLE_TO_TYPE,
+    cardWidth: typeLine.down / TITLE_TO_TYPE_WIDTHS,
   };
 }

@@ -1,7 +1,7 @@
 import type {Point} from './geometry';
 
-/** In pixels. The edge finder's picture must have a shorter diagonal. */
-export const EDGE_SPAN = 352;
+/** The edge finder's picture must have a shorter diagonal. */
+export const EDGE_SPAN_PX = 352;
 
 /** The points p, from the picture's middle, with p · (x, y) = distance. (x, y) is the brighter side. */
 export interface Edge extends Point {
@@ -11,7 +11,7 @@ export interface Edge extends Point {
 }
 
 /** A side of the picture counts as this much of an edge, since it may cut the card off. */
-const SIDE_SUPPORT = 0.62;
+const SIDE_SUPPORTED_SHARE = 0.62;
 
 export function edgesFrom(
   angles: Float32Array,
@@ -22,7 +22,7 @@ export function edgesFrom(
     x: Math.cos(angle),
     y: Math.sin(angle),
     distance: distances[at]!,
-    support: support.subarray(at * EDGE_SPAN, (at + 1) * EDGE_SPAN),
+    support: support.subarray(at * EDGE_SPAN_PX, (at + 1) * EDGE_SPAN_PX),
   }));
 }
 
@@ -63,11 +63,11 @@ export function crossingsOf(edges: Edge[]): Crossings {
       const sine = x * other.y - y * other.x;
       if (sine * sine < 0.25) continue;
       const place = (other.distance - distance * (x * other.x + y * other.y)) / sine;
-      const step = Math.round(place + EDGE_SPAN / 2);
+      const step = Math.round(place + EDGE_SPAN_PX / 2);
       places[a * count + b] = place;
       supports[a * count + b] = support
-        ? support[step < 0 ? 0 : step < EDGE_SPAN ? step : EDGE_SPAN - 1]!
-        : SIDE_SUPPORT * place;
+        ? support[step < 0 ? 0 : step < EDGE_SPAN_PX ? step : EDGE_SPAN_PX - 1]!
+        : SIDE_SUPPORTED_SHARE * place;
     }
   });
   return {count, places, supports};

@@ -7,7 +7,7 @@ import {
 } from './collectorLine';
 import type {Corner} from './corner';
 import {type Box, clamp, facing, moved, offsetFrom, skew, startOf, stretchOf} from './geometry';
-import {CAREFUL, QUICK, type Lens} from './lens';
+import {ACCURATE_HEIGHT_PX, FAST_HEIGHT_PX, type PictureOcr} from './pictureOcr';
 import type {Lexicon} from './lexicon';
 import {hasListMark} from './listMark';
 import {type Footer, type Guess, LEGIBLE, NO_FOOTER} from './reading';
@@ -18,15 +18,14 @@ const WINDOWS = [
   {along: 0.13, length: 0.44, height: 0.22, pixels: 256 * 128},
   {along: 0.36, length: 1.05, height: 0.56, pixels: 480 * 256},
 ];
-// In card widths.
-const LINE_PITCH = 0.027;
-const TALLEST_LINE = 0.07;
-const CODE_LENGTH = 0.19;
-/** In line heights. The recogniser loses small print in longer strips. */
-const COPYRIGHT_STRETCH = 13;
+const LINE_PITCH_WIDTHS = 0.027;
+const TALLEST_LINE_WIDTHS = 0.07;
+const CODE_LENGTH_WIDTHS = 0.19;
+/** The recogniser loses small print in longer strips. */
+const COPYRIGHT_STRIP_HEIGHTS = 13;
 
 /** Repeated digits merge unless a step falls between them. */
-const DIGIT_WIDENING = 1.45;
+const DIGIT_STRETCH_FACTOR = 1.45;
 
 const confidenceOf = (guesses: Guess[] | undefined) => guesses?.[0]?.confidence ?? 0;
 
@@ -34,7 +33,7 @@ class FooterReader {
   private year?: number;
 
   constructor(
-    private readonly lens: Lens,
+    private readonly ocr: PictureOcr,
     private readonly lexicon: Lexicon,
     private readonly corner: Corner,
   ) {}
@@ -49,8 +48,10 @@ class FooterReader {
       length: length * cardWidth,
       height: height * cardWidth,
     };
-    return (await this.lens.findLines(region, pixels))
-      .filter(line => line.length > 1.5 * line.height && line.height < TALLEST_LINE * cardWidth)
+    return (await this.ocr.findLines(region, pixels))
+      .filter(
+        line => line.length > 1.5 * line.height && line.height < TALLEST_LINE_WIDTHS * cardWidth,
+      )
       .filter(line => Math.abs(skew(angle, line.angle)) < 0.35)
       .map(line => ({...facing(line, angle), slant}))
       .sort((a, b) => offsetFrom(corner, b).down - offsetFrom(corner, a).down);
@@ -63,7 +64,7 @@ class FooterReader {
       line => offsetFrom(corner, startOf(line)).along < 0.25 * corner.cardWidth,
     );
     for (const line of onLeft.slice(0, 3)) {
-      const strip = await this.lens.read(this.codeBox(line));
+      const strip = await this.ocr.read(this.codeBox(line));
       const set = this.parseSet(strip);
       if (set)
         return this.codesFrom(
@@ -88,8 +89,8 @@ class FooterReader {
     );
     for (const line of long.slice(0, 2)) {
       const read = async (from: number, to: number) =>
-        parseCopyrightLine(await this.lens.read(stretchOf(line, from, to), CAREFUL));
-      const stretch = Math.min(line.length, COPYRIGHT_STRETCH * line.height);
+        parseCopyrightLine(await this.ocr.read(stretchOf(line, from, to), ACCURATE_HEIGHT_PX));
+      const stretch = Math.min(line.length, COPYRIGHT_STRIP_HEIGHTS * line.height);
       const year = (await read(0, stretch)).year ?? this.year;
       const {numbers} = await read(line.length - 0.6 * stretch, line.length + line.height);
       if (year || numbers.length > 0) return {setCodes: [], numbers, year};
@@ -102,7 +103,7 @@ class FooterReader {
     if (!set) return {setCodes: [], numbers};
     // A misread code may have lost a letter, and then the symbol's place is not known.
     const listMark =
-      confidenceOf(set.setCodes) >= LEGIBLE ? await hasListMark(this.lens, set) : undefined;
+      confidenceOf(set.setCodes) >= LEGIBLE ? await hasListMark(this.ocr, set) : undefined;
     return {setCodes: set.setCodes, numbers, language: set.language, listMark};
   }
 
@@ -127,23 +128,30 @@ class FooterReader {
       0,
       clamp(line.length + 0.6 * line.height, 3.5 * line.height, box.length),
     );
-    const quick = first ?? parse(await this.lens.read(tight, QUICK, DIGIT_WIDENING));
+    const quick = first ?? parse(await this.ocr.read(tight, FAST_HEIGHT_PX, DIGIT_STRETCH_FACTOR));
     if (confidenceOf(guessesOf(quick)) >= LEGIBLE) return quick;
     const careful = parse(
-      await this.lens.read(stretchOf(box, -0.3 * box.height, box.length + box.height), CAREFUL),
+      await this.ocr.read(
+        stretchOf(box, -0.3 * box.height, box.length + box.height),
+        ACCURATE_HEIGHT_PX,
+      ),
     );
     return confidenceOf(guessesOf(careful)) > confidenceOf(guessesOf(quick)) ? careful : quick;
   }
 
   /** The start of a line, without the artist's name. */
   private codeBox(line: Box): Box {
-    const length = clamp(CODE_LENGTH * this.corner.cardWidth, 5 * line.height, 8 * line.height);
+    const length = clamp(
+      CODE_LENGTH_WIDTHS * this.corner.cardWidth,
+      5 * line.height,
+      8 * line.height,
+    );
     return stretchOf(line, -0.3 * line.height, length);
   }
 
   /** The line directly above (-1) or below (1), or the place where the detector missed it. */
   private partnerOf(line: Box, lines: Box[], side: number): Box {
-    const pitch = LINE_PITCH * this.corner.cardWidth;
+    const pitch = LINE_PITCH_WIDTHS * this.corner.cardWidth;
     const start = startOf(line);
     const found = lines.find(other => {
       const {along, down} = offsetFrom(start, startOf(other));
@@ -155,9 +163,13 @@ class FooterReader {
 }
 
 /** Finds and reads the small print at the foot of a card. */
-export async function readFooter(lens: Lens, lexicon: Lexicon, corner: Corner): Promise<Footer> {
-  if (!lens.shows(moved(corner, 0.1 * corner.cardWidth, -0.2 * corner.cardWidth))) return NO_FOOTER;
-  const reader = new FooterReader(lens, lexicon, corner);
+export async function readFooter(
+  ocr: PictureOcr,
+  lexicon: Lexicon,
+  corner: Corner,
+): Promise<Footer> {
+  if (!ocr.shows(moved(corner, 0.1 * corner.cardWidth, -0.2 * corner.cardWidth))) return NO_FOOTER;
+  const reader = new FooterReader(ocr, lexicon, corner);
   let lines: Box[] = [];
   let codes: Footer | 'old frame' | undefined;
   for (const window of WINDOWS) {

@@ -2,7 +2,7 @@ import {sumBy} from 'es-toolkit/math';
 import {type Box, boxAround, flipped, offsetFrom, skew, startOf} from './geometry';
 
 /** Perspective turns the lines of one card against each other by up to about this much. */
-const PARALLEL = 0.3;
+const PARALLEL_RADIANS = 0.3;
 const MOST_LINES = 40;
 
 /** Long enough for its direction to be trusted; mana symbols and specks of art are not. */
@@ -20,7 +20,7 @@ export function neighboursOf(line: Box, lines: readonly Box[]): Neighbour[] {
   const start = startOf(line);
   const neighbours = [];
   for (const other of lines) {
-    if (!isLine(other) || Math.abs(skew(line.angle, other.angle)) > PARALLEL) continue;
+    if (!isLine(other) || Math.abs(skew(line.angle, other.angle)) > PARALLEL_RADIANS) continue;
     const {along, down} = offsetFrom(start, other);
     const indent = (along - other.length / 2) / line.height;
     const drop = down / line.height;
@@ -41,7 +41,7 @@ export const isInParagraph = (line: Box, lines: readonly Box[]) =>
   );
 
 /** A title has nothing above it, the picture below it, and then lines that start where it does. */
-function titleLikeness(line: Box, lines: readonly Box[]): number {
+function layoutScoreOf(line: Box, lines: readonly Box[]): number {
   const neighbours = neighboursOf(line, lines);
   const below = Math.min(...neighbours.filter(({drop}) => drop > 0).map(({drop}) => drop));
   const above = Math.min(...neighbours.filter(({drop}) => drop < 0).map(({drop}) => -drop));
@@ -59,7 +59,7 @@ function titleLikeness(line: Box, lines: readonly Box[]): number {
 
 export interface TitleCandidate {
   line: Box;
-  likeness: number;
+  layoutScore: number;
 }
 
 /** Each line in both reading directions, the likeliest title first. */
@@ -68,8 +68,8 @@ export function titleCandidates(lines: readonly Box[]): TitleCandidate[] {
   return longest
     .filter(line => line.length > 1.5 * line.height)
     .flatMap(line => [line, flipped(line)])
-    .map(line => ({line, likeness: titleLikeness(line, longest)}))
-    .sort((a, b) => b.likeness - a.likeness);
+    .map(line => ({line, layoutScore: layoutScoreOf(line, longest)}))
+    .sort((a, b) => b.layoutScore - a.layoutScore);
 }
 
 /** Regions that would each hold the whole card around a block of text, the largest block first. */

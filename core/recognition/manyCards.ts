@@ -1,9 +1,9 @@
-import {type Corner, cornerBelow, TITLE_TO_TYPE} from './corner';
+import {type Corner, cornerBelow, TITLE_TO_TYPE_WIDTHS} from './corner';
 import {readFooter} from './footer';
 import {type Box, facing, flipped, holds, offsetFrom, type Point, startOf} from './geometry';
 import {isInParagraph} from './layout';
-import {leadsByOutline} from './leads';
-import {type Lens, tilesOf} from './lens';
+import {proposalsByOutline} from './titleProposals';
+import {type PictureOcr, tilesOf} from './pictureOcr';
 import type {Lexicon} from './lexicon';
 import {NO_FOOTER, type Reading} from './reading';
 import {readingOf, readTitle, type Title} from './title';
@@ -51,12 +51,12 @@ class Table {
   private readonly typeLines: Box[] = [];
 
   constructor(
-    private readonly lens: Lens,
+    private readonly ocr: PictureOcr,
     private readonly lexicon: Lexicon,
   ) {}
 
   async searchText(region: Box, pixels: number) {
-    const lines = await this.lens.findLines(region, pixels);
+    const lines = await this.ocr.findLines(region, pixels);
     for (const found of lines) {
       if (found.length < 1.5 * found.height || isInParagraph(found, lines)) continue;
       // The first title tells which way up the picture is.
@@ -68,8 +68,8 @@ class Table {
   }
 
   async searchOutlines(region: Box) {
-    for (const lead of await leadsByOutline(this.lens, region, 8, 0.55)) {
-      await this.tryLine(await lead.line(), lead.corner);
+    for (const proposal of await proposalsByOutline(this.ocr, region, 8, 0.55)) {
+      await this.tryLine(await proposal.line(), proposal.corner);
     }
   }
 
@@ -92,7 +92,7 @@ class Table {
       )
     )
       return true;
-    const title = await readTitle(this.lens, line, this.lexicon.names);
+    const title = await readTitle(this.ocr, line, this.lexicon.names);
     if (isTypeLine(title.text) && !title.clear) return this.typeLines.push(line) > 0;
     if (!title.clear && title.evidence < LEAST_EVIDENCE) return false;
     if (NO_TITLE.test(title.text)) return true;
@@ -108,9 +108,9 @@ class Table {
       this.typeLines.some(line => isOnCard(title, startOf(line), top, bottom, 0.15));
     if (this.typeLines.some(line => isOnCard(title, startOf(line), -0.03, 0.03, 0.05, -0.5)))
       return true;
-    if (hasTypeLine(TITLE_TO_TYPE - 0.15, TITLE_TO_TYPE + 0.15)) return false;
+    if (hasTypeLine(TITLE_TO_TYPE_WIDTHS - 0.15, TITLE_TO_TYPE_WIDTHS + 0.15)) return false;
     const [{name, text}] = title.names as [Title['names'][number]];
-    const isUnder = (other: Title) => isOnCard(other, title.place, TITLE_TO_TYPE - 0.1, 1.3);
+    const isUnder = (other: Title) => isOnCard(other, title.place, TITLE_TO_TYPE_WIDTHS - 0.1, 1.3);
     const above = this.finds.map(find => find.title).filter(isUnder);
     if (above.some(other => other.names[0]!.name === name && other.names[0]!.text !== text))
       return true;
@@ -131,9 +131,9 @@ function areHalves(a: Title, b: Title): boolean {
 }
 
 /** Reads every title of a fan, a spread or a binder page, and the foot of each uncovered card. */
-export async function readManyCards(lens: Lens, lexicon: Lexicon): Promise<Reading[]> {
-  const {whole} = lens;
-  const table = new Table(lens, lexicon);
+export async function readManyCards(ocr: PictureOcr, lexicon: Lexicon): Promise<Reading[]> {
+  const {whole} = ocr;
+  const table = new Table(ocr, lexicon);
   await table.searchText(whole, GLANCE);
   const widest = Math.max(0, ...table.finds.map(find => find.title.place.cardWidth));
   if (widest < SMALL_CARD * Math.sqrt(whole.length * whole.height)) {
@@ -148,11 +148,7 @@ export async function readManyCards(lens: Lens, lexicon: Lexicon): Promise<Readi
       other => other.title !== title && isOnCard(title, other.title.place, 0, 1.2, 0.6),
     );
     readings.push(
-      readingOf(
-        title,
-        title.clear,
-        isCovered ? NO_FOOTER : await readFooter(lens, lexicon, corner),
-      ),
+      readingOf(title, title.clear, isCovered ? NO_FOOTER : await readFooter(ocr, lexicon, corner)),
     );
   }
   return readings;

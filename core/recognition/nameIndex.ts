@@ -14,10 +14,10 @@ export interface NameMatch {
 
 /** Three characters of five bits each. */
 const TRIGRAMS = 32 ** 3;
-const SHORTLIST = 48;
+const SHORTLIST_NAMES = 48;
 /** Fewer letters than this fit some name by chance. */
 const LEAST_LETTERS = 3;
-const LONGEST_QUERY = 150;
+const LONGEST_QUERY_LETTERS = 150;
 
 /** Each three-character window of a key, the two ends included. */
 function trigramsOf(key: string): number[] {
@@ -50,7 +50,7 @@ export class NameIndex {
 
   /** The cards whose names are spelled most like the text, best first. */
   nearest(text: string, limit: number): NameMatch[] {
-    const key = nameKey(text).slice(0, LONGEST_QUERY);
+    const key = nameKey(text).slice(0, LONGEST_QUERY_LETTERS);
     if (key.replace(/_/g, '').length < LEAST_LETTERS) return [];
     const matches = this.shortlist(key)
       .map(id => ({id, similarity: similarityOf(key, this.keys[id]!)}))
@@ -95,6 +95,6 @@ export class NameIndex {
       const overlap = shared[id]! / (key.length + keys[id]!.length);
       ranked[at] = Math.round(overlap * 1000) * keys.length + id;
     }
-    return Array.from(ranked.sort().subarray(-SHORTLIST), packed => packed % keys.length);
+    return Array.from(ranked.sort().subarray(-SHORTLIST_NAMES), packed => packed % keys.length);
   }
 }

@@ -4,67 +4,74 @@ import {cornerOf} from './corner';
 import {readFooter} from './footer';
 import type {Box} from './geometry';
 import {cardRegions} from './layout';
-import {type Lead, leadsByLayout, leadsByOutline, TITLE_LIKE} from './leads';
-import {type Lens, tilesOf} from './lens';
+import {
+  type TitleProposal,
+  proposalsByLayout,
+  proposalsByOutline,
+  TITLE_LAYOUT_SCORE,
+} from './titleProposals';
+import {type PictureOcr, tilesOf} from './pictureOcr';
 import type {Lexicon} from './lexicon';
 import {type Footer, hasCodes, isBlank, NO_FOOTER, type Reading} from './reading';
 import {isPlausible, readingOf, readTitle, type Title} from './title';
 import {showsTypeLine} from './typeLine';
 
-// Pixels given to the detector.
-const GLANCE = 288 * 384;
-const CLOSE_UP = 320 * 576;
-const SURVEY = 448 * 608;
+// The detector scales each region to about this many pixels.
+const OVERVIEW_AREA_PX = 288 * 384;
+const CLOSE_UP_AREA_PX = 320 * 576;
+const FINE_OVERVIEW_AREA_PX = 448 * 608;
 
-const LEADS_TRIED = 4;
-const LEADS_WORTH_EFFORT = 2;
-/** The views that suit a card which fills most of the picture. */
-const QUICK_VIEWS = 3;
+const PROPOSALS_TRIED = 4;
+const PROPOSALS_READ_TWICE = 2;
+/** The passes that suit a card which fills most of the picture. */
+const QUICK_PASSES = 3;
 /** A name with less evidence is short enough to turn up in other text. */
-const LONG_NAME = 9;
-const FAIR_NAME = 3;
+const LONG_NAME_EVIDENCE = 9;
+const FAIR_NAME_EVIDENCE = 3;
 
 /** Ever costlier ways to find a title. */
-function viewsOf(lens: Lens): (() => Promise<Lead[]>)[] {
+function passesOver(ocr: PictureOcr): (() => Promise<TitleProposal[]>)[] {
   let overview: Box[] = [];
-  const look = (pixels: number) => async () =>
-    leadsByLayout((overview = await lens.findLines(lens.whole, pixels)));
-  const aroundText = (rank: number, leadsIn: (region: Box) => Promise<Lead[]>) => async () => {
-    const region = cardRegions(overview, rank + 1)[rank];
-    return region ? leadsIn(region) : [];
-  };
-  const trace = (region: Box) => leadsByOutline(lens, region, 5, 0.4);
-  const zoom = async (region: Box) => leadsByLayout(await lens.findLines(region, CLOSE_UP));
+  const detectAll = (pixels: number) => async () =>
+    proposalsByLayout((overview = await ocr.findLines(ocr.whole, pixels)));
+  const aroundText =
+    (rank: number, proposalsIn: (region: Box) => Promise<TitleProposal[]>) => async () => {
+      const region = cardRegions(overview, rank + 1)[rank];
+      return region ? proposalsIn(region) : [];
+    };
+  const byOutline = (region: Box) => proposalsByOutline(ocr, region, 5, 0.4);
+  const zoom = async (region: Box) =>
+    proposalsByLayout(await ocr.findLines(region, CLOSE_UP_AREA_PX));
   return [
-    () => leadsByOutline(lens, lens.whole, 5, 0.2),
-    () => leadsByOutline(lens, lens.whole, 5, 0.55, {isSideways: true}),
-    look(GLANCE),
+    () => proposalsByOutline(ocr, ocr.whole, 5, 0.2),
+    () => proposalsByOutline(ocr, ocr.whole, 5, 0.55, {isSideways: true}),
+    detectAll(OVERVIEW_AREA_PX),
     aroundText(0, zoom),
-    ...tilesOf(lens.whole, 0.5, 3).map(tile => () => leadsByOutline(lens, tile, 4, 0.6)),
-    look(SURVEY),
-    ...[0, 1].flatMap(rank => [aroundText(rank, trace), aroundText(rank, zoom)]),
+    ...tilesOf(ocr.whole, 0.5, 3).map(tile => () => proposalsByOutline(ocr, tile, 4, 0.6)),
+    detectAll(FINE_OVERVIEW_AREA_PX),
+    ...[0, 1].flatMap(rank => [aroundText(rank, byOutline), aroundText(rank, zoom)]),
   ];
 }
 
-interface Find extends Lead {
+interface Candidate extends TitleProposal {
   title: Title;
   footer?: Footer;
 }
 
-const worthOf = ({title, likeness}: Find) =>
-  Math.min(title.evidence, 12) + 1.5 * likeness + Math.min(nameKey(title.text).length, 6) / 2;
+const scoreOf = ({title, layoutScore}: Candidate) =>
+  Math.min(title.evidence, 12) + 1.5 * layoutScore + Math.min(nameKey(title.text).length, 6) / 2;
 
-const isNamed = ({title, likeness}: Find) =>
-  title.clear && (likeness >= TITLE_LIKE || title.evidence > LONG_NAME);
+const isNamed = ({title, layoutScore}: Candidate) =>
+  title.clear && (layoutScore >= TITLE_LAYOUT_SCORE || title.evidence > LONG_NAME_EVIDENCE);
 
-class Search {
+class CardSearch {
   /** The likeliest title so far that is not certainly a name. */
-  private best?: Find;
+  private best?: Candidate;
   /** A name with no card around it, such as the keyword "Flash" or the speaker of a flavour text. */
   private stray?: Title;
 
   constructor(
-    private readonly lens: Lens,
+    private readonly ocr: PictureOcr,
     private readonly lexicon: Lexicon,
   ) {}
 
@@ -72,32 +79,33 @@ class Search {
     return this.stray !== undefined || !isBlank(this.best?.footer ?? NO_FOOTER);
   }
 
-  /** A reading, as soon as one of the leads settles the card. */
-  async follow(leads: Lead[]): Promise<Reading | undefined> {
-    for (const [rank, lead] of leads.slice(0, LEADS_TRIED).entries()) {
-      const isWorthEffort = rank < LEADS_WORTH_EFFORT && lead.likeness >= TITLE_LIKE;
+  /** A reading, as soon as one of the proposals settles the card. */
+  async tryProposals(proposals: TitleProposal[]): Promise<Reading | undefined> {
+    for (const [rank, proposal] of proposals.slice(0, PROPOSALS_TRIED).entries()) {
+      const alwaysTwice = rank < PROPOSALS_READ_TWICE && proposal.layoutScore >= TITLE_LAYOUT_SCORE;
       const title = await readTitle(
-        this.lens,
-        await lead.line(),
+        this.ocr,
+        await proposal.line(),
         this.lexicon.names,
-        isWorthEffort,
+        alwaysTwice,
       );
-      const find = {...lead, title};
-      if (isNamed(find)) {
-        if (await this.isOnCard(find)) return readingOf(title, true, await this.footerOf(find));
+      const candidate = {...proposal, title};
+      if (isNamed(candidate)) {
+        if (await this.isOnCard(candidate))
+          return readingOf(title, true, await this.footerOf(candidate));
         this.stray ??= title;
-      } else if (!this.best || worthOf(find) > worthOf(this.best)) {
-        this.best = find;
+      } else if (!this.best || scoreOf(candidate) > scoreOf(this.best)) {
+        this.best = candidate;
         const isForeign =
           title.names.length === 0 &&
           /^[A-Z][a-z]{2}/.test(title.text) &&
-          lead.likeness >= 2 * TITLE_LIKE;
-        if (isForeign && ((await this.footerOf(find)).language ?? 'en') !== 'en') break;
+          proposal.layoutScore >= 2 * TITLE_LAYOUT_SCORE;
+        if (isForeign && ((await this.footerOf(candidate)).language ?? 'en') !== 'en') break;
       }
     }
     // A title that is hidden or in another language matches no name, but the collector line tells the card.
     const {best} = this;
-    if (!best || best.likeness < (best.title.text.length >= 4 ? 1 : 2) * TITLE_LIKE)
+    if (!best || best.layoutScore < (best.title.text.length >= 4 ? 1 : 2) * TITLE_LAYOUT_SCORE)
       return undefined;
     const footer = await this.footerOf(best);
     return hasCodes(footer) ? readingOf(best.title, false, footer) : undefined;
@@ -105,14 +113,14 @@ class Search {
 
   /** Glare or a finger can hide the title entirely and leave the collector line. */
   private async footOfOutline(): Promise<Reading | undefined> {
-    const [outline] = await this.lens.findOutlines(this.lens.whole, 1);
+    const [outline] = await this.ocr.findOutlines(this.ocr.whole, 1);
     const uprightness = (plane: CardPlane) => Math.cos(cornerOf(plane).angle);
     const [plane] = outline
       ? planesIn(outline).sort((a, b) => uprightness(b) - uprightness(a))
       : [];
     if (!plane) return undefined;
     const corner = cornerOf(plane);
-    const footer = await readFooter(this.lens, this.lexicon, corner);
+    const footer = await readFooter(this.ocr, this.lexicon, corner);
     const place = {...plane.at(0.1, 0.1), angle: corner.angle, cardWidth: corner.cardWidth};
     return hasCodes(footer) ? {names: [], nameSure: false, title: '', place, ...footer} : undefined;
   }
@@ -123,7 +131,8 @@ class Search {
     if (
       best &&
       isPlausible(best.title) &&
-      (!stray || (best.likeness >= TITLE_LIKE && best.title.evidence > FAIR_NAME))
+      (!stray ||
+        (best.layoutScore >= TITLE_LAYOUT_SCORE && best.title.evidence > FAIR_NAME_EVIDENCE))
     ) {
       return readingOf(best.title, false, await this.footerOf(best));
     }
@@ -135,36 +144,40 @@ class Search {
       : null;
   }
 
-  private async isOnCard(find: Find): Promise<boolean> {
-    const {title} = find;
-    const isDistinct = title.evidence > LONG_NAME && title.names[0]!.text.includes(' ');
-    if (isDistinct && find.likeness >= TITLE_LIKE) return true;
+  private async isOnCard(candidate: Candidate): Promise<boolean> {
+    const {title} = candidate;
+    const isDistinct = title.evidence > LONG_NAME_EVIDENCE && title.names[0]!.text.includes(' ');
+    if (isDistinct && candidate.layoutScore >= TITLE_LAYOUT_SCORE) return true;
     return (
-      !isBlank(await this.footerOf(find)) ||
-      showsTypeLine(this.lens, title.place, find.corner(title))
+      !isBlank(await this.footerOf(candidate)) ||
+      showsTypeLine(this.ocr, title.place, candidate.corner(title))
     );
   }
 
-  private async footerOf(find: Find): Promise<Footer> {
-    return (find.footer ??= await readFooter(this.lens, this.lexicon, find.corner(find.title)));
+  private async footerOf(candidate: Candidate): Promise<Footer> {
+    return (candidate.footer ??= await readFooter(
+      this.ocr,
+      this.lexicon,
+      candidate.corner(candidate.title),
+    ));
   }
 }
 
 /**
- * Reads the one card that a picture shows. A quick search gives up after the views that suit a
- * card in the scanner's guide, because the next frame is a better bet than a longer look.
+ * Reads the one card that a picture shows. A quick search gives up after the passes that suit a
+ * card in the scanner's guide, because the next frame is a better bet than a longer search.
  */
 export async function readOneCard(
-  lens: Lens,
+  ocr: PictureOcr,
   lexicon: Lexicon,
   isQuick: boolean,
 ): Promise<Reading | null> {
-  const search = new Search(lens, lexicon);
-  for (const [at, view] of viewsOf(lens)
-    .slice(0, isQuick ? QUICK_VIEWS : undefined)
+  const search = new CardSearch(ocr, lexicon);
+  for (const [at, pass] of passesOver(ocr)
+    .slice(0, isQuick ? QUICK_PASSES : undefined)
     .entries()) {
-    if (at > QUICK_VIEWS && search.hasSomething) break;
-    const reading = await search.follow(await view());
+    if (at > QUICK_PASSES && search.hasSomething) break;
+    const reading = await search.tryProposals(await pass());
     if (reading) return reading;
   }
   return search.bestGuess();

@@ -11,14 +11,14 @@ export interface Outline {
 }
 
 /** The cosine of the widest angle that perspective opens between opposite sides. */
-const OPPOSITE = 0.9;
+const OPPOSITE_SIDES_COSINE = 0.9;
 /** The cosine of the sharpest corner. */
-const SQUARE = 0.45;
-const SHORTEST_SIDE = 18;
-const LEAST_SUPPORT = 0.45;
+const CORNER_COSINE = 0.45;
+const SHORTEST_SIDE_PX = 18;
+const LEAST_SUPPORTED_SHARE = 0.45;
 export const CARD_ASPECT = 88 / 63;
 
-const CANDIDATES = 150;
+const MOST_CANDIDATES = 150;
 
 /** Two edges that face each other, by their places in the list. (x, y) points from second to first. */
 interface Pair extends Point {
@@ -44,7 +44,7 @@ function pairsOf(edges: Edge[], isOuter: boolean): Pair[] {
     for (let second = 0; second < first; second++) {
       const other = edges[second]!;
       const gap = sign * (distance + other.distance);
-      if (gap < SHORTEST_SIDE || x * other.x + y * other.y > -OPPOSITE) continue;
+      if (gap < SHORTEST_SIDE_PX || x * other.x + y * other.y > -OPPOSITE_SIDES_COSINE) continue;
       pairs.push({
         first,
         second,
@@ -63,7 +63,7 @@ function sideScore({count, places, supports}: Crossings, side: number, ends: Pai
   const to = side * count + ends.second;
   const length = Math.abs(places[to]! - places[from]!);
   const support = Math.abs(supports[to]! - supports[from]!);
-  return length < SHORTEST_SIDE || support < LEAST_SUPPORT * length
+  return length < SHORTEST_SIDE_PX || support < LEAST_SUPPORTED_SHARE * length
     ? -Infinity
     : 2 * support - length;
 }
@@ -89,7 +89,7 @@ function candidatesOf(pairs: Pair[], crossings: Crossings, isOuter: boolean): Ca
       const wide = pairs[other]!;
       if (wide.gap > 2 * gap) break;
       const cosine = x * wide.x + y * wide.y;
-      if (cosine > SQUARE || cosine < -SQUARE) continue;
+      if (cosine > CORNER_COSINE || cosine < -CORNER_COSINE) continue;
       let score = sideScore(crossings, first, wide);
       if (score > -Infinity) score += sideScore(crossings, second, wide);
       if (score > -Infinity) score += sideScore(crossings, wide.first, narrow);
@@ -117,7 +117,7 @@ export function outlinesAmong(edges: Edge[], limit: number): Outline[] {
     .flatMap(isOuter => candidatesOf(pairsOf(edges, isOuter), crossings, isOuter))
     .sort((a, b) => b.score - a.score);
   const kept: Outline[] = [];
-  for (const candidate of candidates.slice(0, CANDIDATES)) {
+  for (const candidate of candidates.slice(0, MOST_CANDIDATES)) {
     const outline = outlineOf(candidate, edges);
     const near = 0.055 * lengthOf(outline.corners[0]!, outline.corners[2]!);
     const repeats = (other: Outline) =>

@@ -47,15 +47,15 @@ export function firstPhrase(strip: Strip): Strip {
 }
 
 /** The price of skipping a step before or after the name: a set symbol, a mana cost, a border. */
-const STRAY_LETTER = 3;
-const STRAY_DIGIT = 0.3;
+const STRAY_LETTER_COST = 3;
+const STRAY_DIGIT_COST = 0.3;
 const FIRST_DIGIT = SYMBOLS.indexOf('0');
 
 function skipCosts({costs}: Strip): number[] {
   const skips = [];
   for (let row = 0; row < costs.length; row += SYMBOLS.length) {
     const digits = costs.subarray(row + FIRST_DIGIT, row + SYMBOLS.length);
-    skips.push(Math.min(costs[row]!, STRAY_LETTER, Math.min(...digits) + STRAY_DIGIT));
+    skips.push(Math.min(costs[row]!, STRAY_LETTER_COST, Math.min(...digits) + STRAY_DIGIT_COST));
   }
   return skips;
 }

@@ -1,10 +1,10 @@
 import {type Box, boxAround, offsetFrom, skew} from './geometry';
 
-const LEAST_AREA = 8;
+const LEAST_AREA_PX = 8;
 /** The detector marks a line's core. This much of its thickness is added on each side. */
-const CORE_MARGIN = 0.8;
-/** In line heights. Wider than a space, narrower than the gap between neighbouring cards. */
-const WORD_GAP = 0.8;
+const CORE_MARGIN_SHARE = 0.8;
+/** Wider than a space, narrower than the gap between neighbouring cards. */
+const WORD_GAP_HEIGHTS = 0.8;
 
 /** The sums from which a blob's position, direction and size follow. */
 interface Blob {
@@ -73,14 +73,14 @@ function boxOf(blob: Blob): Box {
   const spread = Math.hypot(xx - yy, 2 * xy);
   const length = Math.sqrt(6 * (xx + yy + spread));
   const thickness = blob.area / length;
-  const margins = (2 * CORE_MARGIN * blob.area) / (length + thickness);
+  const margins = (2 * CORE_MARGIN_SHARE * blob.area) / (length + thickness);
   const angle = Math.atan2(2 * xy, xx - yy) / 2;
   return {x, y, angle, length: length + margins, height: thickness + margins};
 }
 
 /** `piece` continues `line`, which is the longer of the two. */
 function continues(line: Box, piece: Box): boolean {
-  const reach = (line.length + piece.length) / 2 + WORD_GAP * line.height;
+  const reach = (line.length + piece.length) / 2 + WORD_GAP_HEIGHTS * line.height;
   if (Math.abs(line.x - piece.x) > reach || Math.abs(line.y - piece.y) > reach) return false;
   if (piece.height > 1.6 * line.height || line.height > 1.8 * piece.height) return false;
   if (piece.length > 2.5 * piece.height && Math.abs(skew(line.angle, piece.angle)) > 0.2)
@@ -103,6 +103,6 @@ function joinWords(boxes: Box[]): Box[] {
 export const textBoxesIn = (edges: Int32Array): Box[] =>
   joinWords(
     blobsIn(edges)
-      .filter(blob => blob.area >= LEAST_AREA)
+      .filter(blob => blob.area >= LEAST_AREA_PX)
       .map(boxOf),
   );

@@ -1,6 +1,6 @@
 import {sumBy} from 'es-toolkit/math';
 import {type Box, moved, stretchOf} from './geometry';
-import {CAREFUL, type Lens} from './lens';
+import {ACCURATE_HEIGHT_PX, type PictureOcr} from './pictureOcr';
 import type {NameIndex, NameMatch} from './nameIndex';
 import type {Footer, NameGuess, Reading, TitlePlace} from './reading';
 import {distanceTo, firstPhrase, spellingCosts, type Strip} from './strip';
@@ -16,17 +16,16 @@ export interface Title {
   clear: boolean;
 }
 
-const CANDIDATES = 6;
+const MOST_CANDIDATES = 6;
 /** A longer name is less likely to fit by chance, so each letter buys tolerance for misreading. */
 const TOLERANCE_PER_LETTER = 1.5;
-const CHANCE_FIT = 4;
+const CHANCE_FIT_COST = 4;
 const CLEAR_COST_PER_LETTER = 0.5;
-const CLEAR_LEAD = 4;
+const CLEAR_COST_MARGIN = 4;
 /** Names that fit worse than this are not even offered. */
 const LEAST_EVIDENCE = -4;
-/** As shares of the card's width. */
-const LETTER_WIDTH = 0.026;
-const TITLE_HEIGHT = 0.066;
+const LETTER_PITCH_WIDTHS = 0.026;
+const TITLE_HEIGHT_WIDTHS = 0.066;
 
 function placeOf(line: Box, strip: Strip): TitlePlace {
   const {text, box} = strip;
@@ -39,16 +38,16 @@ function placeOf(line: Box, strip: Strip): TitlePlace {
   );
   const cardWidth =
     last - first >= 3 && first >= 0
-      ? (distanceTo(strip, last) - distanceTo(strip, first)) / (last - first) / LETTER_WIDTH
-      : line.height / TITLE_HEIGHT;
+      ? (distanceTo(strip, last) - distanceTo(strip, first)) / (last - first) / LETTER_PITCH_WIDTHS
+      : line.height / TITLE_HEIGHT_WIDTHS;
   return {...start, angle: line.angle, cardWidth};
 }
 
 /** Weighs one or more readings of the same line against the card names. */
-function judge(line: Box, strips: Strip[], index: NameIndex): Title {
+function matchNames(line: Box, strips: Strip[], index: NameIndex): Title {
   const candidates = new Map<string, NameMatch>();
   for (const text of new Set(strips.map(strip => strip.text.replace(/[^A-Za-z]+$/, '')))) {
-    for (const match of index.nearest(text, CANDIDATES)) {
+    for (const match of index.nearest(text, MOST_CANDIDATES)) {
       if (!candidates.has(match.key)) candidates.set(match.key, match);
     }
   }
@@ -59,7 +58,7 @@ function judge(line: Box, strips: Strip[], index: NameIndex): Title {
       // A good reading is not undone by a poor one, which more often means a badly placed strip.
       const cost = (Math.min(...costs) + sumBy(costs, Number) / costs.length) / 2;
       const letters = match.key.replace(/_/g, '').length;
-      const evidence = TOLERANCE_PER_LETTER * letters - CHANCE_FIT - cost;
+      const evidence = TOLERANCE_PER_LETTER * letters - CHANCE_FIT_COST - cost;
       return {...match, cost, letters, evidence, strip: strips[costs.indexOf(Math.min(...costs))]!};
     })
     .filter(fit => fit.evidence > LEAST_EVIDENCE)
@@ -85,7 +84,7 @@ function judge(line: Box, strips: Strip[], index: NameIndex): Title {
     clear:
       best.evidence > 0 &&
       best.cost <= CLEAR_COST_PER_LETTER * best.letters &&
-      (second?.cost ?? Infinity) - best.cost >= CLEAR_LEAD,
+      (second?.cost ?? Infinity) - best.cost >= CLEAR_COST_MARGIN,
   };
 }
 
@@ -102,29 +101,29 @@ const withMargins = (line: Box, before: number, after: number) =>
   stretchOf(line, -before * line.height, line.length + after * line.height);
 
 /** Reads on when the text runs up to the strip's end: "Dead" may be "Dead Reveler". */
-async function readToEnd(lens: Lens, line: Box): Promise<Strip> {
-  const strip = await lens.read(withMargins(line, 0.5, 0.8));
+async function readToEnd(ocr: PictureOcr, line: Box): Promise<Strip> {
+  const strip = await ocr.read(withMargins(line, 0.5, 0.8));
   const phrase = firstPhrase(strip);
   const isCut =
     phrase === strip &&
     strip.box.length - distanceTo(strip, strip.text.length - 1) < 0.55 * line.height;
   return isCut && line.length < 14 * line.height
-    ? firstPhrase(await lens.read(withMargins(line, 0.5, 4)))
+    ? firstPhrase(await ocr.read(withMargins(line, 0.5, 4)))
     : phrase;
 }
 
 /** Reads a line as a title, and takes a second, closer look at a near miss. */
 export async function readTitle(
-  lens: Lens,
+  ocr: PictureOcr,
   line: Box,
   index: NameIndex,
-  isWorthEffort = false,
+  alwaysTwice = false,
 ): Promise<Title> {
-  const quick = await readToEnd(lens, line);
-  const title = judge(line, [quick], index);
-  if (title.clear || (title.names.length === 0 && !isWorthEffort)) return title;
+  const quick = await readToEnd(ocr, line);
+  const title = matchNames(line, [quick], index);
+  if (title.clear || (title.names.length === 0 && !alwaysTwice)) return title;
   const isBlurred = title.names.length === 0;
   const text = isBlurred ? line : stretchOf(quick.box, 0, distanceTo(quick, quick.text.length - 1));
-  const careful = firstPhrase(await lens.read(withMargins(text, 0.6, 1), CAREFUL, 1.1));
-  return judge(line, [quick, careful], index);
+  const careful = firstPhrase(await ocr.read(withMargins(text, 0.6, 1), ACCURATE_HEIGHT_PX, 1.1));
+  return matchNames(line, [quick, careful], index);
 }

@@ -1,10 +1,10 @@
 import type {CardPlane} from './cardPlane';
 import type {Box} from './geometry';
-import type {Lens} from './lens';
+import type {PictureOcr} from './pictureOcr';
 
 // In card widths. Sleeves and frames of different years move the title about in this band.
 const BAND = {left: 0.11, right: 0.45, top: 0.01, height: 0.2};
-const USUAL_HEIGHT = 0.1;
+const USUAL_Y_WIDTHS = 0.1;
 const ROWS = 40;
 const COLUMNS = 64;
 /** Rows on each side of the middle that letters fill, and the quiet rows beyond them. */
@@ -34,10 +34,10 @@ function rowActivity(patch: Float32Array): number[] {
 }
 
 /** Finds the title by its texture, which survives blur that blinds the text detector. */
-export async function findTitleBar(lens: Lens, plane: CardPlane): Promise<TitleBar> {
+export async function findTitleBar(ocr: PictureOcr, plane: CardPlane): Promise<TitleBar> {
   const band = plane.box(BAND.left, BAND.right, BAND.top + BAND.height / 2, BAND.height);
-  const activity = rowActivity(await lens.patch(band, COLUMNS, ROWS));
-  let best = {y: USUAL_HEIGHT, strength: 0, contrast: 0};
+  const activity = rowActivity(await ocr.patch(band, COLUMNS, ROWS));
+  let best = {y: USUAL_Y_WIDTHS, strength: 0, contrast: 0};
   for (let row = QUIET_ROW; row < ROWS - QUIET_ROW - 1; row++) {
     const letters = activity.slice(row - LETTER_ROWS, row + LETTER_ROWS + 1);
     const busy = letters.reduce((sum, value) => sum + value) / letters.length;
@@ -46,7 +46,7 @@ export async function findTitleBar(lens: Lens, plane: CardPlane): Promise<TitleB
         Math.min(activity[row + QUIET_ROW]!, activity[row + QUIET_ROW + 1]!)) /
       2;
     const y = BAND.top + ((row + 0.5) / ROWS) * BAND.height;
-    const strength = (busy - quiet) / (1 + ((y - USUAL_HEIGHT) / 0.06) ** 2);
+    const strength = (busy - quiet) / (1 + ((y - USUAL_Y_WIDTHS) / 0.06) ** 2);
     if (strength > best.strength) best = {y, strength, contrast: strength / (busy + 0.03)};
   }
   return {plane, y: best.y - 0.004, contrast: best.contrast};
@@ -55,12 +55,12 @@ export async function findTitleBar(lens: Lens, plane: CardPlane): Promise<TitleB
 const BAR = {left: 0.08, right: 0.88, height: 0.062};
 const BAR_COLUMNS = 128;
 const BAR_ROWS = 4;
-/** In columns. More than a space; the mana cost or the end of the bar follows. */
-const QUIET_RUN = 7;
+/** More than a space; the mana cost or the end of the bar follows. */
+const QUIET_COLUMNS = 7;
 
 /** The title's line, cut where its letters end. The recogniser misreads a strip that is mostly empty. */
-export async function titleLineIn(lens: Lens, {plane, y}: TitleBar): Promise<Box> {
-  const patch = await lens.patch(
+export async function titleLineIn(ocr: PictureOcr, {plane, y}: TitleBar): Promise<Box> {
+  const patch = await ocr.patch(
     plane.box(BAR.left, BAR.right, y + 0.004, 0.4 * BAR.height),
     BAR_COLUMNS,
     BAR_ROWS,
@@ -71,7 +71,7 @@ export async function titleLineIn(lens: Lens, {plane, y}: TitleBar): Promise<Box
   }
   const threshold = 0.3 * activity.slice(4, 28).sort()[16]!;
   let end = 16;
-  for (let column = end; column < BAR_COLUMNS && column - end <= QUIET_RUN; column++) {
+  for (let column = end; column < BAR_COLUMNS && column - end <= QUIET_COLUMNS; column++) {
     if (activity[column]! > threshold) end = column;
   }
   return plane.box(

@@ -1,4 +1,4 @@
-import {EDGE_SPAN} from '@deckbuilder/core/recognition/edges';
+import {EDGE_SPAN_PX} from '@deckbuilder/core/recognition/edges';
 import {arithmeticOf} from './arithmetic';
 import {FLOAT, Graph, INT64, ints, text} from './graph';
 
@@ -81,15 +81,15 @@ function votesOf(graph: Graph, {x, y, strength, angle}: ReturnType<typeof edgePi
   const bin = sub(unwrapped, mul(op('Floor', [div(add(unwrapped, 0.5), ANGLES)]), ANGLES));
   const tried = mul(bin, ANGLE_STEP);
   const distance = add(mul(x, op('Cos', [tried])), mul(y, op('Sin', [tried])));
-  const cell = add(mul(bin, EDGE_SPAN), op('Round', [add(distance, EDGE_SPAN / 2)]));
+  const cell = add(mul(bin, EDGE_SPAN_PX), op('Round', [add(distance, EDGE_SPAN_PX / 2)]));
   const weight = op('Expand', [withinUnit(div(strength, STRONG)), op('Shape', [cell])]);
-  const empty = op('Expand', [scalar(0), longs(ANGLES * EDGE_SPAN)]);
+  const empty = op('Expand', [scalar(0), longs(ANGLES * EDGE_SPAN_PX)]);
   const tally = op(
     'ScatterElements',
     [empty, flat(cast(cell, INT64)), flat(weight)],
     text('reduction', 'add'),
   );
-  const grid = op('Reshape', [tally, longs(1, 1, ANGLES, EDGE_SPAN)]);
+  const grid = op('Reshape', [tally, longs(1, 1, ANGLES, EDGE_SPAN_PX)]);
   return op('Conv', [grid, graph.floats([0.6, 1, 0.6], [1, 1, 1, 3])], ints('pads', [0, 1, 0, 1]));
 }
 
@@ -102,10 +102,10 @@ function winnersOf(graph: Graph, votes: string) {
   const input = [flat(mul(votes, cast(isPeak, FLOAT))), longs(EDGES)];
   graph.nodes.push({opType: 'TopK', input, output: ['tallies', 'cells'], attribute: []});
   const cells = column(cast('cells', FLOAT));
-  const bins = op('Floor', [div(add(cells, 0.5), EDGE_SPAN)]);
+  const bins = op('Floor', [div(add(cells, 0.5), EDGE_SPAN_PX)]);
   return {
     angles: mul(bins, ANGLE_STEP),
-    distances: sub(sub(cells, mul(bins, EDGE_SPAN)), EDGE_SPAN / 2),
+    distances: sub(sub(cells, mul(bins, EDGE_SPAN_PX)), EDGE_SPAN_PX / 2),
   };
 }
 
@@ -117,7 +117,7 @@ function supportOf(
 ) {
   const {op, longs, add, sub, mul, div, cast, flat, withinUnit} = arithmeticOf(graph);
   const [cos, sin] = [op('Cos', [angles]), op('Sin', [angles])];
-  const walk = graph.floats(range(-EDGE_SPAN / 2, EDGE_SPAN));
+  const walk = graph.floats(range(-EDGE_SPAN_PX / 2, EDGE_SPAN_PX));
   // Outside the picture the walk lands on a frame of zeros.
   const framed = (place: string, size: string) =>
     op('Min', [op('Relu', [op('Round', [add(place, 1)])]), add(size, 1)]);
@@ -126,7 +126,7 @@ function supportOf(
   const visited = flat(cast(add(mul(y, add(slopes.width, 2)), x), INT64));
   const walked = (map: string) => {
     const padded = flat(op('Pad', [map, longs(0, 0, 1, 1, 0, 0, 1, 1)]));
-    return op('Reshape', [op('GatherElements', [padded, visited]), longs(EDGES, EDGE_SPAN)]);
+    return op('Reshape', [op('GatherElements', [padded, visited]), longs(EDGES, EDGE_SPAN_PX)]);
   };
   const [dx, dy] = [walked(slopes.dx), walked(slopes.dy)];
   const across = add(mul(dx, cos), mul(dy, sin));
@@ -139,7 +139,7 @@ function supportOf(
  *
  * An edge is the points p, measured from the picture's middle, with p · (cos a, sin a) = d; its
  * brighter side is the one that (cos a, sin a) points to. Outputs: `angles` and `distances`
- * [edges, 1], and `support` [edges, EDGE_SPAN], the running total of pixels along each that are
+ * [edges, 1], and `support` [edges, EDGE_SPAN_PX], the running total of pixels along each that are
  * really on an edge.
  */
 export function buildEdgeFinder(): Graph {

@@ -1,4 +1,4 @@
-import {EDGE_SPAN, edgesFrom, sidesOf} from './edges';
+import {EDGE_SPAN_PX, edgesFrom, sidesOf} from './edges';
 import {type Box, clamp, moved, type Point} from './geometry';
 import {type Outline, outlinesAmong} from './outlines';
 import type {Picture} from './reading';
@@ -9,12 +9,12 @@ import {textBoxesIn} from './textBoxes';
 export type Models = Record<ModelName, Model>;
 
 /** The recogniser was trained at 32, 48 and 64 pixels. Its cost grows with the square. */
-export const QUICK = 32;
-export const CAREFUL = 48;
+export const FAST_HEIGHT_PX = 32;
+export const ACCURATE_HEIGHT_PX = 48;
 
-const DETECTOR_GRID = 32;
-const STRIP_GRID = 16;
-const LONGEST_STRIP = 24;
+const DETECTOR_GRID_PX = 32;
+const STRIP_GRID_PX = 16;
+const LONGEST_STRIP_HEIGHTS = 24;
 
 const onGrid = (size: number, grid: number) => Math.max(1, Math.round(size / grid)) * grid;
 
@@ -48,7 +48,7 @@ export function tilesOf(region: Box, share: number, count: number): Box[] {
 }
 
 /** Points the text model at parts of one picture. All boxes are in the picture's pixels. */
-export class Lens {
+export class PictureOcr {
   readonly whole: Box;
   private readonly pixels: Tensor;
 
@@ -70,8 +70,8 @@ export class Lens {
   /** The lines of text in a region, looked at with about `pixels` pixels. */
   async findLines(region: Box, pixels: number): Promise<Box[]> {
     const zoom = Math.sqrt(pixels / (region.length * region.height));
-    const width = onGrid(region.length * zoom, DETECTOR_GRID);
-    const height = onGrid(region.height * zoom, DETECTOR_GRID);
+    const width = onGrid(region.length * zoom, DETECTOR_GRID_PX);
+    const height = onGrid(region.height * zoom, DETECTOR_GRID_PX);
     const scale = Math.max(region.length / width, region.height / height);
     const x = await this.sample(
       {...region, length: width * scale, height: height * scale},
@@ -88,16 +88,16 @@ export class Lens {
   }
 
   /** `widen` stretches the letters, which gives narrow ones a step each. */
-  async read(box: Box, height = QUICK, widen = 1.2): Promise<Strip> {
-    const aspect = clamp((widen * box.length) / box.height, 1, LONGEST_STRIP);
-    const x = await this.sample(box, onGrid(aspect * height, STRIP_GRID), height);
+  async read(box: Box, height = FAST_HEIGHT_PX, widen = 1.2): Promise<Strip> {
+    const aspect = clamp((widen * box.length) / box.height, 1, LONGEST_STRIP_HEIGHTS);
+    const x = await this.sample(box, onGrid(aspect * height, STRIP_GRID_PX), height);
     const {best, costs} = await this.models.recognizer.run({x});
     return decodeStrip(box, best!.data as Int32Array, costs!.data as Float32Array);
   }
 
   /** The outlines that may be a card's, the best first. */
   async findOutlines(region: Box, limit: number): Promise<Outline[]> {
-    const scale = Math.hypot(region.length, region.height) / (EDGE_SPAN - 8);
+    const scale = Math.hypot(region.length, region.height) / (EDGE_SPAN_PX - 8);
     const [width, height] = [Math.ceil(region.length / scale), Math.ceil(region.height / scale)];
     const x = await this.sample(
       {...region, length: width * scale, height: height * scale},
