@@ -13,6 +13,8 @@ export const isSetCode = (text: string) => /^[a-z\d]{3,6}$/i.test(text);
 export function identifierKey(identifier: CardIdentifier): string {
   if ('scryfallId' in identifier) return `id ${identifier.scryfallId.toLowerCase()}`;
   if ('mtgoId' in identifier) return `mtgo ${identifier.mtgoId}`;
+  if ('tcgplayerId' in identifier) return `tcgplayer ${identifier.tcgplayerId}`;
+  if ('cardmarketId' in identifier) return `cardmarket ${identifier.cardmarketId}`;
   const setCode = identifier.setCode?.toLowerCase() ?? '';
   if ('name' in identifier) return `name ${setCode} ${foldText(identifier.name)}`;
   return `number ${setCode} ${identifier.collectorNumber.toLowerCase()}`;
@@ -28,6 +30,7 @@ export function batchIdentifier(identifier: CardIdentifier): object | null {
     const {mtgoId} = identifier;
     return Number.isSafeInteger(mtgoId) && mtgoId > 0 ? {mtgo_id: mtgoId} : null;
   }
+  if ('tcgplayerId' in identifier || 'cardmarketId' in identifier) return null;
   const set = identifier.setCode?.toLowerCase() || undefined;
   if (set && !isSetCode(set)) return null;
   if ('name' in identifier) {
@@ -43,12 +46,5 @@ export function batchIdentifier(identifier: CardIdentifier): object | null {
 export function matchBatch(asked: CardIdentifier[], found: RawCard[]): (Card | null)[] {
   const fetchedAt = Date.now();
   const catalog = new CardCatalog(found.map(raw => fromScryfall(raw, fetchedAt)));
-  return asked.map(identifier => {
-    if ('scryfallId' in identifier) {
-      return catalog.find({scryfallId: identifier.scryfallId.toLowerCase()});
-    }
-    if (!('mtgoId' in identifier)) return catalog.find(identifier);
-    const raw = found.find(card => [card.mtgo_id, card.mtgo_foil_id].includes(identifier.mtgoId));
-    return raw ? catalog.find({scryfallId: raw.id}) : null;
-  });
+  return asked.map(identifier => catalog.find(identifier));
 }

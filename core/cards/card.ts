@@ -20,6 +20,7 @@ const faceSchema = z.object({
   oracleText: text,
   power: text.optional(),
   toughness: text.optional(),
+  loyalty: text.optional(),
 });
 export type CardFace = z.infer<typeof faceSchema>;
 
@@ -58,6 +59,22 @@ export const cardSchema = z.object({
   onArena: z.boolean().optional(),
   /** Popularity in Commander; 1 is the most played card. */
   edhrecRank: z.number().optional(),
+  // What tells printings apart. Each is absent when Scryfall does not say.
+  artist: text.optional(),
+  /** Such as `prerelease`, `promopack` and `stamped`. */
+  promoTypes: z.array(text).optional(),
+  /** `1993`, `1997`, `2003`, `2015` or `future`. */
+  frame: text.optional(),
+  /** Such as `showcase` and `extendedart`. */
+  frameEffects: z.array(text).optional(),
+  borderColor: text.optional(),
+  /** Such as `expansion`, `promo` and `memorabilia`. */
+  setType: text.optional(),
+  oversized: z.literal(true).optional(),
+  mtgoId: z.number().optional(),
+  mtgoFoilId: z.number().optional(),
+  tcgplayerId: z.number().optional(),
+  cardmarketId: z.number().optional(),
   fetchedAt: instantSchema,
 });
 
@@ -76,7 +93,13 @@ export const isLand = (card: Card) => hasType(card, 'Land');
 
 export const isBasicLand = (card: Card) => isLand(card) && hasType(card, 'Basic');
 
-const EXTRA_LAYOUTS = new Set(['token', 'double_faced_token', 'emblem', 'art_series']);
+const EXTRA_LAYOUTS = new Set([
+  'token',
+  'double_faced_token',
+  'emblem',
+  'art_series',
+  'front_card',
+]);
 
-/** Tokens, emblems and art cards: collectable, but not part of a deck. */
+/** Tokens, emblems, art cards and theme cards: collectable, but not part of a deck. */
 export const isExtra = (card: Card) => EXTRA_LAYOUTS.has(card.layout);

@@ -35,6 +35,10 @@ export class CardCatalog implements CardSource {
     const keys = new Map<string, string>();
     for (const card of [...cards].sort(newestFirst)) {
       this.ids.set(card.scryfallId, card);
+      if (card.mtgoId) this.ids.set(`mtgo ${card.mtgoId}`, card);
+      if (card.mtgoFoilId) this.ids.set(`mtgo ${card.mtgoFoilId}`, card);
+      if (card.tcgplayerId) this.ids.set(`tcgplayer ${card.tcgplayerId}`, card);
+      if (card.cardmarketId) this.ids.set(`cardmarket ${card.cardmarketId}`, card);
       this.numbers.set(numberKey(card.setCode, card.collectorNumber), card);
       const titles = [card.name, ...card.faces.map(face => face.name), ...(card.otherNames ?? [])];
       for (const title of new Set(titles)) {
@@ -58,10 +62,19 @@ export class CardCatalog implements CardSource {
   }
 
   find(identifier: CardIdentifier): Card | null {
-    if ('scryfallId' in identifier) return this.ids.get(identifier.scryfallId) ?? null;
+    if ('scryfallId' in identifier)
+      return this.ids.get(identifier.scryfallId.toLowerCase()) ?? null;
     if ('name' in identifier) return this.named(identifier.name, identifier.setCode);
-    if ('mtgoId' in identifier) return null;
-    return this.numbers.get(numberKey(identifier.setCode, identifier.collectorNumber)) ?? null;
+    if ('setCode' in identifier) {
+      return this.numbers.get(numberKey(identifier.setCode, identifier.collectorNumber)) ?? null;
+    }
+    if ('mtgoId' in identifier) return this.byMarketId('mtgo', identifier.mtgoId);
+    if ('tcgplayerId' in identifier) return this.byMarketId('tcgplayer', identifier.tcgplayerId);
+    return this.byMarketId('cardmarket', identifier.cardmarketId);
+  }
+
+  private byMarketId(market: string, id: number) {
+    return this.ids.get(`${market} ${id}`) ?? null;
   }
 
   printingsOf(name: string): Card[] {
@@ -93,9 +106,8 @@ export class CardCatalog implements CardSource {
     return this.find({setCode, collectorNumber});
   }
 
-  /** A `Card` keeps no marketplace ids, so a catalogue cannot answer for them. */
-  async byTcgplayerId() {
-    return null;
+  async byTcgplayerId(tcgplayerId: number) {
+    return this.find({tcgplayerId});
   }
 
   async lookUp(identifiers: CardIdentifier[]) {

@@ -10,6 +10,7 @@ export interface CardQuery extends CardRef {
   setName?: string;
   mtgoId?: number;
   tcgplayerId?: number;
+  cardmarketId?: number;
   /** Scryfall's code. A row in another language may give its name in that language. */
   language?: string;
 }
@@ -20,7 +21,7 @@ export interface Match {
   differs?: 'printing' | 'name';
 }
 
-export type Question = CardIdentifier | {tcgplayerId: number} | {printingsOf: string};
+export type Question = CardIdentifier | {printingsOf: string};
 
 /** Yields questions, is sent the cards that answer each, and returns its conclusion. */
 export type Inquiry<Result = Match | null> = Generator<Question, Result, Card[]>;
@@ -79,12 +80,13 @@ function setCodesFor(query: CardQuery, sets: SetDirectory, {extraPrefix}: Writte
 }
 
 function exactQuestions(query: CardQuery, setCodes: string[], number: string): Question[] {
-  const {scryfallId, mtgoId, tcgplayerId} = query;
+  const {scryfallId, mtgoId, tcgplayerId, cardmarketId} = query;
   const questions: Question[] = [];
   if (scryfallId && SCRYFALL_ID.test(scryfallId)) questions.push({scryfallId});
   if (mtgoId) questions.push({mtgoId});
   if (number) questions.push(...setCodes.map(setCode => ({setCode, collectorNumber: number})));
   if (tcgplayerId) questions.push({tcgplayerId});
+  if (cardmarketId) questions.push({cardmarketId});
   const digits = /^(\d+)\D+$/.exec(number)?.[1];
   if (digits) questions.push(...setCodes.map(setCode => ({setCode, collectorNumber: digits})));
   return questions;

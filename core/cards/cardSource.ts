@@ -4,7 +4,9 @@ export type CardIdentifier =
   | {scryfallId: string}
   | {setCode: string; collectorNumber: string}
   | {name: string; setCode?: string}
-  | {mtgoId: number};
+  | {mtgoId: number}
+  | {tcgplayerId: number}
+  | {cardmarketId: number};
 
 export interface CardSet {
   code: string;

@@ -1,4 +1,6 @@
 import {sampleCard, sampleRaw} from '@deckbuilder/server/localCards/sample/sampleCards';
+import {makeCard} from '../../testing/support/makeCard';
+import {isExtra} from './card';
 
 test('a reversible card takes its oracle id and mana value from its first face', () => {
   expect(sampleRaw('Quillon, Mirror Duelist', 'far')).not.toHaveProperty('oracle_id');
@@ -31,4 +33,20 @@ test('each finish keeps its own price in cents, and a null is no price', () => {
     eur: {plain: 108, foil: 405},
   });
   expect(sampleCard('Etched Reliquary').prices).toEqual({usd: {etched: 700}, eur: {}});
+});
+
+test('absent colours come from the mana cost', () => {
+  const faces = [
+    {name: 'Dawn', mana_cost: '{1}{W}{U/P}'},
+    {name: 'Dusk', mana_cost: '{B}'},
+  ];
+  const colorsOf = fields => makeCard('Dawn // Dusk', {card_faces: faces, ...fields}).colors;
+  expect(colorsOf({layout: 'transform'})).toEqual(['W', 'U']);
+  expect(colorsOf({layout: 'split'})).toEqual(['W', 'U', 'B']);
+  expect(colorsOf({keywords: ['Devoid']})).toEqual([]);
+  expect(colorsOf({colors: []})).toEqual([]);
+});
+
+test('a theme card is not playable', () => {
+  expect(isExtra(makeCard('Goblins', {layout: 'front_card'}))).toBe(true);
 });

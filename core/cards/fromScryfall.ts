@@ -1,4 +1,4 @@
-import type {Card, CardFace, Color, Finish, Legality} from './card';
+import {type Card, type CardFace, type Color, COLORS, type Finish, type Legality} from './card';
 import {toCents} from './money';
 
 interface RawFace {
@@ -12,6 +12,8 @@ interface RawFace {
   oracle_text?: string;
   power?: string;
   toughness?: string;
+  loyalty?: string;
+  artist?: string;
   colors?: Color[];
   image_uris?: {normal?: string};
 }
@@ -38,8 +40,15 @@ export interface RawCard extends RawFace {
   digital?: boolean;
   games?: string[];
   edhrec_rank?: number;
+  frame?: string;
+  frame_effects?: string[];
+  border_color?: string;
+  set_type?: string;
+  oversized?: boolean;
   mtgo_id?: number;
   mtgo_foil_id?: number;
+  tcgplayer_id?: number;
+  cardmarket_id?: number;
 }
 
 const LEGALITIES: Record<string, Legality> = {
@@ -56,7 +65,15 @@ const faceOf = (raw: RawFace): CardFace => ({
   oracleText: raw.oracle_text ?? '',
   power: raw.power,
   toughness: raw.toughness,
+  loyalty: raw.loyalty,
 });
+
+/** For data without `colors`. Both halves of a split card count, and otherwise only the front. */
+function colorsOfCost(raw: RawCard, front: RawFace): Color[] {
+  if (raw.keywords?.includes('Devoid')) return [];
+  const faces = (raw.layout === 'split' && raw.card_faces) || [front];
+  return COLORS.filter(color => faces.some(face => face.mana_cost?.includes(color)));
+}
 
 function pricesIn({prices = {}}: RawCard, currency: string) {
   const cents = (decimal?: string | null) => (decimal ? toCents(decimal) : undefined);
@@ -89,7 +106,7 @@ export function fromScryfall(raw: RawCard, fetchedAt: number): Card {
     language: raw.lang ?? 'en',
     layout: raw.layout ?? 'normal',
     manaValue: raw.cmc ?? front.cmc ?? 0,
-    colors: raw.colors ?? front.colors ?? [],
+    colors: raw.colors ?? front.colors ?? colorsOfCost(raw, front),
     colorIdentity: raw.color_identity ?? [],
     keywords: raw.keywords ?? [],
     faces: [faceOf(front), ...otherFaces.map(faceOf)],
@@ -104,6 +121,17 @@ export function fromScryfall(raw: RawCard, fetchedAt: number): Card {
     digital: raw.digital ?? false,
     onArena: raw.games?.includes('arena'),
     edhrecRank: raw.edhrec_rank,
+    artist: raw.artist ?? front.artist,
+    promoTypes: raw.promo_types,
+    frame: raw.frame,
+    frameEffects: raw.frame_effects,
+    borderColor: raw.border_color,
+    setType: raw.set_type,
+    oversized: raw.oversized || undefined,
+    mtgoId: raw.mtgo_id,
+    mtgoFoilId: raw.mtgo_foil_id,
+    tcgplayerId: raw.tcgplayer_id,
+    cardmarketId: raw.cardmarket_id,
     fetchedAt,
   };
 }

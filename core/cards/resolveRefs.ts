@@ -37,10 +37,11 @@ function keyOf(question: Question): string {
 
 const queryKey = (query: CardQuery) =>
   `${query.scryfallId}\t${query.name}\t${query.setCode}\t${query.collectorNumber}\t` +
-  `${query.setName}\t${query.mtgoId}\t${query.tcgplayerId}\t${query.language === 'en'}`;
+  `${query.setName}\t${query.mtgoId}\t${query.tcgplayerId}\t${query.cardmarketId}\t` +
+  `${query.language === 'en'}`;
 
 const isIdentifier = (question: Question): question is CardIdentifier =>
-  !('tcgplayerId' in question || 'printingsOf' in question);
+  !('printingsOf' in question);
 
 /** Runs every row's inquiry side by side, so that each round of questions fills whole batches. */
 class Resolver {
@@ -124,17 +125,13 @@ class Resolver {
       );
     }
     for (const question of questions) {
-      if (!isIdentifier(question)) await record([question], [await this.askAlone(question)]);
+      if (!isIdentifier(question))
+        await record([question], [await this.printings(question.printingsOf)]);
     }
   }
 
-  private async askAlone(question: Exclude<Question, CardIdentifier>): Promise<Card[]> {
-    if ('printingsOf' in question) {
-      if (++this.searches > MAX_SEARCHES) return [];
-      return this.source.printings(question.printingsOf, this.lookup);
-    }
-    const card = await this.source.byTcgplayerId(question.tcgplayerId, this.lookup);
-    return card ? [card] : [];
+  private async printings(name: string): Promise<Card[]> {
+    return ++this.searches > MAX_SEARCHES ? [] : this.source.printings(name, this.lookup);
   }
 }
 

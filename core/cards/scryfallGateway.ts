@@ -181,6 +181,11 @@ export class ScryfallGateway implements CardService {
 
   /** An id of a kind that a batch would refuse is asked for by itself. */
   private async alone(identifier: CardIdentifier, options: LookupOptions) {
+    if ('tcgplayerId' in identifier) return this.byTcgplayerId(identifier.tcgplayerId, options);
+    if ('cardmarketId' in identifier) {
+      const path = `/cards/cardmarket/${identifier.cardmarketId}`;
+      return this.ask(identifierKey(identifier), {path}, cardOf, options);
+    }
     if (!('scryfallId' in identifier) || !SCRYFALL_ID.test(identifier.scryfallId)) return null;
     const path = `/cards/${identifier.scryfallId.toLowerCase()}`;
     return this.ask(identifierKey(identifier), {path}, cardOf, options);

@@ -16,7 +16,7 @@ const bodySchema = z.object({identifiers: z.array(identifierSchema).min(1).max(7
 function find(shelf: CardShelf, identifier: z.infer<typeof identifierSchema>): Card | null {
   const {catalog} = shelf;
   if ('id' in identifier) return catalog.find({scryfallId: identifier.id});
-  if ('mtgo_id' in identifier) return shelf.byMarketId('mtgo', identifier.mtgo_id);
+  if ('mtgo_id' in identifier) return catalog.find({mtgoId: identifier.mtgo_id});
   if ('oracle_id' in identifier) {
     return catalog.cards.find(card => card.oracleId === identifier.oracle_id) ?? null;
   }

@@ -82,8 +82,13 @@ export class LocalCardService {
       catalogOf(suggestNames(this.shelf, request.query.q)),
     );
     cardRoute('/cards/named', params => namedCard(this.shelf, params));
-    cardRoute('/cards/tcgplayer/:id', ({id = ''}) => this.shelf.byMarketId('tcgplayer', id));
-    cardRoute('/cards/mtgo/:id', ({id = ''}) => this.shelf.byMarketId('mtgo', id));
+    cardRoute('/cards/tcgplayer/:id', ({id = ''}) =>
+      this.shelf.catalog.find({tcgplayerId: Number(id)}),
+    );
+    cardRoute('/cards/cardmarket/:id', ({id}) =>
+      this.shelf.catalog.find({cardmarketId: Number(id)}),
+    );
+    cardRoute('/cards/mtgo/:id', ({id = ''}) => this.shelf.catalog.find({mtgoId: Number(id)}));
     cardRoute('/cards/:id', ({id = ''}) => this.shelf.catalog.find({scryfallId: id}));
     cardRoute('/cards/:set/:number', ({set = '', number = ''}) =>
       this.shelf.catalog.find({setCode: set, collectorNumber: number}),

@@ -3,10 +3,7 @@ import {CardCatalog} from '@deckbuilder/core/cards/cardCatalog';
 import {fromScryfall, type RawCard} from '@deckbuilder/core/cards/fromScryfall';
 import {nameKey} from '@deckbuilder/core/cards/names';
 
-export interface ServedCard extends RawCard {
-  tcgplayer_id?: number;
-  artist?: string;
-}
+export type ServedCard = RawCard;
 
 /** The cards that the stand-in serves. Each is kept as bytes, since a bulk file overfills the heap. */
 export class CardShelf {
@@ -17,7 +14,6 @@ export class CardShelf {
   private constructor(
     cards: Card[],
     private readonly texts: Map<string, Buffer>,
-    private readonly marketIds: Map<string, string>,
   ) {
     this.catalog = new CardCatalog(cards);
     const playable = cards.filter(card => !isExtra(card) && card.layout !== 'reversible_card');
@@ -32,23 +28,16 @@ export class CardShelf {
   static async of(rawCards: Iterable<ServedCard> | AsyncIterable<ServedCard>): Promise<CardShelf> {
     const cards = [];
     const texts = new Map<string, Buffer>();
-    const marketIds = new Map<string, string>();
     for await (const raw of rawCards) {
       cards.push(fromScryfall(raw, 0));
       texts.set(raw.id, Buffer.from(JSON.stringify(raw)));
-      if (raw.tcgplayer_id) marketIds.set(`tcgplayer/${raw.tcgplayer_id}`, raw.id);
-      if (raw.mtgo_id) marketIds.set(`mtgo/${raw.mtgo_id}`, raw.id);
     }
-    return new CardShelf(cards, texts, marketIds);
+    return new CardShelf(cards, texts);
   }
 
   raw(scryfallId: string): ServedCard | undefined {
     const text = this.texts.get(scryfallId)?.toString();
     return text && JSON.parse(text);
-  }
-
-  byMarketId(market: 'tcgplayer' | 'mtgo', id: string | number): Card | null {
-    return this.catalog.find({scryfallId: this.marketIds.get(`${market}/${id}`) ?? ''});
   }
 
   /** The card as Scryfall sends it, with its pictures on the stand-in at `baseUrl`. */

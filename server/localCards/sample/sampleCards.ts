@@ -51,6 +51,7 @@ function print(design: Design, position: number): ServedCard {
     edhrec_rank: 2 + Math.floor(random() * 9000),
     tcgplayer_id: 1000 + position,
     mtgo_id: 5000 + position,
+    cardmarket_id: 9000 + position,
     prices: {
       usd: price.toFixed(2),
       usd_foil: (price * 2.5).toFixed(2),
