@@ -207,7 +207,7 @@ test('a doubtful name stays doubtful however often it is read', async () => {
   expect(readings).toMatchObject([{nameSure: false}]);
 });
 
-test('a pause holds back the next card, and looking again repeats the last', async () => {
+test('a pause holds back the next card, and reading again repeats the last', async () => {
   const {watcher, play, seen} = camera();
   await play(still(SENTINEL, 1));
   watcher.setPaused(true);
@@ -215,7 +215,7 @@ test('a pause holds back the next card, and looking again repeats the last', asy
   expect(seen.cards).toEqual([SENTINEL]);
   watcher.setPaused(false);
   await play(still(STUDY, 1));
-  watcher.lookAgain();
+  watcher.readAgain();
   await play(still(STUDY, 1));
   expect(seen.cards).toEqual([SENTINEL, STUDY, STUDY]);
 });

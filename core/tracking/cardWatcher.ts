@@ -1,20 +1,20 @@
 import {sameCard} from '../recognition/combine';
 import type {Picture, Reading} from '../recognition/reading';
 import type {CameraFrame} from './cameraFrame';
-import {FrameTracker, type Stay} from './frameTracker';
-import {glimpseOf} from './glimpse';
+import {FrameTracker, type Track} from './frameTracker';
+import {signatureOf} from './frameSignature';
 import {isPartlyCovered} from './sceneChange';
-import {isComplete, Showing, type Sighting} from './showing';
+import {isComplete, TrackReader, type Detection} from './trackReader';
 
 const STRUGGLE_MS = 5_000;
 const RESTART_GAP_MS = 1_500;
 const WARM_UP_MS = 500;
 /** Nothing with less contrast than this has text on it. */
-const BLANK_CONTRAST = 3;
+const BLANK_CONTRAST_LEVELS = 3;
 /** With this many cards waiting for the reader, each gets one frame and one reading. */
-const HURRY_FROM = 6;
+const HURRY_FROM_CARDS = 6;
 /** A waiting frame holds 4 MB. */
-const MAX_BACKLOG = 32;
+const MAX_BACKLOG_CARDS = 32;
 
 /** `struggling` is `searching` for too long, and `behind` means that cards must wait. */
 export type WatchState = 'searching' | 'struggling' | 'reading' | 'counted' | 'behind';
@@ -35,8 +35,8 @@ export interface WatcherOptions {
 export class CardWatcher {
   private readonly tracker = new FrameTracker();
   /** Oldest first. The one in the guide, if any, is last. */
-  private showings: Showing[] = [];
-  private lastCounted?: Sighting & Stay;
+  private readers: TrackReader[] = [];
+  private lastCounted?: Detection & Track;
   private hasRead = false;
   private isReading = false;
   private isPaused = false;
@@ -49,14 +49,14 @@ export class CardWatcher {
 
   watch(frame: CameraFrame) {
     if (this.isWarmingUp(frame.at)) return;
-    const view = glimpseOf(frame.thumbnail);
-    const {stay, isSteady} = this.tracker.observe(view, frame.at);
-    const showing = this.follow(stay);
+    const view = signatureOf(frame.thumbnail);
+    const {track, isSteady} = this.tracker.observe(view, frame.at);
+    const reader = this.follow(track);
     if (this.isPaused) return;
-    const isBehind = this.showings.length > MAX_BACKLOG;
-    if (isSteady && !isBehind && view.contrast >= BLANK_CONTRAST)
-      showing?.offer(frame, view, this.isHurried);
-    this.report(isBehind ? 'behind' : this.stateOf(showing, frame.at));
+    const isBehind = this.readers.length > MAX_BACKLOG_CARDS;
+    if (isSteady && !isBehind && view.contrast >= BLANK_CONTRAST_LEVELS)
+      reader?.offer(frame, view, this.isHurried);
+    this.report(isBehind ? 'behind' : this.stateOf(reader, frame.at));
     void this.readBacklog();
   }
 
@@ -67,13 +67,13 @@ export class CardWatcher {
   }
 
   /** Reads the card in the guide again, though it has been counted. */
-  lookAgain() {
+  readAgain() {
     this.lastCounted = undefined;
-    this.showings = this.showings.map(each => (each.isOver ? each : new Showing(each.stay)));
+    this.readers = this.readers.map(each => (each.isOver ? each : new TrackReader(each.track)));
   }
 
   private get isHurried() {
-    return this.showings.length > HURRY_FROM;
+    return this.readers.length > HURRY_FROM_CARDS;
   }
 
   /** A restarted camera fades in, which would look like the counted card leaving and returning. */
@@ -83,15 +83,15 @@ export class CardWatcher {
     return at < this.warmAt;
   }
 
-  private follow(stay: Stay | null): Showing | undefined {
-    this.showings = this.showings.filter(each => !each.isSpent);
-    const latest = this.showings.at(-1);
-    if (latest?.stay === stay) return latest;
+  private follow(track: Track | null): TrackReader | undefined {
+    this.readers = this.readers.filter(each => !each.isFinished);
+    const latest = this.readers.at(-1);
+    if (latest?.track === track) return latest;
     if (latest) latest.isOver = true;
-    if (!stay) return undefined;
-    const showing = new Showing(stay);
-    this.showings.push(showing);
-    return showing;
+    if (!track) return undefined;
+    const reader = new TrackReader(track);
+    this.readers.push(reader);
+    return reader;
   }
 
   private async readBacklog() {
@@ -106,48 +106,48 @@ export class CardWatcher {
     }
   }
 
-  /** Does the next thing for the oldest showing. False when it must wait for another frame. */
+  /** Does the next thing for the oldest reader. False when it must wait for another frame. */
   private async advance(): Promise<boolean> {
-    const showing = this.showings.find(each => !each.isSpent);
-    if (!showing) return false;
-    const sighting = showing.conclude(this.isHurried);
-    if (sighting) {
-      this.count({...sighting, ...showing.stay});
+    const reader = this.readers.find(each => !each.isFinished);
+    if (!reader) return false;
+    const detection = reader.conclude(this.isHurried);
+    if (detection) {
+      this.count({...detection, ...reader.track});
       return true;
     }
-    const didRead = await showing.readNext(this.options.read);
+    const didRead = await reader.readNext(this.options.read);
     this.hasRead ||= didRead;
     return didRead;
   }
 
-  private count(sighting: Sighting & Stay) {
+  private count(detection: Detection & Track) {
     const last = this.lastCounted;
-    const {reading} = sighting;
+    const {reading} = detection;
     const isSame = last && sameCard(last.reading, reading);
     // With no swap seen, only a title that is plainly another one makes another card.
-    if (last?.swaps === sighting.swaps && (isSame || !reading.nameSure)) {
+    if (last?.swaps === detection.swaps && (isSame || !reading.nameSure)) {
       if (!isComplete(reading) || isComplete(last.reading)) return;
-      this.lastCounted = sighting;
+      this.lastCounted = detection;
       return this.options.onBetterReading(last.reading, reading);
     }
     // The last card's title can still show while the next one is being laid on it.
-    if (isSame && isPartlyCovered(last.view, sighting.view)) {
-      this.lastCounted = {...last, swaps: sighting.swaps};
+    if (isSame && isPartlyCovered(last.view, detection.view)) {
+      this.lastCounted = {...last, swaps: detection.swaps};
       return;
     }
-    this.lastCounted = sighting;
+    this.lastCounted = detection;
     this.searchingSince = undefined;
     this.report('counted');
     this.options.onCard(reading);
   }
 
-  private stateOf(showing: Showing | undefined, at: number): WatchState {
+  private stateOf(reader: TrackReader | undefined, at: number): WatchState {
     if (
-      showing?.isCounted ||
-      this.showings.some(each => each.hasText || (each.isOver && !each.isSpent))
+      reader?.isCounted ||
+      this.readers.some(each => each.hasText || (each.isOver && !each.isFinished))
     ) {
       this.searchingSince = undefined;
-      return showing?.isCounted ? 'counted' : 'reading';
+      return reader?.isCounted ? 'counted' : 'reading';
     }
     // The first reading waits for the model to load, which is no fault of the light.
     if (this.isReading && !this.hasRead) this.searchingSince = at;

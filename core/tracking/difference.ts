@@ -1,15 +1,15 @@
-import {CELLS, COLUMNS, type Glimpse, ROWS} from './glimpse';
+import {CELLS, COLUMNS, type FrameSignature, ROWS} from './frameSignature';
 
 /** How many cells a shaking hand may move the view between two comparisons. */
-const REACH = 3;
-const NOISE = 6;
+const MAX_SHAKE_CELLS = 3;
+const NOISE_LEVELS = 6;
 const CONTRAST_SHARE = 0.2;
 /** The most that exposure, or a torch, is believed to change the light. */
 const MAX_GAIN = 1.8;
-/** In cells. No second card is laid this exactly on the first. */
-const TREMBLE = 0.25;
-const HUE_STEP = 0.03;
-const TOO_DARK_FOR_HUE = 40;
+/** No second card is laid this exactly on the first. */
+const TREMBLE_CELLS = 0.25;
+const HUE_STEP_SHARE = 0.03;
+const MIN_LEVEL_FOR_HUE = 40;
 
 export interface Shift {
   x: number;
@@ -23,20 +23,28 @@ const offsetOf = ({x, y}: Shift) => y * COLUMNS + x;
 /** Every other cell of every other row, away from the edges. */
 const SAMPLES = Array.from({length: CELLS}, (_, cell) => cell).filter(cell => {
   const [x, y] = [cell % COLUMNS, Math.floor(cell / COLUMNS)];
-  const inside = x >= REACH && x < COLUMNS - REACH && y >= REACH && y < ROWS - REACH;
+  const inside =
+    x >= MAX_SHAKE_CELLS &&
+    x < COLUMNS - MAX_SHAKE_CELLS &&
+    y >= MAX_SHAKE_CELLS &&
+    y < ROWS - MAX_SHAKE_CELLS;
   return inside && y % 2 === 0 && (x + y / 2) % 2 === 0;
 });
 
-export const middleOf = (values: number[]) =>
+export const medianOf = (values: number[]) =>
   Float32Array.from(values).sort()[Math.floor(values.length / 2)] ?? 0;
 
-function gainBetween(before: Glimpse, after: Glimpse, offset: number) {
-  const gain = middleOf(SAMPLES.map(cell => after.light[cell + offset]! / before.light[cell]!));
+function gainBetween(before: FrameSignature, after: FrameSignature, offset: number) {
+  const gain = medianOf(SAMPLES.map(cell => after.light[cell + offset]! / before.light[cell]!));
   return Math.min(MAX_GAIN, Math.max(1 / MAX_GAIN, gain));
 }
 
 /** How far the view has moved as a whole. A part that changed altogether does not pull on it. */
-export function shiftBetween(before: Glimpse, after: Glimpse, reach = REACH): Shift {
+export function shiftBetween(
+  before: FrameSignature,
+  after: FrameSignature,
+  reach = MAX_SHAKE_CELLS,
+): Shift {
   const gain = gainBetween(before, after, 0);
   const expected = SAMPLES.map(cell => before.light[cell]! * gain);
   const ceiling = before.contrast;
@@ -59,10 +67,17 @@ export function shiftBetween(before: Glimpse, after: Glimpse, reach = REACH): Sh
 }
 
 /** The cells of `before` that look different in `after`, once shift and exposure are allowed for. */
-export function changedCells(before: Glimpse, after: Glimpse, shift: Shift): number[] {
+export function changedCells(
+  before: FrameSignature,
+  after: FrameSignature,
+  shift: Shift,
+): number[] {
   const offset = offsetOf(shift);
   const gain = gainBetween(before, after, offset);
-  const allowed = Math.max(NOISE, CONTRAST_SHARE * Math.max(before.contrast, after.contrast));
+  const allowed = Math.max(
+    NOISE_LEVELS,
+    CONTRAST_SHARE * Math.max(before.contrast, after.contrast),
+  );
   const changed = [];
   const [left, right] = [Math.max(0, -shift.x), Math.min(COLUMNS, COLUMNS - shift.x)];
   for (let y = Math.max(0, -shift.y); y < Math.min(ROWS, ROWS - shift.y); y++) {
@@ -77,14 +92,14 @@ export function changedCells(before: Glimpse, after: Glimpse, shift: Shift): num
 }
 
 /** The share of the view that differs where it lies. */
-export const changeInPlace = (before: Glimpse, after: Glimpse) =>
+export const changeInPlace = (before: FrameSignature, after: FrameSignature) =>
   changedCells(before, after, NO_SHIFT).length / CELLS;
 
 /**
  * Whether the edges have moved further than a trembling hand moves them. It sees shifts far smaller
  * than a cell, and leaves out what has changed altogether.
  */
-export function hasDrifted(before: Glimpse, after: Glimpse): boolean {
+export function hasDrifted(before: FrameSignature, after: FrameSignature): boolean {
   const gain = gainBetween(before, after, 0);
   const changed = new Set(changedCells(before, after, NO_SHIFT));
   const drifts = [];
@@ -93,18 +108,18 @@ export function hasDrifted(before: Glimpse, after: Glimpse): boolean {
     if (edge < before.contrast / 2 || changed.has(cell)) continue;
     drifts.push(Math.abs(after.light[cell]! / gain - before.light[cell]!) / edge);
   }
-  return drifts.length === 0 || middleOf(drifts) > TREMBLE;
+  return drifts.length === 0 || medianOf(drifts) > TREMBLE_CELLS;
 }
 
 /** The share of the view whose colour differs, which light alone does not show. */
-export function changeOfHue(before: Glimpse, after: Glimpse): number {
+export function changeOfHue(before: FrameSignature, after: FrameSignature): number {
   let changed = 0;
   for (let cell = 0; cell < CELLS; cell++) {
     const isFlat = before.lightest[cell]! - before.darkest[cell]! < before.contrast / 2;
     const red = after.red[cell]! - before.red[cell]!;
     const green = after.green[cell]! - before.green[cell]!;
-    const isLit = before.light[cell]! > TOO_DARK_FOR_HUE;
-    if (isFlat && isLit && red * red + green * green > HUE_STEP * HUE_STEP) changed++;
+    const isLit = before.light[cell]! > MIN_LEVEL_FOR_HUE;
+    if (isFlat && isLit && red * red + green * green > HUE_STEP_SHARE * HUE_STEP_SHARE) changed++;
   }
   return changed / CELLS;
 }

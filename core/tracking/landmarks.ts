@@ -1,24 +1,27 @@
 import {NO_SHIFT, type Shift} from './difference';
-import {COLUMNS, type Glimpse, ROWS} from './glimpse';
+import {COLUMNS, type FrameSignature, ROWS} from './frameSignature';
 
 /** A landmark is a square of this many cells a side. */
-const SIDE = 4;
-const SPACING = 3;
-const AREA = SIDE * SIDE;
-const PLACES = Array.from({length: AREA}, (_, at) => ({x: at % SIDE, y: Math.floor(at / SIDE)}));
+const SIDE_CELLS = 4;
+const SPACING_CELLS = 3;
+const AREA_CELLS = SIDE_CELLS * SIDE_CELLS;
+const PLACES = Array.from({length: AREA_CELLS}, (_, at) => ({
+  x: at % SIDE_CELLS,
+  y: Math.floor(at / SIDE_CELLS),
+}));
 const OFFSETS = PLACES.map(({x, y}) => y * COLUMNS + x);
-const ACROSS = PLACES.map(({x}) => x - (SIDE - 1) / 2);
-const DOWN = PLACES.map(({y}) => y - (SIDE - 1) / 2);
+const ACROSS = PLACES.map(({x}) => x - (SIDE_CELLS - 1) / 2);
+const DOWN = PLACES.map(({y}) => y - (SIDE_CELLS - 1) / 2);
 /** The sum of the squares of `ACROSS`, and of `DOWN`. */
-const SPREAD = (AREA * (AREA - 1)) / 12;
+const SPREAD = (AREA_CELLS * (AREA_CELLS - 1)) / 12;
 
-const LEAST_DETAIL = 8;
+const MIN_DETAIL_LEVELS = 8;
 /** The correlation from which a landmark counts as seen again. */
-const RECOGNISED = 0.45;
+const MATCH_CORRELATION = 0.45;
 /** A place left with less than this share of its detail is hidden by something plain. */
-const PLAIN = 0.4;
+const PLAIN_SHARE = 0.4;
 /** With this share of the landmarks where they were, the camera has not moved. */
-const IN_PLACE = 0.8;
+const IN_PLACE_SHARE = 0.8;
 
 const HALF_STEPS = [-0.5, 0, 0.5];
 const NEIGHBOURS = HALF_STEPS.flatMap(y => HALF_STEPS.map(x => ({x, y}))).filter(
@@ -26,7 +29,7 @@ const NEIGHBOURS = HALF_STEPS.flatMap(y => HALF_STEPS.map(x => ({x, y}))).filter
 );
 
 /** Shares of the landmarks. The rest are hidden. */
-export interface Fate {
+export interface LandmarkMatch {
   kept: number;
   /** Other detail stands in their place. */
   replaced: number;
@@ -48,7 +51,7 @@ function readPattern(light: Float32Array, x: number, y: number, pattern: Float32
   let sum = 0;
   let across = 0;
   let down = 0;
-  for (let at = 0; at < AREA; at++) {
+  for (let at = 0; at < AREA_CELLS; at++) {
     const upper = corner + OFFSETS[at]!;
     const lower = upper + below;
     const level =
@@ -59,8 +62,9 @@ function readPattern(light: Float32Array, x: number, y: number, pattern: Float32
     down += level * DOWN[at]!;
   }
   let squares = 0;
-  for (let at = 0; at < AREA; at++) {
-    const rest = pattern[at]! - sum / AREA - (across * ACROSS[at]! + down * DOWN[at]!) / SPREAD;
+  for (let at = 0; at < AREA_CELLS; at++) {
+    const rest =
+      pattern[at]! - sum / AREA_CELLS - (across * ACROSS[at]! + down * DOWN[at]!) / SPREAD;
     pattern[at] = rest;
     squares += rest * rest;
   }
@@ -75,44 +79,44 @@ export class Landmarks {
   private readonly marks: Landmark[] = [];
   private shift = NO_SHIFT;
 
-  constructor({light}: Glimpse) {
-    for (let y = 1; y + SIDE < ROWS; y += SPACING) {
-      for (let x = 1; x + SIDE < COLUMNS; x += SPACING) {
-        const pattern = new Float32Array(AREA);
+  constructor({light}: FrameSignature) {
+    for (let y = 1; y + SIDE_CELLS < ROWS; y += SPACING_CELLS) {
+      for (let x = 1; x + SIDE_CELLS < COLUMNS; x += SPACING_CELLS) {
+        const pattern = new Float32Array(AREA_CELLS);
         const detail = readPattern(light, x, y, pattern);
-        if (detail >= LEAST_DETAIL) this.marks.push({x, y, pattern, detail});
+        if (detail >= MIN_DETAIL_LEVELS) this.marks.push({x, y, pattern, detail});
       }
     }
   }
 
   /** Keeps up with a wandering camera, half a cell a frame, but not with a sliding card. */
-  follow(view: Glimpse): Fate {
+  follow(view: FrameSignature): LandmarkMatch {
     const from = this.shift;
-    let best = this.fateAt(view, from);
-    if (best.kept >= IN_PLACE) return best;
+    let best = this.matchAt(view, from);
+    if (best.kept >= IN_PLACE_SHARE) return best;
     for (const step of NEIGHBOURS) {
       const shift = {x: from.x + step.x, y: from.y + step.y};
-      const fate = this.fateAt(view, shift);
-      if (fate.fit > best.fit) [best, this.shift] = [fate, shift];
+      const match = this.matchAt(view, shift);
+      if (match.fit > best.fit) [best, this.shift] = [match, shift];
     }
     return best;
   }
 
-  private fateAt({light}: Glimpse, shift: Shift): Fate & {fit: number} {
-    const seen = new Float32Array(AREA);
+  private matchAt({light}: FrameSignature, shift: Shift): LandmarkMatch & {fit: number} {
+    const seen = new Float32Array(AREA_CELLS);
     let [kept, replaced, fit] = [0, 0, 0];
     for (const mark of this.marks) {
       const x = mark.x + shift.x;
       const y = mark.y + shift.y;
-      if (x < 0 || y < 0 || x + SIDE > COLUMNS || y + SIDE > ROWS) continue;
+      if (x < 0 || y < 0 || x + SIDE_CELLS > COLUMNS || y + SIDE_CELLS > ROWS) continue;
       const detail = readPattern(light, x, y, seen);
       let overlap = 0;
-      for (let at = 0; at < AREA; at++) overlap += seen[at]! * mark.pattern[at]!;
+      for (let at = 0; at < AREA_CELLS; at++) overlap += seen[at]! * mark.pattern[at]!;
       const likeness = overlap / (detail * mark.detail);
-      if (likeness > RECOGNISED) {
+      if (likeness > MATCH_CORRELATION) {
         kept++;
-        fit += likeness - RECOGNISED;
-      } else if (detail > PLAIN * mark.detail) {
+        fit += likeness - MATCH_CORRELATION;
+      } else if (detail > PLAIN_SHARE * mark.detail) {
         replaced++;
       }
     }

@@ -35,6 +35,6 @@ export function useCardWatcher({reads, tray, isPaused, onCard}: Options) {
   return {
     state,
     onFrame: useCallback((frame: CameraFrame) => watcher.watch(frame), [watcher]),
-    lookAgain: () => watcher.lookAgain(),
+    readAgain: () => watcher.readAgain(),
   };
 }

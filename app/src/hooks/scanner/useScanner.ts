@@ -66,7 +66,7 @@ export function useScanner(target: AddTarget, isCovered: boolean) {
     },
 
     scanAgain() {
-      watcher.lookAgain();
+      watcher.readAgain();
       dismiss();
     },
 

@@ -1,13 +1,13 @@
 import type {Picture} from '../recognition/reading';
 import {THUMBNAIL_SIZE} from './cameraFrame';
 
-const CELL = 4;
-export const COLUMNS = THUMBNAIL_SIZE.width / CELL;
-export const ROWS = THUMBNAIL_SIZE.height / CELL;
+const CELL_PX = 4;
+export const COLUMNS = THUMBNAIL_SIZE.width / CELL_PX;
+export const ROWS = THUMBNAIL_SIZE.height / CELL_PX;
 export const CELLS = COLUMNS * ROWS;
 
 /** A frame as a grid of cells: coarse enough to ignore focus and noise, and to compare without a JIT. */
-export interface Glimpse {
+export interface FrameSignature {
   light: Float32Array;
   /** The range of `light` within half a cell, so that a slight shift changes nothing. */
   darkest: Float32Array;
@@ -19,7 +19,7 @@ export interface Glimpse {
   contrast: number;
 }
 
-function widen({light, darkest, lightest}: Glimpse, cell: number, neighbour: number) {
+function widen({light, darkest, lightest}: FrameSignature, cell: number, neighbour: number) {
   const between = (light[cell]! + light[neighbour]!) / 2;
   if (between < darkest[cell]!) darkest[cell] = between;
   if (between > lightest[cell]!) lightest[cell] = between;
@@ -27,7 +27,7 @@ function widen({light, darkest, lightest}: Glimpse, cell: number, neighbour: num
   if (between > lightest[neighbour]!) lightest[neighbour] = between;
 }
 
-export function glimpseOf({data, width, order}: Picture): Glimpse {
+export function signatureOf({data, width, order}: Picture): FrameSignature {
   const redAt = order === 'rgba' ? 0 : 2;
   const blueAt = 2 - redAt;
   const light = new Float32Array(CELLS);
@@ -36,20 +36,20 @@ export function glimpseOf({data, width, order}: Picture): Glimpse {
   let sum = 0;
   let squares = 0;
   for (let cell = 0; cell < CELLS; cell++) {
-    const corner = (Math.floor(cell / COLUMNS) * width + (cell % COLUMNS)) * CELL * 4;
+    const corner = (Math.floor(cell / COLUMNS) * width + (cell % COLUMNS)) * CELL_PX * 4;
     let r = 1;
     let g = 1;
     let b = 1;
-    for (let row = 0; row < CELL; row++) {
+    for (let row = 0; row < CELL_PX; row++) {
       const start = corner + row * width * 4;
-      for (let at = start; at < start + CELL * 4; at += 4) {
+      for (let at = start; at < start + CELL_PX * 4; at += 4) {
         r += data[at + redAt]!;
         g += data[at + 1]!;
         b += data[at + blueAt]!;
       }
     }
     const total = r + g + b;
-    const mean = total / (3 * CELL * CELL);
+    const mean = total / (3 * CELL_PX * CELL_PX);
     light[cell] = mean;
     red[cell] = r / total;
     green[cell] = g / total;
@@ -57,10 +57,10 @@ export function glimpseOf({data, width, order}: Picture): Glimpse {
     squares += mean * mean;
   }
   const contrast = Math.sqrt(Math.max(0, squares / CELLS - (sum / CELLS) ** 2));
-  const glimpse = {light, darkest: light.slice(), lightest: light.slice(), red, green, contrast};
+  const signature = {light, darkest: light.slice(), lightest: light.slice(), red, green, contrast};
   for (let cell = 0; cell < CELLS; cell++) {
-    if (cell % COLUMNS > 0) widen(glimpse, cell, cell - 1);
-    if (cell >= COLUMNS) widen(glimpse, cell, cell - COLUMNS);
+    if (cell % COLUMNS > 0) widen(signature, cell, cell - 1);
+    if (cell >= COLUMNS) widen(signature, cell, cell - COLUMNS);
   }
-  return glimpse;
+  return signature;
 }
