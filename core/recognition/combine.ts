@@ -45,12 +45,16 @@ function commonest<T>(values: (T | undefined)[]): T | undefined {
   return known.sort((a, b) => count(b) - count(a))[0];
 }
 
+function unanimous<T>(values: (T | undefined)[]): T | undefined {
+  const known = new Set(values.filter(value => value !== undefined));
+  return known.size === 1 ? [...known][0] : undefined;
+}
+
 /** What successive frames of one card say together. Takes at least one reading, oldest first. */
 export function combineReadings(readings: readonly Reading[]): Reading {
   const latest = readings.at(-1)!;
   if (readings.length === 1) return latest;
   const sure = readings.filter(reading => reading.nameSure);
-  const marks = new Set(readings.flatMap(reading => reading.listMark ?? []));
   const names = pooled((sure.length > 0 ? sure : readings).map(reading => reading.names));
   return {
     names,
@@ -58,7 +62,8 @@ export function combineReadings(readings: readonly Reading[]): Reading {
     title: (sure.at(-1) ?? latest).title,
     setCodes: pooled(readings.map(reading => reading.setCodes)),
     numbers: pooled(readings.map(reading => reading.numbers)),
-    listMark: marks.size === 1 ? [...marks][0] : undefined,
+    listMark: unanimous(readings.map(reading => reading.listMark)),
+    foilMark: unanimous(readings.map(reading => reading.foilMark)),
     language: commonest(readings.map(reading => reading.language)),
     year: commonest(readings.map(reading => reading.year)),
     place: latest.place,

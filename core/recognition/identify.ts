@@ -3,15 +3,13 @@ import {type Card, isBasicLand} from '../cards/card';
 import type {CardSource, LookupOptions} from '../cards/cardSource';
 import {nameKey} from '../cards/names';
 import {similarityOf} from './nameIndex';
-import {printingFit, printOn, THE_LIST} from './printingFit';
+import {type CopyTraits, copyTraitsOf} from './copyTraits';
+import {contextOdds, printingFit, printOn, type ScanContext, THE_LIST} from './printingFit';
 import type {Reading} from './reading';
 
-export interface IdentifyOptions extends LookupOptions {
-  /** Settles cards that print no set code. A legible code of another set wins over it. */
-  setLock?: string;
-}
+export interface IdentifyOptions extends LookupOptions, ScanContext {}
 
-export interface Identification {
+interface Match {
   card: Card;
   /** Other printings or cards that fit, likeliest first. Not every printing of the card. */
   alternatives: Card[];
@@ -19,6 +17,8 @@ export interface Identification {
   /** Name and printing are both certain, so hands-free mode may accept the card unasked. */
   sure: boolean;
 }
+
+export type Identification = Match & CopyTraits;
 
 const ALTERNATIVES = 5;
 const SURE_SHARE = 0.95;
@@ -62,7 +62,7 @@ async function byCodes(
   reading: Reading,
   source: CardSource,
   options: IdentifyOptions,
-): Promise<Identification | null> {
+): Promise<Match | null> {
   const isForeign = reading.language !== undefined && reading.language !== 'en';
   let unvouched = null;
   for (const {set, number, confidence} of codesOf(reading)) {
@@ -98,7 +98,7 @@ async function tokenOf(reading: Reading, source: CardSource, options: IdentifyOp
  * Only a set lock, or a plain view of the border without The List's symbol, settles it.
  */
 async function withListTwin(
-  found: Identification,
+  found: Match,
   {listMark}: Reading,
   source: CardSource,
   options: IdentifyOptions,
@@ -124,7 +124,11 @@ async function byName(reading: Reading, source: CardSource, options: IdentifyOpt
   if (!name || !hasLikelyName(reading)) return null;
   const ranked = (await source.printings(name.name, options))
     .map(card => ({card, fit: printingFit(reading, card, options.setLock)}))
-    .sort((a, b) => b.fit - a.fit || priceOf(a.card) - priceOf(b.card));
+    .sort(
+      (a, b) =>
+        b.fit * contextOdds(b.card, options) - a.fit * contextOdds(a.card, options) ||
+        priceOf(a.card) - priceOf(b.card),
+    );
   const [best, ...others] = ranked;
   if (!best) return null;
   const print = printOn(best.card);
@@ -156,5 +160,8 @@ export async function identify(
   options: IdentifyOptions = {},
 ): Promise<Identification | null> {
   const found = await byCodes(reading, source, options);
-  return found ? withListTwin(found, reading, source, options) : byName(reading, source, options);
+  const match = await (found
+    ? withListTwin(found, reading, source, options)
+    : byName(reading, source, options));
+  return match && {...match, ...copyTraitsOf(reading, match.card)};
 }

@@ -52,3 +52,10 @@ test('one wrong letter never loses a long name', () => {
     {seed: 1},
   );
 });
+
+test('a title cut short gives the names and faces that begin with it', () => {
+  const facesFor = (text: string) => new NameIndex(NAMES).startingWith(text).map(({face}) => face);
+  expect(facesFor('Lightning B')).toEqual(['Lightning Bolt', 'Lightning Blow']);
+  expect(facesFor('interv')).toEqual(['Intervention']);
+  expect([facesFor('Li'), facesFor('ghtning')]).toEqual([[], []]);
+});

@@ -1,3 +1,4 @@
+import {minBy, uniq} from 'es-toolkit/array';
 import {distance} from 'fastest-levenshtein';
 import {nameKey} from '../cards/names';
 
@@ -59,12 +60,24 @@ export class NameIndex {
     return matches
       .filter(({id}) => !seen.has(this.names[id]!) && seen.add(this.names[id]!))
       .slice(0, limit)
-      .map(({id, similarity}) => ({
-        name: this.names[id]!,
-        face: this.faces[id]!,
-        key: this.keys[id]!,
-        similarity,
-      }));
+      .map(({id, similarity}) => this.matchOf(id, similarity));
+  }
+
+  /** The names and faces that begin with the text, as a title cut short by the next card does. */
+  startingWith(text: string): NameMatch[] {
+    const key = nameKey(text).slice(0, LONGEST_QUERY_LETTERS);
+    if (key.length < LEAST_LETTERS) return [];
+    // The last trigram marks the end of a name.
+    const lists = trigramsOf(key)
+      .slice(0, -1)
+      .map(trigram => this.holders[trigram] ?? []);
+    return uniq(minBy(lists, ids => ids.length)!)
+      .filter(id => this.keys[id]!.startsWith(key))
+      .map(id => this.matchOf(id, key.length / this.keys[id]!.length));
+  }
+
+  private matchOf(id: number, similarity: number): NameMatch {
+    return {name: this.names[id]!, face: this.faces[id]!, key: this.keys[id]!, similarity};
   }
 
   private add(name: string, face: string) {

@@ -49,21 +49,29 @@ export function tilesOf(region: Box, share: number, count: number): Box[] {
 
 /** Points the text model at parts of one picture. All boxes are in the picture's pixels. */
 export class PictureOcr {
-  readonly whole: Box;
   private readonly pixels: Tensor;
 
   constructor(
     private readonly models: Models,
     private readonly picture: Picture,
+    /** The part of the picture in which cards are looked for. */
+    readonly whole: Box = {
+      x: picture.width / 2,
+      y: picture.height / 2,
+      angle: 0,
+      length: picture.width,
+      height: picture.height,
+    },
   ) {
-    const {data, width, height} = picture;
+    const {data} = picture;
     // The runtimes refuse subclasses of Uint8Array, such as a Buffer.
     this.pixels = {
       data: new Uint8Array(data.buffer, data.byteOffset, data.length),
       dims: [data.length],
     };
-    this.whole = {x: width / 2, y: height / 2, angle: 0, length: width, height};
   }
+
+  within = (region: Box) => new PictureOcr(this.models, this.picture, region);
 
   shows = ({x, y}: Point) => x >= 0 && y >= 0 && x < this.picture.width && y < this.picture.height;
 

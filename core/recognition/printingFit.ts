@@ -6,6 +6,16 @@ export const THE_LIST = 'plst';
 /** Cards have printed their set code since Magic 2015. */
 const FIRST_CODED_RELEASE = '2014-07-18';
 
+/** What is known about a card apart from its picture. */
+export interface ScanContext {
+  /** Settles cards that print no set code. A legible code of another set wins over it. */
+  setLock?: string;
+  /** The set code of each other card of this run whose printing is settled, oldest first. */
+  runSets?: readonly string[];
+  /** The Scryfall ids of the printings in the deck that is being scanned into. */
+  deckPrintings?: readonly string[];
+}
+
 interface Print {
   setCode: string;
   number: string;
@@ -63,3 +73,7 @@ export function printingFit(reading: Reading, card: Card, setLock?: string): num
     (card.setCode === setLock ? 200 : 1)
   );
 }
+
+/** How much the run and the deck favour a printing. This orders guesses, and makes none sure. */
+export const contextOdds = (card: Card, {runSets = [], deckPrintings = []}: ScanContext) =>
+  (runSets.includes(card.setCode) ? 10 : 1) * (deckPrintings.includes(card.scryfallId) ? 20 : 1);

@@ -43,6 +43,8 @@ export interface Footer {
   year?: number;
   /** Whether The List's symbol stands beside the set code. Absent when that could not be seen. */
   listMark?: boolean;
+  /** Whether a star stands after the set code in place of the dot. Absent when that is illegible. */
+  foilMark?: boolean;
 }
 
 export const NO_FOOTER: Footer = {setCodes: [], numbers: []};

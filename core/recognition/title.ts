@@ -44,7 +44,7 @@ function placeOf(line: Box, strip: Strip): TitlePlace {
 }
 
 /** Weighs one or more readings of the same line against the card names. */
-function matchNames(line: Box, strips: Strip[], index: NameIndex): Title {
+export function matchNames(line: Box, strips: Strip[], index: NameIndex): Title {
   const candidates = new Map<string, NameMatch>();
   for (const text of new Set(strips.map(strip => strip.text.replace(/[^A-Za-z]+$/, '')))) {
     for (const match of index.nearest(text, MOST_CANDIDATES)) {

@@ -1,5 +1,6 @@
 import type {Card} from '../cards/card';
 import type {CardFinder, CardSource} from '../cards/cardSource';
+import {copyTraitsOf} from '../recognition/copyTraits';
 import {type Identification, identify, type IdentifyOptions} from '../recognition/identify';
 import type {Reading} from '../recognition/reading';
 import {ensure} from '../shared/collections';
@@ -35,7 +36,9 @@ export async function lookUpReading(
   }
   const {cards} = await source.search(words.map(word => `"${word}"`).join(' '), 1, options);
   const [card, ...alternatives] = cards.slice(0, MAX_MATCHES);
-  return card ? {card, alternatives, nameSure: false, sure: false} : null;
+  return card
+    ? {card, alternatives, nameSure: false, sure: false, ...copyTraitsOf(reading, card)}
+    : null;
 }
 
 export interface Match {

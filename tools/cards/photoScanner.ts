@@ -1,3 +1,4 @@
+import type {Finish} from '@deckbuilder/core/cards/card';
 import type {CardSource} from '@deckbuilder/core/cards/cardSource';
 import {CardReader} from '@deckbuilder/core/recognition/cardReader';
 import {identify} from '@deckbuilder/core/recognition/identify';
@@ -10,8 +11,9 @@ export interface PhotoCard {
   name: string;
   set: string;
   number: string;
+  finish: Finish;
+  language: string;
   sure: boolean;
-  language?: string;
 }
 
 export type ScanPhoto = (picture: Picture, many?: boolean) => Promise<PhotoCard[]>;
@@ -34,8 +36,9 @@ export async function photoScanner(source: CardSource): Promise<ScanPhoto> {
         name,
         set: setCode,
         number: collectorNumber,
+        finish: found.finish,
+        language: found.language,
         sure: found.sure,
-        language: reading.language,
       });
     }
     return cards;

@@ -38,7 +38,14 @@ test('answers for each good photo, and names the cause for each bad one', async 
   const {file, ms, cards} = JSON.parse(stdout);
   assert.deepEqual([file, typeof ms], [photos[2], 'number']);
   assert.deepEqual(cards, [
-    {name: card.name, set: card.set, number: card.collector_number, sure: true, language: 'en'},
+    {
+      name: card.name,
+      set: card.set,
+      number: card.collector_number,
+      finish: 'plain',
+      language: 'en',
+      sure: true,
+    },
   ]);
   assert.match(stderr, /cut\.png cannot be read as a picture/);
   assert.match(stderr, /huge\.svg .* the limit is 64 megapixels/);
