@@ -2,22 +2,12 @@ import {type Card, type Color, COLORS, hasType} from '../cards/card';
 import {nameKey} from '../cards/names';
 import type {DeckLine} from './deck';
 
+export {canLead} from '../cards/canLead';
+
 const frontText = (card: Card) => card.faces[0].oracleText;
 
 export const isBackground = (card: Card) =>
   hasType(card, 'Legendary') && hasType(card, 'Background');
-
-/** Rule 903.3, judged by the front face. A Background may only join another commander. */
-export function canLead(card: Card): boolean {
-  if (/can be your commander/.test(frontText(card))) return true;
-  if (!hasType(card, 'Legendary') || /can't be your commander/.test(frontText(card))) return false;
-  if (hasType(card, 'Creature') || hasType(card, 'Vehicle')) return true;
-  if (hasType(card, 'Spacecraft')) {
-    return card.faces[0].power !== undefined || /It's an artifact creature/.test(frontText(card));
-  }
-  // Grist is a creature card in every zone but the battlefield.
-  return /isn't on the battlefield, it's an? [^.]*creature/.test(frontText(card));
-}
 
 /** Keyword abilities start with a capital, which sets them apart from text that mentions them. */
 const PLAIN_PARTNER = /\bPartner(?: \(|$)|, partner(?: \(|$)/m;
