@@ -3,6 +3,7 @@ import {ErrorBoundary} from 'react-error-boundary';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {DoubleTapGuard} from './src/components/shared/DoubleTapGuard';
 import {ToastHost} from './src/components/shared/ToastHost';
 import {AccountGate} from './src/context/AccountGate';
 import {ServicesGate} from './src/context/ServicesGate';
@@ -28,6 +29,7 @@ export function App() {
             </SingleWindowGate>
           </ErrorBoundary>
           <ToastHost />
+<DoubleTapGuard />
         </SchemeScope>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -2,6 +2,7 @@ import {failureOf} from '@deckbuilder/core/api/backend';
 import {Refusal} from '@deckbuilder/core/shared/refusal';
 import {isAxiosError} from 'axios';
 import {t} from 'i18next';
+import {ZodError} from 'zod';
 
 export const isOffline = (error: unknown) =>
   error instanceof Refusal ? error.code === 'offline' : isAxiosError(error) && !error.response;
@@ -14,5 +15,9 @@ export function describeError(error: unknown): string {
   const failure = failureOf(error);
   if (failure) return t(`refusals.${failure.code}`, {defaultValue: failure.message});
   if (isOffline(error)) return t('refusals.offline');
-  return error instanceof Error ? error.message : String(error);
+  if (isAxiosError(error)) return t('refusals.internal');
+  if (error instanceof ZodError) return t('refusals.unreadableReply');
+  // A library's own message is written for programmers, so it goes to the log.
+  console.warn(error);
+  return t('refusals.unexpected');
 }

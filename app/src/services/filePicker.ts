@@ -1,6 +1,7 @@
 import {decodeText} from '@deckbuilder/core/formats/decodeText';
 import type {TextFile} from '@deckbuilder/core/formats/exportCards';
 import {checkFileSize} from '@deckbuilder/core/formats/limits';
+import {Refusal} from '@deckbuilder/core/shared/refusal';
 import {readFile, stat, unlink} from '@dr.pogodin/react-native-fs';
 import {fromBase64} from '@exodus/bytes/base64.js';
 import {errorCodes, isErrorWithCode, keepLocalCopy, pick} from '@react-native-documents/picker';
@@ -24,7 +25,9 @@ export async function pickTextFile(maxMegabytes: number): Promise<TextFile | nul
     files: [{uri: picked.uri, fileName: 'picked'}],
     destination: 'cachesDirectory',
   });
-  if (copy.status === 'error') throw new Error(copy.copyError);
+  if (copy.status === 'error') {
+throw new Refusal('fileUnreadable', copy.copyError, {cause: copy.copyError});
+}
   const path = decodeURI(copy.localUri);
   try {
     // Cloud providers do not always know a file's size before it is copied.

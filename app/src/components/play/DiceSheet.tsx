@@ -43,6 +43,7 @@ export function DiceSheet({onClose}: {onClose(): void}) {
         {DICE.map(faces => (
           <Button
             key={faces}
+            repeats
             kind="outlined"
             label={dieName(faces)}
             style={styles.die}

@@ -59,6 +59,7 @@ export const PlayerTile = memo(function Tile({
       size={isLarge ? 36 : 26}
       color={palette[sign > 0 ? 'money' : 'danger']}
       label={t(sign > 0 ? 'play.life.gain' : 'play.life.lose', {name})}
+      repeats
       accessibilityHint={t('play.life.holdHint')}
       style={[styles.lifeButton, {backgroundColor: palette[sign > 0 ? 'moneyWash' : 'dangerWash']}]}
       onPress={() => save(tx => makeMove(tx, {seat, counter: 'life', amount: sign}))}

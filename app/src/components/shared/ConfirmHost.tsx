@@ -5,6 +5,7 @@ import {ConfirmContext, type Question} from '@/context/confirm';
 import {defineLook} from '@/theme/look';
 import {AppText} from './AppText';
 import {Button} from './Button';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {Row} from './Layout';
 
 export function ConfirmHost({children}: {children: ReactNode}) {
@@ -46,6 +47,7 @@ export function ConfirmHost({children}: {children: ReactNode}) {
               </Row>
             </View>
           </ScrollView>
+          <DoubleTapGuard />
         </Modal>
       )}
     </ConfirmContext>

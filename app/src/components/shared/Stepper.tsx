@@ -25,6 +25,8 @@ export function Stepper({label, value, min = 1, max = Infinity, onChange}: Props
         color={palette.danger}
         label={t('common.fewer', {label})}
         disabled={value <= min}
+        // At zero the row may go, and the next one takes its place.
+        repeats={value > 1}
         onPress={() => onChange(value - 1)}
       />
       <AppText variant="strong" centered aria-live="polite" style={styles.value}>
@@ -36,6 +38,7 @@ export function Stepper({label, value, min = 1, max = Infinity, onChange}: Props
         color={palette.money}
         label={t('common.more', {label})}
         disabled={value >= max}
+        repeats
         onPress={() => onChange(value + 1)}
       />
     </Row>

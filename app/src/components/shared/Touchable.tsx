@@ -1,22 +1,20 @@
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import {Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {TOUCH_TARGET} from '@/theme/palette';
+import {admitPress} from './DoubleTapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Meant to be tapped many times in a row, so every quick tap counts. */
+  repeats?: boolean;
 }
 
-/** Anything that can be tapped: big enough for a thumb, and shows that it was pressed. */
-export function Touchable({style, ...rest}: TouchableProps) {
+/** Anything that can be tapped: big enough for a thumb, shows that it was pressed, and acts once on a double tap. */
+export function Touchable({style, repeats, onPress, ...rest}: TouchableProps) {
   return (
     <Pressable
       role="button"
       {...rest}
+      onPress={event => admitPress(event, repeats) && onPress?.(event)}
       style={({pressed}) => [
         styles.target,
         style,

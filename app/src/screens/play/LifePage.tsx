@@ -31,6 +31,7 @@ function Table({game: {players, moves}, onEnded}: {game: LiveGame; onEnded(): vo
         grow
         kind="outlined"
         label={t('common.undo')}
+        repeats
         disabled={moves.length === 0}
         onPress={() => save(undoMove)}
       />

@@ -1,3 +1,4 @@
+import {Refusal} from '@deckbuilder/core/shared/refusal';
 import type {ScanReader} from '@deckbuilder/core/tracking/scanReader';
 import {wrap} from 'comlink';
 import type {StartInWorker} from './readerWorker.web';
@@ -6,7 +7,7 @@ import type {StartInWorker} from './readerWorker.web';
 export async function startReader(): Promise<ScanReader> {
   const worker = new Worker(new URL('./readerWorker.web.ts', import.meta.url), {type: 'module'});
   const failure = new Promise<never>((_, reject) => {
-    worker.onerror = () => reject(new Error('The text model could not be started.'));
+    worker.onerror = () => reject(new Refusal('readerFailed', 'The text model could not be started.'));
   });
   try {
     return await Promise.race([wrap<StartInWorker>(worker)(), failure]);
