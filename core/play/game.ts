@@ -14,12 +14,19 @@ const seatSchema = z.object({
 /** Who plays and, where known, with what. */
 export type Seat = z.infer<typeof seatSchema>;
 
+/** What put a player out. `by` is the seat whose commander dealt the damage. */
+const knockoutSchema = z.discriminatedUnion('cause', [
+  z.object({cause: z.literal('poison')}),
+  z.object({cause: z.literal('commander'), by: z.number().int().min(0)}),
+]);
+export type Knockout = z.infer<typeof knockoutSchema>;
+
 export const gameSchema = recordSchema.extend({
   startedAt: instantSchema,
   endedAt: instantSchema,
   startingLife: z.number().int(),
   players: z
-    .array(seatSchema.extend({finalLife: z.number().int(), winner: z.boolean()}))
+    .array(seatSchema.extend({finalLife: z.number().int(), winner: z.boolean(), knockout: knockoutSchema.optional()}))
     .min(1)
     .max(MAX_PLAYERS),
 });

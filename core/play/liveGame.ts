@@ -1,8 +1,7 @@
-import {newId} from '../shared/record';
 import {Refusal} from '../shared/refusal';
 import {defineSlot} from '../store/tables';
 import type {Transaction} from '../store/transaction';
-import type {Game, Seat} from './game';
+import type {Knockout, Seat} from './game';
 
 export const LETHAL_POISON = 10;
 export const LETHAL_COMMANDER_DAMAGE = 21;
@@ -30,34 +29,46 @@ export interface LiveGame {
   startingLife: number;
   players: Player[];
   moves: Move[];
+  firstSeat?: number;
 }
 
 export const liveGameSlot = defineSlot<LiveGame | null>('liveGame', null);
 
 export const sourcesOf = (seat: number) => [`commander${seat}`, `partner${seat}`] as const;
 
-/** The most damage that any one commander has dealt to the player. */
-export const worstDamage = (player: Player, playerCount: number) =>
-  Math.max(
-    ...Array.from({length: playerCount}, (_, seat) =>
-      sourcesOf(seat).map(source => player[source] ?? 0),
-    ).flat(),
+/** The most damage that one commander from each seat has dealt to the player. */
+const damageBySeat = (player: Player, playerCount: number) =>
+  Array.from({length: playerCount}, (_, seat) =>
+    Math.max(...sourcesOf(seat).map(source => player[source] ?? 0)),
   );
 
-/** Life alone puts nobody out: some cards let a player go on below zero. */
-export const isOut = (player: Player, playerCount: number) =>
-  player.poison >= LETHAL_POISON || worstDamage(player, playerCount) >= LETHAL_COMMANDER_DAMAGE;
+export const worstDamage = (player: Player, playerCount: number) =>
+  Math.max(...damageBySeat(player, playerCount));
 
-function requireGame(tx: Transaction): LiveGame {
+/** Life alone puts nobody out: some cards let a player go on below zero. */
+export function knockoutOf(player: Player, playerCount: number): Knockout | undefined {
+  if (player.poison >= LETHAL_POISON) return {cause: 'poison'};
+  const by = damageBySeat(player, playerCount).findIndex(dealt => dealt >= LETHAL_COMMANDER_DAMAGE);
+  return by < 0 ? undefined : {cause: 'commander', by};
+}
+
+export const isOut = (player: Player, playerCount: number) =>
+  knockoutOf(player, playerCount) !== undefined;
+
+export function requireGame(tx: Transaction): LiveGame {
   const game = tx.read(liveGameSlot);
   if (!game) throw new Refusal('noGame', 'No game is in progress.');
   return game;
 }
 
-export function startGame(tx: Transaction, seats: readonly Seat[], startingLife: number) {
+export function requireNoGame(tx: Transaction) {
   if (tx.read(liveGameSlot)) throw new Refusal('gameInProgress', 'A game is in progress.');
+}
+
+export function startGame(tx: Transaction, seats: readonly Seat[], startingLife: number, firstSeat?: number) {
+  requireNoGame(tx);
   const players = seats.map(seat => ({...seat, life: startingLife, poison: 0}));
-  tx.write(liveGameSlot, {startedAt: tx.now, startingLife, players, moves: []});
+  tx.write(liveGameSlot, {startedAt: tx.now, startingLife, players, moves: [], firstSeat});
 }
 
 /** Commander damage also costs life. */
@@ -87,26 +98,7 @@ export function undoMove(tx: Transaction) {
   tx.write(liveGameSlot, {...game, players, moves: game.moves.slice(0, -1)});
 }
 
-/** Saves the game to the history. A null `winnerSeat` is a draw. */
-export function endGame(tx: Transaction, winnerSeat: number | null): Game {
-  const {startedAt, startingLife, players} = requireGame(tx);
-  tx.write(liveGameSlot, null);
-  return tx.put('games', {
-    id: newId(),
-    startedAt,
-    endedAt: tx.now,
-    startingLife,
-    players: players.map(({label, deckId, deckName, crispi, life}, seat) => ({
-      label,
-      deckId,
-      deckName,
-      crispi,
-      finalLife: life,
-      winner: seat === winnerSeat,
-    })),
-  });
-}
+export const markFirstPlayer = (tx: Transaction, firstSeat: number | undefined) =>
+  tx.write(liveGameSlot, {...requireGame(tx), firstSeat});
 
 export const abandonGame = (tx: Transaction) => tx.write(liveGameSlot, null);
-
-export const deleteGame = (tx: Transaction, gameId: string) => tx.remove('games', gameId);

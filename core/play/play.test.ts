@@ -4,7 +4,8 @@ import {openRecords} from '../records/tables';
 import {seededRandom} from '../shared/random';
 import {DICE, roll} from './dice';
 import {gameSchema} from './game';
-import {endGame, isOut, liveGameSlot, makeMove, startGame, undoMove} from './liveGame';
+import {correctWinner, endGame, rematchSeats, reopenGame} from './history';
+import {isOut, liveGameSlot, makeMove, startGame, undoMove} from './liveGame';
 import {addRival, parseScore, podBalance, readScoreCode, scoreCode} from './pod';
 
 const SEATS = [
@@ -90,6 +91,38 @@ test('a game is saved once, and a new one cannot replace one in progress', async
   expect(store.all('games').size).toBe(1);
 });
 
+test('history keeps who went out and why, and its winner can be corrected', async () => {
+  await move(1, 'poison', 10);
+  await move(2, 'partner3', 21);
+  const {result} = await store.transact(tx => endGame(tx, 3));
+  await store.transact(tx => correctWinner(tx, result.id, 0));
+  const saved = gameSchema.parse(store.get('games', result.id));
+  expect(saved.players.map(({winner, knockout}) => [winner, knockout])).toEqual([
+    [true, undefined],
+    [false, {cause: 'poison'}],
+    [false, {cause: 'commander', by: 3}],
+    [false, undefined],
+  ]);
+  expect(rematchSeats(store, saved)).toEqual(SEATS);
+});
+
+test('an ended game is taken up again as it stood, but never over a new one', async () => {
+  await move(0, 'commander1', 7);
+  const before = store.read(liveGameSlot);
+  const end = async () => (await store.transact(tx => endGame(tx, 2))).result.id;
+  const first = await end();
+  store = await openRecords(disk);
+  await store.transact(tx => reopenGame(tx, first));
+  expect([store.read(liveGameSlot), store.all('games').size]).toEqual([before, 0]);
+
+  const second = await end();
+  await store.transact(tx => startGame(tx, SEATS, 20));
+  await expect(store.transact(tx => reopenGame(tx, second))).rejects.toMatchObject({
+    code: 'gameInProgress',
+  });
+  expect(store.all('games').size).toBe(1);
+});
+
 test('a spread of exactly 2.0 is balanced wherever it lies, and 2.1 is not', () => {
   for (let low = 0; low < 80; low++) {
     expect(podBalance([low / 10, (low + 20) / 10])).toEqual({spread: 2, isBalanced: true});
@@ -105,16 +138,15 @@ test('typed scores', () => {
   expect(['', '10.1', '-1', '1e0', 'six', '6.5.1'].map(parseScore)).toEqual(Array(6).fill(null));
 });
 
-test('a score code carries any deck name, and a pod seats eight', async () => {
+test('a score code carries any deck name, counts once, and a pod seats eight', async () => {
   const rival = readScoreCode(scoreCode({crispi: 7, name: 'Éowyn: 2.0 🐎'}));
   expect(rival).toEqual({crispi: 7, deckName: 'Éowyn: 2.0 🐎'});
   expect(() => readScoreCode('DKB1:SCORE:11:Elves')).toThrow('damaged');
-  await store.transact(tx =>
-    Array(7)
-      .fill(rival)
-      .forEach(each => addRival(tx, each)),
-  );
-  await expect(store.transact(tx => addRival(tx, rival))).rejects.toMatchObject({code: 'podFull'});
+  const add = each => store.transact(tx => addRival(tx, each));
+  await add(rival);
+  await expect(add(rival)).rejects.toMatchObject({code: 'alreadyInPod'});
+  for (let typed = 0; typed < 6; typed++) await add({crispi: 7});
+  await expect(add({crispi: 7})).rejects.toMatchObject({code: 'podFull'});
 });
 
 test.each(DICE)('a die of %d faces shows each about as often', faces => {

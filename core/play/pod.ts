@@ -32,6 +32,10 @@ export function podBalance(scores: readonly number[]) {
 
 export function addRival(tx: Transaction, rival: Rival) {
   const pod = tx.read(podSlot);
+  const isScannedAgain =
+    rival.deckName !== undefined &&
+    pod.rivals.some(({deckName, crispi}) => deckName === rival.deckName && crispi === rival.crispi);
+  if (isScannedAgain) throw new Refusal('alreadyInPod', 'That deck is in the pod already.');
   if (pod.rivals.length >= MAX_PLAYERS - 1) {
     throw new Refusal('podFull', `A pod has at most ${MAX_PLAYERS} players.`, {limit: MAX_PLAYERS});
   }

@@ -8,7 +8,7 @@ import {StackIndex} from '../collection/stack';
 import {sizeOf} from '../deckRules/deck';
 import {readBackup, writeBackup} from '../formats/backup';
 import {standingImports} from '../formats/collectionImport';
-import {endGame} from '../play/liveGame';
+import {endGame} from '../play/history';
 import {podSlot} from '../play/pod';
 import {ratingsOf} from '../scoring/ratings/storedRatings';
 import {markSlot} from '../sync/merge';

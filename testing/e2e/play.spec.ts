@@ -1,7 +1,7 @@
 import {startDeck} from '@deckbuilder/core/decks/edits';
 import {startGame} from '@deckbuilder/core/play/liveGame';
 import {drawShot} from '../support/cameraClip';
-import {tap} from './support/controls';
+import {button, doubleTap, tap} from './support/controls';
 import {openDeck} from './support/decks';
 import {savedStore, seed} from './support/deviceStore';
 import {expect, openTab, test} from './support/fixtures';
@@ -38,8 +38,9 @@ test('acceptance 12: a finished game is in History with its winner and life tota
   await page.reload();
   await openTab(page, 'Play');
   await tap(page, 'Resume game');
-  await tap(page, 'End game');
+  await doubleTap(button(page, 'End game'));
   await checkScreen(page, 'end-game');
+  await expect(page.getByRole('dialog', {name: 'Who won?'})).toBeVisible();
   await page.getByRole('button', {name: 'Robin 41 life'}).click();
   await expect(page.getByRole('heading', {name: 'Robin won'})).toBeVisible();
   await expect(page.getByTestId('past-player')).toHaveText([
@@ -49,6 +50,44 @@ test('acceptance 12: a finished game is in History with its winner and life tota
     /Player 440$/,
   ]);
   await checkScreen(page, 'history');
+});
+
+test('an ended game is undone, says who went out, has its winner corrected, and is played again', async ({
+  page,
+}) => {
+  await resumeGameOf(page, 3);
+  await tap(page, 'Commander damage and poison of Player 1');
+  await page.getByRole('button', {name: 'More: Poison'}).click({clickCount: 10});
+  const [title, rule] = await Promise.all(
+    [/Player 1 · 40 life/, /puts a player out/].map(text => page.getByText(text).boundingBox()),
+  );
+  expect(title.y, 'the sheet faces the far side').toBeGreaterThan(rule.y);
+  await tap(page, 'Close');
+  const endWith = async winner => {
+    await tap(page, 'End game');
+    await tap(page, `${winner} 40 life`);
+    await expect(page.getByRole('heading', {name: `${winner} won`})).toBeVisible();
+  };
+  await endWith('Player 2');
+  await tap(page, 'Undo');
+  await expect(page.getByTestId('seat-0')).toContainText('Out');
+  await endWith('Player 3');
+  await expect(page.getByTestId('past-player')).toContainText(['Out by poison', '40', '40']);
+
+  const act = async action => {
+    await button(page, /^Actions for the game/).click();
+    await tap(page, action);
+  };
+  await act('Change the winner');
+  await tap(page, 'Player 2 40 life');
+  await expect(page.getByRole('heading', {name: 'Player 2 won'})).toBeVisible();
+  await act('Rematch');
+  await expect(page.getByRole('textbox', {name: 'Player 3'})).toHaveValue('Player 3');
+  await doubleTap(button(page, 'Start game'));
+  await expect(page.getByTestId('life')).toHaveText(['40', '40', '40']);
+  await expect(page.getByText('First', {exact: true})).toHaveCount(1);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect((await savedStore(page)).list('games')).toHaveLength(1);
 });
 
 test('eight players fit a small phone, and undo brings back a poisoned player', async ({page}) => {
@@ -118,9 +157,6 @@ test('a pod is matched from typed and scanned scores, which follow the game into
   await seed(page, tx => startDeck(tx, {name: 'Elves'}));
   await openTab(page, 'Play');
   await tap(page, 'Pod matcher');
-  await tap(page, 'Choose a deck');
-  await checkScreen(page, 'deck-choice');
-  await page.getByRole('button', {name: /Elves/}).click();
   const type = async typed => {
     await page.getByLabel('Their CRISPI score').fill(typed);
     await tap(page, 'Add');
@@ -128,12 +164,20 @@ test('a pod is matched from typed and scanned scores, which follow the game into
   await type('12');
   await expect(page.getByText('Type a score from 0 to 10')).toBeVisible();
   await type('2,0');
+  await type('2.1');
+  await expect(page.getByText('CRISPI 2.1')).toBeVisible();
+  await expect(page.getByText(/^Spread/)).toBeHidden();
+  await tap(page, 'Remove Player 3');
+  await tap(page, 'Choose a deck');
+  await checkScreen(page, 'deck-choice');
+  await page.getByRole('button', {name: /Elves/}).click();
   await expect(page.getByText(/^Balanced/)).toBeVisible();
   await type('2.1');
   await expect(page.getByText('Spread 2.1')).toBeVisible();
   await expect(page.getByText(/^Unbalanced/)).toBeVisible();
   await tap(page, 'Scan a deck’s code');
   await expect(page.getByText(`Test deck · CRISPI ${score.toFixed(1)}`)).toBeVisible();
+  await expect(page.getByText(/^Unbalanced/)).toBeInViewport();
   await checkScreen(page, 'pod');
 
   await tap(page, 'Start a game with this pod');

@@ -1,10 +1,4 @@
-import {
-  type Counter,
-  isOut,
-  makeMove,
-  type Player,
-  sourcesOf,
-} from '@deckbuilder/core/play/liveGame';
+import {type Counter, isOut, makeMove, markFirstPlayer, type Player, sourcesOf} from '@deckbuilder/core/play/liveGame';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -16,16 +10,17 @@ import {Stepper} from '@/components/shared/Stepper';
 import {Toggle} from '@/components/shared/Toggle';
 import {useSave} from '@/hooks/useStore';
 
-/** What the player in `seat` has taken: poison, and damage from each commander. */
-export function CountersSheet({
-  players,
-  seat,
-  onClose,
-}: {
+interface Props {
   players: Player[];
   seat: number;
+  /** The player sits across the table, so the sheet turns to face them. */
+  isFar: boolean;
+  isFirst: boolean;
   onClose(): void;
-}) {
+}
+
+/** What the player in `seat` has taken: poison, and damage from each commander. */
+export function CountersSheet({players, seat, isFar, isFirst, onClose}: Props) {
   const {t} = useTranslation();
   const save = useSave();
   const player = players[seat];
@@ -59,7 +54,7 @@ export function CountersSheet({
   );
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet upsideDown={isFar} title={title} onClose={onClose}>
       {row('poison', t('play.counters.poison'))}
       <Column gap={0}>
         <AppText role="heading" variant="overline">
@@ -81,6 +76,7 @@ export function CountersSheet({
           value={showsPartners}
           onChange={setShowsPartners}
         />
+<Toggle label={t('play.counters.goesFirst')} value={isFirst} onChange={wanted => save(tx => markFirstPlayer(tx, wanted ? seat : undefined))} />
       </Column>
       <AppText variant="caption">{t('play.counters.rule')}</AppText>
     </Sheet>

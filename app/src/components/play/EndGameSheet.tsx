@@ -1,10 +1,13 @@
-import {abandonGame, endGame, isOut, type Player} from '@deckbuilder/core/play/liveGame';
+import {endGame} from '@deckbuilder/core/play/history';
+import {abandonGame, isOut, type Player} from '@deckbuilder/core/play/liveGame';
 import {useTranslation} from 'react-i18next';
-import {detailText} from '@/components/cards/printingText';
 import {ListRow} from '@/components/shared/ListRow';
 import {Sheet} from '@/components/shared/Sheet';
 import {useConfirm} from '@/context/confirm';
+import {useReopenGame} from '@/hooks/useReopenGame';
 import {useSave} from '@/hooks/useStore';
+import {showToast} from '@/services/toast';
+import {WinnerRows} from './WinnerRows';
 
 export function EndGameSheet({
   players,
@@ -18,9 +21,14 @@ export function EndGameSheet({
   const {t} = useTranslation();
   const save = useSave();
   const confirm = useConfirm();
+  const reopen = useReopenGame();
 
   async function end(winnerSeat: number | null) {
-    if (await save(tx => endGame(tx, winnerSeat), {done: t('play.end.saved')})) onEnded();
+    const saved = await save(tx => endGame(tx, winnerSeat));
+    if (!saved) return;
+    onEnded();
+    const undo = {label: t('common.undo'), onPress: () => reopen(saved.result.id)};
+    showToast({text: t('play.end.saved'), tone: 'money', action: undo});
   }
 
   async function discard() {
@@ -35,19 +43,7 @@ export function EndGameSheet({
 
   return (
     <Sheet flush title={t('play.end.title')} onClose={onClose}>
-      {players.map((player, seat) => (
-        <ListRow
-          key={seat}
-          icon="crown-outline"
-          title={player.label}
-          subtitle={detailText(
-            t('play.counters.lifeLeft', {life: player.life}),
-            isOut(player, players.length) && t('play.life.out'),
-          )}
-          onPress={() => end(seat)}
-        />
-      ))}
-      <ListRow icon="handshake-outline" title={t('play.end.draw')} onPress={() => end(null)} />
+<WinnerRows players={players.map(player => ({...player, isOut: isOut(player, players.length)}))} onChoose={end} />
       <ListRow
         icon="delete-outline"
         tone="danger"

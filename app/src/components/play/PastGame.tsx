@@ -1,5 +1,4 @@
 import type {Game} from '@deckbuilder/core/play/game';
-import {deleteGame} from '@deckbuilder/core/play/liveGame';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,20 +8,21 @@ import {Glyph} from '@/components/shared/Glyph';
 import {IconButton} from '@/components/shared/IconButton';
 import {Column, Row} from '@/components/shared/Layout';
 import {Panel} from '@/components/shared/Panel';
-import {useSave} from '@/hooks/useStore';
 import {dateText} from '@/locale/dateText';
 import {usePalette} from '@/theme/look';
-import {deckText} from './seatText';
+import {deckText, knockoutText} from './seatText';
 
-export const PastGame = memo(function Summary({game}: {game: Game}) {
+interface Props {
+ game: Game;
+ onOpen(gameId: string): void;
+}
+
+export const PastGame = memo(function Summary({game, onOpen}: Props) {
   const {t} = useTranslation();
   const palette = usePalette();
-  const save = useSave();
   const name = game.players.find(player => player.winner)?.label;
   const date = dateText(game.endedAt);
   const minutes = differenceInMinutes(game.endedAt, game.startedAt);
-  const remove = () =>
-    save(tx => deleteGame(tx, game.id), {done: t('play.history.deleted'), undoable: true});
 
   return (
     <Panel testID="past-game">
@@ -36,10 +36,10 @@ export const PastGame = memo(function Summary({game}: {game: Game}) {
           </AppText>
         </Column>
         <IconButton
-          icon="delete-outline"
-          label={t('play.history.delete', {date})}
-          style={styles.remove}
-          onPress={remove}
+          icon="dots-vertical"
+          label={t('play.history.actions', {date})}
+          style={styles.actions}
+          onPress={() => onOpen(game.id)}
         />
       </Row>
       {game.players.map((player, seat) => (
@@ -52,6 +52,7 @@ export const PastGame = memo(function Summary({game}: {game: Game}) {
           <Column grow gap={0}>
             <AppText variant={player.winner ? 'strong' : 'body'}>{player.label}</AppText>
             {deckText(player) ? <AppText variant="caption">{deckText(player)}</AppText> : null}
+{knockoutText(game, player) ? <AppText variant="caption" tone="danger">{knockoutText(game, player)}</AppText> : null}
           </Column>
           <AppText variant="strong">{player.finalLife}</AppText>
         </Row>
@@ -60,4 +61,4 @@ export const PastGame = memo(function Summary({game}: {game: Game}) {
   );
 });
 
-const styles = StyleSheet.create({remove: {marginRight: -10}});
+const styles = StyleSheet.create({actions: {marginRight: -10}});

@@ -12,6 +12,8 @@ export interface SheetProps {
   onClose(): void;
   /** No side padding, for a run of `ListRow`s. */
   flush?: boolean;
+  /** For a reader on the far side of the phone. */
+  upsideDown?: boolean;
   children: ReactNode;
 }
 
@@ -22,9 +24,9 @@ export interface SheetBodyHandle {
 
 type Props = SheetProps & {ref: Ref<SheetBodyHandle>};
 
-export function SheetBody({ref, title, onClose, flush, children}: Props) {
+export function SheetBody({ref, title, onClose, flush, upsideDown, children}: Props) {
   const {t} = useTranslation();
-  const paddingBottom = useSafeAreaInsets().bottom + 16;
+  const {bottom} = useSafeAreaInsets();
   const [isLeaving, setLeaving] = useState(false);
   useImperativeHandle(ref, () => ({leave: () => setLeaving(true)}), []);
 
@@ -34,7 +36,7 @@ export function SheetBody({ref, title, onClose, flush, children}: Props) {
       aria-modal={!isLeaving}
       aria-hidden={isLeaving}
       aria-label={title}
-      style={[{paddingBottom}, isLeaving && styles.leaving]}>
+      style={[upsideDown ? [styles.upsideDown, {marginBottom: bottom}] : {paddingBottom: bottom + 16}, isLeaving && styles.leaving]}>
       <Row style={styles.header}>
         <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
           {title}
@@ -48,6 +50,7 @@ export function SheetBody({ref, title, onClose, flush, children}: Props) {
 
 const styles = StyleSheet.create({
   leaving: {pointerEvents: 'none'},
+  upsideDown: {paddingBottom: 16, transform: [{rotate: '180deg'}]},
   header: {paddingLeft: 16, paddingRight: 6, paddingVertical: 8},
   title: {flex: 1},
   content: {gap: 12, paddingHorizontal: 16},

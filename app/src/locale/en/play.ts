@@ -20,7 +20,9 @@ export const play = {
   },
   life: {
     title: 'Life counter',
-
+    hold: 'hold 10',
+    damage: 'Damage',
+    first: 'First',
     lose: '{{name}} loses 1 life',
     gain: '{{name}} gains 1 life',
     holdHint: 'Hold for 10',
@@ -37,6 +39,7 @@ export const play = {
     partner: 'From {{name}}’s partner',
     own: 'From their own commander',
     partners: 'Show partners',
+    goesFirst: 'Goes first',
     rule: 'Commander damage also costs life. 21 from one commander, or 10 poison, puts a player out.',
   },
   end: {
@@ -53,7 +56,14 @@ export const play = {
     won: '{{name}} won',
     draw: 'Draw',
     details: '{{date}} · {{minutes, number}} min · from {{life}} life',
-    delete: 'Delete the game of {{date}}',
+    gameOf: 'Game of {{date}}',
+    actions: 'Actions for the game of {{date}}',
+    rematch: 'Rematch',
+    correct: 'Change the winner',
+    reopen: 'Carry on with this game',
+    outByPoison: 'Out by poison',
+    outByCommander: 'Out by damage from {{name}}’s commander',
+    outByLife: 'Out of life',
     deleted: 'Game deleted',
   },
   dice: {
@@ -87,6 +97,8 @@ export const play = {
   refusals: {
     noGame: 'That game has already ended.',
     gameInProgress: 'End the game in progress first.',
+    gameGone: 'That game has been deleted.',
+    alreadyInPod: 'That deck is in the pod already. For a second one like it, type its score.',
     podFull: 'A pod has at most {{limit}} players.',
     notScoreCode: 'That code is not a deck’s CRISPI score.',
   },

@@ -16,7 +16,7 @@ import {useSave, useSlot} from '@/hooks/useStore';
 import type {PageProps} from '@/navigation/pages';
 import {keepAwake} from '@/services/keepAwake';
 
-function Table({game: {players, moves}, onEnded}: {game: LiveGame; onEnded(): void}) {
+function Table({game: {players, moves, firstSeat}, onEnded}: {game: LiveGame; onEnded(): void}) {
   const {t} = useTranslation();
   const save = useSave();
   /** A number is the seat whose counters are open. */
@@ -24,7 +24,9 @@ function Table({game: {players, moves}, onEnded}: {game: LiveGame; onEnded(): vo
   const close = () => setSheet(undefined);
   useFocusEffect(keepAwake);
 
-  const rows = chunk([...players.entries()], players.length > 2 ? 2 : 1);
+  const columns = players.length > 2 ? 2 : 1;
+  const rows = chunk([...players.entries()], columns);
+  const isFar = (seat: number) => seat < Math.floor(rows.length / 2) * columns;
   const footer = (
     <>
       <Button
@@ -50,7 +52,8 @@ function Table({game: {players, moves}, onEnded}: {game: LiveGame; onEnded(): vo
                 player={player}
                 seat={seat}
                 playerCount={players.length}
-                isFar={at < Math.floor(rows.length / 2)}
+                isFar={isFar(seat)}
+isFirst={seat === firstSeat}
                 isLarge={row.length === 1 && rows.length <= 2}
                 onOpenCounters={setSheet}
               />
@@ -61,7 +64,7 @@ function Table({game: {players, moves}, onEnded}: {game: LiveGame; onEnded(): vo
       {sheet === 'dice' && <DiceSheet onClose={close} />}
       {sheet === 'end' && <EndGameSheet players={players} onEnded={onEnded} onClose={close} />}
       {typeof sheet === 'number' && (
-        <CountersSheet players={players} seat={sheet} onClose={close} />
+        <CountersSheet players={players} seat={sheet} isFar={isFar(sheet)} isFirst={sheet === firstSeat} onClose={close} />
       )}
     </Page>
   );

@@ -4,6 +4,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DiceSheet} from '@/components/play/DiceSheet';
 import {PastGame} from '@/components/play/PastGame';
+import {PastGameSheet} from '@/components/play/PastGameSheet';
 import {AppText} from '@/components/shared/AppText';
 import {Button} from '@/components/shared/Button';
 import {FloatingButton} from '@/components/shared/FloatingButton';
@@ -11,7 +12,7 @@ import {Column, Row} from '@/components/shared/Layout';
 import {ListPage} from '@/components/shared/ListPage';
 import {EmptyState} from '@/components/shared/States';
 import {useServices} from '@/context/services';
-import {useRows, useStoreValue} from '@/hooks/useStore';
+import {useRow, useRows, useStoreValue} from '@/hooks/useStore';
 
 export function PlayPage() {
   const {t} = useTranslation();
@@ -22,6 +23,8 @@ export function PlayPage() {
   const games = useRows('games');
   const newestFirst = useMemo(() => [...games].sort((a, b) => b.endedAt - a.endedAt), [games]);
   const [isRolling, setRolling] = useState(false);
+  const [openId, setOpenId] = useState<string>();
+  const opened = useRow('games', openId);
   const add = () => navigate('NewGame', {});
 
   const header = (
@@ -62,10 +65,11 @@ export function PlayPage() {
         </EmptyState>
       }
       keyOf={item => item.id}
-      renderItem={item => <PastGame game={item} />}>
+      renderItem={item => <PastGame game={item} onOpen={setOpenId} />}>
       {games.length > 0 && !isPlaying && (
         <FloatingButton icon="plus" label={t('play.add')} onPress={add} />
       )}
+      {opened && <PastGameSheet game={opened} onClose={() => setOpenId(undefined)} />}
       {isRolling && <DiceSheet onClose={() => setRolling(false)} />}
     </ListPage>
   );

@@ -1,3 +1,4 @@
+import {liveGameSlot} from '@deckbuilder/core/play/liveGame';
 import {addRival, parseScore, podBalance, podSlot} from '@deckbuilder/core/play/pod';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,19 +18,24 @@ import {Panel} from '@/components/shared/Panel';
 import {useRow, useSave, useSlot} from '@/hooks/useStore';
 import type {PageProps} from '@/navigation/pages';
 
+/** `scores` is empty until the user has chosen a deck. */
 function Balance({scores}: {scores: number[]}) {
   const {t} = useTranslation();
   const balance = podBalance(scores);
-  if (!balance) return <Notice text={t('play.pod.tooFew')} />;
-  const {spread, isBalanced} = balance;
   return (
-    <Panel aria-live="polite">
-      <AppText variant="figure">{t('play.pod.spread', {spread: spread.toFixed(1)})}</AppText>
-      <Notice
-        tone={isBalanced ? 'money' : 'warning'}
-        text={t(isBalanced ? 'play.pod.balanced' : 'play.pod.unbalanced')}
-      />
-    </Panel>
+    <Column gap={4} aria-live="polite" style={styles.verdict}>
+      {balance ? (
+        <>
+          <AppText variant="heading">{t('play.pod.spread', {spread: balance.spread.toFixed(1)})}</AppText>
+          <Notice
+            tone={balance.isBalanced ? 'money' : 'warning'}
+            text={t(balance.isBalanced ? 'play.pod.balanced' : 'play.pod.unbalanced')}
+          />
+        </>
+      ) : (
+        <Notice text={t('play.pod.tooFew')} />
+      )}
+    </Column>
   );
 }
 
@@ -68,6 +74,7 @@ function ScoreEntry() {
 export function PodPage({navigation}: PageProps<'Pod'>) {
   const {t} = useTranslation();
   const [pod, setPod] = useSlot(podSlot);
+  const [inProgress] = useSlot(liveGameSlot);
   const deck = useRow('decks', pod.deckId);
   const [isChoosing, setChoosing] = useState(false);
   const seats = [{deckId: deck?.id, deckName: deck?.name, crispi: deck?.crispi}, ...pod.rivals].map(
@@ -77,15 +84,12 @@ export function PodPage({navigation}: PageProps<'Pod'>) {
   return (
     <Page
       footer={
-        <Button
-          grow
-          icon="play"
-          label={t('play.pod.start')}
-          disabled={pod.rivals.length === 0}
-          onPress={() => navigation.navigate('NewGame', {seats})}
-        />
-      }>
-      <Balance scores={seats.flatMap(seat => seat.crispi ?? [])} />
+<>
+<Balance scores={deck ? seats.flatMap(seat => seat.crispi ?? []) : []} />
+<Button grow icon="play" label={t(inProgress ? 'play.resume' : 'play.pod.start')} disabled={!inProgress && pod.rivals.length === 0}
+ onPress={() => inProgress ? navigation.navigate('Life') : navigation.navigate('NewGame', {seats})} />
+</>
+}>
       <Panel flush title={t('play.pod.mine')}>
         <ListRow
           icon="cards-variant"
@@ -129,4 +133,4 @@ export function PodPage({navigation}: PageProps<'Pod'>) {
   );
 }
 
-const styles = StyleSheet.create({entry: {alignItems: 'flex-start'}});
+const styles = StyleSheet.create({entry: {alignItems: 'flex-start'}, verdict: {width: '100%'}});

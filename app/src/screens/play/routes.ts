@@ -6,7 +6,7 @@ import {PodPage} from './PodPage';
 import {ScanScorePage} from './ScanScorePage';
 
 export type PlayRoutes = {
-  NewGame: {seats?: Seat[]};
+  NewGame: {seats?: Seat[]; startingLife?: number};
   Life: undefined;
   Pod: undefined;
   ScanScore: undefined;
