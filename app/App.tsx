@@ -29,7 +29,7 @@ export function App() {
             </SingleWindowGate>
           </ErrorBoundary>
           <ToastHost />
-<DoubleTapGuard />
+          <DoubleTapGuard />
         </SchemeScope>
       </SafeAreaProvider>
     </GestureHandlerRootView>

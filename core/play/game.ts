@@ -26,7 +26,13 @@ export const gameSchema = recordSchema.extend({
   endedAt: instantSchema,
   startingLife: z.number().int(),
   players: z
-    .array(seatSchema.extend({finalLife: z.number().int(), winner: z.boolean(), knockout: knockoutSchema.optional()}))
+    .array(
+      seatSchema.extend({
+        finalLife: z.number().int(),
+        winner: z.boolean(),
+        knockout: knockoutSchema.optional(),
+      }),
+    )
     .min(1)
     .max(MAX_PLAYERS),
 });

@@ -8,7 +8,12 @@ import {knockoutOf, type LiveGame, liveGameSlot, requireGame, requireNoGame} fro
 /** The game that this device ended last, as it stood, so that it can be taken up again. */
 const lastEndedSlot = defineSlot<{gameId: string; game: LiveGame} | null>('lastEndedGame', null);
 
-const seatOf = ({label, deckId, deckName, crispi}: Seat): Seat => ({label, deckId, deckName, crispi});
+const seatOf = ({label, deckId, deckName, crispi}: Seat): Seat => ({
+  label,
+  deckId,
+  deckName,
+  crispi,
+});
 
 /** Saves the game to the history. A null `winnerSeat` is a draw. */
 export function endGame(tx: Transaction, winnerSeat: number | null): Game {

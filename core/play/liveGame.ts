@@ -65,7 +65,12 @@ export function requireNoGame(tx: Transaction) {
   if (tx.read(liveGameSlot)) throw new Refusal('gameInProgress', 'A game is in progress.');
 }
 
-export function startGame(tx: Transaction, seats: readonly Seat[], startingLife: number, firstSeat?: number) {
+export function startGame(
+  tx: Transaction,
+  seats: readonly Seat[],
+  startingLife: number,
+  firstSeat?: number,
+) {
   requireNoGame(tx);
   const players = seats.map(seat => ({...seat, life: startingLife, poison: 0}));
   tx.write(liveGameSlot, {startedAt: tx.now, startingLife, players, moves: [], firstSeat});

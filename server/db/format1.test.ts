@@ -43,7 +43,7 @@ test('a database in format 1 opens with its session, plan, records and marks', a
   assert.equal((await call('GET', '/account')).json().plan, 'premium');
   const {changes} = (await call('GET', '/sync')).json();
   const [entry, deck, trade, game, advice, removed] = changes.map(
-    ({key, record}) => record && TABLES.synced[splitKey(key)[0]].parse(record),
+    ({key, record}) => record && TABLES.synced[splitKey(TABLES, key)[0]].parse(record),
   );
   assert.deepEqual(
     [

@@ -11,6 +11,8 @@ const all = () =>
     .filter(file => file.endsWith('.test.ts') && !file.includes('node_modules'));
 
 const flags = [
+  // Optimising PGlite's WebAssembly takes each test file longer than it then saves.
+  '--liftoff-only',
   '--import=tsx',
   '--test',
   '--test-reporter=spec',

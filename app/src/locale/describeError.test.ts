@@ -8,7 +8,10 @@ const answered = (status, data) =>
 
 test.each([
   [answered(502, '<html>Bad gateway</html>'), /^The server had a problem/],
-  [answered(500, {code: 'internal', message: 'The server could not.'}), /^The server had a problem/],
+  [
+    answered(500, {code: 'internal', message: 'The server could not.'}),
+    /^The server had a problem/,
+  ],
   [answered(409, {code: 'newCode', message: 'A sentence from the server.'}), /^A sentence/],
   [new AxiosError('Network Error'), /^There is no connection/],
   [z.string().safeParse(1).error, /cannot read/],

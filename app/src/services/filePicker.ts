@@ -26,8 +26,8 @@ export async function pickTextFile(maxMegabytes: number): Promise<TextFile | nul
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {
-throw new Refusal('fileUnreadable', copy.copyError, {cause: copy.copyError});
-}
+    throw new Refusal('fileUnreadable', copy.copyError, {cause: copy.copyError});
+  }
   const path = decodeURI(copy.localUri);
   try {
     // Cloud providers do not always know a file's size before it is copied.

@@ -88,7 +88,16 @@ export const CURVE_FILLS = [
   '#2A7C27',
 ];
 /** One for each seat of the life counter. */
-export const SEAT_FILLS = ['#90CAF9', '#EF9A9A', '#A5D6A7', '#FFE082', '#CE93D8', '#80DEEA', '#FFAB91', '#B0BEC5'];
+export const SEAT_FILLS = [
+  '#90CAF9',
+  '#EF9A9A',
+  '#A5D6A7',
+  '#FFE082',
+  '#CE93D8',
+  '#80DEEA',
+  '#FFAB91',
+  '#B0BEC5',
+];
 /** Text on gold, a mana fill or a seat's fill, in both schemes. */
 export const INK = '#1A1A1A';
 

@@ -11,7 +11,12 @@ export async function doubleTap(control: Locator, gapMs = 170) {
   await control.click({trial: true});
   const box = await control.boundingBox();
   if (!box) throw new Error('The control is not on the screen.');
-  const place = {x: box.x + box.width / 2, y: box.y + box.height / 2, button: 'left' as const, clickCount: 1};
+  const place = {
+    x: box.x + box.width / 2,
+    y: box.y + box.height / 2,
+    button: 'left' as const,
+    clickCount: 1,
+  };
   const input = await control.page().context().newCDPSession(control.page());
   // Stamped as a device would, so that a busy machine cannot stretch the gap.
   const start = Date.now();

@@ -1,4 +1,11 @@
-import {type Counter, isOut, makeMove, markFirstPlayer, type Player, sourcesOf} from '@deckbuilder/core/play/liveGame';
+import {
+  type Counter,
+  isOut,
+  makeMove,
+  markFirstPlayer,
+  type Player,
+  sourcesOf,
+} from '@deckbuilder/core/play/liveGame';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -76,7 +83,11 @@ export function CountersSheet({players, seat, isFar, isFirst, onClose}: Props) {
           value={showsPartners}
           onChange={setShowsPartners}
         />
-<Toggle label={t('play.counters.goesFirst')} value={isFirst} onChange={wanted => save(tx => markFirstPlayer(tx, wanted ? seat : undefined))} />
+        <Toggle
+          label={t('play.counters.goesFirst')}
+          value={isFirst}
+          onChange={wanted => save(tx => markFirstPlayer(tx, wanted ? seat : undefined))}
+        />
       </Column>
       <AppText variant="caption">{t('play.counters.rule')}</AppText>
     </Sheet>

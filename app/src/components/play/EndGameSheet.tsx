@@ -43,7 +43,10 @@ export function EndGameSheet({
 
   return (
     <Sheet flush title={t('play.end.title')} onClose={onClose}>
-<WinnerRows players={players.map(player => ({...player, isOut: isOut(player, players.length)}))} onChoose={end} />
+      <WinnerRows
+        players={players.map(player => ({...player, isOut: isOut(player, players.length)}))}
+        onChoose={end}
+      />
       <ListRow
         icon="delete-outline"
         tone="danger"

@@ -13,8 +13,8 @@ import {usePalette} from '@/theme/look';
 import {deckText, knockoutText} from './seatText';
 
 interface Props {
- game: Game;
- onOpen(gameId: string): void;
+  game: Game;
+  onOpen(gameId: string): void;
 }
 
 export const PastGame = memo(function Summary({game, onOpen}: Props) {
@@ -52,7 +52,11 @@ export const PastGame = memo(function Summary({game, onOpen}: Props) {
           <Column grow gap={0}>
             <AppText variant={player.winner ? 'strong' : 'body'}>{player.label}</AppText>
             {deckText(player) ? <AppText variant="caption">{deckText(player)}</AppText> : null}
-{knockoutText(game, player) ? <AppText variant="caption" tone="danger">{knockoutText(game, player)}</AppText> : null}
+            {knockoutText(game, player) ? (
+              <AppText variant="caption" tone="danger">
+                {knockoutText(game, player)}
+              </AppText>
+            ) : null}
           </Column>
           <AppText variant="strong">{player.finalLife}</AppText>
         </Row>

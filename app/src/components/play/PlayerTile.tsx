@@ -55,7 +55,8 @@ export const PlayerTile = memo(function Tile({
   const out = isOut(player, playerCount);
   const damage = worstDamage(player, playerCount);
   const color = SEAT_FILLS[seat];
-  const fontSize = (isLarge ? 96 : playerCount > 6 ? 40 : 54) * Math.min(1, 2 / String(life).length);
+  const fontSize =
+    (isLarge ? 96 : playerCount > 6 ? 40 : 54) * Math.min(1, 2 / String(life).length);
 
   const lifeButton = (sign: 1 | -1) => (
     <Touchable
@@ -67,12 +68,20 @@ export const PlayerTile = memo(function Tile({
       onLongPress={() =>
         save(tx => makeMove(tx, {seat, counter: 'life', amount: sign * HELD_STEP}))
       }>
-      <Glyph name={sign > 0 ? 'plus' : 'minus'} size={isLarge ? 36 : 26} color={palette[sign > 0 ? 'money' : 'danger']} />
-      <AppText variant="caption" allowFontScaling={false} centered style={styles.hold}>{t('play.life.hold')}</AppText>
+      <Glyph
+        name={sign > 0 ? 'plus' : 'minus'}
+        size={isLarge ? 36 : 26}
+        color={palette[sign > 0 ? 'money' : 'danger']}
+      />
+      <AppText variant="caption" allowFontScaling={false} centered style={styles.hold}>
+        {t('play.life.hold')}
+      </AppText>
     </Touchable>
   );
   return (
-    <View testID={`seat-${seat}`} style={[styles.tile, {borderColor: color}, isFar && styles.far, out && styles.out]}>
+    <View
+      testID={`seat-${seat}`}
+      style={[styles.tile, {borderColor: color}, isFar && styles.far, out && styles.out]}>
       <Row grow gap={0} style={styles.lifeRow}>
         {lifeButton(-1)}
         <View style={styles.middle}>
@@ -86,7 +95,10 @@ export const PlayerTile = memo(function Tile({
           </AppText>
           <Row gap={4} style={styles.marks}>
             {change !== 0 ? (
-              <Tag tone={change < 0 ? 'danger' : 'money'} label={`${change > 0 ? '+' : ''}${change}`} />
+              <Tag
+                tone={change < 0 ? 'danger' : 'money'}
+                label={`${change > 0 ? '+' : ''}${change}`}
+              />
             ) : (
               isFirst && <Tag tone="warning" label={t('play.life.first')} />
             )}
@@ -103,9 +115,13 @@ export const PlayerTile = memo(function Tile({
         </AppText>
         <Row gap={4} style={styles.counters}>
           {out ? (
-            <AppText variant="caption" tone="danger">{t('play.life.out')}</AppText>
+            <AppText variant="caption" tone="danger">
+              {t('play.life.out')}
+            </AppText>
           ) : damage + poison === 0 ? (
-            <AppText variant="caption" tone="text">{t('play.life.damage')}</AppText>
+            <AppText variant="caption" tone="text">
+              {t('play.life.damage')}
+            </AppText>
           ) : (
             <>
               <Count icon="sword" value={damage} />
@@ -130,12 +146,30 @@ const useLook = defineLook(palette => ({
   far: {transform: [{rotate: '180deg'}]},
   out: {borderColor: palette.danger},
   lifeRow: {alignItems: 'stretch'},
-  lifeButton: {width: '27%', alignItems: 'center', justifyContent: 'center', borderTopLeftRadius: 10, borderTopRightRadius: 10},
- hold: {fontSize: 10},
+  lifeButton: {
+    width: '27%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopLeftRadius: 10,
+    borderTopRightRadius: 10,
+  },
+  hold: {fontSize: 10},
   middle: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   life: {fontWeight: '800', fontVariant: ['tabular-nums']},
-  footer: {flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 8, borderBottomLeftRadius: 9, borderBottomRightRadius: 9},
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 8,
+    borderBottomLeftRadius: 9,
+    borderBottomRightRadius: 9,
+  },
   name: {flex: 1, color: INK},
- marks: {height: 20},
- counters: {paddingHorizontal: 8, paddingVertical: 4, borderRadius: 12, backgroundColor: palette.surface},
+  marks: {height: 20},
+  counters: {
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+    borderRadius: 12,
+    backgroundColor: palette.surface,
+  },
 }));

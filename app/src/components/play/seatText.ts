@@ -9,7 +9,10 @@ export const deckText = ({deckName, crispi}: Pick<Seat, 'deckName' | 'crispi'>) 
   detailText(deckName, crispi !== undefined && t('play.crispi', {score: crispi.toFixed(1)}));
 
 /** Why a player of a finished game went out, if they did. */
-export function knockoutText({players}: Game, {knockout, finalLife, winner}: Game['players'][number]) {
+export function knockoutText(
+  {players}: Game,
+  {knockout, finalLife, winner}: Game['players'][number],
+) {
   if (knockout?.cause === 'poison') return t('play.history.outByPoison');
   if (knockout) return t('play.history.outByCommander', {name: players[knockout.by]?.label});
   return finalLife <= 0 && !winner ? t('play.history.outByLife') : '';

@@ -36,7 +36,10 @@ export function SheetBody({ref, title, onClose, flush, upsideDown, children}: Pr
       aria-modal={!isLeaving}
       aria-hidden={isLeaving}
       aria-label={title}
-      style={[upsideDown ? [styles.upsideDown, {marginBottom: bottom}] : {paddingBottom: bottom + 16}, isLeaving && styles.leaving]}>
+      style={[
+        upsideDown ? [styles.upsideDown, {marginBottom: bottom}] : {paddingBottom: bottom + 16},
+        isLeaving && styles.leaving,
+      ]}>
       <Row style={styles.header}>
         <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
           {title}

@@ -1,4 +1,10 @@
-import {Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 import {TOUCH_TARGET} from '@/theme/palette';
 import {admitPress} from './DoubleTapGuard';
 

@@ -37,7 +37,8 @@ export const common = {
       'This could not be saved, and nothing was changed. Free some storage and try again. ({{cause}})',
     newerFormat: 'Your data was saved by a newer version of the app. Update the app to open it.',
     internal: 'The server had a problem. Nothing on this device was lost. Try again in a moment.',
-    unreadableReply: 'The server sent an answer that this app cannot read. Try again, or update the app.',
+    unreadableReply:
+      'The server sent an answer that this app cannot read. Try again, or update the app.',
     unexpected: 'Something went wrong. Try again.',
     fileUnreadable: 'The file could not be opened. ({{cause}})',
     readerFailed: 'The card reader could not start. Close the scanner and try again.',

@@ -53,7 +53,7 @@ function Table({game: {players, moves, firstSeat}, onEnded}: {game: LiveGame; on
                 seat={seat}
                 playerCount={players.length}
                 isFar={isFar(seat)}
-isFirst={seat === firstSeat}
+                isFirst={seat === firstSeat}
                 isLarge={row.length === 1 && rows.length <= 2}
                 onOpenCounters={setSheet}
               />
@@ -64,7 +64,13 @@ isFirst={seat === firstSeat}
       {sheet === 'dice' && <DiceSheet onClose={close} />}
       {sheet === 'end' && <EndGameSheet players={players} onEnded={onEnded} onClose={close} />}
       {typeof sheet === 'number' && (
-        <CountersSheet players={players} seat={sheet} isFar={isFar(sheet)} isFirst={sheet === firstSeat} onClose={close} />
+        <CountersSheet
+          players={players}
+          seat={sheet}
+          isFar={isFar(sheet)}
+          isFirst={sheet === firstSeat}
+          onClose={close}
+        />
       )}
     </Page>
   );

@@ -1,5 +1,10 @@
 import {roll} from '@deckbuilder/core/play/dice';
-import {MAX_LABEL_LENGTH, MAX_PLAYERS, type Seat, STARTING_LIVES} from '@deckbuilder/core/play/game';
+import {
+  MAX_LABEL_LENGTH,
+  MAX_PLAYERS,
+  type Seat,
+  STARTING_LIVES,
+} from '@deckbuilder/core/play/game';
 import {liveGameSlot, startGame} from '@deckbuilder/core/play/liveGame';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -35,21 +40,43 @@ export function NewGamePage({route, navigation}: PageProps<'NewGame'>) {
   );
   const [choosingFor, setChoosingFor] = useState<number>();
   const seats = allSeats.slice(0, count);
-  const allowLeaving = useLeaveGuard(seats.some((seat, at) => seat.label.trim() !== (given?.[at]?.label ?? '')));
+  const allowLeaving = useLeaveGuard(
+    seats.some((seat, at) => seat.label.trim() !== (given?.[at]?.label ?? '')),
+  );
 
   const change = (position: number, fields: Partial<Seat>) =>
     setAllSeats(allSeats.map((seat, at) => (at === position ? {...seat, ...fields} : seat)));
 
   async function start() {
     const named = seats.map((seat, at) => ({...seat, label: seat.label.trim() || seatName(at)}));
-    if (!(await save(tx => startGame(tx, named, startingLife, count > 1 ? roll(count) - 1 : undefined)))) return;
+    if (
+      !(await save(tx =>
+        startGame(tx, named, startingLife, count > 1 ? roll(count) - 1 : undefined),
+      ))
+    )
+      return;
     allowLeaving();
     navigation.replace('Life');
   }
 
   return (
-    <Page footer={<Button grow icon="play" label={t('play.setup.start')} disabled={inProgress !== null} onPress={start} />}>
-      {inProgress && <Notice tone="warning" text={t('play.refusals.gameInProgress')} action={{label: t('play.resume'), onPress: () => navigation.navigate('Life')}} />}
+    <Page
+      footer={
+        <Button
+          grow
+          icon="play"
+          label={t('play.setup.start')}
+          disabled={inProgress !== null}
+          onPress={start}
+        />
+      }>
+      {inProgress && (
+        <Notice
+          tone="warning"
+          text={t('play.refusals.gameInProgress')}
+          action={{label: t('play.resume'), onPress: () => navigation.navigate('Life')}}
+        />
+      )}
       <Panel title={t('play.setup.startingLife')}>
         <Segments
           label={t('play.setup.startingLife')}

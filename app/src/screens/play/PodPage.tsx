@@ -26,7 +26,9 @@ function Balance({scores}: {scores: number[]}) {
     <Column gap={4} aria-live="polite" style={styles.verdict}>
       {balance ? (
         <>
-          <AppText variant="heading">{t('play.pod.spread', {spread: balance.spread.toFixed(1)})}</AppText>
+          <AppText variant="heading">
+            {t('play.pod.spread', {spread: balance.spread.toFixed(1)})}
+          </AppText>
           <Notice
             tone={balance.isBalanced ? 'money' : 'warning'}
             text={t(balance.isBalanced ? 'play.pod.balanced' : 'play.pod.unbalanced')}
@@ -84,12 +86,19 @@ export function PodPage({navigation}: PageProps<'Pod'>) {
   return (
     <Page
       footer={
-<>
-<Balance scores={deck ? seats.flatMap(seat => seat.crispi ?? []) : []} />
-<Button grow icon="play" label={t(inProgress ? 'play.resume' : 'play.pod.start')} disabled={!inProgress && pod.rivals.length === 0}
- onPress={() => inProgress ? navigation.navigate('Life') : navigation.navigate('NewGame', {seats})} />
-</>
-}>
+        <>
+          <Balance scores={deck ? seats.flatMap(seat => seat.crispi ?? []) : []} />
+          <Button
+            grow
+            icon="play"
+            label={t(inProgress ? 'play.resume' : 'play.pod.start')}
+            disabled={!inProgress && pod.rivals.length === 0}
+            onPress={() =>
+              inProgress ? navigation.navigate('Life') : navigation.navigate('NewGame', {seats})
+            }
+          />
+        </>
+      }>
       <Panel flush title={t('play.pod.mine')}>
         <ListRow
           icon="cards-variant"

@@ -7,7 +7,8 @@ import type {StartInWorker} from './readerWorker.web';
 export async function startReader(): Promise<ScanReader> {
   const worker = new Worker(new URL('./readerWorker.web.ts', import.meta.url), {type: 'module'});
   const failure = new Promise<never>((_, reject) => {
-    worker.onerror = () => reject(new Refusal('readerFailed', 'The text model could not be started.'));
+    worker.onerror = () =>
+      reject(new Refusal('readerFailed', 'The text model could not be started.'));
   });
   try {
     return await Promise.race([wrap<StartInWorker>(worker)(), failure]);
