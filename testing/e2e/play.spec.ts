@@ -94,9 +94,9 @@ test('eight players fit a small phone, and undo brings back a poisoned player', 
   await resumeGameOf(page, 8);
   const buttons = page.getByTestId(/^seat-/).getByRole('button');
   await expect(buttons).toHaveCount(24);
-  for (const button of await buttons.all()) {
-    await expect(button).toBeInViewport({ratio: 0.99});
-    const {width, height} = await button.boundingBox();
+  for (const control of await buttons.all()) {
+    await expect(control).toBeInViewport({ratio: 0.99});
+    const {width, height} = await control.boundingBox();
     expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
   }
   await tap(page, 'Commander damage and poison of Player 8');
