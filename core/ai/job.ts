@@ -31,6 +31,9 @@ const resultSchema = z.object({
 });
 export type AiResult = z.infer<typeof resultSchema>;
 
+/** Such a result costs no request. */
+export const isEmptyResult = ({cards, swaps}: AiResult) => cards.length + swaps.length === 0;
+
 export const JOB_STATUSES = ['queued', 'running', 'done', 'failed'] as const;
 
 const jobErrorSchema = z.object({

@@ -1,17 +1,26 @@
 import {z} from 'zod';
 import {CURRENCIES, type Currency} from '../cards/card';
 import {toCents} from '../cards/money';
-import {MAX_DECK_COPIES, MAX_DECK_ROWS, MAX_THEME_LENGTH} from '../deckRules/deck';
+import {
+  MAX_DECK_COPIES,
+  MAX_DECK_NAME_LENGTH,
+  MAX_DECK_ROWS,
+  MAX_THEME_LENGTH,
+} from '../deckRules/deck';
 import {idSchema} from '../shared/record';
 
 export const PACKAGE_SIZE = {min: 5, max: 30};
 const MAX_BUDGET_CENTS = 100_000_000;
+/** More than there are cards. */
+const MAX_OWNED_NAMES = 50_000;
 
 export const ANALYSIS_KINDS = ['optimise', 'synergy', 'bracket', 'budget'] as const;
 export type AnalysisKind = (typeof ANALYSIS_KINDS)[number];
 
 const nameSchema = z.string().trim().min(1).max(300);
 const themeSchema = z.string().trim().max(MAX_THEME_LENGTH);
+
+const bracketSchema = z.number().int().min(1).max(5);
 
 const budgetSchema = z.object({
   cents: z.number().int().min(0).max(MAX_BUDGET_CENTS),
@@ -44,7 +53,13 @@ export const aiRequestSchema = z.discriminatedUnion('kind', [
   request('build', {
     commanders: z.array(nameSchema).min(1).max(2),
     theme: themeSchema.default(''),
+    /** For the whole deck, commander and basic lands included. */
     budget: budgetSchema.optional(),
+    /** Without it, the bracket that the theme names, or else 3. */
+    bracket: bracketSchema.optional(),
+    onlyOwned: z.boolean().optional(),
+    /** What the draft is to be saved as. */
+    name: z.string().max(MAX_DECK_NAME_LENGTH).optional(),
   }),
   request('package', {
     theme: themeSchema.min(1),
@@ -53,16 +68,25 @@ export const aiRequestSchema = z.discriminatedUnion('kind', [
   }),
   request('optimise', {deck: deckListSchema}),
   request('synergy', {deck: deckListSchema}),
-  request('bracket', {deck: deckListSchema, target: z.number().int().min(1).max(5)}),
+  request('bracket', {deck: deckListSchema, target: bracketSchema}),
   request('budget', {deck: deckListSchema, budget: budgetSchema}),
 ]);
 export type AiRequest = z.infer<typeof aiRequestSchema>;
 export type AiKind = AiRequest['kind'];
 export type RequestOf<K extends AiKind> = Extract<AiRequest, {kind: K}>;
 
-/** An amount as people type it: "50", "$49.99" or "49,99". Undefined for anything less clear. */
+/** A request as it is sent. The collection's card names go with it, and are kept in no record. */
+export const postedRequestSchema = aiRequestSchema.and(
+  z.object({owned: z.array(nameSchema).max(MAX_OWNED_NAMES).optional()}),
+);
+export type PostedRequest = z.infer<typeof postedRequestSchema>;
+
+/** Whole units, plain or in groups of three, then up to two decimals after another separator. */
+const AMOUNT = /^[$€]? ?(\d+|[1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*(?!\2))(?:[.,](\d{1,2}))? ?[$€]?$/;
+
+/** An amount as people type it: "50", "$49.99", "49,99" or "1,000". Undefined for anything less clear. */
 export function budgetFrom(text: string, currency: Currency): Budget | undefined {
-  const amount = /^[$€]? ?(\d+(?:[.,]\d{1,2})?) ?[$€]?$/.exec(text.trim())?.[1];
-  const cents = amount && toCents(amount.replace(',', '.'));
+  const [, whole, , decimals = '0'] = AMOUNT.exec(text.trim()) ?? [];
+  const cents = whole && toCents(`${whole.replace(/\D/g, '')}.${decimals}`);
   return budgetSchema.safeParse({cents, currency}).data;
 }

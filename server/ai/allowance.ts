@@ -1,6 +1,5 @@
 import {tz} from '@date-fns/tz';
 import {DAILY_REQUESTS, LIMIT_REACHED, type Usage} from '@deckbuilder/core/ai/allowance';
-import type {AiRequest} from '@deckbuilder/core/ai/request';
 import type {Plan} from '@deckbuilder/core/api/account';
 import {addDays, startOfDay} from 'date-fns';
 import {and, eq, ne} from 'drizzle-orm';
@@ -20,11 +19,16 @@ function endOfNewDay(last: Day, timeZone: string, now: number): Date {
   return timeZone === last.timeZone ? usual : midnightAfter(usual.getTime() - 1, timeZone);
 }
 
-/** A failed job is not counted. */
+/** A job that failed or found nothing is not counted. */
 const countIn = (db: Database, {userId, endsAt}: Day) =>
   db.$count(
     aiJobs,
-    and(eq(aiJobs.userId, userId), eq(aiJobs.dayEndsAt, endsAt), ne(aiJobs.status, 'failed')),
+    and(
+      eq(aiJobs.userId, userId),
+      eq(aiJobs.dayEndsAt, endsAt),
+      ne(aiJobs.status, 'failed'),
+      eq(aiJobs.isEmpty, false),
+    ),
   );
 
 export async function usageOf({db, now}: ServerContext, userId: string): Promise<Usage> {
@@ -46,21 +50,30 @@ async function lockDay(tx: Database, userId: string, timeZone: string, now: numb
   return day;
 }
 
-/** Stores the job if the day's allowance has room for it. */
+/** Stores the job if the day's allowance has room for it. A job sent again is given back as it is. */
 export function admitJob(
   {db, now}: ServerContext,
   account: {id: string; plan: Plan},
-  request: AiRequest,
+  {id, request}: Pick<JobRow, 'id' | 'request'>,
   timeZone: string,
-): Promise<JobRow> {
+): Promise<{job: JobRow; isNew: boolean}> {
   return db.transaction(async tx => {
     const day = await lockDay(tx, account.id, timeZone, now());
+    const [known] = await tx.select().from(aiJobs).where(eq(aiJobs.id, id));
+    if (known?.userId === account.id) return {job: known, isNew: false};
+    if (known) throw new ApiError(409, 'aiJobId', 'That job id is taken.');
     const limit = DAILY_REQUESTS[account.plan];
     if ((await countIn(tx, day)) >= limit) {
       throw new ApiError(429, LIMIT_REACHED, `Today's ${limit} AI requests have been used.`);
     }
-    const values = {userId: account.id, request, dayEndsAt: day.endsAt, createdAt: new Date(now())};
+    const values = {
+      id,
+      userId: account.id,
+      request,
+      dayEndsAt: day.endsAt,
+      createdAt: new Date(now()),
+    };
     const [job] = (await tx.insert(aiJobs).values(values).returning()) as [JobRow];
-    return job;
+    return {job, isNew: true};
   });
 }

@@ -41,6 +41,9 @@ function refusalFor(error: unknown): Refusal {
   return new Refusal('aiModelFailed', `The language model failed: ${cause}.`, {cause});
 }
 
+const refusesJsonMode = (error: unknown) =>
+  error instanceof OpenAI.BadRequestError && error.message.includes('response_format');
+
 /** Some models put their JSON in a code fence even when asked not to. */
 function jsonIn(text: string): unknown {
   try {
@@ -63,17 +66,31 @@ export function modelGateway(env: Environment, closing: AbortSignal): Adviser | 
     project: null,
   });
 
-  const ask = async <T>(question: Question, schema: z.ZodType<T>): Promise<T> => {
-    const signal = AbortSignal.any([closing, AbortSignal.timeout(DEADLINE_MS)]);
+  // JSON mode keeps small models to the format, but LM Studio refuses it. The prompt asks for JSON too.
+  let hasJsonMode = true;
+  const complete = async (
+    question: Question,
+    signal: AbortSignal,
+  ): Promise<OpenAI.ChatCompletion> => {
+    const format = hasJsonMode ? ({type: 'json_object'} as const) : undefined;
     const body = {
       model: settings.AI_MODEL,
       messages: messagesFor(question),
-      response_format: {type: 'json_object'} as const,
+      response_format: format,
     };
+    try {
+      return await client.chat.completions.create(body, {signal});
+    } catch (error) {
+      if (!format || !refusesJsonMode(error)) throw refusalFor(error);
+      hasJsonMode = false;
+      return complete(question, signal);
+    }
+  };
+
+  const ask = async <T>(question: Question, schema: z.ZodType<T>): Promise<T> => {
+    const signal = AbortSignal.any([closing, AbortSignal.timeout(DEADLINE_MS)]);
     for (let tries = 0; tries < TRIES_FOR_A_READABLE_REPLY; tries++) {
-      const reply = await client.chat.completions.create(body, {signal}).catch(error => {
-        throw refusalFor(error);
-      });
+      const reply = await complete(question, signal);
       const choice = reply?.choices?.[0];
       const {data} = schema.safeParse(jsonIn(String(choice?.message?.content)));
       if (data && choice?.finish_reason !== 'length') return data;

@@ -1,5 +1,6 @@
 import {answer} from '@deckbuilder/core/ai/engine/answer';
-import type {AiRequest} from '@deckbuilder/core/ai/request';
+import {isEmptyResult} from '@deckbuilder/core/ai/job';
+import {aiRequestSchema, type PostedRequest} from '@deckbuilder/core/ai/request';
 import {indexRatings} from '@deckbuilder/core/scoring/ratings/ratings';
 import {Refusal} from '@deckbuilder/core/shared/refusal';
 import {and, eq, inArray, lt, type SQL} from 'drizzle-orm';
@@ -43,11 +44,11 @@ export async function startAiQueue(app: FastifyInstance, cardsUrl: string): Prom
       .where(and(inArray(aiJobs.status, ['queued', 'running']), ...where))
       .returning({request: aiJobs.request});
 
-  async function outcomeOf(request: AiRequest): Promise<Partial<JobRow>> {
+  async function outcomeOf(request: PostedRequest): Promise<Partial<JobRow>> {
     try {
       const ratings = indexRatings(await readShelf(shelfOf(app.context)));
       const result = await answer(request, {pool: await cardPool(), ratings, adviser});
-      return {status: 'done', result};
+      return {status: 'done', result, isEmpty: isEmptyResult(result)};
     } catch (error) {
       // A job that a shutdown interrupts goes back to the queue.
       closing.signal.throwIfAborted();
@@ -59,7 +60,11 @@ export async function startAiQueue(app: FastifyInstance, cardsUrl: string): Prom
 
   async function run(jobId: string) {
     const [job] = await updateUnfinished({status: 'running'}, eq(aiJobs.id, jobId));
-    if (job) await updateUnfinished(await outcomeOf(job.request), eq(aiJobs.id, jobId));
+    if (!job) return;
+    const outcome = await outcomeOf(job.request);
+    // The list of owned cards is large, and of no use once the job is over.
+    const request = aiRequestSchema.parse(job.request);
+    await updateUnfinished({...outcome, request}, eq(aiJobs.id, jobId));
   }
 
   await jobs.createQueue(QUEUE);

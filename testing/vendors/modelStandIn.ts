@@ -19,6 +19,8 @@ type Fault = number | 'hang' | 'cutOff' | 'prose';
 export async function startModelStandIn() {
   const model = {
     answer: {} as object,
+    /** Refuses JSON mode in LM Studio's own words and shape, as lmstudio-bug-tracker#189 reports. */
+    isLmStudio: false,
     /** Used up one a request, before `answer` is given. */
     faults: [] as Fault[],
     asked: [] as z.infer<typeof requestSchema>['messages'][],
@@ -37,6 +39,11 @@ export async function startModelStandIn() {
     const {data: body, error} = requestSchema.safeParse(request.body);
     if (error) return refuse(400, 'invalid_value', z.prettifyError(error));
     if (body.model !== MODEL) return refuse(404, 'model_not_found', 'No such model.');
+    if (model.isLmStudio && body.response_format?.type === 'json_object') {
+      return reply
+        .status(400)
+        .send({error: "'response_format.type' must be 'json_schema' or 'text'"});
+    }
     const mentionsJson = body.messages.some(message => /json/i.test(message.content));
     if (body.response_format?.type === 'json_object' && !mentionsJson) {
       return refuse(400, 'invalid_value', "'messages' must contain the word 'json'.");
