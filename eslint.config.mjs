@@ -128,6 +128,8 @@ export default [
     files: ['app/src/**'],
     ignores: [...TESTS, 'app/src/hooks/useStore.ts'],
     rules: {
+      // A browser draws a string outside Text, and a phone crashes on it.
+      'react-native/no-raw-text': ['error', {skip: ['AppText', 'SvgText']}],
       'no-restricted-syntax': [
         'error',
         {

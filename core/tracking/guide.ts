@@ -36,10 +36,13 @@ export function framingIn(room: Size, shape: number): Framing {
   };
 }
 
-/** The pixels under the guide, in a camera frame that is centred on the preview and covers it. */
-export function cropUnder({guide, preview}: Framing, frame: Size): Rect {
+/**
+ * The pixels under the guide, in a camera frame that is centred on the preview and covers it, and
+ * is then shown `zoom` times as large.
+ */
+export function cropUnder({guide, preview}: Framing, frame: Size, zoom = 1): Rect {
   'worklet';
-  const scale = Math.min(frame.width / preview.width, frame.height / preview.height);
+  const scale = Math.min(frame.width / preview.width, frame.height / preview.height) / zoom;
   return {
     x: Math.round(frame.width / 2 + (guide.x - preview.width / 2) * scale),
     y: Math.round(frame.height / 2 + (guide.y - preview.height / 2) * scale),
@@ -56,3 +59,9 @@ export function shrunkTo(limit: number, {width, height}: Size): Size {
     height: Math.max(1, Math.round(height * scale)),
   };
 }
+
+/**
+ * Unzoomed, a card fills the guide about 7 cm from a phone, whose lens focuses from 10 to 20 cm.
+ * At this zoom it does so from about 20 cm.
+ */
+export const PHONE_FOCUS_ZOOM = 2.5;

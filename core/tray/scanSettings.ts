@@ -11,6 +11,9 @@ export const scanModeSlot = defineSlot<ScanMode>('scanMode', 'single');
 
 export const handsFreeSlot = defineSlot('handsFree', false);
 
+/** Null until the user chooses. */
+export const zoomSlot = defineSlot<number | null>('cameraZoom', null);
+
 const {condition, finish, location} = DEFAULT_TRAITS;
 
 export const runSlot = defineSlot<RunSettings>('scanRun', {

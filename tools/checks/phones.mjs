@@ -6,6 +6,7 @@ import {join} from 'node:path';
 import {root, run} from '../launch/checkout.mjs';
 
 const PLATFORMS = ['ios', 'android'];
+const OLDEST_IOS = 15;
 const HERMES_FOLDERS = {linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin'};
 
 const app = join(root, 'app');
@@ -40,6 +41,23 @@ function checkNativeInputs() {
   assert.ok(existsSync(join(app, 'assets/models')), 'The text model is missing: npm run model');
 }
 
+/** Reads the projects as text, since neither CocoaPods nor Gradle can run here. */
+function checkBuildSteps() {
+  const textOf = file => readFileSync(join(app, file), 'utf8');
+  assert.match(
+    textOf('ios/Podfile'),
+    /pods_project\.targets[^]*min_ios_version_supported[^]*'IPHONEOS_DEPLOYMENT_TARGET'\] =/,
+    'The Podfile must raise the deployment target of every pod target, or Xcode 27 fails.',
+  );
+  const xcode = textOf('ios/TradingCardDeckBuilder.xcodeproj/project.pbxproj');
+  for (const [, version] of xcode.matchAll(/IPHONEOS_DEPLOYMENT_TARGET = ([\d.]+)/g)) {
+    assert.ok(parseFloat(version) >= OLDEST_IOS, `Xcode 27 cannot build for iOS ${version}.`);
+  }
+  for (const project of [xcode, textOf('android/app/build.gradle')]) {
+    assert.match(project, /checkRelease\.js/, "A release build must check its server's address.");
+  }
+}
+
 function build(platform) {
   const bundle = join(output, `${platform}.js`);
   const bytecode = join(output, `${platform}.hbc`);
@@ -71,4 +89,5 @@ rmSync(output, {recursive: true, force: true});
 mkdirSync(output, {recursive: true});
 checkAutolinking();
 checkNativeInputs();
+checkBuildSteps();
 PLATFORMS.forEach(build);

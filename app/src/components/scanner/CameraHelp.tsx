@@ -6,6 +6,7 @@ import {Notice} from '@/components/shared/Notice';
 import {EmptyState} from '@/components/shared/States';
 import {openCameraSettings} from '@/services/camera/cameraSettings';
 import type {CameraFault} from '@/services/camera/cameraTypes';
+import {showError} from '@/services/toast';
 import {defineLook} from '@/theme/look';
 
 interface Props {
@@ -23,15 +24,16 @@ export function CameraHelp({fault, onRetry, children}: Props) {
   const [showsSteps, setShowsSteps] = useState(false);
 
   useEffect(() => {
-    if (!hasLeft) return;
+    // On Android, asking for permission itself leaves the app, so a refusal would ask for ever.
+    if (fault === 'denied' && !hasLeft) return;
     const listener = AppState.addEventListener('change', state => state === 'active' && onRetry());
     return () => listener.remove();
-  }, [hasLeft, onRetry]);
+  }, [fault, hasLeft, onRetry]);
 
   function openSettings() {
     if (!openCameraSettings) return setShowsSteps(true);
     setLeft(true);
-    void openCameraSettings();
+    openCameraSettings().catch(showError);
   }
 
   return (

@@ -67,7 +67,6 @@ export function TrayReview({tray, onOpenRow, onClose}: Props & {onClose(): void}
     <Row style={styles.header}>
       {totals.toCheck > 0 ? (
         <Row grow>
-          {' '}
           <Chip
             label={t('scanner.tray.onlyToCheck')}
             selected={showsDoubts}

@@ -21,6 +21,12 @@ export const scanner = {
   },
   camera: {
     torch: 'Torch',
+    zoom: '{{zoom, number}}×',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    pause: 'Pause scanning',
+    resume: 'Resume scanning',
+    busy: 'Another app is using the camera',
     starting: 'Opening the camera…',
     settings: 'Open settings',
     denied: 'Camera access is off',

@@ -10,11 +10,23 @@ export const PHOTO_LONG_SIDE = 2_600;
 
 export const corruptPhoto = () => new Refusal('pictureCorrupt', 'The file is not a picture.');
 
+export interface CameraAbilities {
+  hasTorch: boolean;
+  maxZoom: number;
+  /** The zoom at which a card fills the guide from a distance that this lens can focus on. */
+  focusZoom: number;
+}
+
+/** `busy` means that another app has the camera for now. */
+export type CameraStatus = 'starting' | 'busy' | CameraAbilities;
+
 export interface PreviewProps {
   framing: Framing;
   torch: boolean;
+  /** 1 is the main lens's whole view. Left out, it is the camera's `focusZoom`. */
+  zoom?: number;
   onFrame(frame: CameraFrame): void;
-  onStart(camera: {hasTorch: boolean}): void;
+  onStatus(status: CameraStatus): void;
   onFail(cause: CameraFault): void;
 }
 
