@@ -188,3 +188,8 @@ test('banned and never-legal cards warn, and unknown legality does not', () => {
   const lines = ['banned', 'not_legal', undefined].map(withLegality);
   expect(faults(leader(boss), ...lines)).toEqual(['legality banned', 'legality not_legal']);
 });
+
+test('a commander that is not resolved yet is not called missing', () => {
+  const rules = warningsOf([], [{name: 'Tergrd', qty: 1, isCommander: true}]).map(({rule}) => rule);
+  expect(rules).toEqual(['size', 'unknown']);
+});

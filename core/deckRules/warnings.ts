@@ -39,11 +39,11 @@ export function copyLimit(card: Card): number {
   return NUMBER_WORDS.includes(amount) ? NUMBER_WORDS.indexOf(amount) : Number(amount) || Infinity;
 }
 
-function commanderWarnings(commanders: Card[]): RuleWarning[] {
+function commanderWarnings(commanders: Card[], hasUnknownLeader: boolean): RuleWarning[] {
   const [first, second, ...surplus] = commanders;
-  if (!first) return [{rule: 'commander', card: null}];
+  if (!first) return hasUnknownLeader ? [] : [{rule: 'commander', card: null}];
   // Beside another commander, a Background stands or falls with the pair.
-  const unfit = commanders.filter(card => !canLead(card) && !(second && isBackground(card)));
+  const unfit = commanders.filter(card => !canLead(card) && !((second || hasUnknownLeader) && isBackground(card)));
   const unpaired = second && !canPair(first, second) ? [second, ...surplus] : surplus;
   return [
     ...unfit.map(({name}): RuleWarning => ({rule: 'commander', card: name})),
@@ -57,10 +57,12 @@ function commanderWarnings(commanders: Card[]): RuleWarning[] {
  */
 export function warningsOf(
   lines: readonly DeckLine[],
-  unresolved: readonly {name: string; qty: number}[] = [],
+  unresolved: readonly {name: string; qty: number; isCommander?: boolean}[] = [],
 ): RuleWarning[] {
-  const identity = deckIdentity(lines);
-  const warnings = commanderWarnings(commandersOf(lines));
+  const hasUnknownLeader = unresolved.some(row => row.isCommander);
+  // An unknown partner may bring any colour.
+  const identity = hasUnknownLeader ? null : deckIdentity(lines);
+  const warnings = commanderWarnings(commandersOf(lines), hasUnknownLeader);
 
   const size = sumBy([...lines, ...unresolved], row => row.qty);
   if (size !== COMMANDER_DECK_CARDS) {

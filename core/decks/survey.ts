@@ -16,7 +16,10 @@ export function surveyDeck(reader: StoreReader, deck: Deck) {
   const items = deck.cards.map((row): DeckItem => ({row, card: cardFor(reader, row)}));
   const played = items.filter(item => item.row.section !== 'maybe');
   const lines = linesOf(deck.cards, id => reader.get('cards', id));
-  const identity = deckIdentity(lines);
+  const unresolved = played
+    .filter(item => !item.card)
+    .map(({row}) => ({name: row.name, qty: row.qty, isCommander: row.section === 'commander'}));
+  const identity = unresolved.some(row => row.isCommander) ? null : deckIdentity(lines);
   const curve = curveOf(lines);
   return {
     deck,
@@ -26,10 +29,7 @@ export function surveyDeck(reader: StoreReader, deck: Deck) {
     leaders: played.filter(item => item.row.section === 'commander'),
     identity,
     groups: typeGroupsOf(items),
-    warnings: warningsOf(
-      lines,
-      played.filter(item => !item.card).map(item => item.row),
-    ),
+    warnings: warningsOf(lines, unresolved),
     curve,
     pie: pieOf(lines),
     // More sources are no cure for a card outside the commander's colours.
@@ -37,7 +37,7 @@ export function surveyDeck(reader: StoreReader, deck: Deck) {
       lines.filter(({card}) => identity?.openChoices !== 0 || fitsIdentity(card, identity.colors)),
     ),
     landAdvice: landAdviceOf(lines, curve.average),
-    score: scoreDeck(lines, {intent: deck.intent, ratings: ratingsOf(reader)}),
+    score: scoreDeck(lines, {intent: deck.intent, ratings: ratingsOf(reader), hasUnresolved: unresolved.length > 0}),
   };
 }
 

@@ -1,3 +1,4 @@
+import {partition} from 'es-toolkit/array';
 import type {Card} from '../cards/card';
 import type {DeckLine} from '../deckRules/deck';
 import {
@@ -8,8 +9,7 @@ import {
   officialReasons,
   type Reason,
 } from './brackets/bracket';
-import {powerReasons} from './brackets/power';
-import {type Combo, findCombos, linesByKey} from './combos/findCombos';
+import {allCombos, type Combo, countsForBracket, linesByKey} from './combos/findCombos';
 import {type Crispi, crispiOf} from './crispi';
 import {NO_RATINGS, type Ratings} from './ratings/ratings';
 import {type DeckSalt, deckSalt} from './salt/deckSalt';
@@ -17,6 +17,8 @@ import {type DeckSalt, deckSalt} from './salt/deckSalt';
 export interface ScoreOptions {
   intent: Intent;
   ratings?: Ratings;
+  /** Whether the deck also has rows whose cards are not known. */
+  hasUnresolved?: boolean;
 }
 
 export interface DeckScore {
@@ -25,10 +27,14 @@ export interface DeckScore {
   reasons: Reason[];
   /** Never below `bracket`. */
   playsLike: Bracket;
-  /** What lifts `playsLike` above `bracket`, highest first. Empty when they are equal. */
+  /** The official criteria that lift `playsLike` above `bracket`, highest first. Empty when they are equal. */
   playsLikeReasons: Reason[];
+  /** A card that is not known could raise either figure, so they read "at least". */
+  isAtLeast: boolean;
   gameChangers: Card[];
   combos: Combo[];
+  /** Minor and possible combos, which move no bracket. */
+  otherCombos: Combo[];
   salt: DeckSalt;
   crispi: Crispi;
 }
@@ -36,15 +42,15 @@ export interface DeckScore {
 /** Every score of a deck, each with the cards that caused it. */
 export function scoreDeck(
   lines: readonly DeckLine[],
-  {intent, ratings = NO_RATINGS}: ScoreOptions,
+  {intent, ratings = NO_RATINGS, hasUnresolved = false}: ScoreOptions,
 ): DeckScore {
   const cards = Array.from(linesByKey(lines).values(), line => line.card);
   const gameChangers = cards.filter(card => card.gameChanger);
-  const combos = findCombos(lines, ratings);
+  const [combos, otherCombos] = partition(allCombos(lines, ratings), countsForBracket);
   const crispi = crispiOf(lines);
   const reasons = bracketReasons(gameChangers, combos);
   const bracket = bracketFor(reasons, intent);
-  const playsLikeReasons = [...officialReasons(cards, combos), ...powerReasons(cards, crispi.score)]
+  const playsLikeReasons = officialReasons(cards, combos)
     .filter(reason => reason.bracket > bracket)
     .sort((a, b) => b.bracket - a.bracket);
   return {
@@ -52,8 +58,10 @@ export function scoreDeck(
     reasons,
     playsLike: playsLikeReasons[0]?.bracket ?? bracket,
     playsLikeReasons,
+    isAtLeast: hasUnresolved && bracket < 4,
     gameChangers,
     combos,
+    otherCombos,
     salt: deckSalt(lines, ratings),
     crispi,
   };

@@ -1,6 +1,7 @@
 import {
   type ComboRow,
   MAX_SALT,
+  paceOf,
   ratingKey,
   type SaltRow,
 } from '@deckbuilder/core/scoring/ratings/ratings';
@@ -16,11 +17,6 @@ const nameSchema = z.string().trim().min(1, 'It has no name.').max(300);
 
 /** Commander Spellbook's bracket tags. `B` marks a combo with a banned card. */
 const tagSchema = z.enum(['R', 'S', 'P', 'O', 'C', 'E', 'B', 'PA']);
-const PACES: Partial<Record<z.infer<typeof tagSchema>, ComboRow['pace']>> = {
-  R: 'early',
-  S: 'late',
-  P: 'late',
-};
 const PACE_ORDER: ComboRow['pace'][] = ['minor', 'late', 'early'];
 
 /** A variant in Commander Spellbook's own export. */
@@ -48,10 +44,15 @@ function check<T>(schema: z.ZodType<T>, value: unknown, what: string): T {
   throw new Error(`not ${what}. ${firstProblem(parsed.error)}`);
 }
 
+export interface TaggedCombo {
+  row: ComboRow;
+  tag: string;
+}
+
 /** The rows of the files read so far. Each `add` throws with the cause if its input is bad. */
 export class GatheredRatings {
   private readonly saltByKey = new Map<string, number>();
-  private readonly combosByKey = new Map<string, ComboRow>();
+  private readonly combosByKey = new Map<string, TaggedCombo>();
   /** How many ratings and two-card combos were read, repeats included. */
   taken = 0;
 
@@ -60,6 +61,10 @@ export class GatheredRatings {
   }
 
   get combos(): ComboRow[] {
+    return this.taggedCombos.map(({row}) => row);
+  }
+
+  get taggedCombos(): TaggedCombo[] {
     return [...this.combosByKey.values()];
   }
 
@@ -106,13 +111,13 @@ export class GatheredRatings {
     const row: ComboRow = {
       cards: [first, second],
       does: produces.join(', ').slice(0, MAX_LINE_LENGTH),
-      pace: PACES[bracket_tag] ?? 'minor',
+      pace: paceOf(bracket_tag),
       ...(commanders.length > 0 && {commanders}),
     };
     const key = cards.map(ratingKey).sort().join('+');
-    const rival = this.combosByKey.get(key);
+    const rival = this.combosByKey.get(key)?.row;
     if (!rival || PACE_ORDER.indexOf(row.pace) > PACE_ORDER.indexOf(rival.pace))
-      this.combosByKey.set(key, row);
+      this.combosByKey.set(key, {row, tag: bracket_tag});
     this.count(this.combosByKey, MAX_COMBO_ROWS, 'two-card combos');
   }
 

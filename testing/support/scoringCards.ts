@@ -15,16 +15,21 @@ export const gameChanger = (name: string) => makeCard(name, {game_changer: true}
 
 export const extraTurn = (name: string) => sorcery(name, 'Take an extra turn after this one.', 5);
 
-/** Invented cards, so that only their text can tell that they make a combo. */
+/** Later than any list of published combos. */
+export const NEW_SET = {released_at: '2999-01-01'};
+
+/** Invented new cards, so that only their text can tell that they make a combo. */
 export const EARLY_PAIR = [
   creature(
     'Mirror Tinker',
     "{T}: Create a token that's a copy of target creature you control, except it has haste.",
+    3,
+    NEW_SET,
   ),
   creature('Waking Sprite', 'When this creature enters, untap target permanent.'),
 ] as const;
 
 export const LATE_PAIR = [
-  enchantment('Tithe of Veins', 'Whenever you gain life, each opponent loses 1 life.'),
+  enchantment('Tithe of Veins', 'Whenever you gain life, each opponent loses 1 life.', 3, NEW_SET),
   enchantment('Red Harvest', 'Whenever an opponent loses life, you gain that much life.'),
 ] as const;

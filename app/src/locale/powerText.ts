@@ -13,8 +13,12 @@ export const namesText = (cards: readonly Card[], separator = ' · ') =>
 
 export const pairText = (cards: readonly Card[]) => namesText(cards, ' + ');
 
-export const verdictText = ({bracket, playsLike}: DeckScore) =>
-  t(playsLike > bracket ? 'power.verdictPlaysLike' : 'power.verdict', {bracket, playsLike});
+export const verdictText = ({bracket, playsLike, isAtLeast}: DeckScore) =>
+  t(`power.${isAtLeast ? 'atLeast' : 'verdict'}${playsLike > bracket ? 'PlaysLike' : ''}`, {bracket, playsLike});
+
+/** For a place too narrow for words: "3+" is at least 3. */
+export const bracketFigure = ({bracket, isAtLeast}: Pick<DeckScore, 'bracket' | 'isAtLeast'>) =>
+  `${bracket}${isAtLeast ? '+' : ''}`;
 
 export const reasonTitle = ({kind, cards}: Reason) =>
   kind === 'gameChangers'

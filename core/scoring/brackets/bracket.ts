@@ -1,7 +1,7 @@
 import type {Card} from '../../cards/card';
 import type {Deck} from '../../deckRules/deck';
 import type {Combo} from '../combos/findCombos';
-import {canChainTurns, givesExtraTurn, repeatsExtraTurns} from './extraTurns';
+import {canChainTurns, givesExtraTurn} from './extraTurns';
 import {isMassLandDenial} from './landDenial';
 
 export const BRACKETS = [1, 2, 3, 4, 5] as const;
@@ -9,11 +9,12 @@ export type Bracket = (typeof BRACKETS)[number];
 export type Intent = Deck['intent'];
 
 export const MAX_UPGRADED_GAME_CHANGERS = 3;
+/** More extra-turn cards than this are no longer "a few", and will be chained. */
+export const MAX_UNCHAINED_TURNS = 2;
 
 /** Something in the deck that puts it in `bracket` or above, with the cards at fault. */
 export interface Reason {
-  kind:
-    'gameChangers' | 'combo' | 'earlyCombo' | 'landDenial' | 'extraTurns' | 'extraTurn' | 'power';
+  kind: 'gameChangers' | 'combo' | 'earlyCombo' | 'landDenial' | 'extraTurns' | 'extraTurn';
   bracket: Bracket;
   cards: Card[];
 }
@@ -26,27 +27,19 @@ export function bracketReasons(gameChangers: Card[], combos: readonly Combo[]): 
   return [{kind: 'gameChangers', bracket, cards: gameChangers}, ...reasons];
 }
 
-/** Three extra-turn cards are more than "a few"; two are a chain if one of them repeats. */
-export function chainsTurns(cards: readonly Card[]): boolean {
-  return cards.length >= 3 || (cards.length === 2 && cards.some(repeatsExtraTurns));
-}
-
-/** A combo with an extra-turn card in it takes every turn, however late it comes. */
-export const loopsTurns = (combo: Combo) => combo.cards.some(canChainTurns);
-
 /** The official criteria that the app's own rule leaves out. */
 export function officialReasons(cards: readonly Card[], combos: readonly Combo[]): Reason[] {
   const denial = cards.filter(isMassLandDenial);
   const turns = cards.filter(canChainTurns);
   const reasons: Reason[] = [];
   if (denial.length > 0) reasons.push({kind: 'landDenial', bracket: 4, cards: denial});
-  if (chainsTurns(turns)) reasons.push({kind: 'extraTurns', bracket: 4, cards: turns});
+  const isChain = turns.length > MAX_UNCHAINED_TURNS;
+  if (isChain) reasons.push({kind: 'extraTurns', bracket: 4, cards: turns});
   for (const combo of combos) {
-    if (loopsTurns(combo)) reasons.push({kind: 'extraTurns', bracket: 4, cards: combo.cards});
-    else if (combo.isEarly) reasons.push({kind: 'earlyCombo', bracket: 4, cards: combo.cards});
+    if (combo.isEarly) reasons.push({kind: 'earlyCombo', bracket: 4, cards: combo.cards});
   }
   const anyTurns = cards.filter(givesExtraTurn);
-  if (anyTurns.length > 0 && !chainsTurns(turns))
+  if (anyTurns.length > 0 && !isChain)
     reasons.push({kind: 'extraTurn', bracket: 2, cards: anyTurns});
   return reasons;
 }

@@ -1,5 +1,5 @@
 import type {DeckLine} from '../../deckRules/deck';
-import {type DeckScore, scoreDeck, type ScoreOptions} from '../scoreDeck';
+import {scoreDeck, type ScoreOptions} from '../scoreDeck';
 import {type Bracket, bracketFor, type Reason} from './bracket';
 
 export interface BracketRise {
@@ -10,10 +10,6 @@ export interface BracketRise {
   reasons: Reason[];
 }
 
-/** CRISPI creeps up with every card, so no one card is to blame when it crosses a floor. */
-const ruleReasons = ({reasons, playsLikeReasons}: DeckScore) =>
-  [...reasons, ...playsLikeReasons].filter(reason => reason.kind !== 'power');
-
 /** What an edit would do to a deck's bracket, or null if it would not raise it. */
 export function bracketRise(
   before: readonly DeckLine[],
@@ -21,7 +17,8 @@ export function bracketRise(
   options: ScoreOptions,
 ): BracketRise | null {
   const [old, next] = [scoreDeck(before, options), scoreDeck(after, options)];
-  const above = (from: Bracket) => ruleReasons(next).filter(reason => reason.bracket > from);
+  const above = (from: Bracket) =>
+    [...next.reasons, ...next.playsLikeReasons].filter(reason => reason.bracket > from);
   if (next.bracket > old.bracket) {
     return {measure: 'bracket', from: old.bracket, to: next.bracket, reasons: above(old.bracket)};
   }

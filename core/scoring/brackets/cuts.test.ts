@@ -76,7 +76,7 @@ test('the cuts reach the bracket, and no smaller set does', () => {
       const reaches = kept => {
         const {bracket, playsLikeReasons} = scoreDeck(kept, {intent: 'casual', ratings});
         const broken = playsLikeReasons.filter(
-          reason => reason.kind !== 'power' && reason.bracket > target,
+          reason => reason.bracket > target,
         );
         return bracket <= target && (!official || broken.length === 0);
       };

@@ -4,14 +4,14 @@ import type {DeckLine} from '../../deckRules/deck';
 import {findCombos, linesByKey} from '../combos/findCombos';
 import {crispiWeightOf} from '../crispiWeight';
 import {NO_RATINGS, type Ratings} from '../ratings/ratings';
-import {chainsTurns, loopsTurns, MAX_UPGRADED_GAME_CHANGERS} from './bracket';
+import {MAX_UNCHAINED_TURNS, MAX_UPGRADED_GAME_CHANGERS} from './bracket';
 import {canChainTurns, givesExtraTurn} from './extraTurns';
 import {isMassLandDenial} from './landDenial';
 
 export type CutTarget = 1 | 2 | 3;
 
 export interface CutOptions {
-  /** Also meet the official criteria behind "plays like". CRISPI is not among them. */
+  /** Also meet the official criteria behind "plays like". */
   official?: boolean;
   ratings?: Ratings;
 }
@@ -36,13 +36,12 @@ const surplusOf = ({gameChangers, gameChangersAllowed}: Problem, cut: readonly C
   return left.slice(0, Math.max(0, left.length - gameChangersAllowed));
 };
 
-/** Each way to leave extra turns that do not chain. At most two such cards can stay. */
+/** Each way to keep just two extra-turn cards, which is as many as do not chain. */
 function turnCuts(turns: Card[]): Card[][] {
-  if (!chainsTurns(turns)) return [[]];
-  return turns
-    .flatMap((first, at) => [[first], ...turns.slice(at + 1).map(second => [first, second])])
-    .filter(kept => !chainsTurns(kept))
-    .map(kept => turns.filter(card => !kept.includes(card)));
+  if (turns.length <= MAX_UNCHAINED_TURNS) return [[]];
+  return turns.flatMap((first, at) =>
+    turns.slice(at + 1).map(second => turns.filter(card => card !== first && card !== second)),
+  );
 }
 
 /** Pairs that share no card need a cut each, which bounds the search from below. */
@@ -96,7 +95,7 @@ export function fewestCuts(
     (official && (isMassLandDenial(card) || (target === 1 && givesExtraTurn(card))));
   const problem: Problem = {
     pairs: findCombos(lines, ratings)
-      .filter(combo => target < 3 || (official && (combo.isEarly || loopsTurns(combo))))
+      .filter(combo => target < 3 || (official && combo.isEarly))
       .map(combo => combo.cards),
     gameChangers: cards
       .filter(card => card.gameChanger)

@@ -16,7 +16,6 @@ test.each([
   'Destroy each nonbasic land.',
   'Each opponent sacrifices all nonbasic lands they control.',
   "At the beginning of each player's upkeep, that player sacrifices a land of their choice.",
-  "Whenever an opponent taps a land for mana, that land doesn't untap during its controller's next untap step.",
   'Destroy all Forests. For each land destroyed this way, its controller loses 1 life.',
 ])('"%s" is mass land denial', text => {
   expect(isMassLandDenial(sorcery('Spell', text))).toBe(true);
@@ -32,6 +31,10 @@ test.each([
   'Destroy all nonbasic lands. For each land destroyed this way, its controller may search for a basic land.',
 ])('"%s" is not', text => {
   expect(isMassLandDenial(sorcery('Spell', text))).toBe(false);
+});
+
+test('a card that is alone of its kind goes by name', () => {
+  expect(isMassLandDenial(makeCard('Stasis'))).toBe(true);
 });
 
 test("a planeswalker's ultimate is too rare to be mass land denial", () => {

@@ -1,6 +1,7 @@
 import {hasType} from '../../cards/card';
 import {perCard} from '../../cards/perCard';
-import {allOf, anyOf, says, sieve} from '../says';
+import {isNamed} from '../ratings/ratings';
+import {anyOf, says, sieve} from '../says';
 
 const BASIC_TYPES = 'plains|islands|swamps|mountains|forests';
 const LANDS = `(?:(?:nonbasic )?lands|${BASIC_TYPES})`;
@@ -19,16 +20,11 @@ const sweepsLands = anyOf(
     ' all ',
     /(?<!lands they control\. )(?:destroy|exile|return) all (?:other |nonartifact )?permanents(?:\.| at | to their| other than| except)(?![^.]*\blands\b)/,
   ),
-  says('all permanents they own into', /into their library, then draws seven/),
-  says(' lands', pattern(`(?:destroys?|exiles?) (?:four|five|six|seven) ${LANDS}`)),
   says(' each ', /(?:destroy|exile) each (?:nonbasic )?land\b(?! card| you)/),
-  says('for each land, destroy'),
-  allOf(says('overload'), says('destroy target land')),
 );
 
 const forcesSacrifice = anyOf(
   says('sacrifices', pattern(`${PLAYERS}[^.]* sacrifices ${MANY} (?:${LANDS}|permanents of)`)),
-  says('sacrifices a land', /each player sacrifices a land[^.]* for each/),
   says(
     'sacrifices the rest',
     /each player (?:who [^.]*)?chooses(?! (?:six|seven))(?![^.]*nonland)[^.]*\b(?:lands?|permanents they control)\b[^.]* sacrifices the rest/,
@@ -37,8 +33,6 @@ const forcesSacrifice = anyOf(
     'beginning of each',
     /beginning of each [^,]*, (?:that|each) player [^.]*sacrifices an? (?:nonbasic |untapped )?land of/,
   ),
-  says('then sacrifices a land', /would put a land onto the battlefield/),
-  says('separates all', /separates all (?:nontoken )?lands/),
 );
 
 const keepsLandsTapped = anyOf(
@@ -52,16 +46,6 @@ const keepsLandsTapped = anyOf(
     "can't untap more than",
     /(?:players|opponents) can't untap more than \w+ (?:nonbasic )?(?:land|permanent)/,
   ),
-  says('players skip their untap step'),
-  says(
-    'phase out',
-    /each player chooses[^.]* permanents they control\. all permanents[^.]* phase out/,
-  ),
-  says(
-    'taps a land for mana',
-    /(?:a player|an opponent) taps a land for mana, (?:return|sacrifice|that land doesn't untap)/,
-  ),
-  says('land is tapped for mana, return'),
 );
 
 const changesMana = anyOf(
@@ -75,6 +59,11 @@ const changesMana = anyOf(
   ),
 );
 
+/** Each of these does it in words that no other card has. */
+const deniesInItsOwnWay = isNamed(
+  'Bend or Break; Break the Ice; Burning of Xinye; Cleansing; Disciple of Caelus Nin; Land Equilibrium; Stasis; Storm Cauldron; Sway of the Stars; Thoughts of Ruin; Vorinclex, Voice of Hunger',
+);
+
 const waysOfDenial = sieve(
   [sweepsLands, forcesSacrifice, keepsLandsTapped, changesMana],
   way => way,
@@ -85,5 +74,6 @@ const waysOfDenial = sieve(
  * A planeswalker does so only with an ultimate, which is too rare to count.
  */
 export const isMassLandDenial = perCard(
-  card => !hasType(card, 'Planeswalker') && waysOfDenial(card).length > 0,
+  card =>
+    deniesInItsOwnWay(card) || (!hasType(card, 'Planeswalker') && waysOfDenial(card).length > 0),
 );

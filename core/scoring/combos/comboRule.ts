@@ -1,11 +1,13 @@
+import {namesIn} from '../ratings/ratings';
 import {allOf, type CardTest} from '../says';
 
-/** One half of a combo: the cards named, and any other card that `fits`. */
+/** One half of a combo: any card whose text `fits`, and the cards named. */
 export interface Part {
-  names: string[];
   fits?: CardTest;
+  names: string[];
 }
 
+/** A kind of combo, for cards too new to be in the published list. One part or both are a family. */
 export interface ComboRule {
   parts: [Part, Part];
   /** One line for the player on what the two cards do together. */
@@ -16,17 +18,16 @@ export interface ComboRule {
   needsHelp?: true;
 }
 
-/** Card names hold commas, so lists of them are written with semicolons. */
-export const namesIn = (list: string) => list.split(';').map(name => name.trim());
+export const named = (names: string): Part => ({names: namesIn(names)});
 
-/** The names are its best-known cards, which a deck that is one card short is pointed to. */
-export const part = (names: string, ...tests: CardTest[]): Part => ({
-  names: namesIn(names),
-  fits: tests.length > 0 ? allOf(...tests) : undefined,
-});
+/** The cards that pass every test. `and` adds cards that do the same job in other words. */
+export function family(...tests: CardTest[]) {
+  const fits = allOf(...tests);
+  return {fits, names: [], and: (names: string): Part => ({fits, names: namesIn(names)})};
+}
 
 type Half = Part | string;
-const asPart = (half: Half) => (typeof half === 'string' ? part(half) : half);
+const asPart = (half: Half) => (typeof half === 'string' ? named(half) : half);
 
 /** Two cards that win or go infinite by themselves. */
 export const unaided = (first: Half, second: Half, does: string, mana?: number): ComboRule => ({

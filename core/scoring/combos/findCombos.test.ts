@@ -1,17 +1,17 @@
 import {leader, line} from '../../../testing/support/deckLines';
 import {makeCard} from '../../../testing/support/makeCard';
 import {
-  artifact,
-  creature,
-  EARLY_PAIR,
-  enchantment,
-  extraTurn,
-  LATE_PAIR,
-  sorcery,
-} from '../../../testing/support/scoringCards';
+EARLY_PAIR, extraTurn, LATE_PAIR, NEW_SET} from '../../../testing/support/scoringCards';
 import {indexRatings, NO_RATINGS} from '../ratings/ratings';
-import {findCombos} from './findCombos';
+import {allCombos, findCombos} from './findCombos';
 import {nearCombos} from './nearCombos';
+import published from './published.json';
+
+const newCard =
+  type_line =>
+  (name, oracle_text, cmc = 3) =>
+    makeCard(name, {type_line, oracle_text, cmc, ...NEW_SET});
+const [artifact, creature, enchantment, sorcery] = ['Artifact', 'Creature', 'Enchantment', 'Sorcery'].map(newCard);
 
 const WAKES = 'When this creature enters, untap target permanent.';
 const linesOf = cards => cards.map(card => line(card));
@@ -21,16 +21,36 @@ const [oracle, consultation] = ["Thassa's Oracle", 'Demonic Consultation'].map(n
   makeCard(name),
 );
 
-test('finds a famous pair by name, and new cards by their text, early ones first', () => {
+test('finds a published pair, and new cards by their text, early ones first', () => {
   const combos = findCombos(
     linesOf([...LATE_PAIR, oracle, consultation, ...EARLY_PAIR]),
     NO_RATINGS,
   );
   expect(combos.map(({cards, isEarly}) => [cards, isEarly])).toEqual([
-    [[oracle, consultation], true],
     [EARLY_PAIR, true],
+    [[consultation, oracle], true],
     [LATE_PAIR, false],
   ]);
+});
+
+test('a published pair that no text rule knows is found with nothing loaded', () => {
+  const cards = ['Vito, Thorn of the Dusk Rose', 'Blood Tribute'].map(name => makeCard(name));
+  expect(combosOf(...cards)).toMatchObject([{status: 'listed'}]);
+});
+
+test('an unlisted match of older cards is only possible, even in a new printing', () => {
+  const older = EARLY_PAIR.map(card => ({...card, releasedAt: '2020-01-01'}));
+  const reprint = {...EARLY_PAIR[1], name: published.olderCards[0]};
+  for (const cards of [older, [older[0], reprint]]) {
+    expect(allCombos(linesOf(cards), NO_RATINGS)).toMatchObject([{status: 'possible'}]);
+    expect(combosOf(...cards)).toEqual([]);
+  }
+  expect(combosOf(older[0], EARLY_PAIR[1])).toMatchObject([{status: 'new'}]);
+});
+
+test("new cards that the operator's list has looked at are no longer judged by their text", () => {
+  const ratings = loaded(...EARLY_PAIR.map(({name}) => ({cards: [name, 'Lamp'], pace: 'late'})));
+  expect(allCombos(linesOf(EARLY_PAIR), ratings)).toMatchObject([{status: 'possible'}]);
 });
 
 test('a combo that costs too much for the first six turns is late', () => {
@@ -132,14 +152,16 @@ test('a loaded combo that needs a commander counts only with that commander', ()
 
 test('names the cards that a deck is one short of, those with most partners first', () => {
   const ratings = loaded(
-    {cards: ['Lamp', 'Tithe of Veins'], pace: 'late'},
-    {cards: ['Bloodthirsty Conqueror', 'Tithe of Veins'], pace: 'minor'},
-    {cards: ['Bloodthirsty Conqueror', 'Sanguine Bond'], pace: 'minor'},
+    {cards: ['Lamp', 'King'], pace: 'late'},
+    {cards: ['Rope', 'King'], pace: 'late'},
+    {cards: ['Rope', 'Queen'], pace: 'early'},
+    {cards: ['Bell', 'Queen'], pace: 'minor'},
   );
-  const bond = makeCard('Sanguine Bond');
-  expect(nearCombos(linesOf([LATE_PAIR[0], bond]), ratings)).toMatchObject([
-    {missing: 'Exquisite Blood', partners: [LATE_PAIR[0], bond]},
-    {missing: 'Lamp', partners: [LATE_PAIR[0]]},
-    {missing: 'Beacon of Immortality', partners: [bond]},
+  const [king, queen] = [makeCard('King'), makeCard('Queen')];
+  expect(nearCombos(linesOf([king, queen]), ratings)).toMatchObject([
+    {missing: 'Rope', partners: [king, queen]},
+    {missing: 'Lamp', partners: [king]},
   ]);
+  const missing = nearCombos([line(oracle)], NO_RATINGS).map(near => near.missing);
+  expect(missing).toContain('Demonic Consultation');
 });

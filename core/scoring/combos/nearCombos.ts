@@ -1,11 +1,11 @@
 import type {Card} from '../../cards/card';
 import type {DeckLine} from '../../deckRules/deck';
 import {ensure} from '../../shared/collections';
-import {cardKey, ratingKey, type Ratings} from '../ratings/ratings';
-import {cardsByPart, hasCommandersFor, linesByKey} from './findCombos';
-import {COMBO_RULES} from './parts';
+import {ratingKey, type Ratings} from '../ratings/ratings';
+import {hasCommandersFor, linesByKey} from './findCombos';
+import {listedWith} from './published';
 
-/** A card that the deck lacks, and that would make a combo with each of `partners`. */
+/** A card that the deck lacks, and that would make a published combo with each of `partners`. */
 export interface NearCombo {
   missing: string;
   partners: Card[];
@@ -24,23 +24,10 @@ export function nearCombos(lines: readonly DeckLine[], ratings: Ratings): NearCo
   };
 
   for (const [key, {card}] of held) {
-    for (const row of ratings.combos.get(key)?.values() ?? []) {
+    for (const row of listedWith(key, ratings).values()) {
       if (row.pace === 'minor' || !hasCommandersFor(row, held)) continue;
       for (const name of row.cards) offer(name, card, row.does);
     }
   }
-
-  const cards = cardsByPart(held);
-  for (const {parts, does} of COMBO_RULES) {
-    for (const [owned, wanted] of [parts, [parts[1], parts[0]] as const]) {
-      for (const card of cards.get(owned) ?? []) {
-        const listed = ratings.combos.get(cardKey(card));
-        for (const name of wanted.names) if (!listed?.has(ratingKey(name))) offer(name, card, does);
-      }
-    }
-  }
-  return Array.from(found.values(), near => ({
-    ...near,
-    partners: [...new Set(near.partners)],
-  })).sort((a, b) => b.partners.length - a.partners.length);
+  return [...found.values()].sort((a, b) => b.partners.length - a.partners.length);
 }

@@ -1,6 +1,7 @@
 import {sumBy} from 'es-toolkit/math';
 import type {Card} from '../../cards/card';
 import {rulesText} from '../../cards/rulesText';
+import {canChainTurns} from '../brackets/extraTurns';
 import type {ComboRule} from './comboRule';
 import {isSpell} from './sharedParts';
 
@@ -17,6 +18,8 @@ const equipCost = (card: Card) => Number(EQUIP.exec(rulesText(card))?.[1] ?? 0);
 
 /** Whether it can go off by turn six. A permanent can be cast the turn before, and a spell cannot. */
 export function isEarly({needsHelp, mana = 0}: ComboRule, cards: [Card, Card]): boolean {
+  // Taking every turn is barred below bracket 4 however late it comes.
+  if (cards.some(canChainTurns)) return true;
   if (needsHelp) return false;
   const castAhead = cards
     .filter(card => !isSpell(card))

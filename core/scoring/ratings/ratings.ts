@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {Card} from '../../cards/card';
 import {frontName, nameKey} from '../../cards/names';
 import {perCard} from '../../cards/perCard';
 import {ensure} from '../../shared/collections';
@@ -20,6 +21,11 @@ export const comboRowSchema = z.object({
   commanders: z.array(cardNameSchema).max(2).optional(),
 });
 export type ComboRow = z.infer<typeof comboRowSchema>;
+
+const PACES: Record<string, ComboRow['pace']> = {R: 'early', S: 'late', P: 'late'};
+
+/** The meaning of Commander Spellbook's bracket tag. */
+export const paceOf = (tag: string) => PACES[tag] ?? 'minor';
 
 /** Everything that an operator has loaded, as the server sends it. */
 export const ratingsSchema = z.object({
@@ -56,3 +62,12 @@ export const NO_RATINGS = indexRatings({salt: [], combos: []});
 
 /** The key under which ratings and our own tables know a card, whatever its printing. */
 export const cardKey = perCard(card => ratingKey(card.name));
+
+/** Card names hold commas, so lists of them are written with semicolons. */
+export const namesIn = (list: string) => list.split(';').map(name => name.trim());
+
+/** A test for cards that are alone of their kind, which no pattern is worth writing for. */
+export function isNamed(list: string): (card: Card) => boolean {
+  const keys = new Set(namesIn(list).map(ratingKey));
+  return card => keys.has(cardKey(card));
+}

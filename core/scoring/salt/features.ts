@@ -1,6 +1,6 @@
 import {type Card, FINISHES, hasType, isLand} from '../../cards/card';
 import {rulesText} from '../../cards/rulesText';
-import {partsOf} from '../combos/parts';
+import {isInPublishedCombo} from '../combos/published';
 import {hasRole} from '../roles';
 import {traitsOf} from './traits';
 
@@ -27,7 +27,7 @@ export function saltFeatures(card: Card): Record<string, number> {
   const artifact = Number(hasType(card, 'Artifact'));
   const legend = creature * Number(hasType(card, 'Legendary'));
   const size = Math.min(card.manaValue, 10) / 4;
-  const comboPiece = Number(partsOf(card).length > 0);
+  const comboPiece = Number(isInPublishedCombo(card));
   const drawsForYou = Number(hasRole(card, 'draw'));
   const features: Record<string, number> = {
     base: 1,

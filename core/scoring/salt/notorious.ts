@@ -1,5 +1,4 @@
-import {namesIn} from '../combos/comboRule';
-import {ratingKey} from '../ratings/ratings';
+import {namesIn, ratingKey} from '../ratings/ratings';
 import type {Annoyance} from './traits';
 
 /**

@@ -67,11 +67,8 @@ function CutList({deck, lines, ratings, score, target, onApplied}: ListProps) {
     lines.filter(line => !isCut(line.card)),
     {intent: intentFor(target, deck.intent), ratings},
   );
-  const power = after.playsLikeReasons.find(
-    reason => reason.kind === 'power' && reason.bracket > target,
-  );
   const reasons = [...score.reasons, ...score.playsLikeReasons].filter(
-    ({kind}) => kind !== 'power' && kind !== 'gameChangers',
+    ({kind}) => kind !== 'gameChangers',
   );
   const whyOf = (card: Card) => {
     const reason = reasons.find(({cards}) => cards.includes(card));
@@ -98,14 +95,6 @@ function CutList({deck, lines, ratings, score, target, onApplied}: ListProps) {
           {leads(card) && <Tag tone="danger" label={t('power.cuts.commander')} />}
         </CardLine>
       ))}
-      {power && (
-        <Notice
-          text={t('power.cuts.stillStrong', {
-            crispi: after.crispi.score.toFixed(1),
-            bracket: power.bracket,
-          })}
-        />
-      )}
       {cuts.some(leads) ? (
         <Notice tone="warning" text={t('power.cuts.needsCommander')} />
       ) : (

@@ -15,7 +15,6 @@ const ICONS: Record<Reason['kind'], GlyphName> = {
   landDenial: 'image-filter-hdr',
   extraTurns: 'timer-sand',
   extraTurn: 'timer-sand',
-  power: 'speedometer',
 };
 
 /** Each kind of reason once, above the cards that give it. */

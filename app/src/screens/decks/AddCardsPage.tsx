@@ -24,6 +24,7 @@ import {Sheet} from '@/components/shared/Sheet';
 import {Tag} from '@/components/shared/Tag';
 import {useDeckEdits} from '@/hooks/useDeckEdits';
 import {useDeckSurvey, useOwnership} from '@/hooks/useDeckSurvey';
+import {bracketFigure} from '@/locale/powerText';
 import type {PageProps} from '@/navigation/pages';
 import {usePalette} from '@/theme/look';
 
@@ -94,7 +95,7 @@ function AddCards({deck, text}: {deck: Deck; text?: string}) {
           {t('decks.add.tally', {
             size,
             crispi: score.crispi.score.toFixed(1),
-            bracket: score.bracket,
+            bracket: bracketFigure(score),
           })}
         </AppText>
       </Column>

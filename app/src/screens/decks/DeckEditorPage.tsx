@@ -23,7 +23,7 @@ import {EmptyState} from '@/components/shared/States';
 import {useDeckHistory} from '@/hooks/useDeckHistory';
 import {useDeckSurvey} from '@/hooks/useDeckSurvey';
 import {useHeader} from '@/hooks/useHeader';
-import {saltText} from '@/locale/powerText';
+import {bracketFigure, saltText} from '@/locale/powerText';
 import type {PageProps} from '@/navigation/pages';
 
 const VIEWS = ['cards', 'colors', 'power'] as const;
@@ -94,7 +94,7 @@ function Editor({
   const {
     size,
     warnings,
-    score: {crispi, bracket, salt, gameChangers},
+    score: {crispi, salt, gameChangers},
   } = survey;
   const footer = (
     <>
@@ -132,7 +132,7 @@ function Editor({
             value: crispi.score.toFixed(1),
             tone: crispi.isComplete ? undefined : 'muted',
           },
-          {label: t('decks.figures.bracket'), value: bracket},
+          {label: t('decks.figures.bracket'), value: bracketFigure(survey.score)},
           {label: t('decks.figures.salt'), value: saltText(salt.total)},
           {label: t('decks.figures.gameChangers'), value: gameChangers.length},
         ]}>

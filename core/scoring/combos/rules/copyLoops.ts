@@ -1,5 +1,5 @@
 import {says} from '../../says';
-import {aided, part, unaided} from '../comboRule';
+import {aided, family, unaided} from '../comboRule';
 import {
   copiesArrivals,
   isCreature,
@@ -9,72 +9,60 @@ import {
   untapsAllOnEntering,
 } from '../sharedParts';
 
-const tapsToCopy = part(
-  'Kiki-Jiki, Mirror Breaker; Splinter Twin',
+const tapsToCopy = family(
   says(
     "{t}: create a token that's a copy of",
     /(?:^|"|\n)\{t\}: create a token that's a copy of (?:(?:~|(?:another )?target (?:nonlegendary )?creature)[^\n]*haste|target token)/,
   ),
 );
-export const paysToCopy = part(
-  'Orthion, Hero of Lavabrink',
+export const paysToCopy = family(
   says(
     "}, {t}: create a token that's a copy of",
     /copy of (?:another )?target (?:nonlegendary )?creature/,
   ),
 );
-const untapsOnEntering = part(
-  'Zealous Conscripts; Pestermite; Deceiver Exarch; Village Bell-Ringer; Coercive Recruiter',
+const untapsOnEntering = family(
   says(
     'untap',
     /when ~ enters, [^\n]*untap (?:(?:another |up to one )?target (?:artifact or )?(?:creature|permanent)|all (?:other )?creatures|that (?:permanent|creature)|them)/,
   ),
   isPlainCreature,
-);
-const tapsToUntap = part(
-  'Fatestitcher',
+).and('Deceiver Exarch; Coercive Recruiter');
+const tapsToUntap = family(
   says(
     'untap',
     /(?:^|\n)\{t\}: (?:you may tap or )?untap (?:another )?target (?:artifact or )?(?:permanent|creature)(?: you control)?\./,
   ),
   isPlainCreature,
 );
-const blinksOnEntering = part(
-  'Felidar Guardian; Restoration Angel',
+const blinksOnEntering = family(
   says(
     'then return',
     /when ~ enters, (?:you may )?exile [^.]*target [^.]*(?:creature|permanent) you control, then return/,
   ),
   isPlainCreature,
 );
-const mutates = part('Gemrazer', says('mutate {'), isPlainCreature);
-const copiesSpellOnEntering = part(
-  'Dualcaster Mage; Naru Meha, Master Wizard',
+const mutates = family(says('mutate {'), isPlainCreature);
+const copiesSpellOnEntering = family(
   says('when ~ enters, copy target instant or sorcery'),
   isCreature,
 );
-const blinksAndDraws = part(
-  "Ghostly Flicker; Illusionist's Stratagem",
+const blinksAndDraws = family(
   says('then return', /exile [^.]*target [^.]*you control, then return[^.]*\.\sdraw a card/),
   isSpell,
-);
-const auraThatReanimates = part(
-  'Animate Dead; Dance of the Dead; Necromancy',
-  says('enchant creature put onto the battlefield with'),
-);
+).and('Ghostly Flicker');
+const auraThatReanimates = family(says('enchant creature put onto the battlefield with'));
 
-const copiesEnchantment = part(
-  'Mirrormade',
+const copiesEnchantment = family(
   says(
     'a copy of',
     /copy of (?:any|an|target) (?:artifact or )?enchantment|target enchantment you control[^.]*\. create a token that's a copy/,
   ),
 );
-const makesAllCopies = part(
-  'Mirrorweave',
+const makesAllCopies = family(
   says('becomes a copy of', /each other (?:nontoken )?creature(?: you control)? becomes a copy/),
 );
-const doublesTokens = part('Parallel Lives', says('twice that many of those tokens'));
+const doublesTokens = family(says('twice that many of those tokens'));
 
 /** Combos in which a copy or a returning creature sets up the next one. */
 export const COPY_LOOPS = [
@@ -105,7 +93,6 @@ export const COPY_LOOPS = [
     untapsAllOnEntering,
     'Each copy untaps the copier and the creatures that pay for it.',
   ),
-  unaided('Saheeli Rai', 'Felidar Guardian', 'Each hasty Cat resets Saheeli, who makes another.'),
   unaided(
     copiesSpellOnEntering,
     spellThatClones,
@@ -136,30 +123,5 @@ export const COPY_LOOPS = [
     'Replication Technique',
     doublesTokens,
     'Each copy of the doubler multiplies the next: countless tokens.',
-  ),
-  aided(
-    'Enduring Scalelord',
-    'Spark Double; Clever Impersonator',
-    'The creature and its copy trigger each other without end.',
-  ),
-  aided(
-    'Felidar Guardian',
-    'Restoration Angel; Aminatou, the Fateshifter; Wispweaver Angel; Spark Double; Clever Impersonator',
-    'The two blink each other for as many arrivals as you like.',
-  ),
-  aided(
-    'Sharuum the Hegemon',
-    'Phyrexian Metamorph; Sculpting Steel',
-    'The two Sharuums return each other without end.',
-  ),
-  aided(
-    'Ratadrabik of Urborg',
-    'Boromir, Warden of the Tower',
-    'The Ring makes each copy legendary, so it dies and returns without end.',
-  ),
-  aided(
-    'Astral Dragon',
-    "Cursed Mirror; Machine God's Effigy; Parallel Lives; Dance of Many",
-    'The Dragon copies something that makes more Dragons.',
   ),
 ];

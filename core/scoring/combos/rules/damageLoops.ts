@@ -1,17 +1,12 @@
 import {anyOf, says} from '../../says';
-import {aided, part, unaided} from '../comboRule';
+import {aided, family, named, unaided} from '../comboRule';
 import {isCreature, isUnlimited} from '../sharedParts';
 
-const drainsOnLifeGain = part(
-  'Sanguine Bond; Vito, Thorn of the Dusk Rose; Marauding Blight-Priest',
+const drainsOnLifeGain = family(
   says('whenever you gain life', /you gain life(?: this turn)?, (?:target|each) opponent loses/),
 );
-const gainsOnLifeLoss = part(
-  'Exquisite Blood; Bloodthirsty Conqueror',
-  says('whenever an opponent loses life, you gain that much'),
-);
-const pingsOnDraw = part(
-  'Niv-Mizzet, Parun; Niv-Mizzet, the Firemind',
+const gainsOnLifeLoss = family(says('whenever an opponent loses life, you gain that much'));
+const pingsOnDraw = family(
   says(
     'whenever you draw a card',
     /card, (?:~ deals \d damage to (?:any|each opp|target opp)|each opponent loses)/,
@@ -19,13 +14,11 @@ const pingsOnDraw = part(
   says('damage'),
   isCreature,
 );
-const pingsOnDiscard = part(
-  'Glint-Horn Buccaneer; Brallin, Skyshark Rider',
+const pingsOnDiscard = family(
   says('whenever you discard', /you discard [^,]*, [^.]*~ deals [^.]*damage to each opponent/),
   isCreature,
-);
-const drawsOnDamage = part(
-  'Curiosity; Ophidian Eye; Tandem Lookout; Keen Sense; Niv-Mizzet, Visionary',
+).and('Brallin, Skyshark Rider');
+const drawsOnDamage = family(
   anyOf(
     says(
       'deals damage to an opponent',
@@ -33,74 +26,51 @@ const drawsOnDamage = part(
     ),
     says('whenever an opponent loses life', /loses life[^.]*, you draw/),
   ),
-);
-const drawsWhenDamaged = part(
-  'Body of Knowledge',
-  says('is dealt damage, ', /~ is dealt damage, [^.]*draw/),
-);
-const gainsOnDraw = part(
-  'Queza, Augur of Agonies; Sheoldred, the Apocalypse',
+).and('Niv-Mizzet, Visionary');
+const drawsWhenDamaged = family(says('is dealt damage, ', /~ is dealt damage, [^.]*draw/));
+const gainsOnDraw = family(
   says('draw', /whenever (?:you draw|enchanted player draws) a card, [^.]*you gain \d life/),
 );
-const drawsOnLifeGain = part(
-  "Drogskol Reaver; Lich's Mastery",
+const drawsOnLifeGain = family(
   says('gain life, draw', /you (?:would )?gain life, draw/),
   isUnlimited,
 );
-const countersOnLifeGain = part(
-  'Heliod, Sun-Crowned; Archangel of Thune',
+const countersOnLifeGain = family(
   says(
     'whenever you gain life',
     /gain life, (?:put a \+1\/\+1 counter on (?:target|each) creature|choose [^.]*\. put a \+1)|"whenever you gain life, put/,
   ),
 );
-const shootsCounters = part(
-  'Walking Ballista; Triskelion',
+const shootsCounters = family(
   says('remove a +1/+1 counter from ~: it deals', /(?:^|\n)remove a \+1/),
 );
 const turnsCountersToDamage = says(
   'deals that much damage',
   /counters (?:are put )?on a [^,]*, ~ deals that much damage/,
 );
-const pingsOnCounters = part('All Will Be One; Shalai and Hallar', turnsCountersToDamage);
-const creatureThatPingsOnCounters = part('Shalai and Hallar', turnsCountersToDamage, isCreature);
-const countersOnDamage = part(
-  'The Red Terror; Quest for Pure Flame; War Elemental; Ob Nixilis, Captive Kingpin',
+const pingsOnCounters = family(turnsCountersToDamage);
+const creatureThatPingsOnCounters = family(turnsCountersToDamage, isCreature);
+const countersOnDamage = family(
   says(
     'damage',
     /whenever (?:an opponent is dealt|a (?:red )?source you control deals) damage[^.]* put [^.]*counters? on ~/,
   ),
-);
-const countersOnDraw = part(
-  'Wizard Class',
-  says('whenever you draw a card, put a +1/+1 counter on target'),
-);
-const drawsOnCounters = part(
-  'Fathom Mage; Benthic Biomancer',
+).and('Ob Nixilis, Captive Kingpin');
+const countersOnDraw = family(says('whenever you draw a card, put a +1/+1 counter on target'));
+const drawsOnCounters = family(
   says(' put on ~, ', /\+1\/\+1 counters? (?:is|are) put on ~, (?:you may )?draw/),
   isUnlimited,
 );
-const reflectsDamage = part(
-  'Stuffy Doll; Brash Taunter; Boros Reckoner; Phyrexian Vindicator',
+const reflectsDamage = family(
   says(
     'is dealt damage, ',
     /whenever (?!equipped|enchanted)[^,]* is dealt damage, (?:it|~) deals (?:that much|\d) damage/,
   ),
-);
-const grantsReflection = part(
-  'Blazing Sunsteel',
-  says(
-    'is dealt damage, it deals',
-    /(?:equipped|enchanted) creature is dealt damage, it deals that much damage to any/,
-  ),
-);
-const takesYourDamage = part(
-  "Pariah; Pariah's Shield",
-  says('all damage that would be dealt to you', /is dealt to/),
-);
-const untapsOnLifeGain = part('Famished Paladin', says('whenever you gain life, untap ~'));
-const grantsTapForLife = part(
-  "Resplendent Mentor; Sorcerer's Wand",
+).and('Phyrexian Vindicator');
+const grantsReflection = named('Blazing Sunsteel');
+const takesYourDamage = family(says('all damage that would be dealt to you', /is dealt to/));
+const untapsOnLifeGain = family(says('whenever you gain life, untap ~'));
+const grantsTapForLife = family(
   says(
     '"{t}: ',
     /(?:has|have) "\{t\}: (?:you gain \d life|~ deals \d damage to (?:any|target player))/,
@@ -125,12 +95,6 @@ export const DAMAGE_LOOPS = [
     pingsOnDiscard,
     drawsOnDamage,
     'Each discard hurts the table and draws more cards to discard.',
-  ),
-  unaided(
-    'Malcolm, Keen-Eyed Navigator',
-    'Glint-Horn Buccaneer',
-    'Each discard makes the Treasures that pay for the next, until the table is dead.',
-    2,
   ),
   unaided(gainsOnDraw, drawsOnLifeGain, 'Each card gains life, and each gain draws a card.'),
   unaided(
@@ -157,11 +121,6 @@ export const DAMAGE_LOOPS = [
   ),
   aided(pingsOnCounters, countersOnDamage, 'Counters deal damage, and damage adds counters.'),
   unaided(
-    'Mikaeus, the Unhallowed',
-    'Triskelion',
-    'It shoots the table, then itself, and undying reloads it: endless damage.',
-  ),
-  unaided(
     'Guilty Conscience',
     reflectsDamage,
     'The creature and the Aura pass damage back and forth.',
@@ -182,9 +141,4 @@ export const DAMAGE_LOOPS = [
     'Damage to you lands on the creature, which spreads it again.',
   ),
   aided(untapsOnLifeGain, grantsTapForLife, 'Each point of life gained untaps it to gain another.'),
-  aided(
-    'Amalia Benavides Aguirre',
-    'Wildgrowth Walker',
-    'Each explore gains life, and each gain explores again.',
-  ),
 ];

@@ -1,81 +1,59 @@
 import {anyOf, not, says} from '../../says';
-import {aided, part, unaided} from '../comboRule';
+import {aided, family, named, unaided} from '../comboRule';
 import {grantsMyriad, hoardsTreasure, isSpell} from '../sharedParts';
 
 const takesHalf = says(' half ', /(?:player|opponent|they) loses? half/);
-const halvesLifeOutright = part('Blood Tribute', takesHalf, not(says('combat damage')));
-const halvesLife = part(
-  'Peer into the Abyss; Quietus Spike; Heartless Hidetsugu; Tree of Perdition',
+const halvesLifeOutright = family(takesHalf, not(says('combat damage')));
+const halvesLife = family(
   anyOf(takesHalf, says('life total becomes', /target (?:player|opponent)'s life total becomes/)),
-);
-const doublesLifeLoss = part(
-  'Bloodletter of Aclazotz; Wound Reflection; Archfiend of Despair',
+).and('Peer into the Abyss; Heartless Hidetsugu; Tree of Perdition');
+const doublesLifeLoss = family(
   says(
     'lost this turn',
     /opponent loses life equal to the (?:amount of )?life (?:they|that player)/,
   ),
-);
-const punishesDraws = part(
-  'Underworld Dreams; Sheoldred, the Apocalypse; Orcish Bowmasters; Psychosis Crawler',
+).and('Bloodletter of Aclazotz');
+const punishesDraws = family(
   says(
     'draws a card',
     /(?:opponent|player) draws a card, (?:~ deals \d|(?:they|that player) loses?)/,
   ),
-);
-const multipliesDamage = part(
-  'Furnace of Rath; Dictate of the Twin Gods; Fiery Emancipation; Solphim, Mayhem Dominus',
+).and('Orcish Bowmasters; Psychosis Crawler');
+const multipliesDamage = family(
   says(
     ' that damage',
     /a (?:red )?source(?: you control)? would deal (?:noncombat )?damage to (?:an opponent|enchanted player|a permanent or player)[^.]*(?:double|triple) that damage/,
   ),
 );
-const grantsInfect = part(
-  'Grafted Exoskeleton',
-  says('infect', /creature [^.]*(?:has|gains) infect/),
-);
-const hitsWholeTable = part(
-  'Heartless Hidetsugu; Hydra Omnivore',
+const grantsInfect = family(says('infect', /creature [^.]*(?:has|gains) infect/));
+const hitsWholeTable = family(
   says(
     'it deals that much damage to each other opponent',
     /whenever (?:~|enchanted creature) deals/,
   ),
-);
-const hugePower = part(
-  'Serra Avatar; Jumbo Cactuar; Body of Research',
+).and('Heartless Hidetsugu');
+const hugePower = family(
   says('are each equal to your life total', /~'s power and toughness are/),
-);
-const throwsCreature = part(
-  "Jarad, Golgari Lich Lord; Chandra's Ignition; Fling",
+).and('Jumbo Cactuar; Body of Research');
+const throwsCreature = family(
   says(
     "sacrificed creature's power",
     /(?:loses life|damage) equal to the sacrificed creature's power/,
   ),
-);
-const gainsLifeByPower = part(
-  'Swords to Plowshares',
+).and("Chandra's Ignition");
+const gainsLifeByPower = family(
   says(' life equal to', /gains? life equal to (?:its|that creature's|target creature's) power/),
   isSpell,
 );
-const doublesLife = part('Beacon of Immortality', says('double ', /double [^.]*life total/));
-const drainsAsMuch = part('Sanguine Bond', says('you gain life, target opponent loses that much'));
-const paysAnyLife = part(
-  'Necropotence; Wall of Blood',
-  says(' life: ', /(?:^|\n)pay \d life: (?![^\n]*only once)/),
-);
-const animatesAllLands = part('Living Plane', says('all lands ', /all lands (?:are|become) \d/));
-const shrinksAndDrains = part(
-  'Massacre Wurm',
-  says(
-    'creatures your opponents control get -',
-    /control get -\d\/-[1-9][^]*dies, that player loses/,
-  ),
-);
-const winsWithTreasure = part(
-  'Revel in Riches; Mechanized Production',
+const doublesLife = family(says('double ', /double [^.]*life total/));
+const drainsAsMuch = family(says('you gain life, target opponent loses that much'));
+const paysAnyLife = family(says(' life: ', /(?:^|\n)pay \d life: (?![^\n]*only once)/));
+const animatesAllLands = family(says('all lands ', /all lands (?:are|become) \d/));
+const shrinksAndDrains = named('Massacre Wurm');
+const winsWithTreasure = family(
   says('you win the game', /or more (?:treasures|artifacts with the same name)[^.]*you win/),
 );
-const drainsOnAnyDeath = part(
-  'Blood Artist',
+const drainsOnAnyDeath = family(
   says('creature dies, ', /(?:a|another) creature dies, (?:target|each) (?:player|opponent) loses/),
 );
 
@@ -95,11 +73,6 @@ export const LETHAL_BLOWS = [
   ),
   aided(hitsWholeTable, grantsInfect, 'One hit poisons every opponent at once.'),
   aided('Blightsteel Colossus', grantsMyriad, 'One Colossus attacks each opponent.'),
-  aided(
-    'Blightsteel Colossus',
-    "Chandra's Ignition",
-    'One Colossus poisons every opponent at once.',
-  ),
   aided(hugePower, throwsCreature, 'The creature is big enough to kill when it is thrown.'),
   aided(hugePower, "Mayael's Aria", 'The creature is big enough to win at your next upkeep.'),
   unaided('Jumbo Cactuar', gainsLifeByPower, 'One attack is worth ten thousand life.'),
@@ -112,35 +85,5 @@ export const LETHAL_BLOWS = [
     animatesAllLands,
     shrinksAndDrains,
     'Opposing lands become creatures and die, and each costs life.',
-  ),
-  unaided(
-    'Karn, the Great Creator',
-    'Mycosynth Lattice',
-    'Opposing lands become artifacts that cannot be tapped for mana.',
-  ),
-  aided(
-    "Vraska, Betrayal's Sting",
-    "Vorinclex, Monstrous Raider; Innkeeper's Talent",
-    'Vraska arrives ready to give a player all the poison they can take.',
-  ),
-  aided(
-    'Dragon Tempest; Scourge of Valkas',
-    'Ancient Gold Dragon',
-    'A flock of Dragons arrives at once, and each deals damage for all of them.',
-  ),
-  unaided(
-    'Rionya, Fire Dancer',
-    'Terror of the Peaks',
-    'A few spells make enough Terrors to burn out the table as they arrive.',
-  ),
-  unaided(
-    'Tree of Perdition',
-    'Triskaidekaphobia',
-    'Set a player to 13 life, which loses them the game.',
-  ),
-  unaided(
-    'Phage the Untouchable',
-    'Fractured Identity',
-    'Every opponent gets a Phage that they did not cast, and loses.',
   ),
 ];

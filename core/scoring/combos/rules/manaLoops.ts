@@ -1,5 +1,5 @@
 import {anyOf, says} from '../../says';
-import {aided, part, unaided} from '../comboRule';
+import {aided, family, unaided} from '../comboRule';
 import {
   addsGrowingMana,
   blinksForMana,
@@ -11,98 +11,72 @@ import {
   untapsAllOnEntering,
 } from '../sharedParts';
 
-const tapsForPlenty = part(
-  'Priest of Titania; Marwyn, the Nurturer; Elvish Archdruid; Metalworker',
-  addsGrowingMana,
-  isCreature,
-);
-const tapsForItsPower = part(
-  'Marwyn, the Nurturer',
-  says("~'s power", /\{t\}: add [^.]*~'s power/),
-  addsGrowingMana,
-);
-const tapsAnyColorForItsPower = part(
-  'Kami of Whispered Hopes',
+const tapsForPlenty = family(addsGrowingMana, isCreature).and('Metalworker');
+const tapsForItsPower = family(says("~'s power", /\{t\}: add [^.]*~'s power/), addsGrowingMana);
+const tapsAnyColorForItsPower = family(
   says("mana of any one color, where x is ~'s power"),
   addsGrowingMana,
 );
-const untapsForGeneric = part(
-  'Umbral Mantle; Staff of Domination; Sword of the Paruns',
+const untapsForGeneric = family(
   says(
     '}: untap ',
     /(?:^|\n)\{[1-9]\}: untap (?:enchanted|target) creature|creature has "\{\d\}: untap ~/,
   ),
   isUnlimited,
-);
-const untapsForAnyMana = part(
-  'Umbral Mantle; Staff of Domination; Sword of the Paruns; Freed from the Real',
+).and('Umbral Mantle; Staff of Domination; Sword of the Paruns');
+const untapsForAnyMana = family(
   says(
     'untap ',
     /(?:^|\n)(?:\{[^tqe]\})+: (?:untap (?:enchanted|equipped|target) creature|target creature[^.]*\. untap that)|creature has "(?:\{[^t]\})+: untap ~/,
   ),
   isUnlimited,
-);
-const untapsForOne = part(
-  "Freed from the Real; Pemmin's Aura",
-  says('{u}: untap enchanted', /(?:^|\n)\{u\}: untap/),
-);
-const tapsForTwo = part(
-  'Incubation Druid; Zaxara, the Exemplary; Gyre Engineer',
+).and('Umbral Mantle; Staff of Domination; Sword of the Paruns');
+const untapsForOne = family(says('{u}: untap enchanted', /(?:^|\n)\{u\}: untap/));
+const tapsForTwo = family(
   says(
     '{t}: ',
     /(?:^|\n|— )\{t\}: (?:add (?:two mana|three mana|\{.\}\{u\})(?![^\n]*only to cast)|untap (?:two|up to \w+) target lands)/,
   ),
   isCreature,
-);
-const tapsForThree = part(
-  'Gyre Sage; Incubation Druid; Viridian Joiner',
+).and('Incubation Druid');
+const tapsForThree = family(
   says('{t}: add', /(?:^|\n)\{t\}: add (?:\{.\}\{.\}\{.\}\.|three mana)(?![^\n]*only to cast)/),
   isCreature,
-);
-const boostsCreatureMana = part(
-  'Nyxbloom Ancient',
+).and('Gyre Sage; Incubation Druid; Viridian Joiner');
+const boostsCreatureMana = family(
   anyOf(
     says('if you tap a permanent for mana, it produces'),
     says('whenever you tap a creature for mana, add'),
   ),
 );
-const multipliesMana = part(
-  'Nyxbloom Ancient; Mana Reflection',
-  says('if you tap a permanent for mana, it produces'),
-);
-const doublesLandMana = part(
-  "High Tide; Caged Sun; Extraplanar Lens; Gauntlet of Power; Mirari's Wake; Phantasmal Image",
+const multipliesMana = family(says('if you tap a permanent for mana, it produces'));
+const doublesLandMana = family(
   says(
     'a land for mana',
     /whenever (?:you|a player) taps? a land for mana, (?:that player )?adds? /,
   ),
-);
-const artifactForPlenty = part('Nyx Lotus; Metalworker', addsGrowingMana, isA('Artifact'));
-const untapsArtifact = part(
-  'Filigree Sages',
+).and('High Tide; Caged Sun; Extraplanar Lens; Gauntlet of Power; Phantasmal Image');
+const artifactForPlenty = family(addsGrowingMana, isA('Artifact')).and('Metalworker');
+const untapsArtifact = family(
   says('}: untap target artifact', /(?:^|\n)(?:\{[^t]\})+: untap target artifact/),
 );
-const landForPlenty = part("Gaea's Cradle; Nykthos, Shrine to Nyx", addsGrowingMana, isA('Land'));
-const untapsLand = part(
-  'Wakeroot Elemental',
+const landForPlenty = family(addsGrowingMana, isA('Land'));
+const untapsLand = family(
   says('}: untap target land', /(?:^|\n|— )(?:\{[^t]\})+: untap target land/),
 );
-const untapsLandsOnEntering = part(
-  'Peregrine Drake; Palinchron; Great Whale',
+const untapsLandsOnEntering = family(
   says('when ~ enters, untap up to', /untap up to (?:five|six|seven) lands/),
 );
-const untapsLandsByTapping = part(
-  'Argothian Elder; Ley Weaver',
+const untapsLandsByTapping = family(
   says('{t}: untap ', /\{t\}: untap (?:two|up to \w+) target lands/),
   isCreature,
 );
-const cheapensAbilities = part(
-  'Power Artifact; Zirda, the Dawnwaker',
+const cheapensAbilities = family(
   says(
     'less to activate',
     /abilities (?:of artifacts you control|you activate that aren't mana abilities) cost/,
   ),
-);
+).and('Power Artifact');
 
 const GROWN = 'Once it has grown, it taps for more than it costs to untap.';
 const PROFIT = 'It taps for more than it costs to untap: endless mana.';
@@ -123,11 +97,6 @@ export const MANA_LOOPS = [
     'The creature taps for what it costs to untap, and grows without end.',
   ),
   unaided(
-    'Basalt Monolith',
-    'Rings of Brighthearth; Forsaken Monument; Kinnan, Bonder Prodigy',
-    'The Monolith makes more than it costs to untap: endless colourless mana.',
-  ),
-  unaided(
     'Basalt Monolith; Grim Monolith',
     cheapensAbilities,
     'The Monolith untaps for less than it makes: endless colourless mana.',
@@ -136,11 +105,6 @@ export const MANA_LOOPS = [
     'Basalt Monolith; Grim Monolith; Palinchron',
     multipliesMana,
     'It makes more mana than it takes to use again.',
-  ),
-  unaided(
-    'Devoted Druid',
-    "Vizier of Remedies; Swift Reconfiguration; Luxior, Giada's Gift; Machine God's Effigy; Hazel's Brewmaster; Quillspike",
-    'The Druid untaps without ever dying of its counters.',
   ),
   aided(
     blinksForMana,
@@ -152,7 +116,6 @@ export const MANA_LOOPS = [
     untapsAllOnEntering,
     'Each blink untaps the creatures that pay for the next.',
   ),
-  aided('Emiel the Blessed', 'Workhorse', 'Each blink brings back the mana for the next.'),
   aided(
     'Palinchron',
     doublesLandMana,
@@ -163,34 +126,9 @@ export const MANA_LOOPS = [
     copiesArrivals,
     'Each copy untaps the lands that bounce and recast Palinchron.',
   ),
-  unaided(
-    'Grand Architect',
-    'Pili-Pala',
-    'Pili-Pala taps for two and untaps for two, making a mana each time.',
-  ),
-  aided(
-    'Ashaya, Soul of the Wild',
-    'Quirion Ranger; Scryb Ranger',
-    'A creature that is also a land can bounce itself without end.',
-  ),
   aided(
     untapsLandsByTapping,
     'Maze of Ith; Wirewood Lodge; Ashaya, Soul of the Wild',
     'The creature is untapped in turn, with a land to spare.',
-  ),
-  aided(
-    'Magda, Brazen Outlaw',
-    'Clock of Omens',
-    'An artifact Dwarf taps and untaps itself for endless Treasures.',
-  ),
-  unaided(
-    'Vivi Ornitier',
-    'Quicksilver Elemental',
-    "The Elemental takes Vivi's mana ability afresh each time: endless mana.",
-  ),
-  aided(
-    'The Chain Veil',
-    'Teferi, Temporal Archmage',
-    'Teferi untaps the Veil and the mana for it, and goes again.',
   ),
 ];

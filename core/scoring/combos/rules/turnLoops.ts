@@ -1,73 +1,56 @@
 import {canChainTurns} from '../../brackets/extraTurns';
 import {not, says} from '../../says';
-import {aided, part, unaided} from '../comboRule';
+import {aided, family, unaided} from '../comboRule';
 import {grantsMyriad, hoardsTreasure, isA, isSpell} from '../sharedParts';
 import {copiesAsAttacker, copiesEachCombat} from './combatLoops';
 import {paysToCopy} from './copyLoops';
 import {emptiesLibrary} from './libraryCombos';
 
-const turnSpell = part(
-  'Time Warp; Temporal Manipulation',
-  says('extra turn'),
-  isSpell,
-  canChainTurns,
-);
-const turnSpellThatStays = part(
-  'Time Warp; Temporal Manipulation; Capture of Jingzhou',
+const turnSpell = family(says('extra turn'), isSpell, canChainTurns);
+const turnSpellThatStays = family(
   says('extra turn'),
   isSpell,
   canChainTurns,
   not(says('~', /exile ~|shuffle/)),
 );
-const turnSpellThatReturns = part(
-  'Nexus of Fate',
-  says('extra turn', /shuffle (?:it|~) into/),
-  isSpell,
-);
-const recastsEveryTurn = part(
-  'Soulfire Grand Master',
+const turnSpellThatReturns = family(says('extra turn', /shuffle (?:it|~) into/), isSpell);
+const recastsEveryTurn = family(
   says(
     'from your graveyard to your hand',
     /(?:beginning of your \w+(?: step)?,|whenever ~ (?:attacks|deals [^,]*),|\{t\}:) (?:you may )?return (?:target|an) (?:instant or sorcery )?card (?:at random )?from your graveyard to your hand/,
   ),
-);
-const tutorsEveryTurn = part(
-  'Planar Portal; Hermit Druid',
+).and('Soulfire Grand Master');
+const tutorsEveryTurn = family(
   says(
     'library for a card',
     /(?:\{t\}|boast — [^:]*): [^.]*search(?:es)? (?:your|their) library for a card(?:,| and)/,
   ),
   not(isA('Land')),
-);
-const makesArtifactsEveryTurn = part(
-  'Tivit, Seller of Secrets; Thopter Assembly',
+).and('Hermit Druid');
+const makesArtifactsEveryTurn = family(
   says(
     ' token',
     /whenever a (?:\w+ )?\w+ you control (?:with haste )?(?:attacks|deals combat damage to a player), [^.]*create a (?:tapped )?(?:treasure|clue|food|blood) token/,
   ),
-);
-const addsCountersEveryTurn = part(
-  'Ezuri, Claw of Progress; Vorel of the Hull Clade',
+).and('Tivit, Seller of Secrets; Thopter Assembly');
+const addsCountersEveryTurn = family(
   says(
     '+1/+1 counters on',
     /beginning of (?:combat on your turn|your end step), put (?:x|a number of) \+1\/\+1 counters on (?:each|another target|(?:up to one )?(?:other )?target) creature/,
   ),
-);
-const proliferatesEveryTurn = part(
-  'Vorel of the Hull Clade; Viral Drake',
+).and('Vorel of the Hull Clade');
+const proliferatesEveryTurn = family(
   says('}: proliferate', /(?:^|\n)(?:\{[^t]\})+: proliferate/),
-);
-const copiesEveryUpkeep = part(
-  'Kiki-Jiki, Mirror Breaker; Progenitor Mimic',
+).and('Vorel of the Hull Clade');
+const copiesEveryUpkeep = family(
   says("your upkeep, create a token that's a copy of enchanted creature"),
-);
+).and('Kiki-Jiki, Mirror Breaker; Progenitor Mimic');
 
-const recastsInstant = part(
-  'Spellbinder',
+const recastsInstant = family(
   says('copy the exiled card', /exile an instant card from your hand/),
   not(says('mana value 2 or less')),
 );
-const turnInstant = part('Nexus of Fate', says('extra turn'), isA('Instant'), canChainTurns);
+const turnInstant = family(says('extra turn'), isA('Instant'), canChainTurns);
 
 const ARTIFACTS = 'Five new artifacts every turn buy every turn from now on.';
 const COPY = 'A fresh copy takes an extra turn, every turn.';
@@ -100,15 +83,5 @@ export const TURN_LOOPS = [
     'Medomai the Ageless',
     copiesAsAttacker,
     'Each copy enters attacking, so it connects in extra turns too.',
-  ),
-  aided(
-    'Medomai the Ageless',
-    'Ilharg, the Raze-Boar',
-    'Medomai enters already attacking, so it connects in extra turns too.',
-  ),
-  aided(
-    'Wanderwine Prophets',
-    'Deeproot Pilgrimage',
-    'Each attack makes the Merfolk that buys another turn.',
   ),
 ];
