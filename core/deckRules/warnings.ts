@@ -43,7 +43,9 @@ function commanderWarnings(commanders: Card[], hasUnknownLeader: boolean): RuleW
   const [first, second, ...surplus] = commanders;
   if (!first) return hasUnknownLeader ? [] : [{rule: 'commander', card: null}];
   // Beside another commander, a Background stands or falls with the pair.
-  const unfit = commanders.filter(card => !canLead(card) && !((second || hasUnknownLeader) && isBackground(card)));
+  const unfit = commanders.filter(
+    card => !canLead(card) && !((second || hasUnknownLeader) && isBackground(card)),
+  );
   const unpaired = second && !canPair(first, second) ? [second, ...surplus] : surplus;
   return [
     ...unfit.map(({name}): RuleWarning => ({rule: 'commander', card: name})),

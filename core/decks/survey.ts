@@ -37,7 +37,11 @@ export function surveyDeck(reader: StoreReader, deck: Deck) {
       lines.filter(({card}) => identity?.openChoices !== 0 || fitsIdentity(card, identity.colors)),
     ),
     landAdvice: landAdviceOf(lines, curve.average),
-    score: scoreDeck(lines, {intent: deck.intent, ratings: ratingsOf(reader), hasUnresolved: unresolved.length > 0}),
+    score: scoreDeck(lines, {
+      intent: deck.intent,
+      ratings: ratingsOf(reader),
+      hasUnresolved: unresolved.length > 0,
+    }),
   };
 }
 

@@ -61,6 +61,11 @@ describe('plays like', () => {
     });
   });
 
+  test('the bracket with a card that only some call land denial, which is pointed out', () => {
+    const card = makeCard('Vorinclex, Voice of Hunger');
+    expect(score([card])).toMatchObject({playsLike: 2, disputedDenial: [card]});
+  });
+
   test('4 with an early combo', () => {
     expect(score(EARLY_PAIR)).toMatchObject({bracket: 3, playsLike: 4});
   });
@@ -74,9 +79,10 @@ describe('plays like', () => {
     const decks = [
       [a, b],
       [a, b, gamble],
+      [a, b, sorcery('Toss', 'Flip a coin. If you win, take an extra turn after this one.')],
       [a, b, c],
     ];
-    expect(decks.map(cards => score(cards).playsLike)).toEqual([2, 2, 4]);
+    expect(decks.map(cards => score(cards).playsLike)).toEqual([2, 2, 2, 4]);
   });
 
   test('2 for a casual deck with an extra turn, which bracket 1 forbids', () => {

@@ -9,6 +9,7 @@ import {
   officialReasons,
   type Reason,
 } from './brackets/bracket';
+import {isDisputedDenial} from './brackets/landDenial';
 import {allCombos, type Combo, countsForBracket, linesByKey} from './combos/findCombos';
 import {type Crispi, crispiOf} from './crispi';
 import {NO_RATINGS, type Ratings} from './ratings/ratings';
@@ -35,6 +36,8 @@ export interface DeckScore {
   combos: Combo[];
   /** Minor and possible combos, which move no bracket. */
   otherCombos: Combo[];
+  /** Cards that some tables count as mass land denial. They move no bracket either. */
+  disputedDenial: Card[];
   salt: DeckSalt;
   crispi: Crispi;
 }
@@ -62,6 +65,7 @@ export function scoreDeck(
     gameChangers,
     combos,
     otherCombos,
+    disputedDenial: cards.filter(isDisputedDenial),
     salt: deckSalt(lines, ratings),
     crispi,
   };

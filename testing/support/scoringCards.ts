@@ -26,10 +26,15 @@ export const EARLY_PAIR = [
     3,
     NEW_SET,
   ),
-  creature('Waking Sprite', 'When this creature enters, untap target permanent.'),
+  creature('Waking Sprite', 'When this creature enters, untap target permanent.', 3, NEW_SET),
 ] as const;
 
 export const LATE_PAIR = [
   enchantment('Tithe of Veins', 'Whenever you gain life, each opponent loses 1 life.', 3, NEW_SET),
-  enchantment('Red Harvest', 'Whenever an opponent loses life, you gain that much life.'),
+  enchantment(
+    'Red Harvest',
+    'Whenever an opponent loses life, you gain that much life.',
+    3,
+    NEW_SET,
+  ),
 ] as const;

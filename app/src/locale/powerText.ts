@@ -14,7 +14,10 @@ export const namesText = (cards: readonly Card[], separator = ' · ') =>
 export const pairText = (cards: readonly Card[]) => namesText(cards, ' + ');
 
 export const verdictText = ({bracket, playsLike, isAtLeast}: DeckScore) =>
-  t(`power.${isAtLeast ? 'atLeast' : 'verdict'}${playsLike > bracket ? 'PlaysLike' : ''}`, {bracket, playsLike});
+  t(`power.${isAtLeast ? 'atLeast' : 'verdict'}${playsLike > bracket ? 'PlaysLike' : ''}`, {
+    bracket,
+    playsLike,
+  });
 
 /** For a place too narrow for words: "3+" is at least 3. */
 export const bracketFigure = ({bracket, isAtLeast}: Pick<DeckScore, 'bracket' | 'isAtLeast'>) =>

@@ -72,11 +72,10 @@ export class Workbench {
     });
   }
 
-  /** The bracket by the app's rule, and by the official criteria too. Neither reads CRISPI. */
+  /** The bracket by the app's rule, and by the official criteria too. */
   bracketsOf(lines: readonly DeckLine[] = this.lines) {
     const score = scoreDeck(lines, {intent: 'normal', ratings: this.ratings});
-    const reasons = score.playsLikeReasons.filter(reason => reason.kind !== 'power');
-    return {own: score.bracket, official: reasons[0]?.bracket ?? score.bracket};
+    return {own: score.bracket, official: score.playsLike};
   }
 
   /** Whether the swap leaves both brackets at or below where they are. */

@@ -1,15 +1,15 @@
 import type {Card} from '../../cards/card';
 import type {Deck} from '../../deckRules/deck';
 import type {Combo} from '../combos/findCombos';
-import {canChainTurns, givesExtraTurn} from './extraTurns';
-import {isMassLandDenial} from './landDenial';
+import {isTurnSpell, givesExtraTurn} from './extraTurns';
+import {isUndisputedDenial} from './landDenial';
 
 export const BRACKETS = [1, 2, 3, 4, 5] as const;
 export type Bracket = (typeof BRACKETS)[number];
 export type Intent = Deck['intent'];
 
 export const MAX_UPGRADED_GAME_CHANGERS = 3;
-/** More extra-turn cards than this are no longer "a few", and will be chained. */
+/** More extra-turn spells than this are no longer "a few", and will be chained. */
 export const MAX_UNCHAINED_TURNS = 2;
 
 /** Something in the deck that puts it in `bracket` or above, with the cards at fault. */
@@ -29,8 +29,8 @@ export function bracketReasons(gameChangers: Card[], combos: readonly Combo[]): 
 
 /** The official criteria that the app's own rule leaves out. */
 export function officialReasons(cards: readonly Card[], combos: readonly Combo[]): Reason[] {
-  const denial = cards.filter(isMassLandDenial);
-  const turns = cards.filter(canChainTurns);
+  const denial = cards.filter(isUndisputedDenial);
+  const turns = cards.filter(isTurnSpell);
   const reasons: Reason[] = [];
   if (denial.length > 0) reasons.push({kind: 'landDenial', bracket: 4, cards: denial});
   const isChain = turns.length > MAX_UNCHAINED_TURNS;

@@ -75,9 +75,7 @@ test('the cuts reach the bracket, and no smaller set does', () => {
       const ratings = ratingsFor(combos.map(([a, b, pace]) => [[`Card ${a}`, `Card ${b}`], pace]));
       const reaches = kept => {
         const {bracket, playsLikeReasons} = scoreDeck(kept, {intent: 'casual', ratings});
-        const broken = playsLikeReasons.filter(
-          reason => reason.bracket > target,
-        );
+        const broken = playsLikeReasons.filter(reason => reason.bracket > target);
         return bracket <= target && (!official || broken.length === 0);
       };
       const subsets = lines.reduce(

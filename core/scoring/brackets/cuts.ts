@@ -5,8 +5,8 @@ import {findCombos, linesByKey} from '../combos/findCombos';
 import {crispiWeightOf} from '../crispiWeight';
 import {NO_RATINGS, type Ratings} from '../ratings/ratings';
 import {MAX_UNCHAINED_TURNS, MAX_UPGRADED_GAME_CHANGERS} from './bracket';
-import {canChainTurns, givesExtraTurn} from './extraTurns';
-import {isMassLandDenial} from './landDenial';
+import {isTurnSpell, givesExtraTurn} from './extraTurns';
+import {isUndisputedDenial} from './landDenial';
 
 export type CutTarget = 1 | 2 | 3;
 
@@ -92,7 +92,7 @@ export function fewestCuts(
   const costOf = (card: Card) => (commanders.has(card.name) ? COMMANDER_COST : 1);
   const isForced = (card: Card) =>
     (target < 3 && card.gameChanger) ||
-    (official && (isMassLandDenial(card) || (target === 1 && givesExtraTurn(card))));
+    (official && (isUndisputedDenial(card) || (target === 1 && givesExtraTurn(card))));
   const problem: Problem = {
     pairs: findCombos(lines, ratings)
       .filter(combo => target < 3 || (official && combo.isEarly))
@@ -101,7 +101,7 @@ export function fewestCuts(
       .filter(card => card.gameChanger)
       .sort((a, b) => costOf(a) - costOf(b) || crispiWeightOf(b) - crispiWeightOf(a)),
     gameChangersAllowed: target < 3 ? 0 : MAX_UPGRADED_GAME_CHANGERS,
-    turns: official ? cards.filter(canChainTurns) : [],
+    turns: official ? cards.filter(isTurnSpell) : [],
     costOf,
   };
   return cheapestCuts(problem, cards.filter(isForced));

@@ -1,3 +1,4 @@
+import {hasType} from '../../cards/card';
 import {perCard} from '../../cards/perCard';
 import {anyOf, says} from '../says';
 
@@ -7,3 +8,17 @@ const leadsNowhere = anyOf(says('you lose the game'), says('gain control of targ
 
 /** A turn that loses the game at its end, or that goes to an opponent, is no part of a chain. */
 export const canChainTurns = perCard(card => givesExtraTurn(card) && !leadsNowhere(card));
+
+const needsLuckOrConsent = anyOf(
+  says('flip a coin'),
+  says('will of the council'),
+  says('any player may'),
+);
+
+/** A spell that simply gives a turn. Permanents that do take too much setting up to be chained. */
+export const isTurnSpell = perCard(
+  card =>
+    canChainTurns(card) &&
+    (hasType(card, 'Instant') || hasType(card, 'Sorcery')) &&
+    !needsLuckOrConsent(card),
+);

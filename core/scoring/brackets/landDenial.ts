@@ -1,4 +1,4 @@
-import {hasType} from '../../cards/card';
+import {type Card, hasType} from '../../cards/card';
 import {perCard} from '../../cards/perCard';
 import {isNamed} from '../ratings/ratings';
 import {anyOf, says, sieve} from '../says';
@@ -77,3 +77,13 @@ export const isMassLandDenial = perCard(
   card =>
     deniesInItsOwnWay(card) || (!hasType(card, 'Planeswalker') && waysOfDenial(card).length > 0),
 );
+
+/**
+ * Wizards publishes no list, and the two public ones disagree on these, most of which work slowly.
+ * They are pointed out and move no bracket.
+ */
+export const isDisputedDenial = isNamed(
+  'Balancing Act; Desolation; Destructive Flow; Mana Vortex; Mist of Stagnation; Stench of Evil; Stoneshaker Shaman; Vorinclex, Voice of Hunger',
+);
+
+export const isUndisputedDenial = (card: Card) => isMassLandDenial(card) && !isDisputedDenial(card);

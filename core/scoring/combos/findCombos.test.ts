@@ -1,7 +1,6 @@
 import {leader, line} from '../../../testing/support/deckLines';
 import {makeCard} from '../../../testing/support/makeCard';
-import {
-EARLY_PAIR, extraTurn, LATE_PAIR, NEW_SET} from '../../../testing/support/scoringCards';
+import {EARLY_PAIR, extraTurn, LATE_PAIR, NEW_SET} from '../../../testing/support/scoringCards';
 import {indexRatings, NO_RATINGS} from '../ratings/ratings';
 import {allCombos, findCombos} from './findCombos';
 import {nearCombos} from './nearCombos';
@@ -11,7 +10,12 @@ const newCard =
   type_line =>
   (name, oracle_text, cmc = 3) =>
     makeCard(name, {type_line, oracle_text, cmc, ...NEW_SET});
-const [artifact, creature, enchantment, sorcery] = ['Artifact', 'Creature', 'Enchantment', 'Sorcery'].map(newCard);
+const [artifact, creature, enchantment, sorcery] = [
+  'Artifact',
+  'Creature',
+  'Enchantment',
+  'Sorcery',
+].map(newCard);
 
 const WAKES = 'When this creature enters, untap target permanent.';
 const linesOf = cards => cards.map(card => line(card));
@@ -98,7 +102,7 @@ const blueUntapper = enchantment(
 const scholar = extra => creature('Scholar', `Whenever you gain life, draw a card.${extra}`);
 const healer = creature('Healer', 'Whenever you draw a card, you gain 1 life.');
 const archivist = creature(
-  'Archivist',
+  'Dusk Archivist',
   'At the beginning of your upkeep, return target instant or sorcery card from your graveyard to your hand.',
 );
 

@@ -1,11 +1,12 @@
 import {changeDetails} from '@deckbuilder/core/decks/edits';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@/components/shared/AppText';
+import {Notice} from '@/components/shared/Notice';
 import {Panel} from '@/components/shared/Panel';
 import {Segments} from '@/components/shared/Segments';
 import type {ScoredDeck} from '@/hooks/useDeckScore';
 import {useSave} from '@/hooks/useStore';
-import {verdictText} from '@/locale/powerText';
+import {namesText, verdictText} from '@/locale/powerText';
 import {BracketScale} from './BracketScale';
 import {ReasonList} from './ReasonList';
 
@@ -30,6 +31,9 @@ export function BracketPanel({deck, score}: ScoredDeck) {
         </AppText>
       )}
       <ReasonList tone="warning" reasons={score.playsLikeReasons} />
+      {score.disputedDenial.length > 0 && (
+        <Notice text={t('power.reasons.disputed', {cards: namesText(score.disputedDenial)})} />
+      )}
       <AppText variant="overline">{t('power.intent.label')}</AppText>
       <Segments
         label={t('power.intent.label')}

@@ -20,6 +20,7 @@ export const power = {
     combo: 'Two-card combo',
     earlyCombo: 'Early or game-ending two-card combo',
     landDenial: 'Mass land denial',
+    disputed: 'Some tables count this as mass land denial, so ask yours: {{cards}}',
     extraTurns: 'Chained extra turns',
     extraTurn: 'Extra turns',
     line: '{{reason}}: {{cards}}',
