@@ -1,5 +1,5 @@
 import {hasType} from '../../cards/card';
-import {allOf, anyOf, not, says} from '../says';
+import {allOf, anyOf, type CardTest, not, says} from '../says';
 import {family} from './comboRule';
 
 export const isA =
