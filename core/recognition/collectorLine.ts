@@ -59,11 +59,15 @@ export interface SetLine {
   setCodes: Guess[];
   language: string;
   box: Box;
-  /** From the start of the box to the first letter of the code and the last of the language. */
-  from: number;
-  to: number;
+  /** From the start of the box to the code's first letter, and to the dot or star after the code. */
+  codeAt: number;
+  markAt: number;
+  /** From one letter to the next. */
+  pitch: number;
 }
 
+/** From the first letter of "EMN • EN" to its last. */
+const SET_LINE_PITCHES = 5.3;
 const PLAIN_LANGUAGE_COST = 2.2;
 const WORST_LANGUAGE_COST = 6;
 const WORST_CODE_COST = 8;
@@ -84,8 +88,13 @@ function findLanguage(characters: string[], glyphs: Glyph[], steps: number[]) {
       if (smallLetters.length > MOST_SMALL_LETTERS) continue;
       // In a word such as LEGENDARY no gap sets the language apart.
       const isJoined = steps[at]! - steps[start + 2]! < 0.7 * (steps[start + 2]! - steps[start]!);
+      // In "DE NILS" the E and the N are a word apart.
+      const isSplit = steps[at + 1]! - steps[at]! > steps[start + 2]! - steps[start]!;
       const oddness =
-        (isJoined ? 4 : 0) + 0.7 * start + 1.2 * (at - start - 3) + 0.5 * smallLetters.length;
+        (isJoined || isSplit ? 4 : 0) +
+        0.7 * start +
+        1.2 * (at - start - 3) +
+        0.5 * smallLetters.length;
       for (const [code, language] of LANGUAGES) {
         const cost =
           oddness +
@@ -124,8 +133,17 @@ export function parseSetLine(strip: Strip, setCodes: readonly string[]): SetLine
     .toLowerCase();
   if (found.cost < 1 && !setCodes.includes(asRead)) costs.push([asRead, UNKNOWN_CODE_COST]);
   if (costs.length === 0) return undefined;
-  const [from, to] = [distanceTo(strip, places[start]!), distanceTo(strip, places[end]!)];
-  return {setCodes: ranked(costs), language, box: strip.box, from, to};
+  const [from, codeEnd, languageStart, to] = [start, start + 2, end - 1, end].map(at =>
+    distanceTo(strip, places[at]!),
+  ) as [number, number, number, number];
+  return {
+    setCodes: ranked(costs),
+    language,
+    box: strip.box,
+    codeAt: from,
+    markAt: (codeEnd + languageStart) / 2,
+    pitch: (to - from) / SET_LINE_PITCHES,
+  };
 }
 
 const AS_DIGIT: Record<string, string> = {

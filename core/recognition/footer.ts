@@ -6,6 +6,7 @@ import {
   type SetLine,
 } from './collectorLine';
 import type {Corner} from './corner';
+import {hasFoilMark} from './foilMark';
 import {type Box, clamp, facing, moved, offsetFrom, skew, startOf, stretchOf} from './geometry';
 import {ACCURATE_HEIGHT_PX, FAST_HEIGHT_PX, type PictureOcr} from './pictureOcr';
 import type {Lexicon} from './lexicon';
@@ -26,6 +27,9 @@ const COPYRIGHT_STRIP_HEIGHTS = 13;
 
 /** Repeated digits merge unless a step falls between them. */
 const DIGIT_STRETCH_FACTOR = 1.45;
+
+/** Enough to know where the code's letters are, if not which they are. */
+const PLACED_CODE = 0.3;
 
 const confidenceOf = (guesses: Guess[] | undefined) => guesses?.[0]?.confidence ?? 0;
 
@@ -101,10 +105,14 @@ class FooterReader {
   private async codesFrom(set?: SetLine, number?: NumberLine): Promise<Footer> {
     const numbers = number?.numbers ?? [];
     if (!set) return {setCodes: [], numbers};
-    // A misread code may have lost a letter, and then the symbol's place is not known.
-    const listMark =
-      confidenceOf(set.setCodes) >= LEGIBLE ? await hasListMark(this.ocr, set) : undefined;
-    return {setCodes: set.setCodes, numbers, language: set.language, listMark};
+    const footer = {setCodes: set.setCodes, numbers, language: set.language};
+    // A misread code may have lost a letter, and then the places of the marks are not known.
+    const confidence = confidenceOf(set.setCodes);
+    return {
+      ...footer,
+      listMark: confidence >= LEGIBLE ? await hasListMark(this.ocr, set) : undefined,
+      foilMark: confidence >= PLACED_CODE ? await hasFoilMark(this.ocr, set) : undefined,
+    };
   }
 
   private parseSet = (strip: Strip) => parseSetLine(strip, this.lexicon.setCodes);

@@ -7,8 +7,6 @@ const LEFT_LETTERS = -3.5;
 const COLUMNS_PER_LETTER = 6;
 const COLUMNS = 7 * COLUMNS_PER_LETTER;
 const ROWS = 10;
-/** "EMN • EN" spans this many letters from its first to its last. */
-const LINE_LETTERS = 5.3;
 
 const columnAt = (letters: number) => Math.round((letters - LEFT_LETTERS) * COLUMNS_PER_LETTER);
 
@@ -18,10 +16,9 @@ const columnAt = (letters: number) => Math.round((letters - LEFT_LETTERS) * COLU
  */
 export async function hasListMark(
   ocr: PictureOcr,
-  {box, from, to}: SetLine,
+  {box, codeAt, pitch: letter}: SetLine,
 ): Promise<boolean | undefined> {
-  const letter = (to - from) / LINE_LETTERS;
-  const first = {...moved(startOf(box), from, -0.6 * letter), angle: box.angle};
+  const first = {...moved(startOf(box), codeAt, -0.6 * letter), angle: box.angle};
   if (!ocr.shows(moved(first, -1.9 * letter, 0))) return undefined;
   const patch = await ocr.patch(
     {...first, slant: box.slant, length: -2 * LEFT_LETTERS * letter, height: 1.5 * letter},
