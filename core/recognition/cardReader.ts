@@ -1,7 +1,7 @@
 import {Refusal} from '../shared/refusal';
 import {PictureOcr, type Models} from './pictureOcr';
 import type {Lexicon} from './lexicon';
-import {readManyCards} from './manyCards';
+import {type ManyOptions, type OnProgress, readManyCards} from './many/manyCards';
 import {readOneCard} from './oneCard';
 import type {Picture, Reading} from './reading';
 import {type LoadModel, MODEL_NAMES} from './runtime';
@@ -37,10 +37,15 @@ export class CardReader {
     return ocr && readOneCard(ocr, lexicon, quick);
   }
 
-  /** Every readable card of a fan, a spread or a binder page, from top to bottom. */
-  async readMany(picture: Picture, lexicon: Lexicon): Promise<Reading[]> {
+  /** Every readable card of a fan, a spread, a binder page or a deck, from top to bottom. */
+  async readMany(
+    picture: Picture,
+    lexicon: Lexicon,
+    options?: ManyOptions,
+    onProgress?: OnProgress,
+  ): Promise<Reading[]> {
     const ocr = this.ocrOf(picture);
-    return ocr ? readManyCards(ocr, lexicon) : [];
+    return ocr ? readManyCards(ocr, lexicon, options, onProgress) : [];
   }
 
   private ocrOf(picture: Picture): PictureOcr | null {

@@ -1,0 +1,121 @@
+import {minBy} from 'es-toolkit/array';
+import {median} from 'es-toolkit/math';
+import {type Corner, cornerBelow} from '../corner';
+import {type Box, facing, flipped, holds, skew} from '../geometry';
+import {isInParagraph} from '../layout';
+import {lengthOf} from '../outlines';
+import type {PictureOcr} from '../pictureOcr';
+import type {Title} from '../title';
+import type {LineReader, ReadLine} from './lineReader';
+import {barContrast} from './surroundings';
+import {type Candidate, type FoundTitle, titlesAmong} from './titleRules';
+
+/** Of the nearest title or type line. Collector lines are lower. */
+const LEAST_HEIGHT_SHARE = 0.55;
+
+const spellsName = ({kind}: ReadLine) => kind === 'name' || kind === 'cut';
+
+const isRepeat = (a: Box, b: Box) =>
+  lengthOf(a, b) < 0.15 * a.height && Math.cos(a.angle - b.angle) > 0.99;
+
+function standsAlone(line: Box, lines: readonly Box[]): boolean {
+  // Small print, such as the foot of the card above, makes no paragraph with a title.
+  const near = lines.filter(other => {
+    const reach = (line.length + other.length) / 2 + line.height;
+    return (
+      Math.abs(other.x - line.x) < reach &&
+      Math.abs(other.y - line.y) < reach &&
+      other.height > 0.7 * line.height
+    );
+  });
+  return line.length > 1.8 * line.height && !isInParagraph(line, near);
+}
+
+/** All that has been seen and read in one photo so far. */
+export class Table {
+  /** The lines of the closest search, paragraphs included. */
+  lines: Box[] = [];
+  readonly reads: ReadLine[] = [];
+  private candidates: Candidate[] = [];
+  private judged?: FoundTitle[];
+  private readonly outlinedCorners = new Map<Box, Corner>();
+
+  constructor(
+    private readonly ocr: PictureOcr,
+    private readonly reader: LineReader,
+  ) {}
+
+  get titles(): FoundTitle[] {
+    return (this.judged ??= titlesAmong(this.candidates, this.reads));
+  }
+
+  /** The usual width of a card, by its title or else its type line. NaN until one is read. */
+  get cardWidth(): number {
+    const {titles, reads} = this;
+    const known = titles.length > 0 ? titles : reads.filter(read => read.kind === 'type');
+    return median(known.map(read => read.place.cardWidth));
+  }
+
+  /** The lines that are known to be the right way up. */
+  get guides(): Box[] {
+    return this.reads
+      .filter(read => read.kind === 'type' || spellsName(read))
+      .map(read => read.line);
+  }
+
+  /** Where the collector lines of a title's card should be. */
+  cornerOf = (title: Title) =>
+    this.outlinedCorners.get(title.line) ?? cornerBelow(title, this.lines);
+
+  /** Reads the lines that are in no paragraph. `onLine` gets the share that has been read. */
+  async readLines(lines: Box[], onLine: (share: number) => Promise<void>) {
+    this.lines = lines;
+    const lone = lines.filter(line => standsAlone(line, lines));
+    for (const [at, line] of lone.entries()) {
+      if (!this.isSettled(line)) await this.readEitherWay(line);
+      await onLine((at + 1) / lone.length);
+    }
+  }
+
+  /** Reads a place where a title should be. An outline around it also tells the card's corner. */
+  async readAt(line: Box, cornerOf?: (title: Title) => Corner) {
+    if (this.isSettled(line) || this.reads.some(read => isRepeat(read.line, line))) return;
+    const read = await this.reader.read(line);
+    if (cornerOf) this.outlinedCorners.set(read.line, cornerOf(read));
+    await this.keep(read);
+  }
+
+  private isSettled = (line: Box) =>
+    this.reads.some(
+      read =>
+        (read.kind === 'name' ? read.clear : read.kind === 'type' || read.kind === 'prose') &&
+        read.line.length > 0.75 * line.length &&
+        holds(read.line, line),
+    );
+
+  /** Cards that lie parallel are mostly the same way up, so that way is tried first. */
+  private async readEitherWay(line: Box) {
+    const parallel = this.guides.filter(other => Math.abs(skew(other.angle, line.angle)) < 0.4);
+    const guide = minBy(parallel, other => lengthOf(other, line));
+    if (guide && line.height < LEAST_HEIGHT_SHARE * guide.height && line.length < guide.length)
+      return;
+    const upright = facing(line, guide?.angle ?? 0);
+    let read = await this.reader.read(upright);
+    if (read.kind === 'illegible' && line.length > 2.5 * line.height) {
+      const turned = await this.reader.read(flipped(upright));
+      if (turned.kind !== 'illegible') read = turned;
+    }
+    await this.keep(read);
+  }
+
+  private async keep(read: ReadLine) {
+    this.reads.push(read);
+    if (read.kind === 'type') this.judged = undefined;
+    if (!spellsName(read)) return;
+    const isHere = ({line}: Candidate) => holds(line, read.line) || holds(read.line, line);
+    if (this.candidates.some(other => isHere(other) && other.evidence >= read.evidence)) return;
+    const candidate = {...read, barContrast: await barContrast(this.ocr, read.line)};
+    this.candidates = [...this.candidates.filter(other => !isHere(other)), candidate];
+    this.judged = undefined;
+  }
+}
