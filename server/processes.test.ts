@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import {mkdtempSync, rmSync} from 'node:fs';
+import {once} from 'node:events';
+import {existsSync, mkdtempSync, readdirSync, rmSync, utimesSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {test} from 'node:test';
 import pg from 'pg';
-import {spawnServer} from '../testing/support/serverProcess';
+import {serverProcess, spawnServer} from '../testing/support/serverProcess';
 import {numberedNames, openDevice} from '../testing/support/syncDevice';
 import {createTestDatabase} from '../testing/support/testServer';
 import {until} from '../testing/support/until';
@@ -16,26 +17,40 @@ test('bad settings stop the server with the cause', async () => {
 });
 
 test(
-  'the embedded database admits one process, and keeps its data over a clean stop',
+  'the data folder survives a kill in its first start, admits one process, and keeps what it acknowledged',
   {skip: hasPostgres && 'needs PGlite'},
   async t => {
     const env = {DATA_DIR: mkdtempSync(join(tmpdir(), 'server-'))};
+    const doomed = serverProcess(env);
+    const isBeingBuilt = name => existsSync(join(env.DATA_DIR, name, 'base'));
+    await until(() => readdirSync(env.DATA_DIR).some(isBeingBuilt));
+    doomed.kill('SIGKILL');
+    await once(doomed, 'close');
+
     let server = await spawnServer(env);
     t.after(async () => {
-      await server.stop();
+      await server.stop('SIGKILL');
       rmSync(env.DATA_DIR, {recursive: true});
     });
     const {token} = await server.signIn('owner');
     const phone = await openDevice(server.address, token);
     await phone.add('Card');
     await phone.client.sync();
+
+    // Suspended for as long as anything on disk can tell.
+    server.child.kill('SIGSTOP');
+    for (const name of readdirSync(env.DATA_DIR)) utimesSync(join(env.DATA_DIR, name), 0, 0);
     await assert.rejects(spawnServer(env), /Another process is using the database/);
-    assert.equal(await server.stop(), 0);
+    server.child.kill('SIGCONT');
+    await phone.add('Later card');
+    await phone.client.sync();
+    await server.stop('SIGKILL');
 
     server = await spawnServer(env);
     const tablet = await openDevice(server.address, token);
     await tablet.client.sync();
     assert.deepEqual(tablet.records(), phone.records());
+    assert.equal(await server.stop(), 0);
   },
 );
 

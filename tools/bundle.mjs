@@ -6,6 +6,7 @@ const UNBUNDLED = [
   'sharp',
   'esbuild',
   '@electric-sql/pglite',
+  'fs-native-extensions',
   '@gutenye/*',
   '@playwright/*',
 ];

@@ -5,11 +5,14 @@ import {createBackend} from '@deckbuilder/core/api/backend';
 import type {Session} from '@deckbuilder/core/api/account';
 import type {Environment} from '@deckbuilder/server/settings';
 
-/** The real server in a process of its own, on a free loopback port. */
-export async function spawnServer(env: Environment) {
-  const child = spawn(process.execPath, ['--import=tsx', 'server/main.ts'], {
+export const serverProcess = (env: Environment) =>
+  spawn(process.execPath, ['--import=tsx', 'server/main.ts'], {
     env: {PATH: process.env.PATH, PORT: '0', LOG_LEVEL: 'error', ...env},
   });
+
+/** The real server in a process of its own, on a free loopback port, once it listens. */
+export async function spawnServer(env: Environment) {
+  const child = serverProcess(env);
   let errors = '';
   child.stderr.on('data', text => (errors += text));
   const exited = once(child, 'close');
@@ -33,5 +36,5 @@ export async function spawnServer(env: Environment) {
     return (await exited)[0];
   }
 
-  return {address, signIn, stop};
+  return {address, child, signIn, stop};
 }
