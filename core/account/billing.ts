@@ -1,5 +1,6 @@
 import {accountSchema} from '../api/account';
 import {PREMIUM_PRODUCT_ID, type StoreName} from '../api/purchases';
+import {Refusal} from '../shared/refusal';
 import type {SessionKeeper} from './sessionKeeper';
 
 export interface Product {
@@ -53,4 +54,24 @@ export async function redeem(keeper: SessionKeeper, billing: Billing, receipts: 
     }
   }
   if (failures.length > 0) throw failures[0];
+}
+
+async function receiptsFor(billing: Billing, productId?: string) {
+  if (!productId) return billing.restore();
+  const result = await billing.purchase(productId);
+  if (result.status === 'pending') throw new Refusal('purchasePending', 'Waiting for approval.');
+  return result.status === 'purchased' ? [result.receipt] : undefined;
+}
+
+/**
+ * Buys a product, or with none, restores. Returns false if the user backed out. The server is asked
+ * first: a plan bought on another device may be unknown to this store, and must not be sold twice.
+ */
+export async function getPremium(keeper: SessionKeeper, billing: Billing, productId?: string) {
+  if ((await keeper.fetchPlan()) === 'premium') return true;
+  const receipts = await receiptsFor(billing, productId);
+  if (!receipts) return false;
+  await redeem(keeper, billing, receipts);
+  if (keeper.plan === 'premium') return true;
+  throw new Refusal('noSubscription', 'The store has no active subscription.');
 }

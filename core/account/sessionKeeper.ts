@@ -1,27 +1,39 @@
 import type {AxiosInstance} from 'axios';
+import {isEqual} from 'es-toolkit/predicate';
 import {createNanoEvents} from 'nanoevents';
 import {z} from 'zod';
 import {
   type Account,
   accountSchema,
+  deletedSchema,
   deletionSchema,
+  MAX_KNOWN_ACCOUNTS,
   type Nonce,
   nonceSchema,
+  type Plan,
+  planAt,
   sessionSchema,
+  signedInSchema,
   type SignIn,
 } from '../api/account';
 import {createBackend, failureOf} from '../api/backend';
 import {configSchema, type ServerConfig} from '../api/config';
+import {type KeptStore, keptStoreSchema, knownAccounts, serverOf, unclaimedStore, withStoreFor} from './keptStores';
 
 const savedSchema = z.object({
   serverUrl: z.string().optional(),
   session: sessionSchema.extend({config: configSchema}).optional(),
-  /** Erased again at the next start, in case a write was under way the first time. */
+  /** The one last used comes first. Absent until the device's databases have been listed. */
+  stores: z.array(keptStoreSchema).optional(),
+  /** Stores to erase again before any is opened, in case a write was under way the first time. */
   deletedIds: z.array(z.string()),
+  /** Told to the server at each sign-in, so that restoring its database undoes no deletion. */
+  deletedAccountIds: z.array(z.string()).default([]),
 });
 type Saved = z.infer<typeof savedSchema>;
 
 export interface SessionState extends Saved {
+  stores: KeptStore[];
   /** Why the user is back at sign-in. */
   ending?: 'expired' | 'deleted' | 'deletedNotRevoked';
 }
@@ -31,7 +43,10 @@ export interface SessionDevice {
   defaultServerUrl: string;
   readSecret(): Promise<string | null>;
   writeSecret(text: string): Promise<void>;
-  eraseAccount(accountId: string): Promise<void>;
+  listStores(): Promise<string[]>;
+  eraseStore(storeId: string): Promise<void>;
+  /** Who this device signs in as in local mode. */
+  localOwner(): string;
 }
 
 /** Asks the user who they are. Undefined means that they backed out. */
@@ -43,7 +58,7 @@ export type Authorize = (
 
 /** Who is signed in on this device. It keeps enough to start without a connection. */
 export class SessionKeeper {
-  state: SessionState = {deletedIds: []};
+  state: SessionState = {stores: [], deletedIds: [], deletedAccountIds: []};
   private readonly events = createNanoEvents<{change(): void}>();
   private client?: {token: string; backend: AxiosInstance};
 
@@ -51,6 +66,16 @@ export class SessionKeeper {
 
   get serverUrl() {
     return this.state.serverUrl ?? this.device.defaultServerUrl;
+  }
+
+  get plan(): Plan {
+    const account = this.state.session?.account;
+    return account ? planAt(account, Date.now()) : 'free';
+  }
+
+  /** The store that the session opens. */
+  get store(): KeptStore | undefined {
+    return this.state.session && this.state.stores[0];
   }
 
   /** The server with the session's token. A 401 on it ends the session. */
@@ -71,15 +96,16 @@ export class SessionKeeper {
   subscribe = (listener: () => void) => this.events.on('change', listener);
 
   async restore() {
+    let saved: Saved | undefined;
     try {
-      this.state = savedSchema.parse(JSON.parse((await this.device.readSecret()) ?? ''));
+      saved = savedSchema.parse(JSON.parse((await this.device.readSecret()) ?? ''));
     } catch {
       // Nothing is saved, or the keystore has been reset. Signing in again loses no records.
     }
-    if (this.state.deletedIds.length > 0) {
-      for (const id of this.state.deletedIds) await this.device.eraseAccount(id);
-      await this.change({deletedIds: []});
-    }
+    this.state = {...this.state, ...saved, stores: saved?.stores ?? []};
+    if (!saved?.stores) await this.findStores();
+    await this.eraseAgain();
+    this.events.emit('change');
     // Between runs, a local server may have been given another source of cards.
     if (this.state.session?.config.localMode) await this.refresh();
   }
@@ -98,24 +124,40 @@ export class SessionKeeper {
     const nonce = nonceSchema.parse((await server.post('/auth/nonce', {})).data);
     const proof = await authorize(config, nonce, server);
     if (!proof) return;
-    const session = sessionSchema.parse((await server.post('/auth/apple', proof)).data);
-    await this.change({session: {...session, config}, ending: undefined});
+    const known = knownAccounts(this.state.stores, this.serverUrl);
+    const body = {...proof, known, deletedIds: this.state.deletedAccountIds};
+    const {deletedIds, ...session} = signedInSchema.parse((await server.post('/auth/apple', body)).data);
+    await this.dropDeleted(deletedIds);
+    await this.eraseAgain();
+    await this.setSession({...session, config});
   }
 
   /** Renews the kept account and configuration. Offline, they stay as they are. */
   async refresh() {
     try {
-      const [reply, config] = await Promise.all([this.backend.get('/account'), this.fetchConfig()]);
-      await this.setAccount(accountSchema.parse(reply.data), config);
+      const [config] = await Promise.all([this.fetchConfig(), this.fetchPlan()]);
+      const {session} = this.state;
+      // An equal configuration keeps its identity, since the app's services are built from it.
+      if (session && !isEqual(config, session.config)) await this.setSession({...session, config});
     } catch {}
   }
 
-  async setAccount(account: Account, config?: ServerConfig) {
+  /** Asks the server, since another device or the store may have changed the plan. */
+  async fetchPlan(): Promise<Plan> {
+    const before = this.state.session;
+    const account = accountSchema.parse((await this.backend.get('/account')).data);
+    // A purchase that was confirmed meanwhile is newer than this answer.
+    if (this.state.session?.account === before?.account) await this.setAccount(account);
+    return this.plan;
+  }
+
+  /** The server's answer, or offline the plan last heard of. */
+  currentPlan = () => this.fetchPlan().catch(() => this.plan);
+
+  async setAccount(account: Account) {
     const {session} = this.state;
-    if (session?.account.id !== account.id) return;
-    // An equal configuration keeps its identity, since the app's services are built from it.
-    const isSame = !config || JSON.stringify(config) === JSON.stringify(session.config);
-    await this.change({session: {...session, account, config: isSame ? session.config : config}});
+    if (session?.account.id !== account.id || isEqual(account, session.account)) return;
+    await this.setSession({...session, account});
   }
 
   /** The account's records stay on the device. Offline, the server's session is left to expire. */
@@ -132,11 +174,67 @@ export class SessionKeeper {
     await this.end(isClean ? 'deleted' : 'deletedNotRevoked');
   }
 
-  private async end(ending?: SessionState['ending']) {
+  /** Removes a signed-out account's records from this device only. */
+  async removeStore(storeId: string) {
+    if (storeId === this.store?.id) return;
+    const {stores, deletedIds} = this.state;
+    await this.change({
+      stores: stores.filter(({id}) => id !== storeId),
+      deletedIds: [...deletedIds, storeId],
+    });
+    await this.device.eraseStore(storeId);
+  }
+
+  /** A signed-out device has no session to be told through, so it asks. */
+  async checkForDeletions() {
+    const known = knownAccounts(this.state.stores, this.serverUrl).filter(({owner}) => owner);
+    if (known.length === 0) return;
+    const reply = await createBackend(this.serverUrl).post('/auth/deleted', {known});
+    const dropped = await this.dropDeleted(deletedSchema.parse(reply.data).deletedIds);
+    if (dropped > 0 && !this.state.session) await this.change({ending: 'deleted'});
+  }
+
+  /** Version 1.0.0 kept no list of stores, and a reset keystore has lost it. */
+  private async findStores() {
     const {session, deletedIds} = this.state;
-    const deletedId = ending && ending !== 'expired' ? session?.account.id : undefined;
-    await this.change({session: undefined, ending, deletedIds: deletedIds.concat(deletedId ?? [])});
-    if (deletedId) await this.device.eraseAccount(deletedId);
+    const ids = (await this.device.listStores()).filter(id => !deletedIds.includes(id));
+    this.state.stores = ids.map(unclaimedStore);
+    if (!session) return;
+    const owner = session.config.localMode ? this.device.localOwner() : undefined;
+    await this.setSession({...session, account: {...session.account, owner}});
+  }
+
+  private setSession(session: NonNullable<Saved['session']>) {
+    const server = serverOf(this.serverUrl, session.config);
+    const stores = withStoreFor(this.state.stores, session.account, server);
+    return this.change({session, stores, ending: undefined});
+  }
+
+  private async end(ending?: SessionState['ending']) {
+    const deletedId = ending && ending !== 'expired' && this.state.session?.account.id;
+    // The deletion is saved with the end of the session, so that a kill cannot part them.
+    this.state = {...this.state, session: undefined, ending};
+    await (deletedId ? this.dropDeleted([deletedId]) : this.change({}));
+  }
+
+  /** Removes the stores whose latest account was deleted, and returns how many. */
+  private async dropDeleted(accountIds: string[]) {
+    let count = 0;
+    for (const accountId of accountIds) {
+      const store = this.state.stores.find(kept => kept.accountIds[0] === accountId);
+      if (!store) continue;
+      const deletedAccountIds = [accountId, ...this.state.deletedAccountIds];
+      this.state.deletedAccountIds = deletedAccountIds.slice(0, MAX_KNOWN_ACCOUNTS);
+      await this.removeStore(store.id);
+      count++;
+    }
+    return count;
+  }
+
+  private async eraseAgain() {
+    if (this.state.deletedIds.length === 0) return;
+    for (const id of this.state.deletedIds) await this.device.eraseStore(id);
+    await this.change({deletedIds: []});
   }
 
   private change(change: Partial<SessionState>) {

@@ -43,6 +43,7 @@ test('one Apple ID is one account on iOS and the web, and keeps its email', asyn
   const web = await server.signIn({sub: 'both', aud: SERVICES_ID});
   assert.deepEqual((await web.call('GET', '/account')).json(), {
     id: phone.id,
+    owner: 'both',
     email: 'both@example.com',
     plan: 'free',
     planRenewsAt: null,

@@ -1,4 +1,4 @@
-import type {AppleCredential} from '@deckbuilder/core/api/account';
+import {type AppleCredential, DEFAULT_LOCAL_SUBJECT, localOwner} from '@deckbuilder/core/api/account';
 import type {FastifyInstance} from 'fastify';
 import {generateKeyPair, SignJWT} from 'jose';
 import {z} from 'zod';
@@ -13,7 +13,7 @@ const requestSchema = z.object({
   subject: z
     .string()
     .regex(/^[\w.-]{1,100}$/)
-    .default('owner'),
+    .default(DEFAULT_LOCAL_SUBJECT),
 });
 
 /** Stands in for Apple in local mode: `POST /auth/local` signs a token for whoever asks. */
@@ -22,8 +22,7 @@ export async function serveLocalIssuer(api: FastifyInstance, {now}: ServerContex
 
   api.post('/auth/local', async ({body}): Promise<AppleCredential> => {
     const {hashedNonce: nonce, subject} = requestSchema.parse(body);
-    // The prefix keeps a local subject from ever naming an account that Apple vouched for.
-    const token = new SignJWT({iss: LOCAL, aud: LOCAL, sub: `local:${subject}`, nonce})
+    const token = new SignJWT({iss: LOCAL, aud: LOCAL, sub: localOwner(subject), nonce})
       .setProtectedHeader({alg: 'RS256'})
       .setExpirationTime(Math.floor(now() / 1000) + TOKEN_SECONDS);
     return {identityToken: await token.sign(privateKey)};

@@ -1,10 +1,11 @@
-import {type Nonce, type Session, signInSchema} from '@deckbuilder/core/api/account';
+import {type Deleted, deviceAccountsSchema, type Nonce, type Session, signInSchema} from '@deckbuilder/core/api/account';
 import {and, eq, gt, lt} from 'drizzle-orm';
 import type {FastifyInstance} from 'fastify';
 import type {ServerContext} from '../context';
 import {describeError} from '../http/apiError';
 import {type Issuer, signInRefused, verifyIdentity} from './issuer';
-import {nonces, sessions, type User, users} from './schema';
+import {deleteAccount, deletedAmong, openAccount} from './lifecycle';
+import {nonces, sessions} from './schema';
 import {newSecret, sha256} from './secrets';
 import {accountOf, closeSession, openSession} from './sessions';
 
@@ -25,8 +26,9 @@ export function signInRoutes(api: FastifyInstance, context: ServerContext, issue
     return {nonce, hashedNonce: hash};
   });
 
-  api.post('/auth/apple', async ({body, log}): Promise<Session> => {
+  api.post('/auth/apple', async ({body, log}): Promise<Session & Deleted> => {
     const {identityToken, authorizationCode, nonce} = signInSchema.parse(body);
+    const device = deviceAccountsSchema.parse(body);
     const identity = await verifyIdentity(issuer, identityToken, now());
     if (identity.nonce !== sha256(nonce) || !(await spendNonce(identity.nonce))) {
       throw signInRefused('its nonce is wrong, used or expired');
@@ -39,13 +41,17 @@ export function signInRoutes(api: FastifyInstance, context: ServerContext, issue
         return undefined;
       }));
     const details = {appleSub: identity.sub, email: identity.email, appleGrant};
-    const [user] = (await db
-      .insert(users)
-      .values(details)
-      .onConflictDoUpdate({target: users.appleSub, set: details})
-      .returning()) as [User];
-    return {token: await openSession(context, user.id), account: accountOf(user, now())};
+    const user = await openAccount(db, details, device);
+    return {
+      token: await openSession(context, user.id),
+      account: accountOf(user, now()),
+      deletedIds: await deletedAmong(db, device.known, user.appleSub),
+    };
   });
+
+  api.post('/auth/deleted', async ({body}): Promise<Deleted> => ({
+    deletedIds: await deletedAmong(db, deviceAccountsSchema.parse(body).known),
+  }));
 }
 
 export function accountRoutes(api: FastifyInstance, context: ServerContext, issuer: Issuer) {
@@ -57,7 +63,7 @@ export function accountRoutes(api: FastifyInstance, context: ServerContext, issu
   });
 
   api.delete('/account', async ({account, log}) => {
-    const [user] = await context.db.delete(users).where(eq(users.id, account.id)).returning();
+    const user = await deleteAccount(context.db, account.id);
     if (!user?.appleGrant) return {appleRevoked: false};
     try {
       await issuer.revoke(user.appleGrant);

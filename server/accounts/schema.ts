@@ -32,6 +32,18 @@ export const sessions = pgTable(
   table => [index().on(table.userId)],
 );
 
+/** The ids by which devices know an account: its own, and those it had on a database since lost. */
+export const accountTraces = pgTable(
+  'account_traces',
+  {
+    /** Of the owner and the id together, so that it names nobody and only the owner can add to it. */
+    hash: text().primaryKey(),
+    /** Null once the account is deleted. */
+    userId: uuid().references(() => users.id, {onDelete: 'set null'}),
+  },
+  table => [index().on(table.userId)],
+);
+
 export const nonces = pgTable('nonces', {
   hash: text().primaryKey(),
   expiresAt: instant().notNull(),

@@ -17,8 +17,8 @@ declare module 'fastify' {
   }
 }
 
-export function accountOf({id, email, plan, planRenewsAt}: User, now: number): Account {
-  const stored = {id, email, plan, planRenewsAt: planRenewsAt?.getTime() ?? null};
+export function accountOf({id, appleSub, email, plan, planRenewsAt}: User, now: number): Account {
+  const stored = {id, owner: appleSub, email, plan, planRenewsAt: planRenewsAt?.getTime() ?? null};
   return planAt(stored, now) === 'premium' ? stored : {...stored, plan: 'free', planRenewsAt: null};
 }
 

@@ -15,6 +15,7 @@ jest.mock('@invertase/react-native-apple-authentication', () => ({
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
   MainBundlePath: '/bundle',
+  exists: jest.fn(async () => false),
   writeFile: jest.fn(async () => {}),
 }));
 jest.mock('@react-native-documents/picker', () => ({}));

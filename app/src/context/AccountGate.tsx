@@ -1,5 +1,6 @@
 import {type ReactNode, useEffect, useMemo, useState} from 'react';
 import {useErrorBoundary} from 'react-error-boundary';
+import {ConfirmHost} from '@/components/shared/ConfirmHost';
 import {Page} from '@/components/shared/Page';
 import {LoadingState} from '@/components/shared/States';
 import {SignInPage} from '@/screens/signIn/SignInPage';
@@ -15,11 +16,11 @@ export function AccountGate({children}: {children(account: SignedIn): ReactNode}
   }, [showBoundary]);
 
   const {session} = useSessionState();
-  const {backend} = sessionKeeper;
-  const [accountId, config] = [session?.account.id, session?.config];
+  const {backend, store} = sessionKeeper;
+  const [accountId, storeId, config] = [session?.account.id, store?.id, session?.config];
   const signedIn = useMemo(
-    () => (accountId && config ? {accountId, config, backend} : undefined),
-    [accountId, config, backend],
+    () => (accountId && storeId && config ? {accountId, storeId, config, backend} : undefined),
+    [accountId, storeId, config, backend],
   );
 
   if (!isRestored) {
@@ -29,5 +30,5 @@ export function AccountGate({children}: {children(account: SignedIn): ReactNode}
       </Page>
     );
   }
-  return signedIn ? children(signedIn) : <SignInPage />;
+  return signedIn ? children(signedIn) : <ConfirmHost><SignInPage /></ConfirmHost>;
 }

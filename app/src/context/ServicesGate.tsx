@@ -24,8 +24,8 @@ const makeQueryClient = () =>
     },
   });
 
-async function openAccount(accountId: string) {
-  const store = await openRecords(accountDatabase(accountId));
+async function openAccount(storeId: string) {
+  const store = await openRecords(accountDatabase(storeId));
   return {store, stacks: new StackIndex(store)};
 }
 
@@ -34,7 +34,7 @@ export function ServicesGate({account, children}: Props) {
   const {t} = useTranslation();
   const [queries] = useState(makeQueryClient);
   const records = useQuery(
-    {queryKey: ['records'], queryFn: () => openAccount(account.accountId), staleTime: 'static'},
+    {queryKey: ['records'], queryFn: () => openAccount(account.storeId), staleTime: 'static'},
     queries,
   );
   const {kind, apiUrl} = account.config.cards;

@@ -8,6 +8,8 @@ import {createContext, useContext} from 'react';
 /** What signing in provides. */
 export interface SignedIn {
   accountId: string;
+  /** Names the device's database, which may have served an earlier account of the same person. */
+  storeId: string;
   config: ServerConfig;
   /** The app's own server, with the session's token. */
   backend: AxiosInstance;

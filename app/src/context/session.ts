@@ -1,7 +1,8 @@
 import {SessionKeeper} from '@deckbuilder/core/account/sessionKeeper';
-import {type Plan, planAt} from '@deckbuilder/core/api/account';
+import {DEFAULT_LOCAL_SUBJECT, localOwner} from '@deckbuilder/core/api/account';
 import {useSyncExternalStore} from 'react';
-import {eraseAccount} from '@/database/openDatabase';
+import {eraseAccount, listAccounts} from '@/database/openDatabase';
+import {localSubject} from '@/services/appleSignIn';
 import {readSecret, writeSecret} from '@/services/secretStore';
 import {DEFAULT_SERVER_URL} from '@/services/serverUrl';
 
@@ -9,13 +10,12 @@ export const sessionKeeper = new SessionKeeper({
   defaultServerUrl: DEFAULT_SERVER_URL,
   readSecret,
   writeSecret,
-  eraseAccount,
+  listStores: listAccounts,
+  eraseStore: eraseAccount,
+  localOwner: () => localOwner(localSubject() ?? DEFAULT_LOCAL_SUBJECT),
 });
 
 export const useSessionState = () =>
   useSyncExternalStore(sessionKeeper.subscribe, () => sessionKeeper.state);
 
-export function usePlan(): Plan {
-  const account = useSessionState().session?.account;
-  return account ? planAt(account, Date.now()) : 'free';
-}
+export const usePlan = () => useSyncExternalStore(sessionKeeper.subscribe, () => sessionKeeper.plan);

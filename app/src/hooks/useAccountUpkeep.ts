@@ -14,6 +14,15 @@ export function useAccountUpkeep() {
   useEffect(() => scheduler.start(), [scheduler]);
 
   useEffect(() => {
+    let {syncedAt} = scheduler.status;
+    return scheduler.subscribe(() => {
+      if (scheduler.status.syncedAt === syncedAt) return;
+      ({syncedAt} = scheduler.status);
+      void sessionKeeper.currentPlan();
+    });
+  }, [scheduler]);
+
+  useEffect(() => {
     const leaving = AppState.addEventListener(
       'change',
       state => state !== 'active' && scheduler.syncNow(),

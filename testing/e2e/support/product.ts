@@ -26,7 +26,7 @@ export async function startProduct(env: Record<string, string> = {}) {
     {webRoot: join(__dirname, '../../../app/dist')},
     standIn.ScryfallStandIn,
   );
-  const url = await app.listen({host: '127.0.0.1', port: 0});
+  const url = await app.listen({host: '127.0.0.1', port: Number(env.PORT ?? 0)});
   return {app, url, cardsUrl: url + cardsPath, scryfall: cardService as ScryfallStandIn};
 }
 export type Product = Awaited<ReturnType<typeof startProduct>>;

@@ -1,6 +1,5 @@
-import {type Billing, redeem} from '@deckbuilder/core/account/billing';
+import {type Billing, getPremium} from '@deckbuilder/core/account/billing';
 import {DAILY_REQUESTS} from '@deckbuilder/core/ai/allowance';
-import {Refusal} from '@deckbuilder/core/shared/refusal';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@/components/shared/AppText';
@@ -40,13 +39,6 @@ export function UpgradeSheet({reason, onClose}: Props) {
   );
 }
 
-async function receiptsFor(billing: Billing, productId?: string) {
-  if (!productId) return billing.restore();
-  const result = await billing.purchase(productId);
-  if (result.status === 'pending') throw new Refusal('purchasePending', 'Waiting for approval.');
-  return result.status === 'purchased' ? [result.receipt] : undefined;
-}
-
 function Checkout({billing, canBuy, onDone}: {billing: Billing; canBuy: boolean; onDone(): void}) {
   const {t} = useTranslation();
   const products = useQuery({
@@ -54,14 +46,8 @@ function Checkout({billing, canBuy, onDone}: {billing: Billing; canBuy: boolean;
     queryFn: () => billing.getProducts(),
   });
   const order = useMutation({
-    /** Buys a product, or with none, restores. */
     async mutationFn(productId?: string) {
-      const receipts = await receiptsFor(billing, productId);
-      if (!receipts) return;
-      await redeem(sessionKeeper, billing, receipts);
-      if (sessionKeeper.state.session?.account.plan !== 'premium') {
-        throw new Refusal('noSubscription', 'The store has no active subscription.');
-      }
+      if (!(await getPremium(sessionKeeper, billing, productId))) return;
       showToast({text: t('account.upgrade.done'), tone: 'money'});
       onDone();
     },

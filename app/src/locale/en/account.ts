@@ -18,6 +18,19 @@ export const account = {
     deletedNotRevoked:
       'Your account was deleted. Apple could not be told, so remove this app under Sign in with Apple in your Apple Account.',
   },
+  kept: {
+    title: 'Data kept on this device',
+    apple: 'Apple account',
+    local: 'Local account “{{subject}}”',
+    sample: 'Local account “{{subject}}”, sample cards',
+    earlier: 'An earlier account',
+    save: 'Save a backup',
+    saveHint: 'If signing in does not bring its cards back, save a backup and restore it in Settings.',
+    remove: 'Remove',
+    question: 'Remove this data?',
+    warning:
+      '{{name}}: its cards, decks, trades and games are removed from this device. What was synced stays on the server. Anything else is lost for good.',
+  },
   server: {
     label: 'Server address',
     current: 'Server: {{serverUrl}}',

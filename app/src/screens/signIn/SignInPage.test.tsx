@@ -57,7 +57,7 @@ test('on an iPhone, the user names a server, may back out, and gets a token in t
   const {baseURL, data} = requests.at(-1);
   expect([baseURL, JSON.parse(data)]).toEqual([
     'https://cards.example.com',
-    {identityToken: 'jwt', authorizationCode: 'code', nonce: 'raw'},
+    {identityToken: 'jwt', authorizationCode: 'code', nonce: 'raw', known: [], deletedIds: []},
   ]);
   expect(EncryptedStorage.setItem).toHaveBeenLastCalledWith(
     'session',

@@ -13,6 +13,7 @@ import {sessionKeeper, useSessionState} from '@/context/session';
 import {describeError} from '@/locale/describeError';
 import {CAN_CHOOSE_SERVER} from '@/services/serverUrl';
 import {defineLook, usePalette} from '@/theme/look';
+import {KeptAccounts} from './KeptAccounts';
 import {ServerChoice} from './ServerChoice';
 import {useSignIn} from './useSignIn';
 
@@ -65,6 +66,7 @@ export function SignInPage() {
         </AppText>
       </Touchable>
       {CAN_CHOOSE_SERVER && <ServerChoice serverUrl={serverUrl} />}
+      <KeptAccounts isLocalMode={isLocalMode} />
       <AppText variant="caption" centered>
         {t('account.unofficial')}
       </AppText>

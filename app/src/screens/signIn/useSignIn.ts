@@ -1,6 +1,7 @@
 import type {Authorize} from '@deckbuilder/core/account/sessionKeeper';
 import {useCallback, useEffect, useState} from 'react';
 import {sessionKeeper} from '@/context/session';
+import {useBackgroundTask} from '@/hooks/useBackgroundTask';
 import {askApple, localSubject, takeAppleReply} from '@/services/appleSignIn';
 
 const authorize: Authorize = async ({apple}, nonce, server) => {
@@ -13,6 +14,8 @@ async function finishWebFlow() {
   const reply = takeAppleReply();
   if (reply) await sessionKeeper.signIn(async () => reply);
 }
+
+const checkForDeletions = () => sessionKeeper.checkForDeletions();
 
 export function useSignIn(serverUrl: string) {
   const [isLocalMode, setLocalMode] = useState(false);
@@ -33,6 +36,8 @@ export function useSignIn(serverUrl: string) {
       () => setLocalMode(false),
     );
   }, [attempt, serverUrl]);
+
+  useBackgroundTask(checkForDeletions);
 
   return {isLocalMode, isBusy, error, signIn: () => attempt(() => sessionKeeper.signIn(authorize))};
 }

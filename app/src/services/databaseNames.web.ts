@@ -1,0 +1,2 @@
+export const databaseNames = async () =>
+  (await indexedDB.databases()).flatMap(({name}) => name ?? []);
