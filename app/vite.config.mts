@@ -5,6 +5,7 @@ import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
 import workletsPackage from 'react-native-worklets/package.json' with {type: 'json'};
 import {defineConfig, type Plugin} from 'vite';
+import {offlineCopy} from './web/offlineCopy.mts';
 
 const SOURCE_TYPES = ['.tsx', '.ts', '.mjs', '.js'];
 const ANIMATED_PACKAGES = /@gorhom|react-native-(reanimated|worklets|gesture-handler)/;
@@ -42,7 +43,7 @@ const worklets: Plugin = {
 
 export default defineConfig(({mode}) => ({
   root: join(import.meta.dirname, 'web'),
-  plugins: [worklets, react()],
+  plugins: [worklets, react(), offlineCopy],
   resolve: {
     extensions: [...SOURCE_TYPES.map(type => `.web${type}`), ...SOURCE_TYPES, '.json'],
     alias: [

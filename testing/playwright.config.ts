@@ -14,6 +14,8 @@ export default defineConfig({
   use: {
     viewport: {width: 360, height: 844},
     hasTouch: true,
+    // Each new profile would copy the whole app. The tests of offline use allow it.
+    serviceWorkers: 'block',
     locale: 'en-US',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

@@ -1,7 +1,13 @@
 import {knownAccounts, withStoreFor} from './keptStores';
 
 const HOME = {url: 'https://cards.example.com', isSample: false};
-const accountOf = (id: string) => ({id, owner: 'local:owner', email: null, plan: 'free', planRenewsAt: null});
+const accountOf = (id: string) => ({
+  id,
+  owner: 'local:owner',
+  email: null,
+  plan: 'free',
+  planRenewsAt: null,
+});
 const stores = withStoreFor([], accountOf('first'), HOME);
 
 test.each([

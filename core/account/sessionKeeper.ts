@@ -18,7 +18,14 @@ import {
 } from '../api/account';
 import {createBackend, failureOf} from '../api/backend';
 import {configSchema, type ServerConfig} from '../api/config';
-import {type KeptStore, keptStoreSchema, knownAccounts, serverOf, unclaimedStore, withStoreFor} from './keptStores';
+import {
+  type KeptStore,
+  keptStoreSchema,
+  knownAccounts,
+  serverOf,
+  unclaimedStore,
+  withStoreFor,
+} from './keptStores';
 
 const savedSchema = z.object({
   serverUrl: z.string().optional(),
@@ -126,7 +133,9 @@ export class SessionKeeper {
     if (!proof) return;
     const known = knownAccounts(this.state.stores, this.serverUrl);
     const body = {...proof, known, deletedIds: this.state.deletedAccountIds};
-    const {deletedIds, ...session} = signedInSchema.parse((await server.post('/auth/apple', body)).data);
+    const {deletedIds, ...session} = signedInSchema.parse(
+      (await server.post('/auth/apple', body)).data,
+    );
     await this.dropDeleted(deletedIds);
     await this.eraseAgain();
     await this.setSession({...session, config});

@@ -15,10 +15,12 @@ before(async () => {
 });
 after(() => server.close());
 
-const as = claims => async (_, {nonce, hashedNonce}) => ({
-  ...(await server.appleId.authorize({nonce: hashedNonce, ...claims})),
-  nonce,
-});
+const as =
+  claims =>
+  async (_, {nonce, hashedNonce}) => ({
+    ...(await server.appleId.authorize({nonce: hashedNonce, ...claims})),
+    nonce,
+  });
 const asApple = as({});
 
 const newPhone = () => ({secret: null, storeIds: [], erased: []});
@@ -83,7 +85,8 @@ test('only receipts that the server took are finished, and the plan outlasts a r
 
 describe('after the database is lost', () => {
   /** What an empty database, or a copy from before the account, holds of it. */
-  const loseDatabase = () => server.db.execute(sql`truncate users, sessions, account_traces cascade`);
+  const loseDatabase = () =>
+    server.db.execute(sql`truncate users, sessions, account_traces cascade`);
   const person = () => ({sub: randomUUID(), email: `${randomUUID()}@example.com`});
 
   async function signedIn(claims, phone = newPhone()) {
@@ -185,7 +188,10 @@ test('a signed-out device clears a deleted account, and keeps the others', async
   await (await server.signIn(leaver)).call('DELETE', '/account');
   await keeper.checkForDeletions();
   assert.deepEqual(phone.erased, [deletedId]);
-  assert.deepEqual(keeper.state.stores.map(({id}) => id), [keptId]);
+  assert.deepEqual(
+    keeper.state.stores.map(({id}) => id),
+    [keptId],
+  );
   assert.equal(keeper.state.ending, 'deleted');
 });
 

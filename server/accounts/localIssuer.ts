@@ -1,4 +1,8 @@
-import {type AppleCredential, DEFAULT_LOCAL_SUBJECT, localOwner} from '@deckbuilder/core/api/account';
+import {
+  type AppleCredential,
+  DEFAULT_LOCAL_SUBJECT,
+  localOwner,
+} from '@deckbuilder/core/api/account';
 import type {FastifyInstance} from 'fastify';
 import {generateKeyPair, SignJWT} from 'jose';
 import {z} from 'zod';

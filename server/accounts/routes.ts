@@ -1,4 +1,10 @@
-import {type Deleted, deviceAccountsSchema, type Nonce, type Session, signInSchema} from '@deckbuilder/core/api/account';
+import {
+  type Deleted,
+  deviceAccountsSchema,
+  type Nonce,
+  type Session,
+  signInSchema,
+} from '@deckbuilder/core/api/account';
 import {and, eq, gt, lt} from 'drizzle-orm';
 import type {FastifyInstance} from 'fastify';
 import type {ServerContext} from '../context';

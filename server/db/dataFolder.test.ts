@@ -17,7 +17,9 @@ test('a running server of version 1.0.0 keeps its folder, and a killed one does 
   const lock = join(folder, 'postgres.lock');
   mkdirSync(lock);
   const heartbeat = setInterval(() => utimesSync(lock, new Date(), new Date()), 100);
-  await assert.rejects(claimFolder(folder), /Another process/).finally(() => clearInterval(heartbeat));
+  await assert
+    .rejects(claimFolder(folder), /Another process/)
+    .finally(() => clearInterval(heartbeat));
   const release = await claimFolder(folder);
   await release();
   assert.equal(existsSync(lock), false);

@@ -27,7 +27,8 @@ const test = base.extend<{server: {url: string; lose(): Promise<void>}}>({
   baseURL: ({server}, provide) => provide(server.url),
 });
 
-const cardNames = async (page: Page) => (await savedStore(page)).list('entries').map(({name}) => name);
+const cardNames = async (page: Page) =>
+  (await savedStore(page)).list('entries').map(({name}) => name);
 
 /** Changes what the keystore holds while the app is closed, then starts it again. */
 async function alterSession(page: Page, alter: (saved) => object) {
@@ -92,21 +93,21 @@ test('after the server is lost, cards return to their owner alone, and a deletio
   await expectCollection(tablet, /0 cards$/);
 });
 
-base('signed out, data that version 1.0.0 left can be saved as a backup and removed', async ({
-  page,
-  card,
-}) => {
-  await addCard(page, card('Cinder Volley'));
-  await alterSession(page, () => ({deletedIds: []}));
-  await expect(page.getByText('An earlier account')).toBeVisible();
-  await button(page, 'Remove').scrollIntoViewIfNeeded();
-  await checkScreen(page, 'kept-accounts');
-  const download = page.waitForEvent('download');
-  await button(page, 'Save a backup').click();
-  expect(await readFile(await (await download).path(), 'utf8')).toContain('Cinder Volley');
+base(
+  'signed out, data that version 1.0.0 left can be saved as a backup and removed',
+  async ({page, card}) => {
+    await addCard(page, card('Cinder Volley'));
+    await alterSession(page, () => ({deletedIds: []}));
+    await expect(page.getByText('An earlier account')).toBeVisible();
+    await button(page, 'Remove').scrollIntoViewIfNeeded();
+    await checkScreen(page, 'kept-accounts');
+    const download = page.waitForEvent('download');
+    await button(page, 'Save a backup').click();
+    expect(await readFile(await (await download).path(), 'utf8')).toContain('Cinder Volley');
 
-  await button(page, 'Remove').click();
-  await button(page.getByRole('dialog'), 'Remove').click();
-  await expect(page.getByText('Data kept on this device')).toBeHidden();
-  await expect.poll(() => cardNames(page)).toEqual([]);
-});
+    await button(page, 'Remove').click();
+    await button(page.getByRole('dialog'), 'Remove').click();
+    await expect(page.getByText('Data kept on this device')).toBeHidden();
+    await expect.poll(() => cardNames(page)).toEqual([]);
+  },
+);

@@ -30,5 +30,11 @@ export function AccountGate({children}: {children(account: SignedIn): ReactNode}
       </Page>
     );
   }
-  return signedIn ? children(signedIn) : <ConfirmHost><SignInPage /></ConfirmHost>;
+  return signedIn ? (
+    children(signedIn)
+  ) : (
+    <ConfirmHost>
+      <SignInPage />
+    </ConfirmHost>
+  );
 }

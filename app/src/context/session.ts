@@ -18,4 +18,5 @@ export const sessionKeeper = new SessionKeeper({
 export const useSessionState = () =>
   useSyncExternalStore(sessionKeeper.subscribe, () => sessionKeeper.state);
 
-export const usePlan = () => useSyncExternalStore(sessionKeeper.subscribe, () => sessionKeeper.plan);
+export const usePlan = () =>
+  useSyncExternalStore(sessionKeeper.subscribe, () => sessionKeeper.plan);

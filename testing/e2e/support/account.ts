@@ -5,7 +5,8 @@ import {button} from './controls';
 import {seed} from './deviceStore';
 import {expect, openTab} from './fixtures';
 
-export const addCard = (page: Page, card: Card) => seed(page, tx => addCopies(tx, [{card, quantity: 1}]));
+export const addCard = (page: Page, card: Card) =>
+  seed(page, tx => addCopies(tx, [{card, quantity: 1}]));
 
 export async function expectSynced(page: Page) {
   await openTab(page, 'Settings');

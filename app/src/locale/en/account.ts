@@ -25,7 +25,8 @@ export const account = {
     sample: 'Local account “{{subject}}”, sample cards',
     earlier: 'An earlier account',
     save: 'Save a backup',
-    saveHint: 'If signing in does not bring its cards back, save a backup and restore it in Settings.',
+    saveHint:
+      'If signing in does not bring its cards back, save a backup and restore it in Settings.',
     remove: 'Remove',
     question: 'Remove this data?',
     warning:

@@ -32,7 +32,8 @@ function KeptAccount({store, isLocalMode}: {store: KeptStore; isLocalMode: boole
   const {t} = useTranslation();
   const confirm = useConfirm();
   const [isSaving, setSaving] = useState(false);
-  const name = store.email ?? t(`account.kept.${nameKeyOf(store)}`, {subject: localSubjectOf(store.owner)});
+  const name =
+    store.email ?? t(`account.kept.${nameKeyOf(store)}`, {subject: localSubjectOf(store.owner)});
   // No sign-in may ever match a store of unknown owner. In local mode anyone may be anyone, so
   // handing it over as a file gives nothing away.
   const canSave = isLocalMode && !store.server;
@@ -40,7 +41,10 @@ function KeptAccount({store, isLocalMode}: {store: KeptStore; isLocalMode: boole
   async function save() {
     setSaving(true);
     const records = await openRecords(accountDatabase(store.id));
-    await shareFile({name: 'deck-builder-earlier.jsonl', text: await writeBackup(records, Date.now())});
+    await shareFile({
+      name: 'deck-builder-earlier.jsonl',
+      text: await writeBackup(records, Date.now()),
+    });
   }
 
   async function remove() {
@@ -65,7 +69,11 @@ function KeptAccount({store, isLocalMode}: {store: KeptStore; isLocalMode: boole
               kind="plain"
               label={t('account.kept.save')}
               busy={isSaving}
-              onPress={() => save().catch(showError).finally(() => setSaving(false))}
+              onPress={() =>
+                save()
+                  .catch(showError)
+                  .finally(() => setSaving(false))
+              }
             />
           )}
           <Button kind="plain" tone="danger" label={t('account.kept.remove')} onPress={remove} />
