@@ -133,7 +133,7 @@ for (const aud of [undefined, SERVICES_ID]) {
     const user = await server.signIn(claims);
     const refreshToken = [...server.appleId.liveRefreshTokens.keys()].at(-1);
     const changes = [{key: 'decks/leaver-deck', updatedAt: 1, record: null}];
-    await user.call('PUT', '/sync', {changes});
+    await user.call('PUT', '/sync?format=2', {changes});
     const {receipt} = server.googlePlay.sell({expiresAt: Date.now() + 1e9, accountId: user.id});
     await user.call('POST', '/purchases/verify', {store: 'google', receipt});
     const traces = [user.id, claims.sub, claims.email, 'leaver-deck', receipt];
@@ -146,10 +146,13 @@ for (const aud of [undefined, SERVICES_ID]) {
     assert.deepEqual((await user.call('DELETE', '/account')).json(), {appleRevoked: true});
     assert.deepEqual(await found(traces), []);
     assert.equal(server.appleId.liveRefreshTokens.has(refreshToken), false);
-    assert.equal((await other.call('PUT', '/sync', {changes})).json().code, 'accountDeleted');
+    assert.equal(
+      (await other.call('PUT', '/sync?format=2', {changes})).json().code,
+      'accountDeleted',
+    );
     const again = await server.signIn({sub: claims.sub});
     assert.notEqual(again.id, user.id);
-    assert.deepEqual((await again.call('GET', '/sync')).json().changes, []);
+    assert.deepEqual((await again.call('GET', '/sync?format=2')).json().changes, []);
   });
 }
 
@@ -162,7 +165,7 @@ test('deletion goes ahead when Apple cannot be reached, and says so', async () =
 
 test('the log holds no token or email, even when a query fails', async () => {
   const user = await server.signIn({email: 'private@example.com'});
-  await user.call('GET', '/sync');
+  await user.call('GET', '/sync?format=2');
   const {nonce, hashedNonce} = await newNonce();
   const unstorable = {nonce: hashedNonce, sub: 'nul\u0000', email: 'private@example.com'};
   const reply = await present(await server.appleId.authorize(unstorable), nonce);

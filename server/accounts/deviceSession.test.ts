@@ -98,7 +98,7 @@ describe('after the database is lost', () => {
 
   /** The keystore as version 1.0.0 left it. */
   function asFirstRelease({phone, keeper, storeId}) {
-    const {owner: _, ...account} = keeper.state.session.account;
+    const account = {...keeper.state.session.account, owner: undefined};
     const secret = JSON.stringify({session: {...keeper.state.session, account}, deletedIds: []});
     return {...phone, secret, storeIds: [storeId]};
   }

@@ -141,7 +141,7 @@ test('a new device shows progress while it fetches a large collection', async ({
   });
   let resume;
   const resumed = new Promise(resolve => (resume = resolve));
-  await page.route(/\/sync\?since=[^&]/, route => resumed.then(() => route.continue()));
+  await page.route(/\/sync\?.*since=[^&]/, route => resumed.then(() => route.continue()));
   await page.goto('/');
   await expect(page.getByRole('progressbar', {name: /^Fetching your cards/})).toBeVisible();
   await checkScreen(page, 'first-sync');

@@ -5,6 +5,7 @@ import type {AddressInfo} from 'node:net';
 import {join} from 'node:path';
 import {buffer} from 'node:stream/consumers';
 import type {Page} from '@playwright/test';
+import {omit} from 'es-toolkit/object';
 import {addCard} from './support/account';
 import {expect, signIn, test as base} from './support/fixtures';
 
@@ -28,7 +29,7 @@ const test = base.extend({
       if (front.state === 'badGateway') return response.writeHead(502).end();
       const {method, url} = request;
       if (front.isNextVersion && url === SCRIPT) return response.writeHead(404).end();
-      const {origin: _, 'if-none-match': __, ...headers} = request.headers;
+      const headers = omit(request.headers, ['if-none-match']);
       const reply = await product.app.inject({
         method,
         url: url === NEXT_SCRIPT ? SCRIPT : url,

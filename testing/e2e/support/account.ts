@@ -17,7 +17,7 @@ export async function expectSynced(page: Page) {
 export async function agreeTo(page: Page, row: string, answer: string) {
   await openTab(page, 'Settings');
   await page.getByRole('button', {name: row}).click();
-  await button(page.getByRole('dialog'), answer).click();
+  await page.getByRole('dialog').getByRole('button', {name: answer, exact: true}).click();
 }
 
 export async function signOut(page: Page) {
