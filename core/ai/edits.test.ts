@@ -5,11 +5,14 @@ import {addToDeck, appointCommander, startDeck, swapInDeck} from '../decks/edits
 import {DeckHistory} from '../decks/history';
 import {openRecords} from '../records/tables';
 import {
+  acceptAll,
   acceptRecommendation,
+  addPackage,
   deckListOf,
   finishJob,
   recordJob,
   rejectRecommendation,
+  saveDraft,
 } from './edits';
 import {budgetFrom} from './request';
 
@@ -38,7 +41,7 @@ async function withPendingSwap() {
     store.get('recommendations', 'job-0').state,
     ...store.get('decks', deckId).cards.map(row => row.name),
   ];
-  const accept = () => store.transact(tx => acceptRecommendation(tx, 'job-0', volley));
+  const accept = () => store.transact(tx => acceptRecommendation(tx, 'job-0', () => volley));
   return {store, deckId, seen, accept};
 }
 
@@ -47,7 +50,10 @@ test('nothing changes until a recommendation is accepted, and then only once', a
   expect(seen()).toEqual(['pending', orrin.name, trinket.name]);
   await accept();
   await store.transact(tx => finishJob(tx, done));
-  await expect(accept()).rejects.toMatchObject({code: 'aiDecided'});
+  expect((await accept()).changes).toEqual({});
+  await expect(store.transact(tx => rejectRecommendation(tx, 'job-0'))).rejects.toMatchObject({
+    code: 'aiDecided',
+  });
   expect(seen()).toEqual(['accepted', orrin.name, volley.name]);
 });
 
@@ -76,6 +82,47 @@ test.each([
   const before = seen();
   await expect(accept()).rejects.toMatchObject({code});
   expect(seen()).toEqual(before);
+});
+
+const cardOf = ({name}) => sampleCard(name);
+const rowOf = (card, section = 'main') => ({...refOf(card), qty: 1, section});
+const doneWith = (id, answer) => ({...done, id, result: {...done.result, swaps: [], ...answer}});
+
+test('Accept all makes the swaps that still fit, and leaves the others pending', async () => {
+  const {store, deckId, seen} = await withPendingSwap();
+  const gone = {add: refOf(maelis), cut: refOf(sampleCard('Meridian Ring')), reason: 'Wiser.'};
+  await store.transact(tx =>
+    recordJob(tx, store.get('aiJobs', 'job').request, doneWith('two', {swaps: [gone, ...swaps]})),
+  );
+  const run = () => store.transact(tx => acceptAll(tx, store.get('aiJobs', 'two'), cardOf));
+  expect((await run()).result).toEqual({accepted: 1, skipped: 1});
+  expect(seen().slice(1)).toEqual([orrin.name, volley.name]);
+  expect(store.get('recommendations', 'two-0')).toMatchObject({deckId, state: 'pending'});
+  await expect(run()).rejects.toMatchObject({code: 'notInDeck'});
+});
+
+test('a package adds only the cards that the deck lacks, and counts them', async () => {
+  const {store, deckId, seen} = await withPendingSwap();
+  const rows = [rowOf(trinket), rowOf(volley)];
+  expect((await store.transact(tx => addPackage(tx, 'job', deckId, rows, cardOf))).result).toBe(1);
+  expect(seen().slice(1)).toEqual([orrin.name, trinket.name, volley.name]);
+});
+
+test.each([
+  [
+    {name: 'Rainbow', bracket: 1},
+    {name: 'Rainbow', intent: 'casual'},
+  ],
+  // As 1.0.0 stored its requests.
+  [{}, {name: orrin.name, intent: 'normal'}],
+])('a draft asked for with %j is saved once, as %j', async (asked, saved) => {
+  const store = await openRecords(new MemoryDisk());
+  const request = {kind: 'build', input: {commanders: [orrin.name], theme: '', ...asked}};
+  await store.transact(tx =>
+    recordJob(tx, request, doneWith('job', {cards: [rowOf(orrin, 'commander')]})),
+  );
+  await Promise.all([1, 2].map(() => store.transact(tx => saveDraft(tx, 'job', cardOf))));
+  expect(store.list('decks')).toMatchObject([saved]);
 });
 
 test.each([

@@ -6,14 +6,21 @@ import {idSchema, instantSchema, recordSchema} from '../shared/record';
 import {aiRequestSchema} from './request';
 
 export const MAX_REASON_LENGTH = 1_000;
+export const MAX_NOTE_TEXT_LENGTH = 200;
 
 /** What the user must be told about an answer. The app has a sentence for each code. */
 const noteSchema = z.discriminatedUnion('code', [
   z.object({code: z.literal('overBudget'), cents: z.number(), currency: z.enum(CURRENCIES)}),
-  z.object({code: z.literal('bracketMissed'), bracket: z.number()}),
-  z.object({code: z.literal('bracketByOwner'), bracket: z.number()}),
-  z.object({code: z.literal('universe'), name: z.string().max(200)}),
-  z.object({code: z.enum(['dropped', 'fewCards', 'unknownCards']), count: z.number()}),
+  z.object({
+    code: z.enum(['bracketMissed', 'commanderBracket', 'fewGameChangers', 'bracketByOwner']),
+    bracket: z.number(),
+  }),
+  z.object({code: z.literal('unknownWords'), words: z.string().max(MAX_NOTE_TEXT_LENGTH)}),
+  z.object({code: z.literal('universe'), name: z.string().max(MAX_NOTE_TEXT_LENGTH)}),
+  z.object({
+    code: z.enum(['dropped', 'fewCards', 'extraBasics', 'unknownCards']),
+    count: z.number(),
+  }),
 ]);
 export type Note = z.infer<typeof noteSchema>;
 

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {CURRENCIES, type Currency} from '../cards/card';
 import {toCents} from '../cards/money';
 import {
+  type Deck,
   MAX_DECK_COPIES,
   MAX_DECK_NAME_LENGTH,
   MAX_DECK_ROWS,
@@ -81,8 +82,17 @@ export const postedRequestSchema = aiRequestSchema.and(
 );
 export type PostedRequest = z.infer<typeof postedRequestSchema>;
 
+/** Brackets 1 and 5 are the owner's to declare, which choosing one as a deck's target does. */
+export const intentFor = (bracket: number): Deck['intent'] =>
+  bracket === 1 ? 'casual' : bracket === 5 ? 'cedh' : 'normal';
+
+/** For sentences that the server writes, which knows no locale. */
+export const amountText = (cents: number, currency: Currency) =>
+  `${(cents / 100).toFixed(2)} ${currency.toUpperCase()}`;
+
 /** Whole units, plain or in groups of three, then up to two decimals after another separator. */
-const AMOUNT = /^[$€]? ?(\d+|[1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*(?!\2))(?:[.,](\d{1,2}))? ?[$€]?$/;
+const AMOUNT =
+  /^[$€]? ?(\d+|[1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*(?!\2\d))(?:[.,](\d{1,2}))? ?[$€]?$/;
 
 /** An amount as people type it: "50", "$49.99", "49,99" or "1,000". Undefined for anything less clear. */
 export function budgetFrom(text: string, currency: Currency): Budget | undefined {

@@ -4,9 +4,14 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {after, before, beforeEach, test} from 'node:test';
 import {isUnfinished, jobReplySchema} from '@deckbuilder/core/ai/job';
+import {sendRequest, unconfirmedSlot} from '@deckbuilder/core/ai/sendRequest';
+import {createBackend} from '@deckbuilder/core/api/backend';
+import {openRecords} from '@deckbuilder/core/records/tables';
 import {newId} from '@deckbuilder/core/shared/record';
+import {AxiosError} from 'axios';
 import {eq} from 'drizzle-orm';
 import {startStandIn} from '../../testing/scryfall/standIn';
+import {MemoryDisk} from '../../testing/support/memoryDisk';
 import {startTestServer, type TestServer} from '../../testing/support/testServer';
 import {until} from '../../testing/support/until';
 import {carelessAdvice, COMMANDER} from '../../testing/vendors/carelessAdvice';
@@ -101,6 +106,60 @@ test('an answer with nothing in it is not counted', async () => {
   model.answer = {cards: []};
   const {result} = await run(user, {kind: 'package', input: {theme: 'xyzzy', size: 5}});
   assert.deepEqual([result?.cards, (await usage(user)).used], [[], 0]);
+});
+
+test("the app's request is counted once, when sent twice and when its reply is lost", async () => {
+  const user = await server.signIn();
+  const store = await openRecords(new MemoryDisk());
+  const backend = createBackend('');
+  let loss: 'request' | 'reply' | undefined;
+  backend.defaults.adapter = async config => {
+    const isPost = config.method === 'post';
+    if (isPost && loss === 'request') throw new AxiosError('Network Error');
+    const reply = await user.call(
+      isPost ? 'POST' : 'GET',
+      config.url,
+      isPost ? JSON.parse(config.data) : undefined,
+    );
+    if (isPost && loss === 'reply') throw new AxiosError('Network Error');
+    const response = {status: reply.statusCode, data: reply.json(), config};
+    if (reply.statusCode >= 400) throw new AxiosError('Refused', '', config, null, response);
+    return response;
+  };
+  const send = (theme: string) =>
+    sendRequest(backend, store, {
+      request: {kind: 'build', input: {...BUILD.input, theme}},
+      checkLimit: async () => {},
+    });
+  const counts = async () => [store.list('aiJobs').length, (await usage(user)).used];
+
+  await Promise.all([send('elves'), send('elves')]);
+  assert.deepEqual(await counts(), [1, 1]);
+  for (const [lost, jobs] of [
+    ['request', 2],
+    ['reply', 3],
+  ] as const) {
+    loss = lost;
+    await assert.rejects(send(lost));
+    loss = undefined;
+    await send(lost);
+    assert.deepEqual(await counts(), [jobs, jobs]);
+  }
+  await assert.rejects(send('a fourth'));
+  assert.equal(store.read(unconfirmedSlot), null);
+  await Promise.all(store.list('aiJobs').map(job => outcome(user, job.id)));
+});
+
+test('a build from owned cards uses them, and does not keep their list', async () => {
+  const user = await server.signIn();
+  const body = {kind: 'build', input: {...BUILD.input, onlyOwned: true}, owned: ['Meridian Ring']};
+  const {id, result} = await run(user, body);
+  assert.deepEqual(
+    result?.cards.map(row => row.name),
+    [COMMANDER, 'Meridian Ring', 'Forest'],
+  );
+  const [job] = await server.db.select().from(aiJobs).where(eq(aiJobs.id, id));
+  assert.deepEqual(Object.keys(job.request), ['kind', 'input']);
 });
 
 test('a premium user has 100 requests a day', async () => {

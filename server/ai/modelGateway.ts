@@ -1,4 +1,4 @@
-import type {Adviser, Question} from '@deckbuilder/core/ai/engine/adviser';
+import type {LanguageModel, Question} from '@deckbuilder/core/ai/engine/languageModel';
 import {Refusal} from '@deckbuilder/core/shared/refusal';
 import OpenAI from 'openai';
 import {z} from 'zod';
@@ -54,7 +54,7 @@ function jsonIn(text: string): unknown {
 }
 
 /** The operator's chat-completions endpoint, or nothing if none is set. */
-export function modelGateway(env: Environment, closing: AbortSignal): Adviser | undefined {
+export function modelGateway(env: Environment, closing: AbortSignal): LanguageModel | undefined {
   const settings = parseGroup(settingsSchema, env);
   if (!settings) return undefined;
   // The client itself retries timeouts, rate limits and server errors, twice.

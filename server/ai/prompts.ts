@@ -1,4 +1,4 @@
-import type {Question} from '@deckbuilder/core/ai/engine/adviser';
+import type {Question} from '@deckbuilder/core/ai/engine/languageModel';
 import type {AiKind} from '@deckbuilder/core/ai/request';
 
 const CARDS_FORMAT = 'Reply with JSON only: {"cards": ["exact card name", …]}, best first.';
@@ -6,18 +6,20 @@ const SWAPS_FORMAT =
   'Reply with JSON only: {"swaps": [{"add": "exact card name", "cut": "a name from deck", ' +
   '"reason": "one plain sentence"}, …]}, best first. Never cut a commander or a basic land.';
 
+const BRACKETS =
+  'Brackets 1 and 2 allow no Game Changer or two-card combo. Bracket 3 has one to three Game ' +
+  'Changers and no early combo, mass land denial or chained extra turns. Brackets 4 and 5 have four or more.';
+
 const TASKS: Record<AiKind, string> = {
   build:
     'Build a deck for the commanders and the theme. Name as many nonland cards as `spells` says, ' +
     'with about ten each of ramp, card draw and interaction, and the nonbasic lands that it needs. ' +
-    `If there is a budget, these cards together must cost no more than its cents. ${CARDS_FORMAT}`,
+    'If there is a budget, the whole deck must cost no more than its cents. If `onlyOwned` is set, ' +
+    `name only candidates. The deck is for the given \`bracket\`. ${BRACKETS} ${CARDS_FORMAT}`,
   package: `Name \`size\` cards that serve the theme and are not in the deck. ${CARDS_FORMAT}`,
   optimise: `Suggest up to 8 swaps that strengthen the deck within its bracket. ${SWAPS_FORMAT}`,
   synergy: `Suggest up to 8 swaps for cards that work better with the commanders and the rest of the deck. ${SWAPS_FORMAT}`,
-  bracket:
-    'Suggest the fewest swaps that put the deck in the `target` Commander bracket. Brackets 1 and 2 ' +
-    'allow no Game Changer or two-card combo. Bracket 3 has one to three Game Changers and no early ' +
-    `combo, mass land denial or chained extra turns. Brackets 4 and 5 have four or more. ${SWAPS_FORMAT}`,
+  bracket: `Suggest the fewest swaps that put the deck in the \`target\` bracket. ${BRACKETS} ${SWAPS_FORMAT}`,
   budget: `Suggest swaps for much cheaper cards that do the same job, until the deck costs no more than the budget's cents. ${SWAPS_FORMAT}`,
 };
 

@@ -34,7 +34,7 @@ export async function startAiQueue(app: FastifyInstance, cardsUrl: string): Prom
   const {db, jobs, settings, now} = app.context;
   const closing = new AbortController();
   app.addHook('preClose', async () => closing.abort());
-  const adviser = modelGateway(settings.env, closing.signal);
+  const model = modelGateway(settings.env, closing.signal);
   const cardPool = bulkCards(app, cardsUrl);
 
   const updateUnfinished = (change: Partial<JobRow>, ...where: SQL[]) =>
@@ -47,7 +47,7 @@ export async function startAiQueue(app: FastifyInstance, cardsUrl: string): Prom
   async function outcomeOf(request: PostedRequest): Promise<Partial<JobRow>> {
     try {
       const ratings = indexRatings(await readShelf(shelfOf(app.context)));
-      const result = await answer(request, {pool: await cardPool(), ratings, adviser});
+      const result = await answer(request, {pool: await cardPool(), ratings, model});
       return {status: 'done', result, isEmpty: isEmptyResult(result)};
     } catch (error) {
       // A job that a shutdown interrupts goes back to the queue.

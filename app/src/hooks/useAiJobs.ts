@@ -1,16 +1,31 @@
-import {fetchJob, fetchUsage, postJob} from '@deckbuilder/core/ai/aiGateway';
+import {fetchJob, fetchUsage} from '@deckbuilder/core/ai/aiGateway';
 import {LIMIT_REACHED, requestsLeft} from '@deckbuilder/core/ai/allowance';
-import {closeJob, deckIdOf, finishJob, recordJob} from '@deckbuilder/core/ai/edits';
+import {deckIdOf, finishJob} from '@deckbuilder/core/ai/edits';
 import {type AiJob, isUnfinished} from '@deckbuilder/core/ai/job';
-import type {AiKind, AiRequest} from '@deckbuilder/core/ai/request';
+import type {AiKind} from '@deckbuilder/core/ai/request';
+import {
+  recoverRequest,
+  type Sending,
+  sendRequest,
+  unconfirmedSlot,
+} from '@deckbuilder/core/ai/sendRequest';
+import type {Plan} from '@deckbuilder/core/api/account';
 import {failureOf} from '@deckbuilder/core/api/backend';
-import {useMutation, useQueries, useQuery, useQueryClient} from '@tanstack/react-query';
+import {ownedByName} from '@deckbuilder/core/decks/ownership';
+import {Refusal} from '@deckbuilder/core/shared/refusal';
+import {
+  useIsMutating,
+  useMutation,
+  useQueries,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {useServices} from '@/context/services';
-import {usePlan} from '@/context/session';
-import {useRows} from './useStore';
+import {sessionKeeper, usePlan} from '@/context/session';
+import {useRows, useSlot} from './useStore';
 
 const USAGE_KEY = ['aiUsage'];
-const USAGE_FRESH_MS = 60_000;
+const SEND_KEY = ['aiSend'];
 const POLL_MS = {usual: 1_000, afterFailure: 5_000};
 
 /** Makes the query that asks after a job and stores its outcome. */
@@ -30,50 +45,67 @@ export function useJobQuery() {
   });
 }
 
-/** Follows unfinished jobs, so that an answer arrives even after its page is left. */
+/** Follows unfinished jobs and a request whose reply was lost, so that an answer arrives even after its page is left. */
 export function useAiJobWatch() {
+  const {backend, store} = useServices();
+  const queries = useQueryClient();
   const queryOf = useJobQuery();
   const refetchInterval = ({state}: {state: {error: unknown}}) =>
     state.error ? POLL_MS.afterFailure : POLL_MS.usual;
   const waiting = useRows('aiJobs').filter(isUnfinished);
   useQueries({queries: waiting.map(job => ({...queryOf(job), refetchInterval}))});
+
+  const [unconfirmed] = useSlot(unconfirmedSlot);
+  const isSending = useIsMutating({mutationKey: SEND_KEY}) > 0;
+  useQuery({
+    queryKey: ['aiUnconfirmed', unconfirmed?.id],
+    async queryFn() {
+      const request = await recoverRequest(backend, store);
+      if (request) void queries.invalidateQueries({queryKey: USAGE_KEY});
+      return request;
+    },
+    enabled: unconfirmed !== null && !isSending,
+    refetchInterval: POLL_MS.afterFailure,
+  });
 }
 
-/** A page's newest job, until the user is done with it. */
-export function useOpenJob(kinds: readonly AiKind[], deckId?: string): AiJob | undefined {
+/** The jobs that the user is not yet done with, newest first. */
+export function useOpenJobs(kinds: readonly AiKind[], deckId?: string): AiJob[] {
   return useRows('aiJobs')
     .filter(({request}) => kinds.includes(request.kind) && deckIdOf(request) === deckId)
     .filter(job => !job.isClosed)
-    .sort((a, b) => b.createdAt - a.createdAt)[0];
+    .sort((a, b) => b.createdAt - a.createdAt);
 }
 
 /** Starts jobs. At the daily limit it sends nothing and sets `isOverLimit`, until `reset`. */
 export function useJobStarter() {
-  const {backend, store} = useServices();
+  const {backend, store, stacks} = useServices();
   const queries = useQueryClient();
   const plan = usePlan();
-  const usageQuery = {
-    queryKey: USAGE_KEY,
-    queryFn: () => fetchUsage(backend),
-    staleTime: USAGE_FRESH_MS,
-  };
-  const usage = useQuery({...usageQuery, refetchOnMount: 'always'}).data;
-  const {mutate, reset, data, error, isPending} = useMutation({
-    async mutationFn({request, replacing}: {request: AiRequest; replacing?: AiJob}) {
-      if (requestsLeft(await queries.fetchQuery(usageQuery), plan, Date.now()) === 0) {
-        return LIMIT_REACHED;
-      }
-      const reply = await postJob(backend, request).finally(() => {
-        void queries.invalidateQueries({queryKey: USAGE_KEY});
-      });
-      await store.transact(tx => {
-        if (replacing) closeJob(tx, replacing.id);
-        recordJob(tx, request, reply);
-      });
-      return reply.status;
+  const usage = useQuery({queryKey: USAGE_KEY, queryFn: () => fetchUsage(backend)}).data;
+
+  /** Asks afresh, since another device may have used a request or changed the plan. */
+  async function checkLimit() {
+    const latest = await fetchUsage(backend);
+    queries.setQueryData(USAGE_KEY, latest);
+    const isSpentOn = (held: Plan) => requestsLeft(latest, held, Date.now()) === 0;
+    if (isSpentOn(plan) && isSpentOn(await sessionKeeper.currentPlan())) {
+      throw new Refusal(LIMIT_REACHED, "Today's AI requests have been used.");
+    }
+  }
+
+  const {mutate, reset, error, isPending} = useMutation({
+    mutationKey: SEND_KEY,
+    mutationFn({request, replacing}: Pick<Sending, 'request' | 'replacing'>) {
+      const isOnlyOwned = request.kind === 'build' && request.input.onlyOwned;
+      const owned = isOnlyOwned ? [...ownedByName(stacks.all()).keys()].filter(Boolean) : undefined;
+      return sendRequest(backend, store, {request, replacing, owned, checkLimit});
     },
+    // The server's refusal means that the plan here is out of date.
+    onError: failure => failureOf(failure)?.code === LIMIT_REACHED && sessionKeeper.currentPlan(),
+    onSettled: () => void queries.invalidateQueries({queryKey: USAGE_KEY}),
   });
-  const isOverLimit = data === LIMIT_REACHED || failureOf(error)?.code === LIMIT_REACHED;
+  const isOverLimit = (error instanceof Refusal ? error : failureOf(error))?.code === LIMIT_REACHED;
   return {
     start: mutate,
     reset,

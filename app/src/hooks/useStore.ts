@@ -35,9 +35,9 @@ export function useStacks() {
   return useStoreValue(() => stacks.all());
 }
 
-interface Announcement {
-  /** A toast to show once the change is saved. */
-  done?: string;
+interface Announcement<R> {
+  /** A toast to show once the change is saved, which may be worded from the action's result. */
+  done?: string | ((result: R) => string);
   undoable?: boolean;
 }
 
@@ -45,12 +45,15 @@ interface Announcement {
 export function useSave() {
   const {store} = useServices();
   return useCallback(
-    async <R>(action: (tx: Transaction) => R, {done, undoable}: Announcement = {}) => {
+    async <R>(action: (tx: Transaction) => R, {done, undoable}: Announcement<R> = {}) => {
       try {
         const receipt = await store.transact(action);
         const undo = () => store.transact(tx => undoChanges(tx, receipt.changes)).catch(showError);
         const offer = undoable ? {label: t('common.undo'), onPress: undo} : undefined;
-        if (done) showToast({text: done, tone: 'money', action: offer});
+        const text = typeof done === 'function' ? done(receipt.result) : done;
+        // A repeated action changes nothing, and must not take the first one's Undo away.
+        const isRepeat = undoable && Object.keys(receipt.changes).length === 0;
+        if (text && !isRepeat) showToast({text, tone: 'money', action: offer});
         return receipt;
       } catch (error) {
         showError(error);

@@ -1,70 +1,82 @@
 import {sumBy} from 'es-toolkit/math';
 import {Refusal} from '../../shared/refusal';
 import type {AnalysisKind, RequestOf} from '../request';
-import {type Answer, countNote, questionFor, type Resources, universeNote} from './adviser';
-import {cuttingCost} from './goals/cuttingCost';
-import {findingSynergy} from './goals/findingSynergy';
-import type {Goal} from './goals/goal';
-import {optimising} from './goals/optimising';
-import {tuningBracket} from './goals/tuningBracket';
-import {briefOf, resolveDeck} from './heldDeck';
-import {landJudge} from './lands';
+import {type Answer, questionFor, type Resources} from './languageModel';
+import {budgetCut} from './modes/budgetCut';
+import {findSynergy} from './modes/findSynergy';
+import type {Mode} from './modes/mode';
+import {optimise} from './modes/optimise';
+import {bracketTune} from './modes/bracketTune';
+import {contextOf, resolveDeck} from './pricedDeck';
+import {landClassifier} from './lands';
+import {countNote, universeNote} from './notes';
+import {readTheme} from './theme';
 import {Ranking} from './ranking';
-import {Workbench} from './workbench';
+import {SwapList} from './swapList';
 
 type Analysis = RequestOf<AnalysisKind>;
 
 /** Well above a deck with its spares, and low enough that an analysis stays quick. */
 const MOST_CARDS = 200;
 
-function goalOf(request: Analysis, bench: Workbench, unknownCents: number): Goal {
+function modeOf(request: Analysis, list: SwapList, unknownCents: number): Mode {
   switch (request.kind) {
     case 'optimise':
-      return optimising(bench);
+      return optimise(list);
     case 'synergy':
-      return findingSynergy(bench);
+      return findSynergy(list);
     case 'bracket':
-      return tuningBracket(bench, request.input.target);
+      return bracketTune(list, request.input.target);
     case 'budget':
-      return cuttingCost(bench, request.input.budget, unknownCents);
+      return budgetCut(list, request.input.budget, unknownCents);
   }
 }
 
 export async function analyseDeck(request: Analysis, resources: Resources): Promise<Answer> {
-  const {pool, ratings, adviser} = resources;
+  const {pool, ratings, model} = resources;
   const {deck, ...aim} = request.input;
   const currency = request.kind === 'budget' ? request.input.budget.currency : undefined;
   const {lines, unknown} = resolveDeck(pool, deck, currency);
-  const brief = briefOf(lines, deck.theme);
-  if (brief.commanders.length === 0) {
+  const context = contextOf(lines, readTheme(deck.theme, pool));
+  if (context.commanders.length === 0) {
     throw new Refusal('aiNoCommander', 'The deck needs a commander before it can be analysed.');
   }
   if (lines.length > MOST_CARDS) {
     const message = `A deck of more than ${MOST_CARDS} different cards cannot be analysed.`;
     throw new Refusal('aiDeckTooLarge', message, {limit: MOST_CARDS});
   }
-  const ranking = new Ranking(pool, brief);
-  const bench = new Workbench(lines, ranking, landJudge(pool, brief.colors), ratings, currency);
+  const ranking = new Ranking(pool, context);
+  const list = new SwapList(
+    lines,
+    ranking,
+    landClassifier(pool, context.colors),
+    ratings,
+    currency,
+  );
   const unknownCents = sumBy(unknown, row => (row.cents ?? 0) * row.qty);
-  const goal = goalOf(request, bench, unknownCents);
+  const mode = modeOf(request, list, unknownCents);
 
   const cards = lines.map(({card: {name, gameChanger}, cents}) => ({name, gameChanger, cents}));
-  const question = questionFor(request.kind, ranking, goal.ranked, {...aim, deck: cards});
-  const advice = (await adviser?.pickSwaps(question)) ?? [];
+  const question = questionFor(request.kind, ranking, mode.ranked, {
+    ...aim,
+    theme: deck.theme,
+    deck: cards,
+  });
+  const advice = (await model?.pickSwaps(question)) ?? [];
   for (const names of advice) {
     const add = pool.named(names.add);
-    const cut = bench.spare.find(line => line.entry === pool.named(names.cut));
-    if (add && cut && bench.canAdd(add) && goal.accepts({add, cut})) {
-      bench.make({add, cut}, names.reason);
+    const cut = list.cuttable.find(line => line.entry === pool.named(names.cut));
+    if (add && cut && list.canAdd(add) && mode.accepts({add, cut})) {
+      list.make({add, cut}, names.reason);
     }
   }
-  const dropped = advice.length - bench.swaps.length;
-  goal.pursue();
+  const dropped = advice.length - list.swaps.length;
+  mode.addSwaps();
   return {
-    swaps: bench.swaps,
+    swaps: list.swaps,
     notes: [
-      ...goal.notes(),
-      ...universeNote(ranking),
+      ...mode.notes(),
+      ...universeNote(context.theme),
       ...countNote('unknownCards', unknown.length),
       ...countNote('dropped', dropped),
     ],

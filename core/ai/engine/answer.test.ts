@@ -2,13 +2,14 @@ import {SAMPLE_CARDS} from '@deckbuilder/server/localCards/sample/sampleCards';
 import {sumBy} from 'es-toolkit/math';
 import fc from 'fast-check';
 import {makeCard} from '../../../testing/support/makeCard';
+import {artifact, creature, EARLY_PAIR, sorcery} from '../../../testing/support/scoringCards';
 import {
   BAD_PICKS,
   carelessAdvice,
   COMMANDER,
   GOOD_PICK,
 } from '../../../testing/vendors/carelessAdvice';
-import {isBasicLand, isLand} from '../../cards/card';
+import {hasType, isLand, oracleTextOf} from '../../cards/card';
 import {fromScryfall} from '../../cards/fromScryfall';
 import {canLead} from '../../deckRules/commanders';
 import {warningsOf} from '../../deckRules/warnings';
@@ -17,17 +18,38 @@ import {scoreDeck} from '../../scoring/scoreDeck';
 import {aiRequestSchema} from '../request';
 import {answer} from './answer';
 import {CardPool, lowestPrice} from './cardPool';
+import {Ranking} from './ranking';
+import {readTheme} from './theme';
 
 const pool = new CardPool();
 const middleEarth = {set_name: 'Tales of Middle-earth', edhrec_rank: 30_000, cmc: 6};
 for (const raw of SAMPLE_CARDS) pool.add(fromScryfall(raw, 1));
 pool.add(makeCard('Old Pipe', {...middleEarth, prices: {usd: '90.00'}}));
 pool.add(makeCard('Second Supper', middleEarth));
+const rare = {edhrec_rank: 20_000, prices: {usd: '5.00'}};
+const legend = {type_line: 'Legendary Creature — Human', color_identity: ['W', 'U', 'B', 'R', 'G']};
+for (const card of [
+  ...EARLY_PAIR.map(piece => ({...piece, edhrecRank: 300})),
+  creature('Odo the Great', '', 3, {...legend, game_changer: true, edhrec_rank: 30_000}),
+  creature('Wall Marshal', 'Creatures you control with defender can attack.', 3, legend),
+  creature('Grave Counter', 'Whenever another creature you control dies, scry 1.', 3, legend),
+  creature('Low Wall', 'Defender', 2, {...rare, keywords: ['Defender']}),
+  artifact('Bone Altar', 'Sacrifice a creature: Scry 1.', 1, rare),
+  artifact('Kindred Horn', 'As this artifact enters, choose a creature type.', 3, {
+    edhrec_rank: 4_000,
+  }),
+  sorcery(
+    'Parting Gift',
+    'Destroy target creature. Its controller creates a 3/3 green Ape creature token.',
+    1,
+    {edhrec_rank: 2, prices: {usd: '16.85'}},
+  ),
+])
+  pool.add(card);
 
 const FIVE_COLORS = 'Orrin, Prism Sovereign';
 const usd = cents => ({cents, currency: 'usd'});
-const ask = (kind, input, adviser?) =>
-  answer(aiRequestSchema.parse({kind, input}), {pool, adviser});
+const ask = (kind, input, model?) => answer(aiRequestSchema.parse({kind, input}), {pool, model});
 const saying = ({cards = [], swaps = []}) => ({
   pickCards: async () => cards,
   pickSwaps: async () => swaps,
@@ -64,11 +86,11 @@ const spellsOf = async commander =>
 
 describe('building', () => {
   test('every commander gets a legal deck of 100 cards with 33 to 40 lands', async () => {
-    const leaders = pool.playable
+    const singles = pool.playable
       .filter(entry => canLead(entry.card))
       .map(entry => [entry.card.name]);
-    expect(leaders.length).toBeGreaterThan(3);
-    for (const commanders of [...leaders, ['Tamsin, Tide Caller', 'Corvin, Night Courier']]) {
+    expect(singles.length).toBeGreaterThan(3);
+    for (const commanders of [...singles, ['Tamsin, Tide Caller', 'Corvin, Night Courier']]) {
       const result = await ask('build', {commanders});
       const lines = linesOf(result.cards);
       expect(result.engine).toBe('builtIn');
@@ -92,31 +114,140 @@ describe('building', () => {
 
   test("a model's good pick is kept and its bad ones are counted", async () => {
     const input = {commanders: [FIVE_COLORS]};
-    const adviser = saying({cards: ['Second Supper', 'second supper', BAD_PICKS.banned]});
+    const model = saying({cards: ['Second Supper', 'second supper', BAD_PICKS.banned]});
     expect(namesOf((await ask('build', input)).cards)).not.toContain('Second Supper');
-    const result = await ask('build', input, adviser);
+    const result = await ask('build', input, model);
     expect(namesOf(result.cards)).toContain('Second Supper');
     expect(result).toMatchObject({engine: 'model', notes: [{code: 'dropped', count: 2}]});
   });
 
-  test('a cap is kept without unpriced cards, or said to be out of reach', async () => {
-    const build = async cents => {
-      const input = {
-        commanders: [FIVE_COLORS],
-        budget: cents === undefined ? undefined : usd(cents),
-      };
+  test('a cap covers the whole deck and no unpriced card, or is said to be out of reach', async () => {
+    const build = async (limits = {}) => {
+      const input = {commanders: [FIVE_COLORS], ...limits};
       const {cards, notes} = await ask('build', input, saying({cards: [GOOD_PICK, 'Old Pipe']}));
-      const paid = linesOf(cards).filter(line => !line.isCommander && !isBasicLand(line.card));
-      return {names: namesOf(cards), cents: costOf(paid), over: notes.find(note => note.cents)};
+      return {
+        names: namesOf(cards),
+        cents: costOf(linesOf(cards)),
+        over: notes.find(note => note.cents),
+      };
     };
-    const [lavish, cheapest] = [await build(undefined), await build(0)];
+    const commanderCents = lowestPrice(pool.named(FIVE_COLORS), 'usd');
+    await expect(build({budget: usd(commanderCents - 1)})).rejects.toMatchObject({
+      code: 'aiCommanderOverCap',
+    });
+    const cheapest = await build({budget: usd(commanderCents + 100)});
     expect(cheapest.over).toEqual({code: 'overBudget', ...usd(cheapest.cents)});
     const cap = cheapest.cents + 2_000;
-    const capped = await build(cap);
-    expect(lavish.cents).toBeGreaterThan(cap);
-    expect(capped.cents).toBeLessThanOrEqual(cap);
-    expect(capped.over).toBeUndefined();
-    expect(capped.names).not.toContain(GOOD_PICK);
+    expect((await build()).cents).toBeGreaterThan(cap);
+    for (const capped of [
+      await build({budget: usd(cap)}),
+      await build({theme: `under $${cap / 100}`}),
+    ]) {
+      expect(capped.cents).toBeLessThanOrEqual(cap);
+      expect(capped.over).toBeUndefined();
+      expect(capped.names).not.toContain(GOOD_PICK);
+    }
+  });
+
+  describe.each([
+    ['the engine', () => undefined],
+    ['a model', cards => saying({cards})],
+  ])('whatever %s prefers', (_, preferring) => {
+    const build = (limits, cards) =>
+      ask('build', {commanders: [FIVE_COLORS], ...limits}, preferring(cards));
+
+    test.each([
+      [{}, 3],
+      [{theme: 'casual, bracket 2'}, 2],
+      [{theme: 'casual', bracket: 4}, 4],
+      [{bracket: 1}, 2],
+    ])('%j gives a deck that is, and plays like, bracket %i', async (limits, bracket) => {
+      const {cards, notes} = await build(limits, [
+        ...gameChangers,
+        ...namesOf(EARLY_PAIR),
+        'Salt the Earth',
+      ]);
+      expect(scoreDeck(linesOf(cards), {intent: 'normal'})).toMatchObject({
+        bracket,
+        playsLike: bracket,
+      });
+      expect(notes.filter(note => note.code !== 'dropped')).toEqual([]);
+    });
+
+    test('what the theme rules out stays out', async () => {
+      const elves = namesOf(
+        pool.playable.map(entry => entry.card).filter(card => hasType(card, 'Elf')),
+      );
+      const unwanted = [...elves, 'Meridian Ring'];
+      const found = async theme =>
+        namesOf((await build({theme}, unwanted)).cards).filter(name => unwanted.includes(name));
+      expect((await found('elves')).length).toBeGreaterThan(1);
+      expect(await found('No elves or Meridian Ring')).toEqual([]);
+    });
+
+    test('"no combos" holds in bracket 4 too', async () => {
+      const combosWith = async theme =>
+        scoreDeck(linesOf((await build({bracket: 4, theme}, namesOf(EARLY_PAIR))).cards), {
+          intent: 'normal',
+        }).combos;
+      expect(await combosWith('')).not.toEqual([]);
+      expect(await combosWith('no combos')).toEqual([]);
+    });
+
+    test('only owned cards are used, and what that costs the deck is said', async () => {
+      const request = {kind: 'build', input: {commanders: [COMMANDER], theme: '', onlyOwned: true}};
+      const resources = {pool, model: preferring([GOOD_PICK])};
+      const {cards, notes} = await answer(
+        {...request, owned: ['Old Pipe', BAD_PICKS.offColor]},
+        resources,
+      );
+      expect(cards.map(row => [row.name, row.qty])).toEqual([
+        [COMMANDER, 1],
+        ['Old Pipe', 1],
+        ['Forest', 98],
+      ]);
+      expect(notes.slice(0, 2)).toEqual([
+        {code: 'fewGameChangers', bracket: 2},
+        {code: 'extraBasics', count: 62},
+      ]);
+      await expect(answer({...request, owned: []}, resources)).rejects.toMatchObject({
+        code: 'aiNoCards',
+      });
+    });
+  });
+
+  test('a commander above the bracket, and words that are not understood, are reported', async () => {
+    const {notes} = await ask('build', {
+      commanders: ['Odo the Great'],
+      theme: 'spicy ramp, no cheese',
+      bracket: 2,
+    });
+    expect(notes).toEqual(
+      expect.arrayContaining([
+        {code: 'commanderBracket', bracket: 3},
+        {code: 'unknownWords', words: 'spicy, cheese'},
+      ]),
+    );
+  });
+
+  test.each([
+    ['Wall Marshal', 'Low Wall'],
+    ['Grave Counter', 'Bone Altar'],
+    [COMMANDER, 'Kindred Horn'],
+  ])('%s gets the unpopular %s, which others do not', async (commander, supply) => {
+    const namesFor = async name => namesOf((await ask('build', {commanders: [name]})).cards);
+    const synergyWith = name => {
+      const {card} = pool.named(name);
+      const ranking = new Ranking(pool, {
+        commanders: [card],
+        colors: card.colorIdentity,
+        theme: readTheme('', pool),
+      });
+      return ranking.synergyOf(pool.named(supply));
+    };
+    expect(await namesFor(commander)).toContain(supply);
+    expect(await namesFor('Odo the Great')).not.toContain(supply);
+    expect(synergyWith(commander)).toBeGreaterThan(synergyWith('Odo the Great') + 1);
   });
 
   test('a theme that names a universe brings in its cards', async () => {
@@ -157,16 +288,16 @@ describe('analysis', () => {
   test.each(['optimise', 'synergy', 'budget'])(
     '%s cuts no card of the deck’s universe',
     async kind => {
-      const cutsWith = async (theme, adviser?) => {
+      const cutsWith = async (theme, model?) => {
         const input = {
           deck: deckOf(FIVE_COLORS, ['Old Pipe', 'Cinder Volley'], theme),
           budget: usd(100),
         };
-        return namesOf((await ask(kind, input, adviser)).swaps.map(swap => swap.cut));
+        return namesOf((await ask(kind, input, model)).swaps.map(swap => swap.cut));
       };
       expect(await cutsWith('')).toContain('Old Pipe');
-      const adviser = saying({swaps: [{add: 'Meridian Ring', cut: 'Old Pipe', reason: 'Better.'}]});
-      expect(await cutsWith('Lord of the Rings', adviser)).not.toContain('Old Pipe');
+      const model = saying({swaps: [{add: 'Meridian Ring', cut: 'Old Pipe', reason: 'Better.'}]});
+      expect(await cutsWith('Lord of the Rings', model)).not.toContain('Old Pipe');
     },
   );
 
@@ -218,8 +349,29 @@ describe('packages', () => {
     expect(warningsOf([...linesOf(deck.cards), ...lines]).map(({rule}) => rule)).toEqual(['size']);
   });
 
+  test.each([undefined, saying({cards: ['Parting Gift']})])(
+    'tokens are for us, and a price limits each card: %#',
+    async model => {
+      const cardsFor = async theme =>
+        linesOf((await ask('package', {theme, size: 5}, model)).cards).map(line => line.card);
+      expect(namesOf(await cardsFor('removal'))).toContain('Parting Gift');
+      const [tokens, cheap] = [await cardsFor('tokens'), await cardsFor('removal under $1')];
+      expect(tokens.map(oracleTextOf)).toContainEqual(expect.stringMatching(/Create .* tokens?/));
+      expect(namesOf(tokens)).not.toContain('Parting Gift');
+      expect(
+        cheap.filter(card => hasRole(card, 'removal') && costOf([{card, qty: 1}]) <= 100),
+      ).toHaveLength(5);
+    },
+  );
+
   test('a theme that nothing matches gives no padding', async () => {
     const result = await ask('package', {theme: 'xyzzy', size: 5});
-    expect(result).toMatchObject({cards: [], notes: [{code: 'fewCards', count: 5}]});
+    expect(result).toMatchObject({
+      cards: [],
+      notes: [
+        {code: 'unknownWords', words: 'xyzzy'},
+        {code: 'fewCards', count: 5},
+      ],
+    });
   });
 });

@@ -1,61 +1,70 @@
-import {type Card, type Color, CURRENCIES, type Currency, isExtra} from '../../cards/card';
-import {priceOf} from '../../cards/money';
-import {frontName, nameKey} from '../../cards/names';
+import {type Card, CURRENCIES, type Currency, isExtra} from '../../cards/card';
+import {type CardRef, refOf} from '../../cards/cardRef';
+import {foldText, frontName, nameKey} from '../../cards/names';
+import {deckPriceOf} from '../../decks/ownership';
 import {ensure} from '../../shared/collections';
-import {type Duty, dutyOf} from './duties';
-import {colorsWantedBy, standingOf} from './standing';
-import {termsOf} from './terms';
 
 /** One card, whatever its printings. */
 export interface PoolCard {
   card: Card;
-  /** The paper printing with the lowest plain price. */
-  cheapest: Partial<Record<Currency, Card>>;
+  /** The paper printing with the lowest price, as a deck prices it. */
+  cheapest: Partial<Record<Currency, {printing: CardRef; cents: number}>>;
   /** The names of the sets that it was printed in. */
-  sets: Set<string>;
+  sets: readonly string[];
   /** Those of them in which Scryfall marks the printing as Universes Beyond. */
-  crossoverSets: Set<string>;
+  crossoverSets: readonly string[];
   /** Whether it may be suggested: legal, and a card that goes in the library. */
   isPlayable: boolean;
-  termCount: number;
-  standing: number;
-  duty: Duty;
-  wantedColors: readonly Color[];
 }
+
+const NO_SETS: readonly string[] = [];
 
 /** Null is "no price". */
 export const lowestPrice = (entry: PoolCard, currency: Currency) =>
-  priceOf(entry.cheapest[currency], 'plain', currency);
+  entry.cheapest[currency]?.cents ?? null;
 
 export const printingOf = (entry: PoolCard, currency: Currency = 'usd') =>
-  entry.cheapest[currency] ?? entry.card;
+  entry.cheapest[currency]?.printing ?? refOf(entry.card);
 
 function isPlayable({legality, layout, faces: [{typeLine, manaCost}]}: Card) {
   const isMeldResult = layout === 'meld' && !manaCost && !typeLine.includes('Land');
   return legality === 'legal' && !isMeldResult && !/Attraction|Stickers/.test(typeLine);
 }
 
-/** Every card, indexed for the engine. The work is done card by card, as a bulk file streams in. */
+const including = (sets: readonly string[], set: string) =>
+  sets.includes(set) ? sets : sets.concat(set);
+
+/** Every card that the engine knows. Adding one reads none of its rules text: jobs do, as they need it. */
 export class CardPool {
   readonly playable: PoolCard[] = [];
-  readonly setNames = new Set<string>();
+  /** Each word of a playable card's type line, folded, with its printed form. */
+  readonly typeWords = new Map<string, string>();
+  /** Those of them that are creature types. */
+  readonly creatureTypes = new Set<string>();
+  /** From a name to itself, so that all of a set's cards share one string. */
+  private readonly sets = new Map<string, string>();
   private readonly byOracleId = new Map<string, PoolCard>();
   private readonly byName = new Map<string, PoolCard>();
-  private readonly byTerm = new Map<string, PoolCard[]>();
+
+  get setNames() {
+    return [...this.sets.keys()];
+  }
 
   add(card: Card) {
     if (isExtra(card) || card.layout === 'reversible_card') return;
-    const entry = ensure(this.byOracleId, card.oracleId, () => this.enter(card));
-    if (!entry.isPlayable && isPlayable(card)) this.offer(entry, card);
+    const entry = ensure(this.byOracleId, card.oracleId, () => this.newEntry(card));
+    if (!entry.isPlayable && isPlayable(card)) this.makePlayable(entry, card);
     if (card.digital) return;
     if (entry.card.digital && card.legality === entry.card.legality) entry.card = card;
-    this.setNames.add(card.setName);
-    entry.sets.add(card.setName);
-    if (card.isUniversesBeyond) entry.crossoverSets.add(card.setName);
+    const set = ensure(this.sets, card.setName, () => card.setName);
+    entry.sets = including(entry.sets, set);
+    if (card.isUniversesBeyond) entry.crossoverSets = including(entry.crossoverSets, set);
     if (entry.isPlayable && card.legality !== 'legal') return;
     for (const currency of CURRENCIES) {
-      const price = priceOf(card, 'plain', currency) ?? Infinity;
-      if (price < (lowestPrice(entry, currency) ?? Infinity)) entry.cheapest[currency] = card;
+      const cents = deckPriceOf(card, currency) ?? Infinity;
+      if (cents < (lowestPrice(entry, currency) ?? Infinity)) {
+        entry.cheapest[currency] = {printing: refOf(card), cents};
+      }
     }
   }
 
@@ -64,33 +73,22 @@ export class CardPool {
     return this.byName.get(nameKey(name)) ?? this.byName.get(nameKey(frontName(name)));
   }
 
-  withTerm(term: string): readonly PoolCard[] {
-    return this.byTerm.get(term) ?? [];
-  }
-
-  private enter(card: Card): PoolCard {
-    const entry: PoolCard = {
-      card,
-      cheapest: {},
-      sets: new Set(),
-      crossoverSets: new Set(),
-      isPlayable: false,
-      termCount: 0,
-      standing: standingOf(card),
-      duty: dutyOf(card),
-      wantedColors: colorsWantedBy(card),
-    };
+  private newEntry(card: Card): PoolCard {
+    const entry = {card, cheapest: {}, sets: NO_SETS, crossoverSets: NO_SETS, isPlayable: false};
     for (const name of [card.name, frontName(card.name)]) {
       ensure(this.byName, nameKey(name), () => entry);
     }
     return entry;
   }
 
-  private offer(entry: PoolCard, card: Card) {
-    const terms = termsOf(card);
-    Object.assign(entry, {card, cheapest: {}, isPlayable: true, termCount: terms.size});
+  private makePlayable(entry: PoolCard, card: Card) {
+    Object.assign(entry, {card, cheapest: {}, isPlayable: true});
     this.playable.push(entry);
     this.byName.set(nameKey(card.name), entry);
-    for (const term of terms) ensure(this.byTerm, term, () => []).push(entry);
+    const [types = '', subtypes = ''] = card.faces[0].typeLine.split(' — ');
+    for (const word of `${types} ${subtypes}`.split(' ').filter(Boolean)) {
+      this.typeWords.set(foldText(word), word);
+      if (types === 'Creature' && word !== types) this.creatureTypes.add(word);
+    }
   }
 }

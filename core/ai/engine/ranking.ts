@@ -1,93 +1,117 @@
 import {type Card, type Color, isBasicLand, isLand} from '../../cards/card';
 import {fitsIdentity} from '../../deckRules/commanders';
-import type {CardPool, PoolCard} from './cardPool';
-import {interestsOf, isTypeTerm} from './terms';
-import {matchTerms, matchTheme} from './theme';
-import {type Universe, universeOf} from './universes';
+import type {CardTest} from '../../scoring/says';
+import type {Budget} from '../request';
+import {type CardPool, lowestPrice, type PoolCard} from './cardPool';
+import {popularityOf, powerBonusOf, servesColors} from './popularity';
+import {essentialsOf, synergiesOf} from './synergy';
+import {type Theme, themeMatchOf} from './theme';
 
 /** What cards are being chosen for. */
-export interface Brief {
+export interface DeckContext {
   commanders: Card[];
   colors: readonly Color[];
-  theme: string;
   /** The rest of the deck, if there is one. */
   deck?: Card[];
+  theme: Theme;
+  /** The most that one card may cost. */
+  cardLimit?: Budget;
+  /** If given, no other card may be chosen. */
+  owned?: ReadonlySet<PoolCard | undefined>;
+  /** A card's power is no merit in a casual deck. */
+  isCasual?: boolean;
 }
 
-/** In the units of `standingOf`. */
-const WEIGHTS = {synergy: 4, theme: 5, universe: 4};
-/** A card that says "Goblin" wants Goblins more than it wants other cards that say so. */
-const TYPE_EMPHASIS = 2;
+/** In the points of `popularityOf`, for a card that answers the whole theme. */
+const THEME_WEIGHT = 4;
+/**
+ * Few decks play Walls, so by popularity even a commander that needs them would get none. The best
+ * `cards` essentials therefore score at least as much as a staple: fewer of each kind, if there are several.
+ */
+const ESSENTIALS = {cards: 15, leastScore: -3.5};
 
-function interestsIn({commanders, deck = []}: Brief): Map<string, number> {
-  const weights = new Map<string, number>();
-  const note = (card: Card, weight: number) => {
-    for (const term of new Set(interestsOf(card))) {
-      weights.set(term, (weights.get(term) ?? 0) + weight * (isTypeTerm(term) ? TYPE_EMPHASIS : 1));
-    }
-  };
-  for (const card of commanders) note(card, 1);
-  // The whole of the deck speaks about as loudly as a commander does.
-  const spells = deck.filter(card => !isLand(card));
-  for (const card of spells) note(card, 2 / spells.length);
-  return weights;
-}
-
-/** Judges every card for one deck, by popularity, synergy and theme. */
+/** Scores the cards of one deck's colours, by popularity, synergy and theme. */
 export class Ranking {
-  readonly universe: Universe | undefined;
-  private readonly synergies: Map<PoolCard, number>;
-  private readonly themed: Map<PoolCard, number>;
-  private readonly bestSynergy: number;
-  private readonly taken: Set<string>;
-  private readonly allowed: PoolCard[];
+  private readonly scores = new Map<PoolCard, {synergy: number; theme: number; total: number}>();
+  private readonly inDeck: Set<string>;
 
   constructor(
     pool: CardPool,
-    readonly brief: Brief,
+    readonly context: DeckContext,
   ) {
-    this.taken = new Set([...brief.commanders, ...(brief.deck ?? [])].map(card => card.oracleId));
-    this.allowed = pool.playable.filter(entry => this.allows(entry));
-    this.universe = universeOf(brief.theme, pool);
-    this.themed = matchTheme(pool, brief.theme);
-    this.synergies = matchTerms(pool, interestsIn(brief));
-    const best = this.allowed.reduce(
-      (top, entry) => Math.max(top, this.synergies.get(entry) ?? 0),
-      0,
+    const {commanders, colors, deck = [], isCasual} = context;
+    this.inDeck = new Set([...commanders, ...deck].map(card => card.oracleId));
+    const entries = pool.playable.filter(({card}) => fitsIdentity(card, colors));
+    const synergies = synergiesOf(
+      pool,
+      entries.map(entry => entry.card),
+      commanders,
+      deck,
     );
-    this.bestSynergy = best || 1;
+    entries.forEach((entry, at) => {
+      const [synergy, theme] = [synergies[at] ?? 0, themeMatchOf(context.theme, entry)];
+      const quality = popularityOf(entry.card, colors) + (isCasual ? 0 : powerBonusOf(entry.card));
+      // The root lets a card that answers one of several topics still stand out.
+      this.scores.set(entry, {
+        synergy,
+        theme,
+        total: quality + synergy + THEME_WEIGHT * Math.sqrt(theme),
+      });
+    });
+    this.liftEssentials(essentialsOf(pool, commanders));
   }
 
-  /** Legal, in the deck's colours and not in it yet. Basic lands are dealt with apart. */
-  allows({card, isPlayable}: PoolCard): boolean {
+  private liftEssentials(kinds: CardTest[]) {
+    for (const isEssential of kinds) {
+      const holders = [...this.scores].filter(
+        ([entry]) => isEssential(entry.card) && !isLand(entry.card) && this.isEligible(entry),
+      );
+      const best = highestFirst(holders, ([, {total}]) => total).slice(
+        0,
+        ESSENTIALS.cards / Math.sqrt(kinds.length),
+      );
+      for (const [, score] of best) score.total = Math.max(score.total, ESSENTIALS.leastScore);
+    }
+  }
+
+  private isEligible(entry: PoolCard): boolean {
+    const {theme, cardLimit, owned} = this.context;
     return (
-      isPlayable &&
-      fitsIdentity(card, this.brief.colors) &&
-      !this.taken.has(card.oracleId) &&
-      !isBasicLand(card)
+      (owned?.has(entry) ?? true) &&
+      (!cardLimit || (lowestPrice(entry, cardLimit.currency) ?? Infinity) <= cardLimit.cents) &&
+      !theme.rulesOut(entry)
     );
   }
 
-  /** From 0 to 1. */
+  /** Legal, in the colours, not in the deck yet, and within every limit. Basic lands are added apart. */
+  allows(entry: PoolCard): boolean {
+    return (
+      this.scores.has(entry) &&
+      !this.inDeck.has(entry.card.oracleId) &&
+      !isBasicLand(entry.card) &&
+      this.isEligible(entry)
+    );
+  }
+
   synergyOf(entry: PoolCard): number {
-    return Math.min(1, (this.synergies.get(entry) ?? 0) / this.bestSynergy);
+    return this.scores.get(entry)?.synergy ?? 0;
   }
 
   /** Zero for a card that has nothing to do with the theme. */
   themeOf(entry: PoolCard): number {
-    const isFromUniverse = this.universe?.includes(entry) ?? false;
-    return WEIGHTS.theme * (this.themed.get(entry) ?? 0) + (isFromUniverse ? WEIGHTS.universe : 0);
+    return this.scores.get(entry)?.theme ?? 0;
   }
 
-  meritOf(entry: PoolCard): number {
-    return entry.standing + WEIGHTS.synergy * this.synergyOf(entry) + this.themeOf(entry);
+  /** A card that is banned or outside the colours scores below all others. */
+  scoreOf(entry: PoolCard): number {
+    return this.scores.get(entry)?.total ?? -Number.MAX_SAFE_INTEGER;
   }
 
   /** The cards worth suggesting, best first. */
-  best(meritOf = (entry: PoolCard) => this.meritOf(entry)): PoolCard[] {
-    const isUseful = ({wantedColors}: PoolCard) =>
-      wantedColors.length === 0 || wantedColors.some(color => this.brief.colors.includes(color));
-    return highestFirst(this.allowed.filter(isUseful), meritOf);
+  best(scoreOf = (entry: PoolCard) => this.scoreOf(entry)): PoolCard[] {
+    const isUseful = (entry: PoolCard) =>
+      this.allows(entry) && servesColors(entry.card, this.context.colors);
+    return highestFirst([...this.scores.keys()].filter(isUseful), scoreOf);
   }
 }
 

@@ -15,9 +15,10 @@ const ANSWER_WAIT = {timeout: 30_000};
 export const press = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true}).click();
 
-export async function openBuilder(page: Page) {
+export async function openBuilder(page: Page, name = '') {
   await openTab(page, 'Decks');
   await press(page, 'Add a deck');
+  await page.getByLabel('Name', {exact: true}).fill(name);
   await press(page, 'Build with AI');
   await press(page, 'Choose a commander');
   await press(page, new RegExp(COMMANDER));

@@ -1,8 +1,7 @@
-import {closeJob} from '@deckbuilder/core/ai/edits';
-import {frontName} from '@deckbuilder/core/cards/names';
-import {MAX_DECK_NAME_LENGTH, sizeOf} from '@deckbuilder/core/deckRules/deck';
+import {closeJob, saveDraft} from '@deckbuilder/core/ai/edits';
+import {sizeOf} from '@deckbuilder/core/deckRules/deck';
 import {typeGroupsOf} from '@deckbuilder/core/deckRules/typeGroups';
-import {startDeck} from '@deckbuilder/core/decks/edits';
+import type {DeckDetails} from '@deckbuilder/core/decks/edits';
 import {billOf} from '@deckbuilder/core/decks/ownership';
 import {ratingsOf} from '@deckbuilder/core/scoring/ratings/storedRatings';
 import {scoreDeck} from '@deckbuilder/core/scoring/scoreDeck';
@@ -22,25 +21,24 @@ import type {AnswerProps} from './LookedUpAnswer';
 import {SuggestedCard} from './SuggestedCard';
 
 interface Props extends AnswerProps {
-  /** When empty, the deck is named after its commanders. */
-  name: string;
+  details: DeckDetails;
   onSaved(deckId: string): void;
 }
 
-export function DraftDeck({job, result, cardOf, name, onSaved}: Props) {
+export function DraftDeck({job, result, cardOf, details, onSaved}: Props) {
   const {t} = useTranslation();
   const {store} = useServices();
   const save = useSave();
   const {currency, money} = useMoney();
   const [isSaving, setSaving] = useState(false);
   const items = result.cards.map(row => ({row, card: cardOf(row)}));
-  const leaders = items.filter(({row}) => row.section === 'commander');
+  const commanders = items.filter(({row}) => row.section === 'commander');
   const lines = items.flatMap(({row, card}) =>
     card ? {card, qty: row.qty, isCommander: row.section === 'commander'} : [],
   );
-  const {crispi, bracket} = scoreDeck(lines, {intent: 'normal', ratings: ratingsOf(store)});
+  const {crispi, bracket} = scoreDeck(lines, {intent: details.intent, ratings: ratingsOf(store)});
   const sections = [
-    {title: t('ai.build.commander'), data: leaders},
+    {title: t('ai.build.commander'), data: commanders},
     ...typeGroupsOf(items).map(({kind, count, items: data}) => ({
       title: `${t(`decks.groups.${kind}`)} · ${count}`,
       data,
@@ -49,14 +47,8 @@ export function DraftDeck({job, result, cardOf, name, onSaved}: Props) {
 
   async function keep() {
     setSaving(true);
-    const title = name || leaders.map(({row}) => frontName(row.name)).join(' & ');
-    const theme = job.request.kind === 'build' ? job.request.input.theme : '';
-    const additions = items.map(({row, card}) => ({...row, card: card ?? row}));
-    const saved = await save(tx => {
-      closeJob(tx, job.id);
-      return startDeck(tx, {name: title.slice(0, MAX_DECK_NAME_LENGTH), theme}, additions);
-    });
-    if (saved) onSaved(saved.result.id);
+    const deck = (await save(tx => saveDraft(tx, job.id, cardOf)))?.result;
+    if (deck) onSaved(deck.id);
     else setSaving(false);
   }
 
@@ -87,6 +79,9 @@ export function DraftDeck({job, result, cardOf, name, onSaved}: Props) {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Column>
+            <AppText variant="heading" role="heading">
+              {details.name}
+            </AppText>
             <AnswerNotes result={result} />
           </Column>
         }

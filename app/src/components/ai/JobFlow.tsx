@@ -4,7 +4,7 @@ import type {AiJob} from '@deckbuilder/core/ai/job';
 import type {AiRequest} from '@deckbuilder/core/ai/request';
 import {Refusal} from '@deckbuilder/core/shared/refusal';
 import {useQuery} from '@tanstack/react-query';
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {UpgradeSheet} from '@/components/account/UpgradeSheet';
 import {AppText} from '@/components/shared/AppText';
@@ -52,13 +52,16 @@ export function JobFlow({job, startLabel, makeRequest, renderAnswer, children}: 
   const isOnline = useOnline();
   const limit = DAILY_REQUESTS[usePlan()];
   const starter = useJobStarter();
+  const {reset} = starter;
+  // A request whose reply was lost has been found, so its error is no longer true.
+  useEffect(reset, [reset, job?.id]);
 
   if (job?.result) return <LookedUpAnswer job={job} result={job.result} render={renderAnswer} />;
   if (job && !job.error) return <Progress job={job} />;
 
   function start() {
     const request = job?.request ?? makeRequest();
-    if (request) starter.start({request, replacing: job});
+    if (request) starter.start({request, replacing: job?.id});
   }
 
   const footer = (

@@ -1,6 +1,6 @@
+import type {CardFinder} from '@deckbuilder/core/ai/edits';
 import type {AiJob, AiResult} from '@deckbuilder/core/ai/job';
 import type {Card} from '@deckbuilder/core/cards/card';
-import type {CardRef} from '@deckbuilder/core/cards/cardRef';
 import {useQuery} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,8 +11,7 @@ import {useServices} from '@/context/services';
 export interface AnswerProps {
   job: AiJob;
   result: AiResult;
-  /** Undefined for a card that Scryfall has since withdrawn. */
-  cardOf(ref: CardRef): Card | undefined;
+  cardOf: CardFinder;
 }
 
 interface Props extends Omit<AnswerProps, 'cardOf'> {

@@ -1,5 +1,5 @@
-import {closeJob} from '@deckbuilder/core/ai/edits';
-import {addToDeck, requireDeck} from '@deckbuilder/core/decks/edits';
+import {addPackage, closeJob, isOffColor} from '@deckbuilder/core/ai/edits';
+import type {Deck, DeckCard} from '@deckbuilder/core/deckRules/deck';
 import {copiesInDeck} from '@deckbuilder/core/decks/ownership';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,25 +9,30 @@ import {ListRow} from '@/components/shared/ListRow';
 import {Page} from '@/components/shared/Page';
 import {Sheet} from '@/components/shared/Sheet';
 import {EmptyState} from '@/components/shared/States';
+import {useServices} from '@/context/services';
 import {useBracketGuard} from '@/hooks/useBracketGuard';
 import {useRows, useSave} from '@/hooks/useStore';
 import {AnswerNotes} from './AnswerNotes';
 import type {AnswerProps} from './LookedUpAnswer';
+import {OffColorSheet} from './OffColorSheet';
 import {SuggestedCard} from './SuggestedCard';
 
 interface Props extends AnswerProps {
   /** Without it, the user chooses a deck when adding. */
-  deckId?: string;
+  target?: Deck;
   onAdded(): void;
 }
 
-export function PackageCards({job, result, cardOf, deckId, onAdded}: Props) {
+export function PackageCards({job, result, cardOf, target, onAdded}: Props) {
   const {t} = useTranslation();
+  const {store} = useServices();
   const save = useSave();
   const allow = useBracketGuard();
   const decks = useRows('decks');
   const [leftOut, setLeftOut] = useState<string[]>([]);
   const [isChoosingDeck, setChoosingDeck] = useState(false);
+  /** The deck whose off-colour cards the user is being asked about. */
+  const [asking, setAsking] = useState<Deck>();
   const chosen = result.cards.filter(row => !leftOut.includes(row.name));
 
   const toggle = (name: string) =>
@@ -35,29 +40,34 @@ export function PackageCards({job, result, cardOf, deckId, onAdded}: Props) {
       leftOut.includes(name) ? leftOut.filter(other => other !== name) : [...leftOut, name],
     );
 
-  async function addTo(id: string) {
-    setChoosingDeck(false);
+  async function add(deck: Deck, rows: DeckCard[]) {
+    setAsking(undefined);
+    const absent = rows.filter(row => copiesInDeck(deck, row) === 0);
     if (
       !(await allow(
-        id,
-        chosen.flatMap(row => cardOf(row) ?? []),
+        deck.id,
+        absent.flatMap(row => cardOf(row) ?? []),
       ))
     )
       return;
-    const saved = await save(
-      tx => {
-        const deck = requireDeck(tx, id);
-        const absent = chosen.filter(row => copiesInDeck(deck, row) === 0);
-        addToDeck(
-          tx,
-          id,
-          absent.map(row => ({...row, card: cardOf(row) ?? row})),
-        );
-        closeJob(tx, job.id);
-      },
-      {done: t('ai.package.added'), undoable: true},
-    );
+    const saved = await save(tx => addPackage(tx, job.id, deck.id, rows, cardOf), {
+      done: count =>
+        t(count < rows.length ? 'ai.package.addedSome' : 'ai.package.added', {
+          count,
+          deck: deck.name,
+          held: rows.length - count,
+        }),
+      undoable: true,
+    });
     if (saved) onAdded();
+  }
+
+  const offColorIn = (deck: Deck) => chosen.filter(row => isOffColor(store, deck, cardOf(row)));
+
+  function addTo(deck: Deck) {
+    setChoosingDeck(false);
+    if (offColorIn(deck).length > 0) setAsking(deck);
+    else void add(deck, chosen);
   }
 
   const discard = () =>
@@ -72,7 +82,7 @@ export function PackageCards({job, result, cardOf, deckId, onAdded}: Props) {
           size: chosen.length,
         })}
         disabled={chosen.length === 0}
-        onPress={() => (deckId ? addTo(deckId) : setChoosingDeck(true))}
+        onPress={() => (target ? addTo(target) : setChoosingDeck(true))}
       />
     </>
   );
@@ -103,9 +113,17 @@ export function PackageCards({job, result, cardOf, deckId, onAdded}: Props) {
             <EmptyState icon="cards-variant" title={t('ai.package.noDecks')} />
           )}
           {decks.map(deck => (
-            <ListRow key={deck.id} title={deck.name} onPress={() => addTo(deck.id)} />
+            <ListRow key={deck.id} title={deck.name} onPress={() => addTo(deck)} />
           ))}
         </Sheet>
+      )}
+      {asking && (
+        <OffColorSheet
+          rows={chosen}
+          offColor={offColorIn(asking)}
+          onAdd={rows => add(asking, rows)}
+          onClose={() => setAsking(undefined)}
+        />
       )}
     </Page>
   );

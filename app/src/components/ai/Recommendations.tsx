@@ -1,6 +1,8 @@
 import {
+  acceptAll,
   acceptRecommendation,
   closeJob,
+  pendingIds,
   recommendationIds,
   rejectRecommendation,
 } from '@deckbuilder/core/ai/edits';
@@ -13,7 +15,8 @@ import {Page} from '@/components/shared/Page';
 import {Panel} from '@/components/shared/Panel';
 import {EmptyState} from '@/components/shared/States';
 import {Tag} from '@/components/shared/Tag';
-import {useRow, useSave} from '@/hooks/useStore';
+import {useServices} from '@/context/services';
+import {useRow, useSave, useStoreValue} from '@/hooks/useStore';
 import {AnswerNotes} from './AnswerNotes';
 import type {AnswerProps} from './LookedUpAnswer';
 import {SuggestedCard} from './SuggestedCard';
@@ -26,7 +29,7 @@ function SwapPanel({id, cardOf}: {id: string} & Pick<AnswerProps, 'cardOf'>) {
   const {add, cut, reason, state} = recommendation;
   const swap = t('ai.analysis.swap', {add: add.name, cut: cut.name});
   const accept = () =>
-    save(tx => acceptRecommendation(tx, id, cardOf(add)), {done: swap, undoable: true});
+    save(tx => acceptRecommendation(tx, id, cardOf), {done: swap, undoable: true});
   const reject = () =>
     save(tx => rejectRecommendation(tx, id), {done: t('ai.analysis.rejected'), undoable: true});
   return (
@@ -55,10 +58,31 @@ function SwapPanel({id, cardOf}: {id: string} & Pick<AnswerProps, 'cardOf'>) {
 export function Recommendations({job, result, cardOf}: AnswerProps) {
   const {t} = useTranslation();
   const save = useSave();
+  const {store} = useServices();
+  const pending = useStoreValue(() => pendingIds(store, job).length);
   const close = () =>
     save(tx => closeJob(tx, job.id), {done: t('ai.analysis.closed'), undoable: true});
+  const acceptPending = () =>
+    save(tx => acceptAll(tx, job, cardOf), {
+      done: ({accepted, skipped}) =>
+        t(skipped > 0 ? 'ai.analysis.madeSome' : 'ai.analysis.made', {count: accepted, skipped}),
+      undoable: true,
+    });
+  const footer = (
+    <>
+      <Button grow kind="outlined" label={t('ai.analysis.again')} onPress={close} />
+      {result.swaps.length > 1 && (
+        <Button
+          grow
+          label={t('ai.analysis.acceptAll')}
+          disabled={pending === 0}
+          onPress={acceptPending}
+        />
+      )}
+    </>
+  );
   return (
-    <Page footer={<Button grow kind="outlined" label={t('ai.analysis.again')} onPress={close} />}>
+    <Page footer={footer}>
       <AnswerNotes result={result} />
       {result.swaps.length === 0 && (
         <EmptyState

@@ -18,7 +18,7 @@ import {Chip, ChipRow} from '@/components/shared/Chip';
 import {Panel} from '@/components/shared/Panel';
 import {Segments} from '@/components/shared/Segments';
 import {useServices} from '@/context/services';
-import {useOpenJob} from '@/hooks/useAiJobs';
+import {useOpenJobs} from '@/hooks/useAiJobs';
 import {useMoney} from '@/hooks/useMoney';
 import type {PageProps} from '@/navigation/pages';
 
@@ -26,7 +26,7 @@ function Analysis({deck}: {deck: Deck}) {
   const {t} = useTranslation();
   const {store} = useServices();
   const {currency} = useMoney();
-  const job = useOpenJob(ANALYSIS_KINDS, deck.id);
+  const [job] = useOpenJobs(ANALYSIS_KINDS, deck.id);
   const [kind, setKind] = useState<AnalysisKind>('optimise');
   const [target, setTarget] = useState(deck.bracket);
   const [total, setTotal] = useState('');
@@ -63,7 +63,7 @@ function Analysis({deck}: {deck: Deck}) {
         </AppText>
         {kind === 'bracket' && (
           <Segments<number>
-            label={t('ai.analysis.target')}
+            label={t('ai.targetBracket')}
             options={BRACKETS}
             value={target}
             labelOf={String}

@@ -11,7 +11,7 @@ import {Column, Row} from '@/components/shared/Layout';
 import {Panel} from '@/components/shared/Panel';
 import {Stepper} from '@/components/shared/Stepper';
 import {useServices} from '@/context/services';
-import {useOpenJob} from '@/hooks/useAiJobs';
+import {useOpenJobs} from '@/hooks/useAiJobs';
 import {useLeaveGuard} from '@/hooks/useLeaveGuard';
 import {useMoney} from '@/hooks/useMoney';
 import {useRow} from '@/hooks/useStore';
@@ -24,7 +24,7 @@ export function AiPackagePage({route, navigation}: PageProps<'AiPackage'>) {
   const {store} = useServices();
   const {currency} = useMoney();
   const deck = useRow('decks', route.params.deckId);
-  const job = useOpenJob(['package'], deck?.id);
+  const [job] = useOpenJobs(['package'], deck?.id);
   const [theme, setTheme] = useState('');
   const [size, setSize] = useState(USUAL_SIZE);
   const [wasTried, setTried] = useState(false);
@@ -47,7 +47,7 @@ export function AiPackagePage({route, navigation}: PageProps<'AiPackage'>) {
       job={job}
       startLabel={t('ai.package.start')}
       makeRequest={makeRequest}
-      renderAnswer={answer => <PackageCards {...answer} deckId={deck?.id} onAdded={leave} />}>
+      renderAnswer={answer => <PackageCards {...answer} target={deck} onAdded={leave} />}>
       <Panel title={deck?.name}>
         <Field
           label={t('ai.package.theme')}

@@ -5,7 +5,8 @@ import {AiBuildPage} from './AiBuildPage';
 import {AiPackagePage} from './AiPackagePage';
 
 export type AiRoutes = {
-  AiBuild: {newDeck: NewDeck};
+  /** Starts a new deck, or opens a waiting draft. */
+  AiBuild: {newDeck?: NewDeck; jobId?: string};
   AiAnalysis: {deckId: string};
   AiPackage: {deckId?: string};
 };

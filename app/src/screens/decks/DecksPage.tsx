@@ -4,9 +4,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PackageButton} from '@/components/ai/PackageButton';
+import {WaitingDrafts} from '@/components/ai/WaitingDrafts';
 import {DeckTile} from '@/components/decks/DeckTile';
 import {Button} from '@/components/shared/Button';
 import {FloatingButton} from '@/components/shared/FloatingButton';
+import {Column} from '@/components/shared/Layout';
 import {ListPage} from '@/components/shared/ListPage';
 import {Page} from '@/components/shared/Page';
 import {SearchField} from '@/components/shared/SearchField';
@@ -36,6 +38,7 @@ export function DecksPage() {
   if (decks.length === 0) {
     return (
       <Page>
+        <WaitingDrafts />
         <EmptyState
           icon="cards-variant"
           title={t('decks.list.emptyTitle')}
@@ -51,9 +54,12 @@ export function DecksPage() {
       keyOf={item => item.id}
       renderItem={item => <DeckTile deck={item} />}
       header={
-        (decks.length >= SEARCH_FROM || text !== '') && (
-          <SearchField label={t('decks.list.search')} value={text} onChangeText={setText} />
-        )
+        <Column>
+          <WaitingDrafts />
+          {(decks.length >= SEARCH_FROM || text !== '') && (
+            <SearchField label={t('decks.list.search')} value={text} onChangeText={setText} />
+          )}
+        </Column>
       }
       empty={<EmptyState icon="magnify-close" title={t('decks.list.noMatch')} />}>
       <FloatingButton icon="plus" label={t('decks.list.add')} onPress={add} />

@@ -1,24 +1,27 @@
 import type {Note} from '../../job';
 import type {PoolCard} from '../cardPool';
-import type {Duty} from '../duties';
+import type {Category} from '../categories';
 import {highestFirst} from '../ranking';
-import type {Swap, Workbench} from '../workbench';
+import type {Swap, SwapList} from '../swapList';
 
 /** What one mode of analysis is after. */
-export interface Goal {
+export interface Mode {
   /** Cards to add, best first. */
   ranked: PoolCard[];
-  /** Whether a swap is a step towards the goal. The model's swaps must pass it too. */
+  /** Whether a swap is a step towards the mode. The model's swaps must pass it too. */
   accepts(swap: Swap): boolean;
   /** Makes the engine's own swaps, until the goal is met or nothing more will help. */
-  pursue(): void;
+  addSwaps(): void;
   notes(): Note[];
 }
 
 /** How many swaps an analysis without a target offers. */
 export const SUGGESTIONS = 8;
 
-export const DUTY_WORDS: Record<Duty, string> = {
+/** The points of synergy by which one card must beat another to be said to suit the deck better. */
+export const CLEAR_SYNERGY_GAIN = 1;
+
+export const CATEGORY_WORDS: Record<Category, string> = {
   ramp: 'ramp',
   draw: 'card draw',
   interaction: 'interaction',
@@ -26,6 +29,5 @@ export const DUTY_WORDS: Record<Duty, string> = {
   plan: "part of the deck's plan",
 };
 
-export const weakestFirst = (bench: Workbench, meritOf: (entry: PoolCard) => number) =>
-  highestFirst(bench.spare, line => -meritOf(line.entry));
-
+export const weakestFirst = (list: SwapList, scoreOf: (entry: PoolCard) => number) =>
+  highestFirst(list.cuttable, line => -scoreOf(line.entry));

@@ -1,5 +1,5 @@
 import type {Ratings} from '../../scoring/ratings/ratings';
-import type {AiResult, Note} from '../job';
+import type {AiResult} from '../job';
 import type {AiKind} from '../request';
 import type {CardPool, PoolCard} from './cardPool';
 import type {Ranking} from './ranking';
@@ -13,7 +13,7 @@ export interface Question {
 }
 
 /** A language model. Nothing that it answers is trusted. */
-export interface Adviser {
+export interface LanguageModel {
   pickCards(question: Question): Promise<string[]>;
   pickSwaps(question: Question): Promise<{add: string; cut: string; reason: string}[]>;
 }
@@ -22,7 +22,7 @@ export interface Resources {
   pool: CardPool;
   ratings?: Ratings;
   /** Without one, the built-in engine answers alone. */
-  adviser?: Adviser;
+  model?: LanguageModel;
 }
 
 export type Answer = Partial<Omit<AiResult, 'engine'>>;
@@ -31,21 +31,20 @@ const CANDIDATES_SHOWN = 200;
 
 export function questionFor(
   kind: AiKind,
-  {brief, universe}: Ranking,
+  {context}: Ranking,
   candidates: readonly PoolCard[],
   data: Question['data'],
 ): Question {
-  const commanders = brief.commanders.map(({name, faces}) => ({
+  const commanders = context.commanders.map(({name, faces}) => ({
     name,
     text: faces.map(face => face.oracleText).join('\n'),
   }));
   return {
     kind,
-    universe: universe?.name,
+    universe: context.theme.universe?.name,
     data: {
       commanders,
-      colorIdentity: brief.colors,
-      theme: brief.theme,
+      colorIdentity: context.colors,
       ...data,
       candidates: candidates.slice(0, CANDIDATES_SHOWN).map(entry => entry.card.name),
     },
@@ -53,18 +52,12 @@ export function questionFor(
 }
 
 /** The model's picks that are real cards and pass `isAllowed`, each once, and how many were not. */
-export async function advisedCards(
-  {pool, adviser}: Resources,
+export async function modelPicks(
+  {pool, model}: Resources,
   question: Question,
   isAllowed: (entry: PoolCard) => boolean,
 ) {
-  const named = ((await adviser?.pickCards(question)) ?? []).map(name => pool.named(name));
+  const named = ((await model?.pickCards(question)) ?? []).map(name => pool.named(name));
   const picks = new Set(named.filter(entry => entry !== undefined).filter(isAllowed));
   return {picks, dropped: named.length - picks.size};
 }
-
-export const countNote = (code: 'dropped' | 'fewCards' | 'unknownCards', count: number): Note[] =>
-  count > 0 ? [{code, count}] : [];
-
-export const universeNote = ({universe}: Ranking): Note[] =>
-  universe ? [{code: 'universe', name: universe.name}] : [];

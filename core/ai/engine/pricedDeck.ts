@@ -3,9 +3,10 @@ import {commandersOf, deckIdentity} from '../../deckRules/commanders';
 import type {DeckLine} from '../../deckRules/deck';
 import type {DeckList} from '../request';
 import {type CardPool, lowestPrice, type PoolCard} from './cardPool';
-import type {Brief} from './ranking';
+import type {DeckContext} from './ranking';
+import type {Theme} from './theme';
 
-export interface HeldLine extends DeckLine {
+export interface PricedLine extends DeckLine {
   entry: PoolCard;
   /** For one copy. */
   cents: number;
@@ -17,7 +18,7 @@ export function resolveDeck(
   deck: DeckList | undefined,
   currency: Currency = 'usd',
 ) {
-  const lines: HeldLine[] = [];
+  const lines: PricedLine[] = [];
   const unknown: DeckList['cards'] = [];
   for (const row of deck?.cards ?? []) {
     const entry = pool.named(row.name);
@@ -32,9 +33,10 @@ export function resolveDeck(
 }
 
 /** Without a commander, any colour will do. */
-export const briefOf = (lines: readonly DeckLine[], theme: string): Brief => ({
+export const contextOf = (lines: readonly DeckLine[], theme: Theme): DeckContext => ({
   commanders: commandersOf(lines),
   colors: deckIdentity(lines)?.colors ?? COLORS,
   theme,
+  cardLimit: theme.price?.scope === 'card' ? theme.price : undefined,
   deck: lines.filter(line => !line.isCommander).map(line => line.card),
 });

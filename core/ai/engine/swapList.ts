@@ -5,14 +5,15 @@ import type {Ratings} from '../../scoring/ratings/ratings';
 import {scoreDeck} from '../../scoring/scoreDeck';
 import {type AiResult, MAX_REASON_LENGTH} from '../job';
 import {lowestPrice, type PoolCard, printingOf} from './cardPool';
-import type {Duty} from './duties';
-import type {HeldLine} from './heldDeck';
-import type {LandJudge} from './lands';
+import {type Category, categoryOf} from './categories';
+import type {PricedLine} from './pricedDeck';
+import type {LandClassifier} from './lands';
 import type {Ranking} from './ranking';
+import {isFrom} from './universes';
 
 export interface Swap {
   add: PoolCard;
-  cut: HeldLine;
+  cut: PricedLine;
 }
 
 const MOST_SWAPS = 100;
@@ -21,27 +22,28 @@ const MOST_SWAPS = 100;
  * A deck with the swaps so far made on it. Only the user's own cards are cut, and none twice, so
  * each swap can be accepted without the others.
  */
-export class Workbench {
+export class SwapList {
   readonly swaps: AiResult['swaps'] = [];
-  lines: HeldLine[];
-  private readonly cuttable: Set<HeldLine>;
+  lines: PricedLine[];
+  private readonly uncut: Set<PricedLine>;
 
   constructor(
-    lines: HeldLine[],
+    lines: PricedLine[],
     readonly ranking: Ranking,
-    private readonly landUseOf: LandJudge,
+    private readonly landUseOf: LandClassifier,
     readonly ratings: Ratings | undefined,
     private readonly currency: Currency = 'usd',
   ) {
     this.lines = lines;
-    const isKept = ({isCommander, card, entry}: HeldLine) =>
-      isCommander || isBasicLand(card) || ranking.universe?.includes(entry);
-    this.cuttable = new Set(lines.filter(line => !isKept(line)));
+    const {universe} = ranking.context.theme;
+    const isKept = ({isCommander, card, entry}: PricedLine) =>
+      isCommander || isBasicLand(card) || (universe && isFrom(entry, universe));
+    this.uncut = new Set(lines.filter(line => !isKept(line)));
   }
 
   /** The cards that may still be cut. */
-  get spare(): HeldLine[] {
-    return this.swaps.length < MOST_SWAPS ? [...this.cuttable] : [];
+  get cuttable(): PricedLine[] {
+    return this.swaps.length < MOST_SWAPS ? [...this.uncut] : [];
   }
 
   /** Null is "no price". */
@@ -53,7 +55,7 @@ export class Workbench {
     return this.ranking.allows(entry) && !this.lines.some(line => line.entry === entry);
   }
 
-  after({add, cut}: Swap): HeldLine[] {
+  after({add, cut}: Swap): PricedLine[] {
     const cents = this.priceOf(add) ?? 0;
     const rest = this.lines.flatMap(line => {
       if (line !== cut) return [line];
@@ -64,9 +66,9 @@ export class Workbench {
 
   make(swap: Swap, reason: string) {
     this.lines = this.after(swap);
-    this.cuttable.delete(swap.cut);
+    this.uncut.delete(swap.cut);
     this.swaps.push({
-      add: refOf(printingOf(swap.add, this.currency)),
+      add: printingOf(swap.add, this.currency),
       cut: refOf(swap.cut.card),
       reason: reason.slice(0, MAX_REASON_LENGTH),
     });
@@ -84,18 +86,19 @@ export class Workbench {
     return after.own <= before.own && after.official <= before.official;
   }
 
-  /** The first of `ranked` that can do `duty` in place of `cut` and that `suits`. */
+  /** The first of `ranked` that can do `category` in place of `cut` and that `suits`. */
   replacement(
-    cut: HeldLine,
+    cut: PricedLine,
     ranked: readonly PoolCard[],
     suits: (swap: Swap) => boolean,
-    duty: Duty = cut.entry.duty,
+    category: Category = categoryOf(cut.entry.card),
   ): Swap | undefined {
     const use = isLand(cut.card) && this.landUseOf(cut.card);
-    const doesDuty = (entry: PoolCard) =>
-      entry.duty === duty && (duty !== 'land' || this.landUseOf(entry.card) === (use || 'utility'));
+    const isInCategory = (entry: PoolCard) =>
+      categoryOf(entry.card) === category &&
+      (category !== 'land' || this.landUseOf(entry.card) === (use || 'utility'));
     const add = ranked.find(
-      entry => doesDuty(entry) && this.canAdd(entry) && suits({add: entry, cut}),
+      entry => isInCategory(entry) && this.canAdd(entry) && suits({add: entry, cut}),
     );
     return add && {add, cut};
   }
