@@ -1,6 +1,7 @@
 import type {CardSet} from '../cards/cardSource';
 import {CardReader} from '../recognition/cardReader';
 import {Lexicon} from '../recognition/lexicon';
+import type {ManyOptions, OnProgress} from '../recognition/many/manyCards';
 import type {Picture} from '../recognition/reading';
 import type {LoadModel} from '../recognition/runtime';
 
@@ -15,7 +16,8 @@ export async function scanReaderOn(loadModel: LoadModel) {
     },
     readFrame: (picture: Picture) => reader.readOne(picture, lexicon, {quick: true}),
     readOne: (picture: Picture) => reader.readOne(picture, lexicon),
-    readMany: (picture: Picture) => reader.readMany(picture, lexicon),
+    readMany: (picture: Picture, options?: ManyOptions, onProgress?: OnProgress) =>
+      reader.readMany(picture, lexicon, options, onProgress),
   };
 }
 

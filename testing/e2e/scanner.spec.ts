@@ -160,6 +160,7 @@ test('edits in the tray change its total, can be undone, and survive a restart',
   await goHandsFree(page);
   await openScanner(page);
   await choosePhoto(page, await drawShot({pictures}));
+  await button(page, 'Add 4 cards to the tray').click({timeout: 60_000});
   await poll(async () => (await trayNames(page)).sort()).toEqual([...names].sort());
 
   await button(page, /^Review/).click();

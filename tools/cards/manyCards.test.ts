@@ -22,7 +22,10 @@ const OTHER_NAMES = [
   'Lightning Helix',
 ];
 const sampleNames = [...new Set(SAMPLE_CARDS.map(card => card.name))];
-const lexicon = new Lexicon([...sampleNames, ...OTHER_NAMES], []);
+const lexicon = new Lexicon(
+  [...sampleNames, ...OTHER_NAMES],
+  [{code: 'smp', name: 'Sample', cardCount: 1, releasedAt: '2024-01-01', digital: false}],
+);
 const sentinel = sampleRaw('Harbor Sentinel');
 const titled = (name: string) => ({...sentinel, name});
 

@@ -28,6 +28,7 @@ export const WHOLE_CARD: Zone = {
 };
 
 export const TITLE_START: Zone = {left: -0.25, right: 0.25, top: -0.15, bottom: 0.15};
+export const TITLE_BAR: Zone = {left: -0.04, right: 0.84, top: -0.045, bottom: 0.045};
 export const PICTURE: Zone = {left: -0.1, right: 0.4, top: 0.08, bottom: 0.55};
 
 /** Where the type line starts. */

@@ -1,5 +1,6 @@
 import type {CardSource} from '@deckbuilder/core/cards/cardSource';
 import type {Picture} from '@deckbuilder/core/recognition/reading';
+import type {ScanReader} from '@deckbuilder/core/tracking/scanReader';
 import {queryOptions, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useServices} from '@/context/services';
@@ -53,7 +54,8 @@ export function useCardReader() {
     return {
       readFrame: async (picture: Picture) => (await ready()).readFrame(picture),
       readOne: async (picture: Picture) => (await ready()).readOne(picture),
-      readMany: async (picture: Picture) => (await ready()).readMany(picture),
+      readMany: async (...call: Parameters<ScanReader['readMany']>) =>
+        (await ready()).readMany(...call),
     };
   }, [cards, client]);
 

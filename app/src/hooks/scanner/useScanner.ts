@@ -57,6 +57,7 @@ export function useScanner(target: AddTarget, isCovered: boolean) {
     reader,
     offered,
     onFrame: watcher.onFrame,
+    photoReview: photo.review,
     isCameraLent: photo.stage === 'camera',
     state: photo.stage === 'reading' ? 'photo' : reader.isLoading ? 'loading' : watcher.state,
     dismiss,

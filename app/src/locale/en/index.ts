@@ -5,6 +5,7 @@ import {collection} from './collection';
 import {common} from './common';
 import {decks} from './decks';
 import {formats} from './formats';
+import {photoReview} from './photoReview';
 import {play} from './play';
 import {power} from './power';
 import {scanner} from './scanner';
@@ -18,6 +19,7 @@ const areas = {
   common,
   decks,
   formats,
+  photoReview,
   play,
   power,
   scanner,

@@ -40,8 +40,8 @@ export const scanner = {
   },
   photo: {
     title: 'Scan a photo',
-    single: 'One card is read. Switch to Bulk for a fan, a spread or a binder page.',
-    bulk: 'Every readable card of a fan, a spread or a binder page goes into the tray.',
+    single: 'One card is read. Switch to Bulk for a fan, a binder page or a whole deck.',
+    bulk: 'Reads a fan, a binder page or a whole deck. Cards may overlap if their names show.',
     camera: 'Take a photo',
     library: 'Choose a photo',
     added_one: '{{count}} card found in the photo',

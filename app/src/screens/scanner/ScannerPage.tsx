@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {LastSaved} from '@/components/scanner/LastSaved';
+import {PhotoReviewSheet} from '@/components/scanner/PhotoReviewSheet';
 import {PhotoSheet} from '@/components/scanner/PhotoSheet';
 import {RunSheet} from '@/components/scanner/RunSheet';
 import {ScanHeader} from '@/components/scanner/ScanHeader';
@@ -107,6 +108,7 @@ function Scanner({route, navigation}: PageProps<'Scanner'>) {
       {sheet === 'photo' && (
         <PhotoSheet isBulk={isBulk} onChoose={scanner.scanPhoto} onClose={closeSheet} />
       )}
+      {scanner.photoReview && <PhotoReviewSheet review={scanner.photoReview} />}
       {opened && (
         <ScanSheet
           scan={opened}

@@ -1,3 +1,4 @@
+import type {Picture} from '@deckbuilder/core/recognition/reading';
 import {Refusal} from '@deckbuilder/core/shared/refusal';
 import type {CameraFrame} from '@deckbuilder/core/tracking/cameraFrame';
 import type {Framing} from '@deckbuilder/core/tracking/guide';
@@ -5,8 +6,17 @@ import type {Framing} from '@deckbuilder/core/tracking/guide';
 export const PHOTO_SOURCES = ['camera', 'library'] as const;
 export type PhotoSource = (typeof PHOTO_SOURCES)[number];
 
-/** Enough for the collector lines of a binder page. */
+/** Enough for the collector line of one card that is small in its photo. */
 export const PHOTO_LONG_SIDE = 2_600;
+
+export const PREVIEW_LONG_SIDE_PX = 1_600;
+
+export interface Photo {
+  picture: Picture;
+  /** A small copy of the very pixels in `picture`, to show. It lasts until `release`. */
+  previewUri: string;
+  release(): void;
+}
 
 export const corruptPhoto = () => new Refusal('pictureCorrupt', 'The file is not a picture.');
 

@@ -1,7 +1,6 @@
 import {checkPictureSize} from '@deckbuilder/core/recognition/cardReader';
-import type {Picture} from '@deckbuilder/core/recognition/reading';
 import {shrunkTo} from '@deckbuilder/core/tracking/guide';
-import {corruptPhoto, PHOTO_LONG_SIDE, type PhotoSource} from './cameraTypes';
+import {corruptPhoto, type Photo, type PhotoSource, PREVIEW_LONG_SIDE_PX} from './cameraTypes';
 import {drawPicture} from './canvasPicture.web';
 
 const chooseFile = (source: PhotoSource) =>
@@ -20,20 +19,29 @@ const loadImage = (src: string) =>
     image.onerror = () => reject(corruptPhoto());
   });
 
-export async function takePhoto(source: PhotoSource): Promise<Picture | null> {
+async function previewOf(bitmap: ImageBitmap) {
+  const {width, height} = shrunkTo(PREVIEW_LONG_SIDE_PX, bitmap);
+  const canvas = new OffscreenCanvas(width, height);
+  canvas.getContext('2d')!.drawImage(bitmap, 0, 0, width, height);
+  const previewUri = URL.createObjectURL(await canvas.convertToBlob({type: 'image/jpeg'}));
+  return {previewUri, release: () => URL.revokeObjectURL(previewUri)};
+}
+
+export async function takePhoto(source: PhotoSource, longSidePx: number): Promise<Photo | null> {
   const file = await chooseFile(source);
   if (!file) return null;
   const url = URL.createObjectURL(file);
   try {
     const image = await loadImage(url);
     checkPictureSize(image.width, image.height);
-    const {width, height} = shrunkTo(PHOTO_LONG_SIDE, image);
+    const {width, height} = shrunkTo(longSidePx, image);
     const bitmap = await createImageBitmap(image, {
       resizeWidth: width,
       resizeHeight: height,
       resizeQuality: 'high',
     }).catch(() => Promise.reject(corruptPhoto()));
-    return drawPicture(bitmap, {x: 0, y: 0, width, height}, bitmap);
+    const picture = drawPicture(bitmap, {x: 0, y: 0, width, height}, bitmap);
+    return {picture, ...(await previewOf(bitmap))};
   } finally {
     URL.revokeObjectURL(url);
   }

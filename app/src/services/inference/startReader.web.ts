@@ -1,7 +1,13 @@
 import {Refusal} from '@deckbuilder/core/shared/refusal';
 import type {ScanReader} from '@deckbuilder/core/tracking/scanReader';
-import {wrap} from 'comlink';
+import {transferHandlers, wrap} from 'comlink';
 import type {StartInWorker} from './readerWorker.web';
+
+// A callback, such as one for progress, cannot be copied to the worker, so it is called from there.
+transferHandlers.set('proxy', {
+  ...transferHandlers.get('proxy')!,
+  canHandle: (value): value is unknown => typeof value === 'function',
+});
 
 /** The whole reader runs in a worker, so that the preview and the tray stay smooth. */
 export async function startReader(): Promise<ScanReader> {

@@ -1,0 +1,17 @@
+export const photoReview = {
+  reading: 'Reading the photo',
+  wait: 'A whole deck can take a minute.',
+  found_one: '{{count}} card found',
+  found_other: '{{count}} cards found',
+  picture: 'Your photo',
+  outlined_one: 'Your photo, with {{count}} card outlined',
+  outlined_other: 'Your photo, with {{count}} cards outlined',
+  missed: 'A card whose name is not marked was missed. Scan it on its own afterwards.',
+  unsure_one: 'Check the card with a dashed outline in the tray.',
+  unsure_other: 'Check the {{count}} cards with a dashed outline in the tray.',
+  enlarge: 'Enlarge',
+  shrink: 'Show all',
+  add_one: 'Add {{count}} card to the tray',
+  add_other: 'Add {{count}} cards to the tray',
+  refusals: {},
+};
