@@ -56,19 +56,28 @@ async function openPhone(os, storeName) {
     unfinished: async () => [],
     finish: jest.fn(async () => {}),
   };
-  jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockImplementation(name => (name === 'Billing' ? native : getEnforcing(name)));
+  jest
+    .spyOn(TurboModuleRegistry, 'getEnforcing')
+    .mockImplementation(name => (name === 'Billing' ? native : getEnforcing(name)));
 
   await sessionKeeper.setServerUrl(await ask('start'));
-  await sessionKeeper.signIn(async (_, {nonce, hashedNonce}) => ({...(await ask('authorize', sub, hashedNonce)), nonce}));
+  await sessionKeeper.signIn(async (_, {nonce, hashedNonce}) => ({
+    ...(await ask('authorize', sub, hashedNonce)),
+    nonce,
+  }));
   const {account, config} = sessionKeeper.state.session;
   const store = await openRecords(new MemoryDisk());
   const forever = {gcTime: Infinity};
   render(
-    <QueryClientProvider client={new QueryClient({defaultOptions: {queries: forever, mutations: forever}})}>
-      <ServicesContext value={{accountId: account.id, config, store, backend: sessionKeeper.backend}}>
-        <GestureHandlerRootView><BottomSheetModalProvider>
-          <SignedInPanel />
-        </BottomSheetModalProvider></GestureHandlerRootView>
+    <QueryClientProvider
+      client={new QueryClient({defaultOptions: {queries: forever, mutations: forever}})}>
+      <ServicesContext
+        value={{accountId: account.id, config, store, backend: sessionKeeper.backend}}>
+        <GestureHandlerRootView>
+          <BottomSheetModalProvider>
+            <SignedInPanel />
+          </BottomSheetModalProvider>
+        </GestureHandlerRootView>
       </ServicesContext>
     </QueryClientProvider>,
   );
@@ -78,7 +87,10 @@ async function openPhone(os, storeName) {
 const press = async text => fireEvent.press(await screen.findByText(text));
 const sync = () => act(() => scheduler.syncNow());
 const findPaidUntil = time =>
-  screen.findByText(`Paid until ${new Date(time).toLocaleDateString('en', {dateStyle: 'medium'})}.`, {exact: false});
+  screen.findByText(
+    `Paid until ${new Date(time).toLocaleDateString('en', {dateStyle: 'medium'})}.`,
+    {exact: false},
+  );
 
 describe.each([
   ['ios', 'apple', 'refunded'],
