@@ -1,6 +1,9 @@
 import {z} from 'zod';
 import {instantSchema} from '../shared/record';
 
+/** Every request names it, and the server refuses an app that merges records by older rules. */
+export const SYNC_FORMAT = 2;
+
 export const MAX_PAGE_CHANGES = 5_000;
 /** A page ends with the change that takes it past its size, so it may be one record larger. */
 export const MAX_PAGE_BYTES = 2_000_000;
@@ -14,7 +17,9 @@ export interface SyncChange {
 }
 
 /** A place in the account's history. Only the server makes one; empty is the beginning. */
-const markSchema = z.string().regex(/^([0-9a-f-]{36}:\d{1,15})?$/, 'Not a mark from this server');
+const markSchema = z
+  .string()
+  .regex(/^([0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}:\d{1,15})?$/, 'Not a mark from this server');
 
 /** The query of `GET /sync`. */
 export const pullQuerySchema = z.object({
@@ -44,11 +49,13 @@ export const pushSchema = z.object({
 });
 export type Push = z.infer<typeof pushSchema>;
 
-/** A change that neither list names is settled: stored, or beaten by a later one. */
 export const pushReplySchema = z.object({
+  /**
+   * False if the server holds a version of one of the records that the sender has not merged. Then
+   * nothing is stored, and the sender pulls and tries again.
+   */
+  isStored: z.boolean(),
   refused: z.array(z.object({key: z.string(), problem: z.string()})),
-  /** Changes stamped in the future, and the time to send them with instead. */
-  early: z.array(z.object({key: z.string(), updatedAt: instantSchema})),
   /** Where to pull from next. It passes over the sender's own changes when it can. */
   mark: markSchema,
   isBehind: z.boolean(),

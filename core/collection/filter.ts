@@ -1,5 +1,6 @@
 import type {Color} from '../cards/card';
 import {foldText} from '../cards/names';
+import {placeKey} from './entry';
 import type {Holding} from './holdings';
 
 export const FOIL_CHOICES = ['any', 'foil', 'plain'] as const;
@@ -38,7 +39,8 @@ export function filterHoldings(
     kept = kept.filter(({names}) => names.includes(word));
   }
   if (setCodes.length > 0) kept = kept.filter(({stack}) => setCodes.includes(stack.setCode));
-  if (locations.length > 0) kept = kept.filter(({stack}) => locations.includes(stack.location));
+  const places = locations.map(placeKey);
+  if (places.length > 0) kept = kept.filter(({stack}) => places.includes(placeKey(stack.location)));
   if (foil !== 'any')
     kept = kept.filter(({stack}) => (stack.finish === 'plain') === (foil === 'plain'));
   if (colors.length > 0) kept = kept.filter(holding => hasColor(holding, colors));

@@ -1,7 +1,9 @@
 import {sumBy} from 'es-toolkit/math';
-import {refKey} from '../cards/cardRef';
-import type {LocalStore} from '../store/localStore';
-import type {CollectionEntry, Traits} from './entry';
+import {ensure, groupBy} from '../shared/collections';
+import type {Change, LocalStore} from '../store/localStore';
+import {type CollectionEntry, PURCHASE_FIELDS, stackKey, type Traits} from './entry';
+
+export {stackKey};
 
 /** Equal entries, shown and edited as one row. Its id is its oldest entry's. */
 export interface Stack extends Traits {
@@ -9,36 +11,37 @@ export interface Stack extends Traits {
   quantity: number;
   /** When copies were last added. */
   addedAt: number;
+  /** Oldest first. Each has its own cost and date. */
   entries: readonly CollectionEntry[];
 }
 
-export const stackKey = (traits: Traits) =>
-  `${refKey(traits)}\0${traits.finish}${traits.condition}${+traits.proxy}${+traits.tradeable}` +
-  `${traits.language}\0${traits.location}\0${traits.notes}`;
+export const oldestFirst = (a: CollectionEntry, b: CollectionEntry) =>
+  a.addedAt - b.addedAt || (a.id < b.id ? -1 : 1);
 
-function stackOf(entries: CollectionEntry[]): Stack | undefined {
-  entries.sort((a, b) => a.addedAt - b.addedAt || (a.id < b.id ? -1 : 1));
-  const [oldest] = entries;
-  if (!oldest) return undefined;
-  const quantity = sumBy(entries, entry => entry.quantity);
-  return {...oldest, quantity, addedAt: entries.at(-1)?.addedAt ?? 0, entries};
+function stackOf(entries: CollectionEntry[]): Stack {
+  if (entries.length > 1) entries.sort(oldestFirst);
+  const stack = {...(entries[0] as CollectionEntry), entries};
+  // A stack that is spread into new copies must not give them its oldest entry's cost.
+  if (stack.cost !== undefined || stack.acquired !== undefined) {
+    for (const field of PURCHASE_FIELDS) stack[field] = undefined;
+  }
+  if (entries.length > 1) {
+    stack.quantity = sumBy(entries, entry => entry.quantity);
+    stack.addedAt = entries.at(-1)?.addedAt ?? 0;
+  }
+  return stack;
 }
 
-/** The collection as stacks, kept in step with the store at a constant cost for each change. */
+/** The collection as stacks. A change to the store rebuilds only the stacks that it touches. */
 export class StackIndex {
   private readonly stacks = new Map<string, Stack>();
   private listed?: Stack[];
 
   constructor(private readonly store: LocalStore) {
-    for (const entry of store.all('entries').values()) this.insert(entry);
-    store.subscribe(({entries}) => {
-      if (!entries) return;
-      this.listed = undefined;
-      for (const {before, after} of entries) {
-        if (before) this.withdraw(before);
-        if (after) this.insert(after);
-      }
-    });
+    groupBy(store.all('entries').values(), stackKey).forEach((entries, key) =>
+      this.stacks.set(key, stackOf(entries)),
+    );
+    store.subscribe(({entries}) => entries && this.update(entries));
   }
 
   /** The same array until the collection changes. */
@@ -51,21 +54,26 @@ export class StackIndex {
   }
 
   holding(entryId: string): Stack | undefined {
-    const entry = this.store.get('entries', entryId);
+    const entry = this.store.stored('entries', entryId);
     return entry && this.matching(entry);
   }
 
-  private insert(entry: CollectionEntry) {
-    const key = stackKey(entry);
-    const known = this.stacks.get(key);
-    const stack = known && stackOf([...known.entries, entry]);
-    this.stacks.set(key, stack ?? {...entry, entries: [entry]});
-  }
-
-  private withdraw(entry: CollectionEntry) {
-    const key = stackKey(entry);
-    const stack = stackOf((this.stacks.get(key)?.entries ?? []).filter(({id}) => id !== entry.id));
-    if (stack) this.stacks.set(key, stack);
-    else this.stacks.delete(key);
+  private update(changes: Change<'entries'>[]) {
+    const changed = new Set(changes.map(({id}) => id));
+    const touched = new Map<string, CollectionEntry[]>();
+    const entriesLike = (entry: CollectionEntry) => {
+      const key = stackKey(entry);
+      const kept = () => this.stacks.get(key)?.entries.filter(({id}) => !changed.has(id)) ?? [];
+      return ensure(touched, key, kept);
+    };
+    for (const {before, after} of changes) {
+      if (before) entriesLike(before);
+      if (after) entriesLike(after).push(after);
+    }
+    for (const [key, entries] of touched) {
+      if (entries.length > 0) this.stacks.set(key, stackOf(entries));
+      else this.stacks.delete(key);
+    }
+    this.listed = undefined;
   }
 }

@@ -1,8 +1,9 @@
 import {sumBy} from 'es-toolkit/math';
 import {z} from 'zod';
-import type {Card} from '../cards/card';
-import {cardRefSchema} from '../cards/cardRef';
+import {type Card, FINISHES} from '../cards/card';
+import {type CardRef, cardRefSchema, refKey} from '../cards/cardRef';
 import {instantSchema, recordSchema} from '../shared/record';
+import type {TableRules} from '../store/tables';
 
 export const COMMANDER_DECK_CARDS = 100;
 export const OPENING_HAND = 7;
@@ -17,8 +18,17 @@ export type Section = (typeof SECTIONS)[number];
 export const deckCardSchema = cardRefSchema.extend({
   qty: z.number().int().min(1).max(MAX_DECK_COPIES),
   section: z.enum(SECTIONS),
+  /** Absent when nobody chose one. */
+  finish: z.enum(FINISHES).optional(),
 });
 export type DeckCard = z.infer<typeof deckCardSchema>;
+
+/** Names one row of a deck. */
+export type RowRef = CardRef & {section: Section; finish?: DeckCard['finish']};
+
+/** Equal for rows that are one. It names the row's stamp, so it is part of the stored format. */
+export const rowKey = (row: RowRef) =>
+  `${row.section}/${refKey(row)}${row.finish && row.finish !== 'plain' ? `/${row.finish}` : ''}`;
 
 export const deckNameSchema = z.string().trim().min(1).max(MAX_DECK_NAME_LENGTH);
 
@@ -37,6 +47,12 @@ export const deckSchema = recordSchema.extend({
   createdAt: instantSchema,
 });
 export type Deck = z.infer<typeof deckSchema>;
+
+/** Each field and each row is merged by itself. Scores are worked out again instead. */
+export const DECK_RULES: TableRules<Deck> = {
+  lists: {cards: {keyOf: rowKey}},
+  derived: ['crispi', 'bracket', 'saltTotal'],
+};
 
 /** A row with its card, which is absent while the row is unresolved. */
 export interface DeckItem {

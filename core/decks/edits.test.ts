@@ -135,7 +135,10 @@ describe('history', () => {
   test('never steps back over another device’s edit', async () => {
     const {history, store, deck} = await recording();
     const theirs = {...deck(), name: 'Theirs', updatedAt: deck().updatedAt + 1};
-    await store.transact(tx => tx.set('decks', theirs.id, theirs));
+    await store.transact(tx => {
+      tx.isFromSync = true;
+      tx.set('decks', theirs.id, theirs);
+    });
     expect(history.canUndo).toBe(false);
   });
 });

@@ -1,6 +1,6 @@
 import type {Card} from '../cards/card';
 import {cardFor, keepCard} from '../cards/cardCache';
-import {type CardRef, refKey, refOf} from '../cards/cardRef';
+import {type CardRef, refOf} from '../cards/cardRef';
 import {frontName, nameKey} from '../cards/names';
 import {canPair} from '../deckRules/commanders';
 import {
@@ -12,6 +12,8 @@ import {
   MAX_DECK_NAME_LENGTH,
   MAX_DECK_ROWS,
   MAX_THEME_LENGTH,
+  rowKey,
+  type RowRef,
   type Section,
 } from '../deckRules/deck';
 import {ratingsOf} from '../scoring/ratings/storedRatings';
@@ -25,14 +27,12 @@ export interface DeckAddition {
   card: Card | CardRef;
   qty: number;
   section: Section;
+  finish?: DeckCard['finish'];
 }
 
 export type DeckDetails = Pick<Deck, 'name' | 'theme' | 'intent'>;
 
-/** Names one row of a deck. */
-export type RowRef = CardRef & {section: Section};
-
-export const rowKey = (row: RowRef) => `${row.section}/${refKey(row)}`;
+export {rowKey, type RowRef};
 
 export function requireDeck(reader: StoreReader, deckId: string): Deck {
   const deck = reader.get('decks', deckId);
@@ -103,9 +103,9 @@ export function changeRows(
   return putDeck(tx, {...deck, cards: change(deck.cards)});
 }
 
-function rowOf(tx: Transaction, {card, qty, section}: DeckAddition): DeckCard {
+function rowOf(tx: Transaction, {card, qty, section, finish}: DeckAddition): DeckCard {
   if ('fetchedAt' in card) keepCard(tx, card);
-  return {...refOf(card), qty, section};
+  return {...refOf(card), qty, section, ...(finish && {finish})};
 }
 
 export function startDeck(

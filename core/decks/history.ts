@@ -1,6 +1,6 @@
 import type {Deck} from '../deckRules/deck';
 import type {Changes, LocalStore} from '../store/localStore';
-import {outboxId, type Tables} from '../store/tables';
+import type {Tables} from '../store/tables';
 import {putDeck, requireDeck, rowKey} from './edits';
 
 const MAX_STEPS = 100;
@@ -31,8 +31,8 @@ export class DeckHistory {
 
   /** Records until the returned function is called. */
   record(onChange: () => void): () => void {
-    return this.store.subscribe(changes => {
-      this.note(changes);
+    return this.store.subscribe((changes, isFromSync) => {
+      this.note(changes, isFromSync);
       onChange();
     });
   }
@@ -48,19 +48,18 @@ export class DeckHistory {
     });
   }
 
-  private note({decks, outbox, recommendations = []}: Changes) {
+  private note({decks, recommendations = []}: Changes, isFromSync: boolean) {
     const {before, after} = decks?.find(({id}) => id === this.deckId) ?? {};
     if (!before || !after) return;
     if (after === this.restored) {
       this.steps.pop();
     } else if (contentOf(before) !== contentOf(after)) {
-      const isLocal = outbox?.some(unsent => unsent.after?.id === outboxId('decks', this.deckId));
       const step = {
         deck: before,
         recommendations: recommendations.flatMap(row => row.before ?? []),
       };
       // Stepping back past another device's edit would discard it unseen.
-      this.steps = isLocal ? [...this.steps, step].slice(-MAX_STEPS) : [];
+      this.steps = isFromSync ? [] : [...this.steps, step].slice(-MAX_STEPS);
     }
   }
 }

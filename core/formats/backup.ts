@@ -1,6 +1,5 @@
 import {z} from 'zod';
 import {type Card, cardSchema} from '../cards/card';
-import {keepCard} from '../cards/cardCache';
 import {Pacer} from '../shared/pace';
 import {instantSchema} from '../shared/record';
 import {Refusal} from '../shared/refusal';
@@ -12,9 +11,8 @@ import {
   type Tables,
   type TableSet,
 } from '../store/tables';
-import type {StoreReader, Transaction} from '../store/transaction';
 
-const VERSION = 1;
+const VERSION = 2;
 export const BACKUP_START = '{"backup":';
 
 const headerSchema = z.object({backup: z.number(), createdAt: instantSchema, lines: z.number()});
@@ -28,13 +26,15 @@ interface BackedUpRecord {
 export interface Backup {
   createdAt: number;
   records: BackedUpRecord[];
+  /** Only a backup of format 1 has card data. */
   cards: Card[];
 }
 
-/** JSON Lines: a header, then `[table, row]` for every record and for the card data beside them. */
+/** JSON Lines: a header, then `[table, row]` for every record. */
 export async function writeBackup(store: LocalStore, createdAt: number): Promise<string> {
-  const tables = [...syncedTablesOf(store.tables), 'cards' as const];
-  const rows = tables.flatMap(table => Array.from(store.all(table).values(), row => [table, row]));
+  const rows = syncedTablesOf(store.tables).flatMap(table =>
+    store.storedRows(table).map(row => [table, row]),
+  );
   const lines = await new Pacer().map(rows, row => JSON.stringify(row));
   const header = JSON.stringify({backup: VERSION, createdAt, lines: lines.length});
   return `${header}\n${lines.join('\n')}\n`;
@@ -67,23 +67,14 @@ export async function readBackup(
     const line = index + 2;
     if (!content.trim()) return;
     const [table, row] = checked(line, () => lineSchema.parse(JSON.parse(content)));
-    if (table === 'cards') backup.cards.push(checked(line, () => cardSchema.parse(row)));
-    else if (!isSynced(tables, table)) throw fromNewerApp();
-    else backup.records.push({table, row: checked(line, () => tables.synced[table].parse(row))});
+    if (table === 'cards') return backup.cards.push(checked(line, () => cardSchema.parse(row)));
+    if (!isSynced(tables, table)) throw fromNewerApp();
+    checked(line, () => tables.synced[table].parse(row));
+    // Kept as written, so that fields from a newer app survive.
+    backup.records.push({table, row: row as Tables[SyncedTable]});
   });
   if (backup.records.length + backup.cards.length < header.lines) {
     throw new Refusal('shortBackup', 'The end of the backup is missing.');
   }
   return backup;
-}
-
-/** The records that are missing from the store, or older there. Later edits are never undone. */
-export const recordsToRestore = (reader: StoreReader, backup: Backup) =>
-  backup.records.filter(
-    ({table, row}) => (reader.get(table, row.id)?.updatedAt ?? -1) < row.updatedAt,
-  );
-
-export function restoreBackup(tx: Transaction, backup: Backup) {
-  for (const card of backup.cards) keepCard(tx, card);
-  for (const {table, row} of recordsToRestore(tx, backup)) tx.put(table, row);
 }

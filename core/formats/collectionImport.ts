@@ -1,70 +1,126 @@
 import {sumBy} from 'es-toolkit/math';
-import {addCopies, type Copies} from '../collection/edits';
-import type {CollectionEntry} from '../collection/entry';
-import type {LocalStore} from '../store/localStore';
-import {defineSlot} from '../store/tables';
-import type {Transaction} from '../store/transaction';
-import {cardOrRef, type PlannedRow} from './importPlan';
+import {z} from 'zod';
+import {putLots} from '../collection/edits';
+import {type CollectionEntry, purchaseOf, type Purchase} from '../collection/entry';
+import {addFlow, changeEntry, splitEntry, takeFrom, takenBy, undoLots} from '../collection/ledger';
+import {digestOf} from '../shared/digest';
+import {instantSchema, recordSchema} from '../shared/record';
+import type {TableRules} from '../store/tables';
+import type {RecordReader, Transaction} from '../store/transaction';
+import {changedSince} from '../store/undo';
+import {compareImport, type ImportChoice, usualChoice} from './importComparison';
+import type {PlannedRow} from './importPlan';
 
-export interface PastImport {
-  /** The `addedAt` of all its entries, which is how they are found again. */
-  at: number;
-  fingerprint: string;
+/** The ids of its entries begin with its own, and what it removed has left under that id. */
+export const pastImportSchema = recordSchema.extend({
+  at: instantSchema,
   /** The file's name. Empty for pasted text. */
-  label: string;
-}
+  label: z.string().max(1_000),
+  /** For an import by the first release, whose entries have nothing in common but `addedAt`. */
+  isByTime: z.boolean().optional(),
+});
+export type PastImport = z.infer<typeof pastImportSchema>;
 
-/** Newest first. */
-export const pastImportsSlot = defineSlot<PastImport[]>('pastImports', []);
-const REMEMBERED_IMPORTS = 30;
-
-function* copiesOf(rows: readonly PlannedRow[]): Generator<Copies> {
-  for (const row of rows) {
-    const {finish, condition, language, proxy, location, notes, tradeQuantity} = row;
-    const quantity = row.quantity - tradeQuantity;
-    const copies = {
-      card: cardOrRef(row),
-      quantity,
-      finish,
-      condition,
-      language,
-      proxy,
-      location,
-      notes,
-    };
-    if (quantity > 0) yield copies;
-    if (tradeQuantity > 0) yield {...copies, quantity: tradeQuantity, tradeable: true};
+declare module '../store/tables' {
+  interface SyncedTables {
+    imports: PastImport;
   }
 }
 
+/** Equal for two files that list the same copies, in any order. */
+const fingerprintOf = (rows: readonly PlannedRow[]) =>
+  digestOf(
+    rows
+      .map(row => JSON.stringify({...row, line: undefined, card: undefined}))
+      .sort()
+      .join(),
+  );
+
+/** Two devices that import one file without hearing of each other get one id, and so one import. */
+function nextImportId(reader: RecordReader, rows: readonly PlannedRow[]) {
+  const stem = `i${fingerprintOf(rows)}_`;
+  return stem + reader.storedRows('imports').filter(({id}) => id.startsWith(stem)).length;
+}
+
+/** Gives `count` of an entry's copies a cost and a date. */
+function fillIn(tx: Transaction, by: string, id: string, count: number, purchase: Purchase) {
+  const entry = tx.get('entries', id);
+  if (!entry) return;
+  if (count < entry.quantity) splitEntry(tx, entry, by, count, purchase);
+  else changeEntry(tx, id, purchase);
+}
+
+/** Returns the import's id, unless it neither added nor removed a card. */
 export function importToCollection(
   tx: Transaction,
   rows: readonly PlannedRow[],
-  origin: Omit<PastImport, 'at'>,
-) {
-  addCopies(tx, copiesOf(rows));
-  const past = [{...origin, at: tx.now}, ...tx.read(pastImportsSlot)];
-  tx.write(pastImportsSlot, past.slice(0, REMEMBERED_IMPORTS));
+  {label, choice}: {label: string; choice?: ImportChoice},
+): string | undefined {
+  const effects = compareImport(tx.storedRows('entries'), rows);
+  const {added, removed, filled} = effects[choice ?? usualChoice(effects)]();
+  const id = nextImportId(tx, rows);
+  for (const [entry, count] of removed) takeFrom(tx, entry.id, id, count);
+  for (const {entry, count, copies} of filled) {
+    const purchase = {...purchaseOf(copies), ...purchaseOf(entry)};
+    fillIn(tx, `${id}+`, entry.id, count, purchase);
+  }
+  if (added.length === 0 && removed.size === 0) return undefined;
+  putLots(tx, added, (_, key) => `${id}-${digestOf(key)}`);
+  return tx.put('imports', {id, at: tx.now, label}).id;
 }
 
 export interface StandingImport extends PastImport {
+  /** The entries that it added, wherever they are now. */
   entries: CollectionEntry[];
+  /** The copies that undoing it would remove. */
   cards: number;
+  /** The copies that undoing it would bring back, by entry. */
+  removed: Map<string, number>;
 }
 
-/** The past imports that still have cards in the collection. */
-export function standingImports(store: LocalStore): StandingImport[] {
-  const past = store.read(pastImportsSlot);
-  const added = new Map(past.map(({at}) => [at, [] as CollectionEntry[]]));
-  for (const entry of store.all('entries').values()) added.get(entry.addedAt)?.push(entry);
-  return past.flatMap(item => {
-    const entries = added.get(item.at) ?? [];
-    const cards = sumBy(entries, entry => entry.quantity);
-    return cards > 0 ? [{...item, entries, cards}] : [];
-  });
+function standingsOf(reader: RecordReader, imports: PastImport[]): StandingImport[] {
+  const standings = imports.map((past): StandingImport => ({
+    ...past,
+    entries: [],
+    cards: 0,
+    removed: new Map(),
+  }));
+  const byId = new Map(standings.map(past => [past.id, past]));
+  const byTime = new Map(standings.filter(past => past.isByTime).map(past => [past.at, past]));
+  for (const entry of imports.length > 0 ? reader.storedRows('entries') : []) {
+    if (entry.undone) continue;
+    const source = byId.get(entry.id.split('-')[0] ?? '') ?? byTime.get(entry.addedAt);
+    source?.entries.push(entry);
+    for (const key in entry.ledger?.flows) {
+      if (takenBy(entry, key) > 0) byId.get(key)?.removed.set(entry.id, takenBy(entry, key));
+    }
+  }
+  for (const past of standings) {
+    past.cards = sumBy(past.entries, ({quantity, recount = 0}) =>
+      Math.max(0, quantity - Math.max(0, recount)),
+    );
+  }
+  return standings;
 }
 
-/** Removes what is left of an import. Copies added before or since are separate entries, and stay. */
-export function takeBackImport(tx: Transaction, {entries}: StandingImport) {
-  for (const {id} of entries) tx.remove('entries', id);
+const isStanding = ({cards, removed}: StandingImport) => cards > 0 || removed.size > 0;
+
+/** The imports, from any device, of which something is left to undo. Newest first. */
+export const standingImports = (reader: RecordReader) =>
+  standingsOf(reader, reader.storedRows('imports'))
+    .filter(isStanding)
+    .sort((a, b) => b.at - a.at);
+
+/** Removes what is left of an import, and brings back what it removed. Other copies stay. */
+export function takeBackImport(tx: Transaction, {id}: Pick<PastImport, 'id'>) {
+  const past = tx.get('imports', id);
+  const [standing] = standingsOf(tx, past ? [past] : []);
+  if (!standing || !isStanding(standing)) throw changedSince();
+  undoLots(
+    tx,
+    standing.entries.map(entry => entry.id),
+  );
+  for (const [entryId, count] of standing.removed) addFlow(tx, entryId, id, count);
 }
+
+export const IMPORT_RULES: TableRules<PastImport> = {undo: takeBackImport};

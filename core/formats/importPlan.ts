@@ -16,8 +16,6 @@ export interface ImportPlan extends Reading {
   rows: PlannedRow[];
   /** Rows that could not be looked up for want of a connection. */
   waitingRows: number;
-  /** Equal for two files that list the same cards. */
-  fingerprint: string;
 }
 
 const printingOf = (card: Card) => `${card.setCode.toUpperCase()} ${card.collectorNumber}`;
@@ -42,14 +40,6 @@ function settle(
   return problemAt(row.line, 'otherFinish', card.name, finish);
 }
 
-function mixIn(hash: number, row: ImportRow): number {
-  const text = `${row.quantity}${row.name}${row.setCode}${row.collectorNumber}${row.location}`;
-  let mixed = hash;
-  for (let at = 0; at < text.length; at++)
-    mixed = (mixed * 31 + text.charCodeAt(at)) % 2_147_483_647;
-  return mixed;
-}
-
 /** Looks up a reading's cards. A row whose card is not found stays, unresolved. */
 export async function planImport(
   reading: Reading,
@@ -61,10 +51,9 @@ export async function planImport(
   const keepsFinish = reading.kind === 'deck' || reading.app === OWN_APP;
   const rows: PlannedRow[] = [];
   const problems = [...reading.problems];
-  let [waitingRows, hash] = [0, 0];
+  let waitingRows = 0;
   await new Pacer(options.signal).map(reading.rows, (written, index) => {
     const match = matches[index];
-    hash = mixIn(hash, written);
     if (match === null && written.isBare) {
       problems.push(problemAt(written.line, 'notACard', '', written.name));
       return;
@@ -77,7 +66,7 @@ export async function planImport(
     rows.push(row);
   });
   problems.sort((a, b) => a.line - b.line);
-  return {...reading, rows, problems, waitingRows, fingerprint: `${reading.rows.length}/${hash}`};
+  return {...reading, rows, problems, waitingRows};
 }
 
 /** The row's card, or else what a later lookup needs to find it. */

@@ -1,25 +1,48 @@
 import {aiJobSchema, recommendationSchema} from '../ai/job';
 import type {} from '../cards/cardCache';
+import {ENTRY_RULES} from '../collection/conflicts';
 import {entrySchema} from '../collection/entry';
-import {deckSchema} from '../deckRules/deck';
+import {HISTORY_RULES} from '../collection/history';
+import {DECK_RULES, deckSchema} from '../deckRules/deck';
+import {IMPORT_RULES, pastImportSchema} from '../formats/collectionImport';
 import {gameSchema} from '../play/game';
 import type {KeyValue} from '../store/keyValue';
 import {LocalStore} from '../store/localStore';
 import type {TableSet} from '../store/tables';
+import {TRADE_RULES} from '../trades/conflicts';
 import {tradeSchema} from '../trades/trade';
 import type {} from '../tray/trayRow';
+import {upgrade} from './upgrade';
 
 /** Every table of the app. */
 export const TABLES: TableSet = {
   synced: {
     entries: entrySchema,
+    imports: pastImportSchema,
     decks: deckSchema,
     trades: tradeSchema,
     games: gameSchema,
     aiJobs: aiJobSchema,
     recommendations: recommendationSchema,
   },
-  local: {cards: 'scryfallId', outbox: 'id', tray: 'id', slots: 'id'},
+  local: {
+    cards: 'scryfallId',
+    outbox: 'id',
+    inbox: 'key',
+    history: 'id',
+    historySteps: 'id',
+    tray: 'id',
+    slots: 'id',
+  },
+  // Trades come before entries: a trade that was completed twice gives copies back first.
+  rules: {
+    trades: TRADE_RULES,
+    entries: ENTRY_RULES,
+    decks: DECK_RULES,
+    imports: IMPORT_RULES,
+    history: HISTORY_RULES,
+  },
+  upgrade,
 };
 
 /** Opens one account's records. */

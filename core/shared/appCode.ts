@@ -1,12 +1,13 @@
 import {Refusal} from './refusal';
 
-const VERSION = 1;
+/** The newest format of each kind. Older ones are still read. */
+const VERSIONS = {TRADE: 2, SCORE: 1};
 const ENVELOPE = /^DKB(\d+):([A-Z]+):(.*)$/s;
 
-type Kind = 'TRADE' | 'SCORE';
+type Kind = keyof typeof VERSIONS;
 
 /** The text of one of the app's QR codes. Capitals and digits take the least room in a code. */
-export const writeCode = (kind: Kind, body: string) => `DKB${VERSION}:${kind}:${body}`;
+export const writeCode = (kind: Kind, body: string) => `DKB${VERSIONS[kind]}:${kind}:${body}`;
 
 export const damagedCode = () => new Refusal('damagedCode', 'The code is damaged.');
 
@@ -14,7 +15,7 @@ export const damagedCode = () => new Refusal('damagedCode', 'The code is damaged
 export function readCode(kind: Kind, text: string, pattern: RegExp): string[] {
   const [, version, found, body = ''] = ENVELOPE.exec(text) ?? [];
   if (!found) throw new Refusal('foreignCode', 'The code was not made by this app.');
-  if (Number(version) > VERSION)
+  if (Number(version) > (VERSIONS[found as Kind] ?? 1))
     throw new Refusal('newerCode', 'The code is from a newer version.');
   if (found !== kind) {
     throw new Refusal(kind === 'TRADE' ? 'notTradeCode' : 'notScoreCode', `It is a ${found} code.`);

@@ -41,10 +41,14 @@ export interface BucketPlan {
  */
 export class BucketTable<Row> {
   readonly rows = new Map<string, Row>();
+  readonly hiddenRows = new Map<string, Row>();
   private readonly buckets = new Map<string, Row[]>();
   private readonly splitPaths = new Set<string>();
 
-  constructor(private readonly idField: string) {}
+  constructor(
+    private readonly idField: string,
+    private readonly isHidden?: (row: Row) => boolean,
+  ) {}
 
   idOf(row: Row): string {
     return (row as Record<string, string>)[this.idField] as string;
@@ -60,7 +64,7 @@ export class BucketTable<Row> {
     } catch {
       return false;
     }
-    for (const row of bucket) this.rows.set(this.idOf(row), row);
+    for (const row of bucket) this.mapFor(row).set(this.idOf(row), row);
     this.buckets.set(path, bucket);
     return true;
   }
@@ -108,11 +112,17 @@ export class BucketTable<Row> {
         this.markAncestors(path);
       }
       for (const [id, row] of changes) {
-        if (row) this.rows.set(id, row);
-        else this.rows.delete(id);
+        const map = row && this.mapFor(row);
+        if (row) map?.set(id, row);
+        if (map !== this.rows) this.rows.delete(id);
+        if (map !== this.hiddenRows) this.hiddenRows.delete(id);
       }
     };
     return {writes, apply};
+  }
+
+  private mapFor(row: Row) {
+    return this.isHidden?.(row) ? this.hiddenRows : this.rows;
   }
 
   private markAncestors(path: string) {

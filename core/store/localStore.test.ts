@@ -81,7 +81,7 @@ test('a damaged bucket is reported and kept, and the rest opens', async () => {
 });
 
 test('data from a newer version is refused and left alone', async () => {
-  const disk = new MemoryDisk(new Map([['format', '2']]));
+  const disk = new MemoryDisk(new Map([['format', '3']]));
   await expect(openRecords(disk)).rejects.toMatchObject({code: 'newerFormat'});
   expect(disk.values.size).toBe(1);
 });

@@ -6,15 +6,16 @@ import {type BucketPlan, BucketTable, EMPTY_BUCKET} from './bucketTable';
 import type {KeyValue} from './keyValue';
 import {
   idFieldOf,
+  rulesOf,
   type Slot,
   type TableName,
   tableNamesOf,
   type Tables,
   type TableSet,
 } from './tables';
-import {type StoreReader, Transaction} from './transaction';
+import {type RecordReader, Transaction} from './transaction';
 
-export const STORE_FORMAT = 1;
+export const STORE_FORMAT = 2;
 const FORMAT_KEY = 'format';
 const DAMAGED_PREFIX = 'damaged/';
 const BUCKET_KEY = /^(\w+):([01]*)$/;
@@ -31,19 +32,21 @@ export interface Receipt<R = unknown> {
   changes: Changes;
 }
 
+type Listener = (changes: Changes, isFromSync: boolean) => void;
+
 type Buckets = {[T in TableName]: BucketTable<Tables[T]>};
 
 /**
  * One account's records: all in memory, and on disk in hashed buckets. A transaction is one
  * `setMany`, and memory changes only after it succeeds. Rows are immutable.
  */
-export class LocalStore implements StoreReader {
+export class LocalStore implements RecordReader {
   /** Keys of buckets that could not be read. Their text is kept under these keys for recovery. */
   readonly damagedKeys: string[] = [];
   private readonly buckets: Buckets;
   private readonly versions = new Map<TableName, number>();
   private readonly lists = new Map<TableName, unknown[]>();
-  private readonly events = createNanoEvents<{change(changes: Changes): void}>();
+  private readonly events = createNanoEvents<{change: Listener}>();
   private lastWrite: Promise<unknown> = Promise.resolve();
 
   private constructor(
@@ -52,7 +55,10 @@ export class LocalStore implements StoreReader {
     private readonly clock: () => number,
   ) {
     this.buckets = Object.fromEntries(
-      tableNamesOf(tables).map(table => [table, new BucketTable(idFieldOf(tables, table))]),
+      tableNamesOf(tables).map(table => [
+        table,
+        new BucketTable(idFieldOf(tables, table), rulesOf(tables, table).isHidden),
+      ]),
     ) as Buckets;
   }
 
@@ -75,6 +81,16 @@ export class LocalStore implements StoreReader {
     return this.buckets[table].rows.get(id);
   }
 
+  stored<T extends TableName>(table: T, id: string): Tables[T] | undefined {
+    const {rows, hiddenRows} = this.buckets[table];
+    return rows.get(id) ?? hiddenRows.get(id);
+  }
+
+  storedRows<T extends TableName>(table: T): Tables[T][] {
+    const {rows, hiddenRows} = this.buckets[table];
+    return [...rows.values(), ...hiddenRows.values()];
+  }
+
   read<T>(slot: Slot<T>): T {
     return (this.get('slots', slot.id)?.value as T | undefined) ?? slot.initial;
   }
@@ -84,7 +100,7 @@ export class LocalStore implements StoreReader {
     return this.versions.get(table) ?? 0;
   }
 
-  subscribe(listener: (changes: Changes) => void): () => void {
+  subscribe(listener: Listener): () => void {
     return this.events.on('change', listener);
   }
 
@@ -99,13 +115,17 @@ export class LocalStore implements StoreReader {
     return run;
   }
 
+  /** What `action` would return, with nothing saved. */
+  rehearse<R>(action: (tx: Transaction) => R): R {
+    return action(new Transaction(this, this.clock()));
+  }
+
   async readDamaged() {
     return this.disk.getMany(this.damagedKeys);
   }
 
-  private async commit(tx: Transaction): Promise<Changes> {
-    if (tx.pending.size === 0) return {};
-    const writes: Record<string, string> = {};
+  private async commit(tx: Transaction, writes: Record<string, string> = {}): Promise<Changes> {
+    if (tx.pending.size === 0 && Object.keys(writes).length === 0) return {};
     const changes: Record<string, Change<TableName>[]> = {};
     const plans: BucketPlan[] = [];
     // A large import would otherwise freeze the screen. No other transaction can start meanwhile.
@@ -126,7 +146,7 @@ export class LocalStore implements StoreReader {
       this.versions.set(table, this.versionOf(table) + 1);
       this.lists.delete(table);
     }
-    this.events.emit('change', changes);
+    this.events.emit('change', changes, tx.isFromSync);
     return changes;
   }
 
@@ -143,11 +163,11 @@ export class LocalStore implements StoreReader {
     const keys = await this.disk.getAllKeys();
     this.damagedKeys.push(...keys.filter(key => key.startsWith(DAMAGED_PREFIX)));
     const stored = await this.disk.getMany(keys.filter(key => !key.startsWith(DAMAGED_PREFIX)));
-    const format = stored[FORMAT_KEY];
-    if (Number(format) > STORE_FORMAT) {
+    const format = Number(stored[FORMAT_KEY] ?? 0);
+    if (format > STORE_FORMAT) {
       throw new Refusal('newerFormat', `The data is in format ${format}, from a newer version.`);
     }
-    const repairs: Record<string, string> = format ? {} : {[FORMAT_KEY]: String(STORE_FORMAT)};
+    const repairs: Record<string, string> = {};
     for (const [key, text] of Object.entries(stored)) {
       const [, table, path = ''] = BUCKET_KEY.exec(key) ?? [];
       const buckets = this.buckets[table as TableName];
@@ -158,6 +178,12 @@ export class LocalStore implements StoreReader {
       repairs[key] = EMPTY_BUCKET;
       this.damagedKeys.push(refuge);
     }
-    if (Object.keys(repairs).length > 0) await this.save(repairs);
+    // An upgrade and its format number are one write, so a kill leaves the old store or the new.
+    const tx = new Transaction(this, this.clock());
+    if (format !== STORE_FORMAT) {
+      this.tables.upgrade(tx, format);
+      repairs[FORMAT_KEY] = String(STORE_FORMAT);
+    }
+    await this.commit(tx, repairs);
   }
 }

@@ -1,9 +1,12 @@
 import {ensure} from '../shared/collections';
+import type {SyncedRecord} from '../shared/record';
+import {editedParts, stampsAfter} from './fields';
 import {
   defineSlot,
   idFieldOf,
   isSynced,
   outboxId,
+  rulesOf,
   type Slot,
   type SyncedTable,
   type TableName,
@@ -14,6 +17,9 @@ import {
 /** The server's clock less this device's, in milliseconds, as of the last sync. */
 export const clockOffsetSlot = defineSlot('clockOffset', 0);
 
+/** The time of the latest deletion that this device has made or heard of. */
+export const lastDeletionSlot = defineSlot('lastDeletion', 0);
+
 /** What both the store and a transaction can answer. */
 export interface StoreReader {
   readonly tables: TableSet;
@@ -21,18 +27,26 @@ export interface StoreReader {
   read<T>(slot: Slot<T>): T;
 }
 
+/** Also answers with hidden rows, such as an entry whose copies have all gone. */
+export interface RecordReader extends StoreReader {
+  stored<T extends TableName>(table: T, id: string): Tables[T] | undefined;
+  storedRows<T extends TableName>(table: T): Tables[T][];
+}
+
 export type Draft<T extends TableName> = Omit<Tables[T], 'updatedAt'>;
 
 /** Collects one action's changes. It sees its own writes; nothing else does until it commits. */
-export class Transaction implements StoreReader {
+export class Transaction implements RecordReader {
   readonly pending = new Map<TableName, Map<string, unknown>>();
   /** The time by the server's clock, as near as this device knows it. */
   readonly now: number;
   readonly tables: TableSet;
+  /** Set by sync, so that listeners can tell another device's changes from the user's here. */
+  isFromSync = false;
   private isUpkeep = false;
 
   constructor(
-    private readonly committed: StoreReader,
+    private readonly committed: RecordReader,
     deviceTime: number,
   ) {
     this.tables = committed.tables;
@@ -40,8 +54,25 @@ export class Transaction implements StoreReader {
   }
 
   get<T extends TableName>(table: T, id: string): Tables[T] | undefined {
+    if (!this.pending.get(table)?.has(id)) return this.committed.get(table, id);
+    const row = this.stored(table, id);
+    return row && rulesOf(this.tables, table).isHidden?.(row) ? undefined : row;
+  }
+
+  stored<T extends TableName>(table: T, id: string): Tables[T] | undefined {
     const rows = this.pending.get(table);
-    return rows?.has(id) ? (rows.get(id) as Tables[T] | undefined) : this.committed.get(table, id);
+    return rows?.has(id)
+      ? (rows.get(id) as Tables[T] | undefined)
+      : this.committed.stored(table, id);
+  }
+
+  storedRows<T extends TableName>(table: T): Tables[T][] {
+    const committed = this.committed.storedRows(table);
+    const changed = this.pending.get(table);
+    if (!changed) return committed;
+    const idField = idFieldOf(this.tables, table) as keyof Tables[T];
+    const kept = committed.filter(row => !changed.has(row[idField] as string));
+    return kept.concat([...changed.values()].filter(Boolean) as Tables[T][]);
   }
 
   read<T>(slot: Slot<T>): T {
@@ -52,25 +83,50 @@ export class Transaction implements StoreReader {
     this.set('slots', slot.id, {id: slot.id, value});
   }
 
-  /** Stores a row. A synced record gets its `updatedAt` and a place in the outbox. */
-  put<T extends TableName>(table: T, draft: Draft<T>): Tables[T] {
+  /**
+   * Stores a row. A synced record gets its `updatedAt`, a stamp on each field that changed, and a
+   * place in the outbox. Fields in `confirmed` are stamped even if they keep their values.
+   */
+  put<T extends TableName>(table: T, draft: Draft<T>, confirmed: string[] = []): Tables[T] {
     const id = (draft as Record<string, unknown>)[idFieldOf(this.tables, table)] as string;
-    const row = (
-      isSynced(this.tables, table) ? {...draft, updatedAt: this.enqueue(table, id)} : draft
-    ) as Tables[T];
-    this.set(table, id, row);
-    return row;
+    if (!isSynced(this.tables, table)) {
+      this.set(table, id, draft as Tables[T]);
+      return draft as Tables[T];
+    }
+    const before = this.stored(table, id) as SyncedRecord | undefined;
+    const row = {...draft, id, updatedAt: this.nextUpdateOf(table, id)} as SyncedRecord;
+    if (before) {
+      const rules = rulesOf(this.tables, table as SyncedTable);
+      const parts = editedParts<object>(rules as object, before, row);
+      row.stamps = stampsAfter(before, [...parts, ...confirmed], this.editedAt);
+    } else if (row.stamps) delete row.stamps;
+    this.send(table, row);
+    return row as Tables[T];
   }
 
   remove(table: TableName, id: string) {
-    if (!this.get(table, id)) return;
-    if (isSynced(this.tables, table)) this.enqueue(table, id);
+    if (!this.stored(table, id)) return;
+    if (isSynced(this.tables, table)) {
+      const updatedAt = this.nextUpdateOf(table, id);
+      this.enqueue(table, id, updatedAt);
+      this.noteDeletion(updatedAt);
+    }
     this.set(table, id, undefined);
   }
 
   /** Stores or removes a row exactly as given, with no stamp and nothing to send. */
   set<T extends TableName>(table: T, id: string, row: Tables[T] | undefined) {
     ensure(this.pending, table, () => new Map<string, unknown>()).set(id, row);
+  }
+
+  /** Stores a record exactly as given, and queues it for the server. */
+  send(table: SyncedTable, record: SyncedRecord) {
+    this.set(table, record.id, record as Tables[SyncedTable]);
+    this.enqueue(table, record.id, record.updatedAt);
+  }
+
+  noteDeletion(time: number) {
+    if (time > this.read(lastDeletionSlot)) this.write(lastDeletionSlot, time);
   }
 
   /**
@@ -83,12 +139,18 @@ export class Transaction implements StoreReader {
     this.isUpkeep = false;
   }
 
-  /** An edit is always stamped later than the version that it replaces, whatever the clock says. */
-  private enqueue(table: SyncedTable, recordId: string): number {
+  private get editedAt() {
+    return this.isUpkeep ? 0 : this.now;
+  }
+
+  /** A version is always later than the one that it replaces, whatever the clock says. */
+  private nextUpdateOf(table: SyncedTable, id: string): number {
+    const replaced = this.stored(table, id) ?? this.get('outbox', outboxId(table, id));
+    return Math.max(this.editedAt, (replaced?.updatedAt ?? 0) + 1);
+  }
+
+  private enqueue(table: SyncedTable, recordId: string, updatedAt: number) {
     const id = outboxId(table, recordId);
-    const replaced = this.get(table, recordId) ?? this.get('outbox', id);
-    const updatedAt = Math.max(this.isUpkeep ? 0 : this.now, (replaced?.updatedAt ?? 0) + 1);
-    this.set('outbox', id, {id, updatedAt});
-    return updatedAt;
+    this.set('outbox', id, {...this.stored('outbox', id), id, updatedAt});
   }
 }

@@ -1,13 +1,17 @@
 import type {AxiosInstance} from 'axios';
-import {MAX_PAGE_CHANGES, MAX_RECORD_BYTES, type SyncChange} from '../api/sync';
+import {MAX_PAGE_BYTES, MAX_PAGE_CHANGES, MAX_RECORD_BYTES, type SyncChange} from '../api/sync';
 import type {LocalStore} from '../store/localStore';
 import type {Unsent} from '../store/tables';
-import {clockOffsetSlot} from '../store/transaction';
-import {changeFor, markSlot, mendDamage, settle, startOver, takeChanges} from './merge';
+import {clockOffsetSlot, type Transaction} from '../store/transaction';
+import {mergeInbox, takeChanges} from './inbox';
+import {bringStampsBack, changeFor, markSlot, mendDamage, settle, startOver} from './outbox';
 import {SyncGateway} from './syncGateway';
 
 /** Smaller differences are the network's delay, not the clock's error. */
 const CLOCK_NOISE_MS = 1_000;
+
+/** A page ends a little early, to leave room for the records that belong with its last. */
+const PAGE_SHARE = 0.9;
 
 export interface Progress {
   direction: 'down' | 'up';
@@ -46,9 +50,25 @@ export class SyncClient {
 
   /** If it fails part-way, what was exchanged is kept and the next call carries on from there. */
   async sync(onProgress: OnProgress = () => {}) {
-    await this.store.transact(tx => mendDamage(tx, this.store));
-    do await this.pull(onProgress);
-    while (await this.push(onProgress));
+    await this.save(tx => {
+      mendDamage(tx, this.store);
+      // After an upgrade, the inbox may hold records that the app has only now learned to read.
+      takeChanges(tx, this.store.list('inbox'));
+    });
+    await this.pull(onProgress);
+    await this.save(bringStampsBack);
+    await this.save(mergeInbox);
+    while (await this.push(onProgress)) {
+      await this.pull(onProgress);
+      await this.save(mergeInbox);
+    }
+  }
+
+  private save(action: (tx: Transaction) => void) {
+    return this.store.transact(tx => {
+      tx.isFromSync = true;
+      action(tx);
+    });
   }
 
   private async pull(onProgress: OnProgress) {
@@ -56,7 +76,7 @@ export class SyncClient {
     let unsaved: SyncChange[] = [];
     let done = 0;
     const save = async () => {
-      await this.store.transact(tx => {
+      await this.save(tx => {
         takeChanges(tx, unsaved);
         if (mark !== tx.read(markSlot)) tx.write(markSlot, mark);
       });
@@ -69,7 +89,7 @@ export class SyncClient {
         await this.setClock(page.serverTime);
         if (page.restarted) {
           unsaved = [];
-          await this.store.transact(tx => startOver(tx, this.store));
+          await this.save(startOver);
         }
         ({mark, remaining} = page);
         unsaved = unsaved.concat(page.changes);
@@ -93,10 +113,10 @@ export class SyncClient {
 
   /** Returns whether another round is needed. */
   private async push(onProgress: OnProgress): Promise<boolean> {
-    const queue = [...this.store.all('outbox').values()].filter(unsent => !this.isRefused(unsent));
+    const unrefused = this.store.list('outbox').filter(unsent => !this.isRefused(unsent));
+    const queue = unrefused.map(({id}) => id).sort();
     if (queue.length === 0) return false;
     const answered: Unsent[] = [];
-    const newTimes = new Map<string, number>();
     let mark = this.store.read(markSlot);
     let isBehind = false;
     try {
@@ -104,7 +124,7 @@ export class SyncClient {
         if (isFull) onProgress({direction: 'up', done: answered.length, total: queue.length});
         const reply = await this.gateway.push(mark, texts, isFull);
         ({mark, isBehind} = reply);
-        for (const {key, updatedAt} of reply.early) newTimes.set(key, updatedAt);
+        if (!reply.isStored) break;
         const problems = new Map(reply.refused.map(({key, problem}) => [key, problem]));
         for (const unsent of sent) {
           const problem = problems.get(unsent.id);
@@ -114,17 +134,18 @@ export class SyncClient {
       }
     } finally {
       // One write for all pages. If the app dies first, the next pull shows what arrived.
-      await this.store.transact(tx => {
-        for (const unsent of answered) settle(tx, unsent, newTimes.get(unsent.id));
+      await this.save(tx => {
+        for (const unsent of answered) settle(tx, unsent);
         if (mark !== tx.read(markSlot)) tx.write(markSlot, mark);
       });
     }
-    return isBehind || newTimes.size > 0;
+    return isBehind;
   }
 
-  private *pagesOf(queue: Unsent[]) {
+  /** Records whose ids differ only after a dot belong together, and go in one page. */
+  private *pagesOf(queue: string[]) {
     let page = {sent: [] as Unsent[], texts: [] as string[], size: 0};
-    for (const {id} of queue) {
+    for (const [at, id] of queue.entries()) {
       // Read again, since the user may have edited the record while earlier pages were sent.
       const unsent = this.store.get('outbox', id);
       if (!unsent) continue;
@@ -136,7 +157,11 @@ export class SyncClient {
       page.sent.push(unsent);
       page.texts.push(text);
       page.size += text.length;
-      if (page.size >= this.gateway.pageBytes || page.sent.length === MAX_PAGE_CHANGES) {
+      const isAtLimit = page.size >= MAX_PAGE_BYTES || page.sent.length === MAX_PAGE_CHANGES;
+      const isLongEnough =
+        page.size >= this.gateway.pageBytes * PAGE_SHARE ||
+        page.sent.length >= MAX_PAGE_CHANGES * PAGE_SHARE;
+      if (isAtLimit || (isLongEnough && id.split('.')[0] !== queue[at + 1]?.split('.')[0])) {
         yield {...page, isFull: true};
         page = {sent: [], texts: [], size: 0};
       }

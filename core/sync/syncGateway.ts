@@ -1,5 +1,5 @@
 import type {AxiosInstance} from 'axios';
-import {MAX_PAGE_BYTES, pullReplySchema, pushReplySchema} from '../api/sync';
+import {MAX_PAGE_BYTES, pullReplySchema, pushReplySchema, SYNC_FORMAT} from '../api/sync';
 
 const MIN_PAGE_BYTES = 16_000;
 const QUICK_MS = 4_000;
@@ -11,7 +11,7 @@ export class SyncGateway {
   constructor(private readonly backend: AxiosInstance) {}
 
   async pull(since: string) {
-    const params = {since, bytes: this.pageBytes};
+    const params = {format: SYNC_FORMAT, since, bytes: this.pageBytes};
     const request = this.backend.get('/sync', {params});
     return pullReplySchema.parse(await this.paced(request, data => data.remaining > 0));
   }
@@ -20,7 +20,8 @@ export class SyncGateway {
   async push(since: string, changes: string[], isFull: boolean) {
     const body = `{"since":${JSON.stringify(since)},"changes":[${changes.join(',')}]}`;
     const headers = {'Content-Type': 'application/json'};
-    const request = this.backend.put('/sync', body, {headers, transformRequest: []});
+    const params = {format: SYNC_FORMAT};
+    const request = this.backend.put('/sync', body, {params, headers, transformRequest: []});
     return pushReplySchema.parse(await this.paced(request, () => isFull));
   }
 

@@ -1,11 +1,13 @@
 import {nameOf, refKey, refOf} from '../cards/cardRef';
-import {addCopies, takeCopies} from '../collection/edits';
+import {drawCopies, putLots} from '../collection/edits';
+import {takeFrom} from '../collection/ledger';
 import type {Stack, StackIndex} from '../collection/stack';
 import {groupBy} from '../shared/collections';
+import {digestOf} from '../shared/digest';
 import {Refusal} from '../shared/refusal';
 import type {Transaction} from '../store/transaction';
 import {putTrade, requireOpenTrade} from './edits';
-import type {TradeItem} from './trade';
+import {flowKeyOf, type TradeItem} from './trade';
 
 const stockKey = (copies: TradeItem | Stack) =>
   `${refKey(copies)}\0${copies.finish}${copies.condition}`;
@@ -49,12 +51,23 @@ export function completeTrade(tx: Transaction, stacks: StackIndex, tradeId: stri
     const details = {name, condition: item.condition, needed: item.qty, owned: item.qty - missing};
     throw new Refusal('stockShort', `The collection is short of ${name}.`, details);
   }
-  for (const [stack, count] of taken) takeCopies(tx, stack, count);
-
+  // Two devices that both complete the trade write the same flows and entries, not two sets.
+  const moved: Record<string, number> = {};
+  for (const [stack, count] of taken) {
+    drawCopies(tx, stack, count, ({id}, copies) => {
+      takeFrom(tx, id, flowKeyOf(tradeId), copies);
+      moved[id] = -copies;
+    });
+  }
   const got = trade.items
     .filter(item => item.side === 'get')
     .map(item => ({...item, card: refOf(item), quantity: item.qty}));
-  // Two devices that both complete the trade offline write the same entries, not two sets.
-  addCopies(tx, got, position => `${tradeId}-${position}`);
-  return putTrade(tx, {...trade, status: 'completed', completedAt: tx.now});
+  const lots = putLots(tx, got, ({quantity}, key) => {
+    let id = digestOf(tradeId + key + quantity);
+    // A trade that was deleted and received again has made entries before.
+    while (tx.stored('entries', id)) id = digestOf(id);
+    return id;
+  });
+  for (const {id, quantity} of lots) moved[id] = quantity;
+  return putTrade(tx, {...trade, status: 'completed', completedAt: tx.now, moved});
 }

@@ -49,8 +49,8 @@ export const tradeTooLarge = () =>
 export const putTrade = (tx: Transaction, trade: Omit<Draft<'trades'>, 'currency'>): Trade =>
   tx.put('trades', atCurrentPrices(tx, {...trade, items: tidied(trade.items)}));
 
-export const startTrade = (tx: Transaction, items: TradeItem[] = []) =>
-  putTrade(tx, {id: newId(), partnerLabel: '', status: 'draft', items, createdAt: tx.now});
+export const startTrade = (tx: Transaction, items: TradeItem[] = [], id = newId()) =>
+  putTrade(tx, {id, partnerLabel: '', status: 'draft', items, createdAt: tx.now});
 
 /** Drops a draft that was opened and left without a card or a name. */
 export function dropIfBlank(tx: Transaction, tradeId: string) {

@@ -2,9 +2,10 @@ import {identifierKey} from '../cards/batchLookup';
 import type {Card, Currency} from '../cards/card';
 import {keepCard} from '../cards/cardCache';
 import {type CardRef, refOf} from '../cards/cardRef';
+import {Refusal} from '../shared/refusal';
 import type {Transaction} from '../store/transaction';
-import {startTrade} from './edits';
-import type {TradeItem} from './trade';
+import {putTrade, startTrade} from './edits';
+import {isOpen, type TradeItem} from './trade';
 import {tradeValue} from './value';
 
 /** A received trade, valued at the receiver's own prices. */
@@ -37,7 +38,10 @@ export function proposalOf(
   return {items, cards};
 }
 
-export function acceptProposal(tx: Transaction, {items, cards}: Proposal) {
+/** Stores a received trade. If it is here already and still open, it takes the partner's new lines. */
+export function acceptProposal(tx: Transaction, {items, cards}: Proposal, tradeId?: string) {
+  const known = tradeId ? tx.get('trades', tradeId) : undefined;
+  if (known && !isOpen(known)) throw new Refusal('tradeKnown', 'You already have this trade.');
   for (const card of cards) keepCard(tx, card);
-  return startTrade(tx, items);
+  return known ? putTrade(tx, {...known, status: 'draft', items}) : startTrade(tx, items, tradeId);
 }

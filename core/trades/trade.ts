@@ -30,11 +30,18 @@ export const tradeSchema = recordSchema.extend({
   items: z.array(tradeItemSchema).max(MAX_TRADE_LINES),
   createdAt: instantSchema,
   completedAt: instantSchema.optional(),
+  /** The copies that completing it put into each entry, or took out if negative. */
+  moved: z.record(z.string(), z.number().int()).optional(),
 });
 export type Trade = z.infer<typeof tradeSchema>;
 
 export const isOpen = ({status}: Pick<Trade, 'status'>) =>
   status === 'draft' || status === 'shared';
+
+/** The key under which an entry's ledger has the copies that a trade took. */
+export const flowKeyOf = (tradeId: string) => `trade:${tradeId}`;
+
+export const isTradeFlow = (key: string) => key.startsWith(flowKeyOf(''));
 
 /** Items with the same key are one line. */
 export const itemKey = (item: TradeItem) =>

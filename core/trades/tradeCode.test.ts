@@ -69,7 +69,7 @@ test('each kind of wrong code has its own refusal', () => {
   const [code] = tradeCodes(ITEMS.slice(0, 1), {withNames: true});
   const codesFor = items => tradeCodes(items, {withNames: true});
   expect(refusalOf(['https://example.com/menu'])).toBe('foreignCode');
-  expect(refusalOf([code.replace('DKB1', 'DKB2')])).toBe('newerCode');
+  expect(refusalOf([code.replace('DKB2', 'DKB3')])).toBe('newerCode');
   expect(refusalOf([scoreCode({crispi: 5, name: 'Elves'})])).toBe('notTradeCode');
   expect(refusalOf([code.replace('1/1', '1/9999')])).toBe('tradeTooLarge');
   expect(refusalOf(codesFor(Array(1001).fill(ITEMS[0])))).toBe('tradeTooLarge');

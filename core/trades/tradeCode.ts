@@ -4,6 +4,7 @@ import {z} from 'zod';
 import {FINISHES} from '../cards/card';
 import {CONDITIONS} from '../collection/entry';
 import {damagedCode, readCode, writeCode} from '../shared/appCode';
+import {digestOf} from '../shared/digest';
 import {hashOf} from '../store/bucketTable';
 import {tradeTooLarge} from './edits';
 import {MAX_TRADE_LINES, SIDES, type TradeItem, tradeItemSchema} from './trade';
@@ -21,7 +22,11 @@ const KINDS = SIDES.flatMap(side =>
 
 /** Ids are left out: they would not fit, and a set and number say as much. */
 const FIELDS = ['name', 'setCode', 'collectorNumber', 'qty', 'language', 'kind'] as const;
-const columnsSchema = z.array(z.array(z.unknown())).length(FIELDS.length);
+/** Since format 2, a last column holds the trade's id. */
+const columnsSchema = z
+  .array(z.array(z.unknown()))
+  .min(FIELDS.length)
+  .max(FIELDS.length + 1);
 
 /** The pages of one trade that have been read so far. */
 export interface Pages {
@@ -38,7 +43,7 @@ const checksumOf = (packed: string) => Math.abs(hashOf(packed)).toString(36).toU
  */
 export function tradeCodes(
   items: readonly TradeItem[],
-  {withNames}: {withNames: boolean},
+  {withNames, tradeId = ''}: {withNames: boolean; tradeId?: string},
 ): string[] {
   const rows = items.map(item => ({
     ...item,
@@ -49,7 +54,7 @@ export function tradeCodes(
     ),
   }));
   // Columns compress better than rows.
-  const columns = FIELDS.map(field => rows.map(row => row[field]));
+  const columns = [...FIELDS.map(field => rows.map(row => row[field])), [tradeId]];
   const packed = base32nopad.encode(deflateSync(strToU8(JSON.stringify(columns)), {level: 9}));
   const checksum = checksumOf(packed);
   const count = Math.ceil(packed.length / PAGE_LENGTH);
@@ -91,7 +96,7 @@ export function receivedItems({checksum, parts}: Pages): TradeItem[] {
   const packed = Object.values(parts).join('');
   if (checksumOf(packed) !== checksum) throw damagedCode();
   const columns = unpack(packed);
-  const length = Math.max(...columns.map(column => column.length));
+  const length = Math.max(...columns.slice(0, FIELDS.length).map(column => column.length));
   if (length > MAX_TRADE_LINES) throw tradeTooLarge();
   return Array.from({length}, (_, line) => {
     const {kind, ...row} = Object.fromEntries(
@@ -106,4 +111,15 @@ export function receivedItems({checksum, parts}: Pages): TradeItem[] {
     if (!item) throw damagedCode();
     return {...item, side: item.side === 'give' ? 'get' : 'give'};
   });
+}
+
+/**
+ * The id that a received trade gets, the same each time that it is scanned. A code of format 1
+ * names no trade, so it is known by its lines.
+ */
+export function receivedTradeId({parts}: Pages): string {
+  const columns = unpack(Object.values(parts).join(''));
+  const [sendersId] = columns[FIELDS.length] ?? [];
+  const [, ...withoutNames] = columns;
+  return `r${digestOf(JSON.stringify(sendersId || withoutNames))}`;
 }

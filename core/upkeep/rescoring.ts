@@ -110,18 +110,22 @@ export function startRescoring(store: LocalStore, onError: (error: unknown) => v
       .catch(onError);
   };
 
-  const unsubscribe = store.subscribe(({cards = [], slots = []}: Changes) => {
-    const isByRatings = slots.some(({id}) => id === ratingsHeaderSlot.id);
-    if (cards.length === 0 && !isByRatings) return;
-    const refreshed = new Map(cards.map(change => [change.id, change]));
-    for (const deck of store.all('decks').values()) {
-      const changes = changesIn(deck, refreshed);
-      const news = changes.flatMap(({before, after}) =>
-        before && after ? newsOf(before, after) : [],
-      );
-      if (changes.length > 0 || isByRatings) enqueue(deck.id, news, isByRatings);
-    }
-  });
+  const unsubscribe = store.subscribe(
+    ({cards = [], slots = [], decks = []}: Changes, isFromSync) => {
+      // A deck that was merged has rows that neither device has scored together.
+      for (const {id, before, after} of isFromSync ? decks : []) if (before && after) enqueue(id);
+      const isByRatings = slots.some(({id}) => id === ratingsHeaderSlot.id);
+      if (cards.length === 0 && !isByRatings) return;
+      const refreshed = new Map(cards.map(change => [change.id, change]));
+      for (const deck of store.all('decks').values()) {
+        const changes = changesIn(deck, refreshed);
+        const news = changes.flatMap(({before, after}) =>
+          before && after ? newsOf(before, after) : [],
+        );
+        if (changes.length > 0 || isByRatings) enqueue(deck.id, news, isByRatings);
+      }
+    },
+  );
   for (const deckId of store.all('decks').keys()) enqueue(deckId);
 
   return {

@@ -4,7 +4,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {test} from 'node:test';
 import {TABLES} from '@deckbuilder/core/records/tables';
-import {splitKey} from '@deckbuilder/core/sync/merge';
+import {splitKey} from '@deckbuilder/core/store/tables';
 import {PGlite} from '@electric-sql/pglite';
 import pg from 'pg';
 import {callerFor, createTestDatabase} from '../../testing/support/testServer';
@@ -41,7 +41,7 @@ test('a database in format 1 opens with its session, plan, records and marks', a
   const call = callerFor(app, 'sample-token');
 
   assert.equal((await call('GET', '/account')).json().plan, 'premium');
-  const {changes} = (await call('GET', '/sync')).json();
+  const {changes} = (await call('GET', '/sync?format=2')).json();
   const [entry, deck, trade, game, advice, removed] = changes.map(
     ({key, record}) => record && TABLES.synced[splitKey(TABLES, key)[0]].parse(record),
   );
@@ -58,6 +58,6 @@ test('a database in format 1 opens with its session, plan, records and marks', a
   );
 
   const edit = {key: 'decks/deck', updatedAt: SAVED_AT + 1, record: null};
-  await call('PUT', '/sync', {changes: [edit]});
-  assert.deepEqual((await call('GET', `/sync?since=${LAST_MARK}`)).json().changes, [edit]);
+  await call('PUT', '/sync?format=2', {since: LAST_MARK, changes: [edit]});
+  assert.deepEqual((await call('GET', `/sync?format=2&since=${LAST_MARK}`)).json().changes, [edit]);
 });

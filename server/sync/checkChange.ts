@@ -1,6 +1,6 @@
 import {MAX_RECORD_BYTES, type Push} from '@deckbuilder/core/api/sync';
 import {TABLES} from '@deckbuilder/core/records/tables';
-import {splitKey} from '@deckbuilder/core/sync/merge';
+import {splitKey} from '@deckbuilder/core/store/tables';
 import {firstProblem} from '../http/apiError';
 
 const PRINTABLE_ID = /^[!-~]{1,64}$/;

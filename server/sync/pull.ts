@@ -1,7 +1,7 @@
 import {MAX_PAGE_CHANGES, type PullQuery, type PullReply} from '@deckbuilder/core/api/sync';
 import {and, between, eq, lt, sql} from 'drizzle-orm';
 import type {ServerContext} from '../context';
-import {headFor, markAt, sequenceOf} from './marks';
+import {headOf, markAt, sequenceOf} from './marks';
 import {records} from './schema';
 
 /** A `PullReply` as JSON. Stored records go into it as they are, without being parsed. */
@@ -10,8 +10,8 @@ export async function pullPage(
   userId: string,
   {since, bytes}: PullQuery,
 ) {
-  const head = await headFor(db, userId, since);
-  const known = sequenceOf(since, head);
+  const head = await headOf(db, userId);
+  const known = await sequenceOf(db, since, head);
   const {key, updatedAt, sequence, body} = records;
 
   const size = sql`coalesce(octet_length(${body}), 0)`;

@@ -3,22 +3,22 @@ import {and, eq, sql} from 'drizzle-orm';
 import type {ServerContext} from '../context';
 import type {Database} from '../db/database';
 import {checkChange, type Version} from './checkChange';
-import {lockHead, markAt, sequenceOf} from './marks';
-import {records, type SyncHead, syncHeads} from './schema';
+import {advanceHead, lockHead, markAt, sequenceOf} from './marks';
+import {records, type SyncHead} from './schema';
 
-/** How far ahead of the server's clock a change may be stamped. */
-const CLOCK_TOLERANCE_MS = 5_000;
 /** What a row and its index entries take beside the record, so that tombstones count too. */
 const ROW_BYTES = 200;
 
-/** Stores each change that is later than the version held, in one transaction. */
+/**
+ * Stores a page of changes in one transaction, unless the server holds a version of one of them
+ * that is later or that the sender has not seen. So each conflict is merged once, on one device.
+ */
 export async function pushPage(
-  {db, now, settings}: ServerContext,
+  {db, settings}: ServerContext,
   userId: string,
   {since, changes}: Push,
 ): Promise<PushReply> {
   const refused: PushReply['refused'] = [];
-  const early: PushReply['early'] = [];
   const versions = new Map<string, Version>();
   for (const change of changes) {
     const checked = checkChange(change);
@@ -30,41 +30,41 @@ export async function pushPage(
 
   return db.transaction(async tx => {
     const head = await lockHead(tx, userId);
+    const sendBack = (mark: string) => ({isStored: false, refused, mark, isBehind: true});
+    const known = await sequenceOf(tx, since, head);
+    if (known === undefined) return sendBack(since);
+
     const heldVersions = await readHeld(tx, userId, [...versions.keys()]);
-    const time = now();
-    const winners: Version[] = [];
+    const accepted: Version[] = [];
     let {storedBytes} = head;
     let firstMissed = Infinity;
-
     for (const version of versions.values()) {
-      const {key, updatedAt} = version;
+      const {key, updatedAt, bytes} = version;
       const held = heldVersions.get(key);
-      const earliestWin = (held?.updatedAt ?? -1) + 1;
-      const growth = version.bytes - (held?.bytes ?? -ROW_BYTES);
-      if (held && updatedAt < earliestWin) {
+      const growth = bytes - (held?.bytes ?? -ROW_BYTES);
+      if (held && (held.sequence > known || held.updatedAt >= updatedAt)) {
         firstMissed = Math.min(firstMissed, held.sequence);
-      } else if (updatedAt > Math.max(time + CLOCK_TOLERANCE_MS, earliestWin)) {
-        // Handed back, not corrected here, so that a repeat of this request cannot win later.
-        early.push({key, updatedAt: Math.max(time, earliestWin)});
       } else if (growth > 0 && storedBytes + growth > settings.ACCOUNT_MEGABYTES * 1e6) {
         refused.push({key, problem: `The account is full (${settings.ACCOUNT_MEGABYTES} MB).`});
       } else {
-        winners.push(version);
+        accepted.push(version);
         storedBytes += growth;
       }
     }
+    if (firstMissed < Infinity) return sendBack(markAt(head, Math.min(known, firstMissed - 1)));
 
-    const sequence = head.sequence + winners.length;
-    if (winners.length > 0) {
-      await store(tx, head, winners);
-      await tx.update(syncHeads).set({sequence, storedBytes}).where(eq(syncHeads.userId, userId));
+    let next = head;
+    if (accepted.length > 0) {
+      await store(tx, head, accepted);
+      next = await advanceHead(tx, head, {sequence: head.sequence + accepted.length, storedBytes});
     }
-
-    const known = sequenceOf(since, head);
-    if (known === undefined) return {refused, early, mark: since, isBehind: true};
-    // The sender skips its own changes, but goes back for any version that beat one of them.
-    const next = Math.min(known === head.sequence ? sequence : known, firstMissed - 1);
-    return {refused, early, mark: markAt(head, next), isBehind: next < sequence};
+    const isBehind = known < head.sequence;
+    return {
+      isStored: true,
+      refused,
+      mark: markAt(next, isBehind ? known : next.sequence),
+      isBehind,
+    };
   });
 }
 

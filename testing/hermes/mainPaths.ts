@@ -14,7 +14,8 @@ import {StackIndex} from '@deckbuilder/core/collection/stack';
 import {linesOf} from '@deckbuilder/core/deckRules/deck';
 import {startDeck} from '@deckbuilder/core/decks/edits';
 import {surveyDeck} from '@deckbuilder/core/decks/survey';
-import {readBackup, restoreBackup, writeBackup} from '@deckbuilder/core/formats/backup';
+import {readBackup, writeBackup} from '@deckbuilder/core/formats/backup';
+import {restoreBackup} from '@deckbuilder/core/formats/restore';
 import {importToCollection} from '@deckbuilder/core/formats/collectionImport';
 import {decodeText} from '@deckbuilder/core/formats/decodeText';
 import {EXPORT_FORMATS, exportCollection} from '@deckbuilder/core/formats/exportCards';
@@ -89,10 +90,10 @@ const PATHS = {
     const counts = [];
     for (const text of [...files.map(file => file.text), dek]) {
       const reading = await readCards(decodeText(new TextEncoder().encode(text)));
-      const {rows, fingerprint} = await planImport(reading, catalog);
+      const {rows} = await planImport(reading, catalog);
       const store = await emptyStore();
       const resolved = rows.filter(row => row.card);
-      await store.transact(tx => importToCollection(tx, resolved, {fingerprint, label: ''}));
+      await store.transact(tx => importToCollection(tx, resolved, {label: ''}));
       counts.push(tallyOf(holdingsIn(store)).cards);
     }
     return counts;
@@ -138,7 +139,7 @@ const PATHS = {
     answerRequests(body => {
       if (!body) return {changes, mark: '', remaining: 0, restarted: false, serverTime: 1_000};
       changes.push(...(JSON.parse(body) as Push).changes);
-      return {refused: [], early: [], mark: '', isBehind: false};
+      return {isStored: true, refused: [], mark: '', isBehind: false};
     });
     const [first, second] = [await stockedStore(catalog), await emptyStore()];
     for (const store of [first, second]) await new SyncClient(store, createBackend('')).sync();

@@ -1,6 +1,7 @@
 import {createBackend} from '@deckbuilder/core/api/backend';
 import {addCopies} from '@deckbuilder/core/collection/edits';
-import {openRecords} from '@deckbuilder/core/records/tables';
+import {TABLES} from '@deckbuilder/core/records/tables';
+import {LocalStore} from '@deckbuilder/core/store/localStore';
 import {syncedTablesOf} from '@deckbuilder/core/store/tables';
 import {SyncClient} from '@deckbuilder/core/sync/syncClient';
 import {MemoryDisk} from './memoryDisk';
@@ -9,9 +10,9 @@ import {MemoryDisk} from './memoryDisk';
 export async function openDevice(
   address: string,
   token: string,
-  {disk = new MemoryDisk(), clock = Date.now} = {},
+  {disk = new MemoryDisk(), clock = Date.now, tables = TABLES} = {},
 ) {
-  const store = await openRecords(disk, clock);
+  const store = await LocalStore.open(disk, tables, clock);
   const backend = createBackend(address, token);
   backend.defaults.proxy = false;
   const client = new SyncClient(store, backend);
@@ -28,7 +29,7 @@ export async function openDevice(
   const records = () =>
     Object.fromEntries(
       syncedTablesOf(store.tables).flatMap(table =>
-        Array.from(store.all(table), ([id, row]) => [`${table}/${id}`, JSON.stringify(row)]),
+        store.storedRows(table).map(row => [`${table}/${row.id}`, JSON.stringify(row)]),
       ),
     );
 

@@ -1,6 +1,7 @@
 import {Command} from 'commander';
 import {readVerb} from './read';
 import {rateVerb} from './rate';
+import {replayVerb} from './replay';
 import {scanVerb} from './scan';
 import {scoreVerb} from './score';
 
@@ -9,6 +10,7 @@ program.addCommand(readVerb);
 program.addCommand(scoreVerb);
 program.addCommand(rateVerb);
 program.addCommand(scanVerb);
+program.addCommand(replayVerb);
 
 // A reader such as `head` may close the pipe once it has enough.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {

@@ -1,8 +1,10 @@
 import {filterHoldings, NO_FILTER} from '@deckbuilder/core/collection/filter';
 import {type Holding, tallyOf} from '@deckbuilder/core/collection/holdings';
+import {followRenames} from '@deckbuilder/core/collection/locations';
 import {naturalOrder, type SortKey, sortHoldings} from '@deckbuilder/core/collection/order';
 import {defineSlot} from '@deckbuilder/core/store/tables';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useDeferredValue, useEffect, useMemo, useState} from 'react';
+import {useServices} from '@/context/services';
 import {useSlot} from './useStore';
 
 const viewSlot = defineSlot('collectionView', {order: naturalOrder('added'), isGrid: false});
@@ -12,6 +14,18 @@ export function useBrowsing(holdings: readonly Holding[]) {
   const [view, setView] = useSlot(viewSlot);
   const [text, setText] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);
+  const {store, stacks} = useServices();
+  useEffect(
+    () =>
+      store.subscribe(({entries}) => {
+        const locations =
+          entries &&
+          filter.locations.length > 0 &&
+          followRenames(filter.locations, entries, stacks.all());
+        if (locations && locations !== filter.locations) setFilter({...filter, locations});
+      }),
+    [store, stacks, filter],
+  );
   // The controls answer first, and the list follows.
   const listText = useDeferredValue(text);
   const listFilter = useDeferredValue(filter);

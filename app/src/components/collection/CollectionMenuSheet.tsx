@@ -11,6 +11,7 @@ export function CollectionMenuSheet({onSelect, onClose}: {onSelect(): void; onCl
     ['archive-outline', 'collection.locations.title', () => navigation.navigate('Locations')],
     ['book-open-page-variant-outline', 'collection.sets.title', () => navigation.navigate('Sets')],
     ['crown-outline', 'collection.valuable.title', () => navigation.navigate('Valuable')],
+    ['history', 'collection.history.title', () => navigation.navigate('History')],
     ['tray-arrow-down', 'collection.importFile', () => navigation.navigate('Import', {})],
     ['tray-arrow-up', 'collection.export', () => navigation.navigate('Export', {})],
   ] as const;

@@ -7,6 +7,7 @@ interface Props {
   title: string;
   initial?: string;
   actionFor(location: string): string;
+  isAllowed?(location: string): boolean;
   /** More controls, above the location. */
   children?: ReactNode;
   /** The sheet closes if this gives a receipt. */
@@ -15,14 +16,26 @@ interface Props {
 }
 
 /** Asks where some cards should go. */
-export function MoveSheet({title, initial = '', actionFor, children, onMove, onClose}: Props) {
+export function MoveSheet({
+  title,
+  initial = '',
+  actionFor,
+  isAllowed,
+  children,
+  onMove,
+  onClose,
+}: Props) {
   const [location, setLocation] = useState(initial);
   const move = async () => (await onMove(location.trim())) && onClose();
   return (
     <Sheet title={title} onClose={onClose}>
       {children}
       <LocationField value={location} onChange={setLocation} />
-      <Button label={actionFor(location.trim())} onPress={move} />
+      <Button
+        label={actionFor(location.trim())}
+        disabled={isAllowed?.(location.trim()) === false}
+        onPress={move}
+      />
     </Sheet>
   );
 }

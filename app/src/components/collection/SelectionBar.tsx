@@ -79,11 +79,13 @@ export function SelectionBar({chosen, onSelectAll, onStop}: Props) {
       {isMoving && (
         <MoveSheet
           title={t('collection.select.moveTitle', {cards})}
-          actionFor={() => t('collection.select.move')}
+          actionFor={location =>
+            t(location ? 'collection.select.move' : 'collection.select.unplace')
+          }
           onMove={location =>
             applyToAll(
               (tx, stack) => changeStack(tx, stack, {location}),
-              t('collection.select.moved', {cards}),
+              t(location ? 'collection.select.moved' : 'collection.select.unplaced', {cards}),
             )
           }
           onClose={() => setMoving(false)}

@@ -1,4 +1,5 @@
 import {splitStack} from '@deckbuilder/core/collection/edits';
+import {placeKey} from '@deckbuilder/core/collection/entry';
 import type {Stack} from '@deckbuilder/core/collection/stack';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,7 +17,12 @@ export function SplitSheet({stack, onClose}: {stack: Stack; onClose(): void}) {
   return (
     <MoveSheet
       title={t('collection.entry.split')}
-      actionFor={() => t('collection.select.moveTitle', {cards})}
+      actionFor={location =>
+        location || !stack.location
+          ? t('collection.select.moveTitle', {cards})
+          : t('collection.select.unplace')
+      }
+      isAllowed={location => placeKey(location) !== placeKey(stack.location)}
       onMove={location =>
         save(tx => splitStack(tx, stack, count, location), {
           done: t('collection.select.moved', {cards}),

@@ -1,6 +1,6 @@
 import {planGiving} from '@deckbuilder/core/trades/complete';
 import {acceptProposal, printingOf, proposalOf} from '@deckbuilder/core/trades/proposal';
-import type {Trade, TradeItem} from '@deckbuilder/core/trades/trade';
+import {isOpen, type Trade, type TradeItem} from '@deckbuilder/core/trades/trade';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,23 +9,26 @@ import {Notice} from '@/components/shared/Notice';
 import {Page} from '@/components/shared/Page';
 import {useServices} from '@/context/services';
 import {useMoney} from '@/hooks/useMoney';
-import {useRows, useSave, useStacks} from '@/hooks/useStore';
+import {useRow, useRows, useSave, useStacks} from '@/hooks/useStore';
 import {describeError} from '@/locale/describeError';
 import {TradeColumns} from './TradeColumns';
 
 interface Props {
+  /** The id that the trade gets, and has if it was scanned before. */
+  tradeId: string;
   received: TradeItem[];
   onAccepted(trade: Trade): void;
   onDiscard(): void;
 }
 
 /** A scanned trade. Nothing is saved until the user accepts it, which works offline too. */
-export function ProposalView({received, onAccepted, onDiscard}: Props) {
+export function ProposalView({tradeId, received, onAccepted, onDiscard}: Props) {
   const {t} = useTranslation();
   const {cards} = useServices();
   const {currency} = useMoney();
   const save = useSave();
   const saved = useRows('cards');
+  const known = useRow('trades', tradeId);
   const printings = received.map(printingOf);
   const fetched = useQuery({
     queryKey: ['proposal', printings],
@@ -42,25 +45,36 @@ export function ProposalView({received, onAccepted, onDiscard}: Props) {
   );
   const {short} = planGiving(proposal.items, useStacks());
   const accept = useMutation({
-    mutationFn: () => save(tx => acceptProposal(tx, proposal)),
+    mutationFn: () => save(tx => acceptProposal(tx, proposal, tradeId)),
     onSuccess: receipt => receipt && onAccepted(receipt.result),
   });
 
   const footer = (
     <>
       <Button grow kind="outlined" label={t('trades.receive.again')} onPress={onDiscard} />
-      <Button
-        grow
-        label={t('trades.receive.accept')}
-        busy={accept.isPending}
-        onPress={() => accept.mutate()}
-      />
+      {known && !isOpen(known) ? (
+        <Button grow label={t('trades.receive.openKnown')} onPress={() => onAccepted(known)} />
+      ) : (
+        <Button
+          grow
+          label={t('trades.receive.accept')}
+          busy={accept.isPending}
+          onPress={() => accept.mutate()}
+        />
+      )}
     </>
   );
   return (
     <Page scroll={false} footer={footer}>
       <TradeColumns trade={{items: proposal.items, currency}} short={short}>
-        <Notice text={t(fetched.isPending ? 'trades.receive.pricing' : 'trades.receive.intro')} />
+        {known && accept.isIdle ? (
+          <Notice
+            tone="warning"
+            text={t(isOpen(known) ? 'trades.receive.known' : 'trades.receive.closed')}
+          />
+        ) : (
+          <Notice text={t(fetched.isPending ? 'trades.receive.pricing' : 'trades.receive.intro')} />
+        )}
         {fetched.isError && (
           <Notice
             tone="warning"

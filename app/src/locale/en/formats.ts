@@ -20,6 +20,9 @@ export const formats = {
     undoTitle: 'Undo this import?',
     undoMessage_one: 'Its card leaves your collection. Your other cards stay.',
     undoMessage_other: 'Its {{count, number}} cards leave your collection. Your other cards stay.',
+    returnMessage_one: 'The card that it removed comes back.',
+    returnMessage_other: 'The {{count, number}} cards that it removed come back.',
+    removed: '{{count, number}} removed',
     undone: 'Import undone',
   },
   preview: {
@@ -29,7 +32,6 @@ export const formats = {
     proxies_one: '1 proxy adds no value.',
     proxies_other: '{{count, number}} proxies add no value.',
     unusedColumns: 'Columns not read: {{columns}}',
-    repeated: 'You imported these same cards on {{date}}. Importing again doubles them.',
     waiting_one: '1 row could not be looked up. It is saved as unresolved and matched later.',
     waiting_other:
       '{{count, number}} rows could not be looked up. They are saved as unresolved and matched later.',
@@ -59,6 +61,29 @@ export const formats = {
       sideboard: 'Sideboard',
       maybe: 'Maybe',
     },
+  },
+  again: {
+    owned_zero: 'None of these cards is in your collection',
+    owned_one: '1 of these cards is in your collection',
+    owned_other: '{{count, number}} of these cards are in your collection',
+    label: 'What to import',
+    choices: {new: 'Only new', all: 'Everything', match: 'Match file'},
+    hints: {
+      new: 'Adds what your collection lacks, wherever you have moved the rest.',
+      all: 'Adds every card in the file, as copies beside those that you have.',
+      match: 'Adds what your collection lacks, and removes every card that is not in the file.',
+    },
+    effects: {
+      added_one: 'Adds 1 card',
+      added_other: 'Adds {{count, number}} cards',
+      removed_one: 'Removes 1 card',
+      removed_other: 'Removes {{count, number}} cards',
+      filled_one: 'Fills in the cost or date of 1 card',
+      filled_other: 'Fills in the cost or date of {{count, number}} cards',
+    },
+    noEffect: 'Nothing would change',
+    confirm: 'Update collection',
+    done: 'Collection updated',
   },
   problems: {
     brokenQuote: 'A quote mark is not closed: {{value}}',
@@ -110,19 +135,38 @@ export const formats = {
   backup: {
     title: 'Export all',
     exportTitle: 'Everything in one file',
-    exportHint:
-      'Your collection, decks, trades and games, with their card data, so that it restores without a connection.',
+    exportHint: 'Your collection, decks, trades and games. Keep the file somewhere safe.',
     export: 'Export all',
     restoreTitle: 'Restore',
-    restoreHint:
-      'Brings back whatever is missing here. What you have added or changed since stays as it is.',
+    restoreHint: 'You see what differs first, and choose what to bring back.',
     choose: 'Choose a backup',
-    confirmTitle: 'Restore the backup of {{date}}?',
-    confirmMessage_one: '1 record comes back. Nothing is removed.',
-    confirmMessage_other: '{{count, number}} records come back. Nothing is removed.',
+    sheetTitle: 'Backup of {{date}}',
+    choices: {missing: 'What is missing', everything: 'Go back to it'},
+    choiceHints: {
+      missing:
+        'Brings back deleted cards and decks. What you have added, changed or traded since stays as it is.',
+      everything:
+        'Puts your cards and decks back as they were then. Decks, trades and games that you have made since stay.',
+    },
+    effects: {
+      cardsAdded_one: '1 card comes back',
+      cardsAdded_other: '{{count, number}} cards come back',
+      cardsRemoved_one: '1 card is removed',
+      cardsRemoved_other: '{{count, number}} cards are removed',
+      cardsChanged_one: '1 card changes its location or details',
+      cardsChanged_other: '{{count, number}} cards change their location or details',
+      decksAdded_one: '1 deck comes back',
+      decksAdded_other: '{{count, number}} decks come back',
+      decksChanged_one: '1 deck changes',
+      decksChanged_other: '{{count, number}} decks change',
+      otherRecords_one: '1 trade, game or AI result comes back',
+      otherRecords_other: '{{count, number}} trades, games and AI results come back',
+    },
     restore: 'Restore',
     restored: 'Backup restored',
     nothingNew: 'Everything in this backup is already here.',
+    nothingMissing:
+      'Nothing was deleted, but you have made changes since. Choose “Go back to it” to see them.',
   },
   refusals: {
     fileTooLarge: 'The file is larger than {{megabytes}} MB. Split it into smaller files.',

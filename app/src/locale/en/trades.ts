@@ -58,11 +58,15 @@ export const trades = {
     progress: 'Read {{read}} of {{count}} codes. Ask for the next one.',
     intro: 'This is their proposal from your side, at your own prices.',
     pricing: 'Looking up prices…',
+    known: 'You already have this trade. Accepting it again replaces its cards with these.',
+    closed: 'You already have this trade.',
+    openKnown: 'Open the trade',
     accept: 'Accept',
     again: 'Scan again',
   },
   refusals: {
     tradeGone: 'This trade has been deleted.',
+    tradeKnown: 'You already have this trade.',
     tradeClosed: 'This trade has already been completed or cancelled.',
     tradeTooLarge: 'That is too large: a trade holds at most {{limit, number}} lines.',
     stockShort:

@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CollectionMenuSheet} from '@/components/collection/CollectionMenuSheet';
+import {FirstSyncGate} from '@/components/collection/FirstSyncGate';
 import {HoldingBrowser} from '@/components/collection/HoldingBrowser';
 import {TallyText} from '@/components/collection/TallyText';
 import {Button} from '@/components/shared/Button';
@@ -15,6 +16,7 @@ import {EmptyState} from '@/components/shared/States';
 import {useHeader} from '@/hooks/useHeader';
 import {useHoldings} from '@/hooks/useHoldings';
 import {useSelection} from '@/hooks/useSelection';
+import {useRows} from '@/hooks/useStore';
 
 const TO_COLLECTION = {target: {kind: 'collection'}} as const;
 
@@ -25,6 +27,7 @@ export function CollectionPage() {
   const selection = useSelection();
   const [isMenuOpen, setMenuOpen] = useState(false);
   const isEmpty = holdings.length === 0;
+  const changeCount = useRows('history').length + useRows('imports').length;
   const scan = () => navigation.navigate('Scanner', TO_COLLECTION);
 
   const buttons = useMemo(
@@ -50,28 +53,40 @@ export function CollectionPage() {
   if (isEmpty) {
     return (
       <Page>
-        <Panel title={t('collection.total')}>
-          <Row>
-            <TallyText tally={tallyOf(holdings)} />
-          </Row>
-        </Panel>
-        <EmptyState
-          icon="cards-outline"
-          title={t('collection.emptyTitle')}
-          hint={t('collection.emptyHint')}>
-          <Button icon="camera" label={t('collection.scan')} onPress={scan} />
-          <Button
-            kind="outlined"
-            icon="plus"
-            label={t('collection.addByName')}
-            onPress={() => navigation.navigate('Search', TO_COLLECTION)}
-          />
-          <Button
-            kind="plain"
-            label={t('collection.importFile')}
-            onPress={() => navigation.navigate('Import', {})}
-          />
-        </EmptyState>
+        <FirstSyncGate
+          actions={
+            <Button kind="outlined" icon="camera" label={t('collection.scan')} onPress={scan} />
+          }>
+          <Panel title={t('collection.total')}>
+            <Row>
+              <TallyText tally={tallyOf(holdings)} />
+            </Row>
+          </Panel>
+          <EmptyState
+            icon="cards-outline"
+            title={t('collection.emptyTitle')}
+            hint={t('collection.emptyHint')}>
+            <Button icon="camera" label={t('collection.scan')} onPress={scan} />
+            <Button
+              kind="outlined"
+              icon="plus"
+              label={t('collection.addByName')}
+              onPress={() => navigation.navigate('Search', TO_COLLECTION)}
+            />
+            <Button
+              kind="plain"
+              label={t('collection.importFile')}
+              onPress={() => navigation.navigate('Import', {})}
+            />
+            {changeCount > 0 && (
+              <Button
+                kind="plain"
+                label={t('collection.history.title')}
+                onPress={() => navigation.navigate('History')}
+              />
+            )}
+          </EmptyState>
+        </FirstSyncGate>
       </Page>
     );
   }

@@ -57,7 +57,7 @@ function EntryEditor({stack}: {stack: Stack}) {
   const submit = () =>
     quantity &&
     saveAndLeave(
-      tx => editStack(tx, stack, {...values, card: card ?? refOf(stack), quantity}),
+      tx => editStack(tx, stack, {...values, card: card ?? refOf(stack), quantity: form.recount}),
       t('collection.entry.saved', {name: values.name}),
     );
 

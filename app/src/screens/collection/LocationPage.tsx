@@ -1,3 +1,4 @@
+import {placeKey} from '@deckbuilder/core/collection/entry';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HoldingBrowser} from '@/components/collection/HoldingBrowser';
@@ -13,7 +14,7 @@ export function LocationPage({route}: PageProps<'Location'>) {
   const {t} = useTranslation();
   const all = useHoldings();
   const holdings = useMemo(
-    () => all.filter(({stack}) => stack.location === location),
+    () => all.filter(({stack}) => placeKey(stack.location) === placeKey(location)),
     [all, location],
   );
   const selection = useSelection();

@@ -1,3 +1,4 @@
+import {placeKey} from '@deckbuilder/core/collection/entry';
 import {locationTallies, renameLocation} from '@deckbuilder/core/collection/locations';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,7 +23,8 @@ export function LocationsPage({navigation}: PageProps<'Locations'>) {
   const tallies = useMemo(() => locationTallies(holdings), [holdings]);
   const [renaming, setRenaming] = useState<string>();
   const nameOf = (location: string) => location || t('collection.noLocation');
-  const merges = (to: string) => to !== renaming && tallies.some(({location}) => location === to);
+  const merges = (to: string) =>
+    tallies.some(({location}) => location !== renaming && placeKey(location) === placeKey(to));
 
   const rename = (from: string, to: string) =>
     save(tx => renameLocation(tx, stacks.all(), from, to), {
@@ -66,9 +68,11 @@ export function LocationsPage({navigation}: PageProps<'Locations'>) {
           title={t('collection.locations.rename', {location: nameOf(renaming)})}
           initial={renaming}
           actionFor={to =>
-            merges(to)
-              ? t('collection.locations.mergeAction', {location: nameOf(to)})
-              : t('collection.locations.renameAction')
+            !to
+              ? t('collection.select.unplace')
+              : merges(to)
+                ? t('collection.locations.mergeAction', {location: nameOf(to)})
+                : t('collection.locations.renameAction')
           }
           onMove={to => rename(renaming, to)}
           onClose={() => setRenaming(undefined)}

@@ -1,32 +1,22 @@
-import {
-  readBackup,
-  recordsToRestore,
-  restoreBackup,
-  writeBackup,
-} from '@deckbuilder/core/formats/backup';
+import {readBackup, writeBackup} from '@deckbuilder/core/formats/backup';
 import {MAX_BACKUP_MEGABYTES} from '@deckbuilder/core/formats/limits';
 import {useMutation} from '@tanstack/react-query';
 import {formatISO} from 'date-fns/formatISO';
 import {useTranslation} from 'react-i18next';
+import {RestoreSheet} from '@/components/formats/RestoreSheet';
 import {AppText} from '@/components/shared/AppText';
 import {Button} from '@/components/shared/Button';
 import {Notice} from '@/components/shared/Notice';
 import {Page} from '@/components/shared/Page';
 import {Panel} from '@/components/shared/Panel';
-import {useConfirm} from '@/context/confirm';
 import {useServices} from '@/context/services';
-import {useSave} from '@/hooks/useStore';
-import {dateText} from '@/locale/dateText';
 import {describeError} from '@/locale/describeError';
 import {pickTextFile} from '@/services/filePicker';
 import {shareFile} from '@/services/sharing';
-import {showToast} from '@/services/toast';
 
 export function BackupPage() {
   const {t} = useTranslation();
   const {store} = useServices();
-  const confirm = useConfirm();
-  const save = useSave();
 
   async function exportAll() {
     const now = Date.now();
@@ -34,23 +24,13 @@ export function BackupPage() {
     await shareFile({name, text: await writeBackup(store, now)});
   }
 
-  async function restore() {
+  async function chooseBackup() {
     const file = await pickTextFile(MAX_BACKUP_MEGABYTES);
-    if (!file) return;
-    const backup = await readBackup(store.tables, file.text);
-    const count = recordsToRestore(store, backup).length;
-    if (count === 0) return showToast({text: t('formats.backup.nothingNew')});
-    const agreed = await confirm({
-      title: t('formats.backup.confirmTitle', {date: dateText(backup.createdAt)}),
-      message: t('formats.backup.confirmMessage', {count}),
-      confirmLabel: t('formats.backup.restore'),
-    });
-    const announcement = {done: t('formats.backup.restored'), undoable: true};
-    if (agreed) await save(tx => restoreBackup(tx, backup), announcement);
+    return file && readBackup(store.tables, file.text);
   }
 
   const exporting = useMutation({mutationFn: exportAll, networkMode: 'always'});
-  const restoring = useMutation({mutationFn: restore, networkMode: 'always'});
+  const restoring = useMutation({mutationFn: chooseBackup, networkMode: 'always'});
   return (
     <Page>
       <Panel title={t('formats.backup.exportTitle')}>
@@ -78,6 +58,7 @@ export function BackupPage() {
           onPress={() => restoring.mutate()}
         />
       </Panel>
+      {restoring.data && <RestoreSheet backup={restoring.data} onClose={restoring.reset} />}
     </Page>
   );
 }

@@ -5,6 +5,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, type ListRenderItem, StyleSheet} from 'react-native';
 import {CommanderSheet} from '@/components/formats/CommanderSheet';
+import {ImportAgainPanel} from '@/components/formats/ImportAgainPanel';
 import {ImportNotices} from '@/components/formats/ImportNotices';
 import {ImportSummary} from '@/components/formats/ImportSummary';
 import {PlannedLine, ProblemLine} from '@/components/formats/PreviewLines';
@@ -44,13 +45,19 @@ export function ImportPreview({plan, fileName, target, onRetry, onBack, onDone}:
   const [offered, setOffered] = useState<Card[]>([]);
   const [isSaving, setSaving] = useState(false);
 
+  const {added, removed, filled} = choices.counts;
+  const isOnlyAdding = removed === 0 && (added > 0 || filled === 0);
+
   async function commit(commanders: Card[]) {
     setOffered([]);
     if (!(await choices.isAllowed())) return;
     setSaving(true);
-    const done = t('formats.preview.done', {count: totals.cards});
+    const done = isOnlyAdding ? t('formats.preview.done', {count: added}) : t('formats.again.done');
     const startsDeck = choices.destination === 'deck' && !target.deckId;
-    const saved = await save(tx => choices.apply(tx, commanders), {done, undoable: !startsDeck});
+    const saved = await save(tx => choices.apply(tx, commanders), {
+      done,
+      undoable: !startsDeck && added + removed > 0,
+    });
     if (saved) onDone(saved.result);
     else setSaving(false);
   }
@@ -65,6 +72,14 @@ export function ImportPreview({plan, fileName, target, onRetry, onBack, onDone}:
     <Column gap={12} style={styles.header}>
       <ImportSummary plan={plan} fileName={fileName} totals={totals} />
       <ImportOptions choices={choices} />
+      {choices.ownedCards !== undefined && (
+        <ImportAgainPanel
+          ownedCards={choices.ownedCards}
+          choice={choices.choice}
+          counts={choices.counts}
+          onChange={choices.setChoice}
+        />
+      )}
       <ImportNotices plan={plan} destination={choices.destination} onRetry={onRetry} />
       {hasProblems && (
         <Segments<(typeof TABS)[number]>
@@ -87,9 +102,11 @@ export function ImportPreview({plan, fileName, target, onRetry, onBack, onDone}:
       />
       <Button
         grow
-        label={t('formats.preview.confirm', {count: totals.cards})}
+        label={
+          isOnlyAdding ? t('formats.preview.confirm', {count: added}) : t('formats.again.confirm')
+        }
         busy={isSaving}
-        disabled={totals.cards === 0 || isSaving}
+        disabled={added + removed + filled === 0 || isSaving}
         onPress={confirm}
       />
     </>

@@ -8,6 +8,12 @@ import {
   possibleCommanders,
 } from '@deckbuilder/core/formats/deckImport';
 import {
+  compareImport,
+  countsOf,
+  type ImportChoice,
+  usualChoice,
+} from '@deckbuilder/core/formats/importComparison';
+import {
   type ImportPlan,
   type PlannedRow,
   withoutRepeats,
@@ -17,7 +23,7 @@ import {sumBy} from 'es-toolkit/math';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBracketGuard} from '@/hooks/useBracketGuard';
-import {useRow} from '@/hooks/useStore';
+import {useRow, useRows} from '@/hooks/useStore';
 import type {FormatRoutes} from './routes';
 
 export type ImportChoices = ReturnType<typeof useImportChoices>;
@@ -52,6 +58,17 @@ export function useImportChoices(
     };
   }, [plan, isForDeck, takesUnowned]);
 
+  const entries = useRows('entries');
+  const [chosen, setChoice] = useState<ImportChoice>();
+  const effects = useMemo(() => compareImport(entries, rows), [entries, rows]);
+  const choice = isForDeck ? 'all' : (chosen ?? usualChoice(effects));
+  const counts = countsOf(effects[choice]());
+  /** Set when there is a collection to compare the file with. */
+  const ownedCards =
+    isForDeck || entries.length === 0
+      ? undefined
+      : countsOf(effects.all()).added - countsOf(effects.new()).added;
+
   const isLed = deck !== undefined && marksCommander(deck.cards);
 
   /** Empty when there is nothing to ask. */
@@ -70,7 +87,7 @@ export function useImportChoices(
 
   /** Returns the id of the deck that it starts, if it starts one. */
   function apply(tx: Transaction, commanders: Card[]): string | undefined {
-    if (!isForDeck) importToCollection(tx, rows, {fingerprint: plan.fingerprint, label: fileName});
+    if (!isForDeck) importToCollection(tx, rows, {label: fileName, choice});
     else if (deckId) addToDeck(tx, deckId, deckAdditions(rows, commanders, isLed));
     else
       return startDeck(tx, {name: deckName, theme: newDeck?.theme}, deckAdditions(rows, commanders))
@@ -85,6 +102,10 @@ export function useImportChoices(
     deckName,
     setDeckName,
     unownedCards,
+    ownedCards,
+    choice,
+    setChoice,
+    counts,
     takesUnowned,
     setTakesUnowned,
     commandersToOffer,

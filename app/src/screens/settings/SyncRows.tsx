@@ -1,4 +1,4 @@
-import {changeFor} from '@deckbuilder/core/sync/merge';
+import {changeFor} from '@deckbuilder/core/sync/outbox';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '@/components/shared/Button';

@@ -1,5 +1,11 @@
 import type {TradeItem} from '@deckbuilder/core/trades/trade';
-import {type Pages, pagesRead, receivedItems, withPage} from '@deckbuilder/core/trades/tradeCode';
+import {
+  type Pages,
+  pagesRead,
+  receivedItems,
+  receivedTradeId,
+  withPage,
+} from '@deckbuilder/core/trades/tradeCode';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {QrCamera} from '@/components/scanner/QrCamera';
@@ -10,14 +16,14 @@ import {showError} from '@/services/toast';
 export function ReceivePage({navigation}: PageProps<'ReceiveTrade'>) {
   const {t} = useTranslation();
   const [pages, setPages] = useState<Pages>();
-  const [received, setReceived] = useState<TradeItem[]>();
+  const [received, setReceived] = useState<{id: string; items: TradeItem[]}>();
 
   function read(text: string) {
     try {
       const next = withPage(pages, text);
       const isWhole = pagesRead(next) === next.count;
       setPages(isWhole ? undefined : next);
-      if (isWhole) setReceived(receivedItems(next));
+      if (isWhole) setReceived({items: receivedItems(next), id: receivedTradeId(next)});
     } catch (error) {
       showError(error);
     }
@@ -26,7 +32,8 @@ export function ReceivePage({navigation}: PageProps<'ReceiveTrade'>) {
   if (received) {
     return (
       <ProposalView
-        received={received}
+        tradeId={received.id}
+        received={received.items}
         onAccepted={({id}) => navigation.replace('Trade', {tradeId: id})}
         onDiscard={() => setReceived(undefined)}
       />

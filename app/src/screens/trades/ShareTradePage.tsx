@@ -15,16 +15,17 @@ import type {PageProps} from '@/navigation/pages';
 
 export function ShareTradePage({route, navigation}: PageProps<'ShareTrade'>) {
   const {t} = useTranslation();
-  const items = useRow('trades', route.params.tradeId)?.items;
+  const {tradeId} = route.params;
+  const items = useRow('trades', tradeId)?.items;
   const [wantsNames, setWantsNames] = useState(false);
   const [turns, setTurns] = useState(0);
   const [named, bare] = useMemo(
     () =>
       [
-        tradeCodes(items ?? [], {withNames: true}),
-        tradeCodes(items ?? [], {withNames: false}),
+        tradeCodes(items ?? [], {withNames: true, tradeId}),
+        tradeCodes(items ?? [], {withNames: false, tradeId}),
       ] as const,
-    [items],
+    [items, tradeId],
   );
   const areNamesFree = named.length === bare.length;
   const codes = wantsNames || areNamesFree ? named : bare;
