@@ -1,7 +1,8 @@
 import {sampleRaw} from '@deckbuilder/server/localCards/sample/sampleCards';
+import {partition} from 'es-toolkit/array';
 import {emptyTable, held, SHOTS_A_SECOND} from '../../testing/support/cameraClip';
 import {cardPng} from '../../testing/support/cardPhoto';
-import {thumbnailOf} from '../../testing/support/clipFrames';
+import {readingOf, thumbnailOf} from '../../testing/support/clipFrames';
 import {COUNTING_SCENES} from '../../testing/support/countingScenes';
 import {handPicture, showCards} from '../../testing/support/handling';
 import {makeReading} from '../../testing/support/makeReading';
@@ -32,24 +33,27 @@ const shown = (list, seed = 1) =>
   );
 const settle = () => new Promise(resolve => setImmediate(resolve));
 
-/** Stands in for the text model: it reads the top card whose title is in the guide, unless blurred. */
-function topCardOf(shot) {
-  const top = shot.pictures.findLast(({picture, y = 0}) => names.has(picture) && y < 0.8);
-  return top && !(shot.blur > 1) ? makeReading(names.get(top.picture), 'smp') : null;
-}
+const topCardOf = shot => readingOf(shot, picture => names.get(picture));
+const placed = (reading, shot) => ({...reading, place: topCardOf(shot).place});
 
 function camera(read = async shot => topCardOf(shot)) {
-  const seen = {cards: [], readings: [], better: [], states: [], errors: [], reads: 0};
+  const seen = {cards: [], readings: [], better: [], states: [], errors: [], reads: 0, unread: 0, repeats: 0};
+  const shots = new Map();
   const watcher = new CardWatcher({
-    read: shot => {
+    read: picture => {
       seen.reads++;
-      return read(shot);
+      return read(shots.get(picture));
     },
-    onCard: reading => {
+    onUnread: () => seen.unread++,
+    onCard: (reading, isRepeat) => {
+      seen.repeats += Number(isRepeat);
       seen.readings.push(reading);
       seen.cards.push(reading.title);
     },
-    onBetterReading: (_earlier, better) => seen.better.push(better),
+    onBetterReading: (earlier, better) => {
+      seen.better.push(better);
+      seen.cards[seen.cards.lastIndexOf(earlier.title)] = better.title;
+    },
     onState: state => seen.states.push(state),
     onError: error => seen.errors.push(error),
   });
@@ -58,7 +62,9 @@ function camera(read = async shot => topCardOf(shot)) {
     for (const shot of runs.flat()) {
       if (!thumbnails.has(shot)) thumbnails.set(shot, await thumbnailOf(shot));
       at += 1000 / SHOTS_A_SECOND;
-      watcher.watch({at, thumbnail: thumbnails.get(shot), capture: () => shot});
+      const thumbnail = thumbnails.get(shot);
+      shots.set(thumbnail, shot);
+      void watcher.watch({at, thumbnail, capture: () => thumbnail});
       await settle();
     }
     return seen;
@@ -119,11 +125,19 @@ test.each([1, 2, 3, 4])(
   },
 );
 
-test.each(COUNTING_SCENES)('$title counts $copies', async ({copies, shotsOf}) => {
+const [[SLID_ON], SCENES] = partition(COUNTING_SCENES, ({title}) => /copy that hesitates/.test(title));
+
+test('a second copy that hesitates on top of the first counts', async () => {
+  const {cards} = await camera().play(SLID_ON.shotsOf(pictures.get(SENTINEL), seededRandom(1)));
+  expect(cards).toEqual([SENTINEL, SENTINEL]);
+});
+
+test.each(SCENES)('$title counts $copies', async ({copies, shotsOf}) => {
   const random = seededRandom(1);
   for (const [name, picture] of pictures) {
-    const {cards} = await camera().play(shotsOf(picture, random));
+    const {cards, unread} = await camera().play(shotsOf(picture, random));
     expect(cards).toEqual(Array(copies).fill(name));
+    expect(unread).toBe(0);
   }
 });
 
@@ -143,7 +157,7 @@ test.each([{y: 0.55}, {x: 0.5}])(
   async pose => {
     const halfway = held({pictures: [lying(SENTINEL), lying(STUDY, pose)]}, 1);
     const read = async shot =>
-      shot === halfway[0] ? makeReading(SENTINEL, 'smp') : topCardOf(shot);
+      shot === halfway[0] ? topCardOf(still(SENTINEL, 1)[0]) : topCardOf(shot);
     const {cards} = await camera(read).play(still(SENTINEL, 1), halfway, still(STUDY, 1));
     expect(cards).toEqual([SENTINEL, STUDY]);
   },
@@ -189,25 +203,25 @@ test('when too many cards wait, the one that is held is read once there is room'
 
 test('a later frame supplies the collector line that the first one lacked', async () => {
   const answers = [makeReading(STUDY), makeReading(STUDY, 'smp', '7')];
-  const {readings} = await camera(async () => answers.shift()).play(still(STUDY, 2));
+  const {readings} = await camera(async shot => placed(answers.shift(), shot)).play(still(STUDY, 2));
   expect(readings).toMatchObject([{title: STUDY, numbers: [{text: '7'}]}]);
 });
 
 test('a collector line that a hand uncovers improves the card already counted', async () => {
   const hand = {picture: handPicture('#c68642'), x: -0.15, y: 0.4, width: 0.7};
   const covered = held({pictures: [lying(STUDY), hand]}, 1);
-  const read = async shot => (shot === covered[0] ? makeReading(STUDY) : topCardOf(shot));
+  const read = async shot => (shot === covered[0] ? placed(makeReading(STUDY), shot) : topCardOf(shot));
   const {cards, better} = await camera(read).play(covered, still(STUDY, 1));
   expect({cards, better}).toMatchObject({cards: [STUDY], better: [{setCodes: [{text: 'smp'}]}]});
 });
 
 test('a doubtful name stays doubtful however often it is read', async () => {
   const doubtful = {...makeReading(STUDY), nameSure: false};
-  const {readings} = await camera(async () => doubtful).play(still(STUDY, 5));
+  const {readings} = await camera(async shot => placed(doubtful, shot)).play(still(STUDY, 5));
   expect(readings).toMatchObject([{nameSure: false}]);
 });
 
-test('a pause holds back the next card, and reading again repeats the last', async () => {
+test('a pause holds back the next card, and one that is taken back is offered again', async () => {
   const {watcher, play, seen} = camera();
   await play(still(SENTINEL, 1));
   watcher.setPaused(true);
@@ -215,9 +229,62 @@ test('a pause holds back the next card, and reading again repeats the last', asy
   expect(seen.cards).toEqual([SENTINEL]);
   watcher.setPaused(false);
   await play(still(STUDY, 1));
-  watcher.readAgain();
+  watcher.takeBack(seen.readings[0]);
+  watcher.takeBack(seen.readings[1], 2_000);
   await play(still(STUDY, 1));
-  expect(seen.cards).toEqual([SENTINEL, STUDY, STUDY]);
+  expect([seen.cards, seen.states.at(-1)]).toEqual([[SENTINEL, STUDY], 'searching']);
+  await play(still(STUDY, 2));
+  expect(seen).toMatchObject({cards: [SENTINEL, STUDY, STUDY], repeats: 1});
+});
+
+test('a second copy counts after a dark mat has looked exactly as it did before', async () => {
+  const mat = held({pictures: [], table: '#141416'}, 0.5);
+  const card = x => held({pictures: [lying(STUDY, {x, width: 0.65})], table: '#141416'}, 0.5);
+  const {cards} = await camera().play(mat, card(0), mat, card(0.05), mat, card(0), mat);
+  expect(cards).toEqual([STUDY, STUDY, STUDY]);
+});
+
+test('copies that slide slowly in and out all count', async () => {
+  const at = step => ({pictures: [lying(STUDY, {x: step * 0.08})]});
+  const steps = Array.from({length: 12}, (_, step) => step + 1);
+  const visit = [...steps.map(step => at(step - 13)), ...still(STUDY, 0.5), ...steps.map(at)];
+  expect((await camera().play(emptyTable(0.3), visit, emptyTable(0.2), visit)).cards).toEqual([STUDY, STUDY]);
+});
+
+test('a card that stays half in the guide counts, and is read better once it is whole', async () => {
+  const half = still(STUDY, 2, {y: -0.4});
+  const {cards, better} = await camera().play(emptyTable(0.3), half, still(STUDY, 1));
+  expect([cards.length, better.map(({title}) => title)]).toEqual([1, [STUDY]]);
+});
+
+test('a card that rests unread, or crosses without resting, is reported when it has gone', async () => {
+  const {play, seen} = camera();
+  const blurred = held({pictures: [lying(STUDY)], blur: 5}, 1);
+  await play(emptyTable(0.3), blurred);
+  expect(seen.unread).toBe(0);
+  await play(emptyTable(0.5));
+  expect(seen.unread).toBe(1);
+  const crossing = [-0.75, -0.5, -0.25, 0, 0.25, 0.5, 0.75].map(x => ({pictures: [lying(STUDY, {x})], blur: 5}));
+  await play(crossing, emptyTable(0.5));
+  expect(seen).toMatchObject({cards: [], unread: 2});
+
+  const hand = held({pictures: [{picture: handPicture('#c68642'), y: 0.3}]}, 1);
+  await play(hand, emptyTable(0.5), blurred, still(STUDY, 2), emptyTable(0.5));
+  expect(seen).toMatchObject({cards: [STUDY], unread: 2});
+});
+
+test('cards that were aimed at and then photographed are not counted again', async () => {
+  const {watcher, play, seen, wait} = camera();
+  await play(still(COLOSSUS, 0.5), emptyTable(0.3), still(STUDY, 0.5));
+  watcher.setPaused(true);
+  wait(30_000);
+  const aimedAt = watcher.addPhoto([SENTINEL, STUDY].map(name => makeReading(name)), true);
+  expect(aimedAt.map(({title}) => title)).toEqual([STUDY]);
+  watcher.setPaused(false);
+  await play(emptyTable(1), still(SENTINEL, 0.5), emptyTable(0.3), still(STUDY, 0.5));
+  expect(seen.cards).toEqual([COLOSSUS, STUDY]);
+  await play(emptyTable(6), still(STUDY, 0.5));
+  expect(seen.cards).toEqual([COLOSSUS, STUDY, STUDY]);
 });
 
 test('a card still in the guide when the camera restarts is not counted again', async () => {

@@ -1,10 +1,10 @@
-import {sameCard} from '../recognition/combine';
 import type {Picture, Reading} from '../recognition/reading';
 import type {CameraFrame} from './cameraFrame';
-import {FrameTracker, type Track} from './frameTracker';
+import {CardCounter, type CountListener} from './cardCounter';
 import {signatureOf} from './frameSignature';
-import {isPartlyCovered} from './sceneChange';
-import {isComplete, TrackReader, type Detection} from './trackReader';
+import {FrameTracker, type Track} from './frameTracker';
+import {PassingCard} from './passingCard';
+import {TrackReader} from './trackReader';
 
 const STRUGGLE_MS = 5_000;
 const RESTART_GAP_MS = 1_500;
@@ -19,12 +19,10 @@ const MAX_BACKLOG_CARDS = 32;
 /** `struggling` is `searching` for too long, and `behind` means that cards must wait. */
 export type WatchState = 'searching' | 'struggling' | 'reading' | 'counted' | 'behind';
 
-export interface WatcherOptions {
+export interface WatcherOptions extends CountListener {
   read(picture: Picture): Promise<Reading | null>;
-  onCard(reading: Reading): void;
-  /** The card last reported has since been read in full. */
-  onBetterReading(earlier: Reading, better: Reading): void;
-  onState(state: WatchState): void;
+  /** `isBlurred` says that the card in the guide is out of focus. */
+  onState(state: WatchState, isBlurred: boolean): void;
   onError(error: unknown): void;
 }
 
@@ -34,30 +32,58 @@ export interface WatcherOptions {
  */
 export class CardWatcher {
   private readonly tracker = new FrameTracker();
+  private readonly passing = new PassingCard();
+  private readonly counter: CardCounter;
   /** Oldest first. The one in the guide, if any, is last. */
   private readers: TrackReader[] = [];
-  private lastCounted?: Detection & Track;
+  private reading?: Promise<void>;
   private hasRead = false;
-  private isReading = false;
   private isPaused = false;
+  /** No text had been found when the view last rested. */
+  private wasEmpty = false;
   private searchingSince?: number;
   private lastFrameAt?: number;
+  private lastUnpausedAt = 0;
   private warmAt = 0;
-  private state?: WatchState;
+  private readAgainAt = 0;
+  private reported?: {state: WatchState; isBlurred: boolean};
 
-  constructor(private readonly options: WatcherOptions) {}
+  constructor(private readonly options: WatcherOptions) {
+    this.counter = new CardCounter({
+      ...options,
+      onCard: (reading, isRepeat) => {
+        this.searchingSince = undefined;
+        this.report('counted');
+        options.onCard(reading, isRepeat);
+      },
+    });
+  }
 
-  watch(frame: CameraFrame) {
-    if (this.isWarmingUp(frame.at)) return;
-    const view = signatureOf(frame.thumbnail);
-    const {track, isSteady} = this.tracker.observe(view, frame.at);
+  /** Resolves once all that can be read so far has been. A live camera does not wait for that. */
+  async watch(frame: CameraFrame) {
+    const {at, thumbnail} = frame;
+    if (this.isWarmingUp(at)) return;
+    const view = signatureOf(thumbnail);
+    const {track, isSteady} = this.tracker.observe(view, at);
     const reader = this.follow(track);
+    const hasPassed = this.passing.observe(view, isSteady);
     if (this.isPaused) return;
+    this.lastUnpausedAt = at;
+    if (hasPassed && this.wasEmpty) this.options.onUnread();
     const isBehind = this.readers.length > MAX_BACKLOG_CARDS;
-    if (isSteady && !isBehind && view.contrast >= BLANK_CONTRAST_LEVELS)
+    if (isSteady && !isBehind && view.contrast >= BLANK_CONTRAST_LEVELS && at >= this.readAgainAt)
       reader?.offer(frame, view, this.isHurried);
-    this.report(isBehind ? 'behind' : this.stateOf(reader, frame.at));
-    void this.readBacklog();
+    const state = isBehind ? 'behind' : this.stateOf(reader, at);
+    if (isSteady) this.wasEmpty = state === 'searching' || state === 'struggling';
+    this.report(state);
+    await this.readBacklog();
+  }
+
+  /** Reports whatever is still being weighed, as when the camera closes. */
+  async finish() {
+    this.follow(null);
+    await this.readBacklog();
+    this.counter.finish();
   }
 
   /** While paused, frames are followed but not read, so a counted card stays counted. */
@@ -66,10 +92,17 @@ export class CardWatcher {
     this.searchingSince = undefined;
   }
 
-  /** Reads the card in the guide again, though it has been counted. */
-  readAgain() {
-    this.lastCounted = undefined;
-    this.readers = this.readers.map(each => (each.isOver ? each : new TrackReader(each.track)));
+  /** Uncounts the last card, if `reading` is of it. While it is in the guide, it is read again. */
+  takeBack(reading: Reading, afterMs = 0) {
+    const latest = this.readers.at(-1);
+    if (!this.counter.takeBack(reading) || !latest?.isCounted || latest.isOver) return;
+    this.readers[this.readers.length - 1] = new TrackReader(latest.track);
+    this.readAgainAt = (this.lastFrameAt ?? 0) + afterMs;
+  }
+
+  /** See `CardCounter.addPhoto`. `isOfGuide` is false for a photo that may have been taken elsewhere. */
+  addPhoto(readings: readonly Reading[], isOfGuide: boolean): Reading[] {
+    return this.counter.addPhoto(readings, this.lastUnpausedAt, isOfGuide);
   }
 
   private get isHurried() {
@@ -84,78 +117,65 @@ export class CardWatcher {
   }
 
   private follow(track: Track | null): TrackReader | undefined {
-    this.readers = this.readers.filter(each => !each.isFinished);
     const latest = this.readers.at(-1);
     if (latest?.track === track) return latest;
     if (latest) latest.isOver = true;
+    this.readers = this.readers.filter(each => !each.isFinished || each.isUnreadCard);
+    this.readAgainAt = 0;
     if (!track) return undefined;
     const reader = new TrackReader(track);
     this.readers.push(reader);
     return reader;
   }
 
-  private async readBacklog() {
-    if (this.isReading) return;
-    this.isReading = true;
-    try {
+  private readBacklog() {
+    const read = async () => {
       while (!this.isPaused && (await this.advance()));
-    } catch (error) {
-      this.options.onError(error);
-    } finally {
-      this.isReading = false;
-    }
+    };
+    return (this.reading ??= read()
+      .catch(this.options.onError)
+      .finally(() => (this.reading = undefined)));
   }
 
-  /** Does the next thing for the oldest reader. False when it must wait for another frame. */
+  /** Does the next thing for the oldest track. False when it must wait for another frame. */
   private async advance(): Promise<boolean> {
-    const reader = this.readers.find(each => !each.isFinished);
-    if (!reader) return false;
-    const detection = reader.conclude(this.isHurried);
-    if (detection) {
-      this.count({...detection, ...reader.track});
+    const [reader] = this.readers;
+    if (reader?.isFinished) {
+      this.readers.shift();
+      if (reader.isUnreadCard) this.counter.addUnread(reader.track);
       return true;
     }
-    const didRead = await reader.readNext(this.options.read);
-    this.hasRead ||= didRead;
-    return didRead;
-  }
-
-  private count(detection: Detection & Track) {
-    const last = this.lastCounted;
-    const {reading} = detection;
-    const isSame = last && sameCard(last.reading, reading);
-    // With no swap seen, only a title that is plainly another one makes another card.
-    if (last?.swaps === detection.swaps && (isSame || !reading.nameSure)) {
-      if (!isComplete(reading) || isComplete(last.reading)) return;
-      this.lastCounted = detection;
-      return this.options.onBetterReading(last.reading, reading);
+    const detection = reader?.conclude(this.isHurried);
+    if (detection) {
+      this.counter.addDetection(detection);
+      return true;
     }
-    // The last card's title can still show while the next one is being laid on it.
-    if (isSame && isPartlyCovered(last.view, detection.view)) {
-      this.lastCounted = {...last, swaps: detection.swaps};
-      return;
-    }
-    this.lastCounted = detection;
-    this.searchingSince = undefined;
-    this.report('counted');
-    this.options.onCard(reading);
+    if (await reader?.readNext(this.options.read)) return (this.hasRead = true);
+    if (!reader?.hasText) this.counter.reach(reader?.track ?? null, this.lastUnpausedAt);
+    return false;
   }
 
   private stateOf(reader: TrackReader | undefined, at: number): WatchState {
+    const isCounted = reader?.isCounted && !this.counter.isWaiting;
     if (
-      reader?.isCounted ||
+      isCounted ||
+      this.counter.isWaiting ||
       this.readers.some(each => each.hasText || (each.isOver && !each.isFinished))
     ) {
       this.searchingSince = undefined;
-      return reader?.isCounted ? 'counted' : 'reading';
+      return isCounted ? 'counted' : 'reading';
     }
     // The first reading waits for the model to load, which is no fault of the light.
-    if (this.isReading && !this.hasRead) this.searchingSince = at;
+    if (this.reading && !this.hasRead) this.searchingSince = at;
     this.searchingSince ??= at;
     return at - this.searchingSince >= STRUGGLE_MS ? 'struggling' : 'searching';
   }
 
   private report(state: WatchState) {
-    if (state !== this.state) this.options.onState((this.state = state));
+    const latest = this.readers.at(-1);
+    const isBlurred = !!latest && !latest.isOver && latest.isBlurred;
+    if (state === this.reported?.state && isBlurred === this.reported.isBlurred) return;
+    this.reported = {state, isBlurred};
+    this.options.onState(state, isBlurred);
   }
 }

@@ -8,6 +8,8 @@ export const CELLS = COLUMNS * ROWS;
 
 /** A frame as a grid of cells: coarse enough to ignore focus and noise, and to compare without a JIT. */
 export interface FrameSignature {
+  /** What it was made from. */
+  thumbnail: Picture;
   light: Float32Array;
   /** The range of `light` within half a cell, so that a slight shift changes nothing. */
   darkest: Float32Array;
@@ -27,7 +29,8 @@ function widen({light, darkest, lightest}: FrameSignature, cell: number, neighbo
   if (between > lightest[neighbour]!) lightest[neighbour] = between;
 }
 
-export function signatureOf({data, width, order}: Picture): FrameSignature {
+export function signatureOf(thumbnail: Picture): FrameSignature {
+  const {data, width, order} = thumbnail;
   const redAt = order === 'rgba' ? 0 : 2;
   const blueAt = 2 - redAt;
   const light = new Float32Array(CELLS);
@@ -57,7 +60,7 @@ export function signatureOf({data, width, order}: Picture): FrameSignature {
     squares += mean * mean;
   }
   const contrast = Math.sqrt(Math.max(0, squares / CELLS - (sum / CELLS) ** 2));
-  const signature = {light, darkest: light.slice(), lightest: light.slice(), red, green, contrast};
+  const signature = {thumbnail, light, darkest: light.slice(), lightest: light.slice(), red, green, contrast};
   for (let cell = 0; cell < CELLS; cell++) {
     if (cell % COLUMNS > 0) widen(signature, cell, cell - 1);
     if (cell >= COLUMNS) widen(signature, cell, cell - COLUMNS);

@@ -1,13 +1,16 @@
 import {combineReadings, sameCard} from '../recognition/combine';
-import {type Guess, LEGIBLE, type Picture, type Reading} from '../recognition/reading';
+import type {Picture, Reading} from '../recognition/reading';
 import type {CameraFrame} from './cameraFrame';
+import {showsCardOutline} from './cardOutline';
+import {type Detection, isComplete} from './detection';
 import {changeInPlace} from './difference';
 import type {Track} from './frameTracker';
 import type {FrameSignature} from './frameSignature';
 import {NEGLIGIBLE_SHARE} from './sceneChange';
+import {isSoft} from './sharpness';
 
 /** The collector line needs about this many pixels of card. */
-const KEYFRAME_LONG_SIDE_PX = 1_200;
+export const KEYFRAME_LONG_SIDE_PX = 1_200;
 const KEYFRAME_GAP_MS = 120;
 /** While the reader is busy, the last waiting frame is replaced this often, as focus improves. */
 const FRESHEN_GAP_MS = 300;
@@ -15,31 +18,27 @@ const FRESHEN_GAP_MS = 300;
 const IDLE_GAP_MS = 1_500;
 const READS_FOR_PRINTING = 2;
 const READS_FOR_NAME = 4;
-const MAX_UNREAD_FRAMES = 2;
+const MAX_KEYFRAMES = 2;
 const FIRST_YEAR_OF_SET_CODES = 2014;
+
+/** A shorter rest is a card on its way, and is not missed if it cannot be read. */
+const MIN_UNREAD_REST_MS = 200;
 
 interface Keyframe {
   picture: Picture;
   view: FrameSignature;
 }
 
-export interface Detection {
-  reading: Reading;
-  view: FrameSignature;
-}
-
-const isLegible = ([best]: Guess[]) => (best?.confidence ?? 0) >= LEGIBLE;
-
 const predatesSetCodes = ({year = Infinity}: Reading) => year < FIRST_YEAR_OF_SET_CODES;
-
-export const isComplete = ({nameSure, setCodes, numbers}: Reading) =>
-  nameSure && isLegible(setCodes) && isLegible(numbers);
 
 /** The reading of one track: which of its frames to read, and what they add up to. */
 export class TrackReader {
   isOver = false;
   isCounted = false;
-  private readonly unread: Keyframe[] = [];
+  /** The last frame that was read shows a card, too blurred for its small print. */
+  isBlurred = false;
+  private hasIllegibleCard = false;
+  private readonly keyframes: Keyframe[] = [];
   private isReading = false;
   private found: Detection[] = [];
   private reads = 0;
@@ -53,27 +52,40 @@ export class TrackReader {
 
   /** Over, with nothing left to read or to report. */
   get isFinished() {
-    return this.isOver && !this.isReading && this.unread.length === 0 && !this.hasText;
+    return this.isOver && !this.isReading && this.keyframes.length === 0 && !this.hasText;
+  }
+
+  /** A card has rested here, and none of its frames gave any text. */
+  get isUnreadCard() {
+    const {startedAt, endedAt} = this.track;
+    const isTextless = !this.isCounted && !this.hasText;
+    return isTextless && this.hasIllegibleCard && endedAt - startedAt >= MIN_UNREAD_REST_MS;
   }
 
   /** Keeps a steady frame for reading, unless it can tell nothing new. */
   offer(frame: CameraFrame, view: FrameSignature, isHurried: boolean) {
-    const isFull = this.unread.length >= (isHurried ? 1 : MAX_UNREAD_FRAMES);
+    const isFull = this.keyframes.length >= (isHurried ? 1 : MAX_KEYFRAMES);
     if (!this.wants(view, frame.at, isFull ? FRESHEN_GAP_MS : KEYFRAME_GAP_MS)) return;
     this.last = {view, at: frame.at};
-    if (isFull) this.unread.pop();
-    this.unread.push({picture: frame.capture(KEYFRAME_LONG_SIDE_PX), view});
+    if (isFull) this.keyframes.pop();
+    const picture = frame.capture(KEYFRAME_LONG_SIDE_PX);
+    this.keyframes.push({picture, view});
   }
 
   /** False when no frame is waiting. */
   async readNext(read: (picture: Picture) => Promise<Reading | null>) {
-    const keyframe = this.unread.shift();
+    const keyframe = this.keyframes.shift();
     if (!keyframe) return false;
     this.isReading = true;
     try {
-      const reading = await read(keyframe.picture);
+      const {picture, view} = keyframe;
+      const reading = await read(picture);
       this.reads++;
-      if (reading) this.found.push({reading, view: keyframe.view});
+      const size = {width: picture.width, height: picture.height};
+      if (reading) this.found.push({track: this.track, reading, view, size});
+      else this.hasIllegibleCard ||= showsCardOutline(view);
+      const lacksText = reading ? !isComplete(reading) && !reading.year : this.hasIllegibleCard;
+      this.isBlurred = lacksText && isSoft(picture);
     } finally {
       this.isReading = false;
     }
@@ -91,12 +103,12 @@ export class TrackReader {
     const hasTried = reading.nameSure
       ? this.reads >= READS_FOR_PRINTING || isHurried || predatesSetCodes(reading)
       : this.reads >= READS_FOR_NAME && this.found.length > 1;
-    if (!isComplete(reading) && !hasTried && !(this.isOver && this.unread.length === 0))
+    if (!isComplete(reading) && !hasTried && !(this.isOver && this.keyframes.length === 0))
       return undefined;
     this.found = [];
-    this.unread.length = 0;
+    this.keyframes.length = 0;
     this.isCounted = true;
-    return {reading, view: best.view};
+    return {...best, reading: {...reading, place: best.reading.place}};
   }
 
   private wants(view: FrameSignature, at: number, gap: number) {

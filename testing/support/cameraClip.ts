@@ -4,11 +4,12 @@ import type {Size} from '@deckbuilder/core/tracking/guide';
 import {chunk} from 'es-toolkit/array';
 import sharp, {type OutputInfo, type OverlayOptions} from 'sharp';
 
-const FULL_SIZE = {width: 840, height: 1176};
+export const FULL_SIZE = {width: 840, height: 1176};
 /** Chromium plays an .mjpeg file at 30 frames a second, and each shot is written twice. */
 export const SHOTS_A_SECOND = 15;
 const FRAMES_A_SHOT = 2;
-const DEFAULT_WIDTH = 0.8;
+export const DEFAULT_WIDTH = 0.8;
+export const DEFAULT_TABLE = '#55606b';
 
 /** A picture on the table. Lengths are shares of the frame, and `x` and `y` start at its middle. */
 export interface Placed {
@@ -74,7 +75,7 @@ async function overlayOf(placed: Placed, frame: Size): Promise<OverlayOptions[]>
 
 /** One shot as a JPEG. */
 export async function drawShot(
-  {pictures, table = '#55606b', blur, brightness = 1}: Shot,
+  {pictures, table = DEFAULT_TABLE, blur, brightness = 1}: Shot,
   frame = FULL_SIZE,
 ) {
   const overlays = (await Promise.all(pictures.map(placed => overlayOf(placed, frame)))).flat();

@@ -1,5 +1,5 @@
 import type {Random} from '@deckbuilder/core/shared/random';
-import {emptyTable, held, type Shot, SHOTS_A_SECOND} from './cameraClip';
+import {emptyTable, held, type Placed, type Shot, SHOTS_A_SECOND} from './cameraClip';
 import {around, displaced, handPicture, poseOf, showCards, trembling} from './handling';
 
 const SKINS = ['#f1c8a8', '#d9a27e', '#c68642', '#8d5524', '#5c3a28'];
@@ -102,6 +102,45 @@ function shakenPhone(card: Buffer, random: Random): Shot[] {
   return [...LEAD_IN, ...held(viewAt(0), 0.7), ...shaking, ...held(viewAt(9), 0.7)];
 }
 
+/** Where a card is at each shot, as it slides between `from` and `to` of the way out. */
+function sliding(pose: Required<Placed>, heading: number, from: number, to: number): Shot[] {
+  return [1, 2, 3].map(step => ({
+    pictures: [displaced(pose, heading, from + ((to - from) * step) / 4)],
+    blur: 4,
+  }));
+}
+
+/** A card slides in from any side, stops with about half of it showing, and goes on. */
+function hesitantArrival(card: Buffer, random: Random, seconds = 0.4): Shot[] {
+  const pose = poseOf(card, random);
+  const heading = around(random, Math.PI);
+  const away = 0.45 + around(random, 0.12);
+  return [
+    ...sliding(pose, heading, 1, away),
+    ...held({pictures: [displaced(pose, heading, away)]}, seconds),
+    ...sliding(pose, heading, away, 0),
+    ...held({pictures: [pose]}, 0.7),
+  ];
+}
+
+const hesitating = (card: Buffer, random: Random) => [...LEAD_IN, ...hesitantArrival(card, random)];
+
+/** It stops for longer, and again on its way out. */
+function dawdling(card: Buffer, random: Random): Shot[] {
+  const arrival = hesitantArrival(card, random, 0.4 + 1.6 * random());
+  return [...LEAD_IN, ...arrival, ...[...arrival].reverse(), ...emptyTable(0.3)];
+}
+
+/** The second copy is slid over the first. */
+function hesitatingCopy(card: Buffer, random: Random): Shot[] {
+  const first = poseOf(card, random);
+  const second = hesitantArrival(card, random).map(shot => ({
+    ...shot,
+    pictures: [first, ...shot.pictures],
+  }));
+  return [...LEAD_IN, ...held({pictures: [first]}, 0.7), ...second];
+}
+
 /** The same through a phone that is held in the hand, and so wanders, twists and comes closer. */
 const handHeld =
   (shotsOf: Scene['shotsOf']): Scene['shotsOf'] =>
@@ -158,4 +197,8 @@ export const COUNTING_SCENES: Scene[] = [
   {title: 'A second copy on a playmat', copies: 2, shotsOf: onPlaymat(secondCopy)},
   {title: 'A resting hand on a playmat', copies: 1, shotsOf: onPlaymat(restingHand)},
   {title: 'A shaken phone', copies: 1, shotsOf: shakenPhone},
+  {title: 'A card that hesitates', copies: 1, shotsOf: hesitating},
+  {title: 'A card that hesitates, phone held', copies: 1, shotsOf: handHeld(hesitating)},
+  {title: 'A card that hesitates coming and going', copies: 1, shotsOf: dawdling},
+  {title: 'A second copy that hesitates', copies: 2, shotsOf: hesitatingCopy},
 ].map(onAnyTable);
