@@ -88,6 +88,7 @@ const PAGES = {
   ScanScore: [/camera/],
   DeckPower: ['Salt the Earth', deck],
   TableSummary: [/Salt the Earth/, deck],
+  ScanSearch: ['Find a card', {target}],
   Scanner: ['Tidewater Scholar', {target}],
   Trade: [/Gilded Phoenix/, trade],
   Binder: ['Crown of Ages Past', {}],

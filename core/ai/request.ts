@@ -95,8 +95,12 @@ const AMOUNT =
   /^[$€]? ?(\d+|[1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*(?!\2\d))(?:[.,](\d{1,2}))? ?[$€]?$/;
 
 /** An amount as people type it: "50", "$49.99", "49,99" or "1,000". Undefined for anything less clear. */
-export function budgetFrom(text: string, currency: Currency): Budget | undefined {
+export function typedCents(text: string): number | undefined {
   const [, whole, , decimals = '0'] = AMOUNT.exec(text.trim()) ?? [];
-  const cents = whole && toCents(`${whole.replace(/\D/g, '')}.${decimals}`);
+  return whole ? toCents(`${whole.replace(/\D/g, '')}.${decimals}`) : undefined;
+}
+
+export function budgetFrom(text: string, currency: Currency): Budget | undefined {
+  const cents = typedCents(text);
   return budgetSchema.safeParse({cents, currency}).data;
 }

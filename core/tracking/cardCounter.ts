@@ -45,8 +45,10 @@ const countedOf = (detection: Detection, isAllThere: boolean): Counted => ({
 function isSameCopy(last: Counted, detection: Detection): boolean {
   const {reading, track, view} = detection;
   const isSame = sameCard(last.reading, reading);
-  if (!last.isWhole && follows(last.lastSeen, track) && isPartOf(last.detection, detection)) return true;
-  if (last.isWhole && last.wasCovered && isSame && hasDrifted(last.detection.view, view)) return false;
+  if (!last.isWhole && follows(last.lastSeen, track) && isPartOf(last.detection, detection))
+    return true;
+  if (last.isWhole && last.wasCovered && isSame && hasDrifted(last.detection.view, view))
+    return false;
   // With no swap seen, only a title that is plainly another one makes another card.
   return last.detection.track.swaps === track.swaps && (isSame || !reading.nameSure);
 }
@@ -79,10 +81,18 @@ export class CardCounter {
     const isCovered = last && isPartlyCovered(last.detection.view, detection.view);
     if (isCovered) last.wasCovered = true;
     // A title has come in from elsewhere, while the last card's edges stayed where they were.
-    const isLaidOn = hasArrived && part.reading.nameSure && last?.isWhole && !hasDrifted(last.detection.view, part.view);
+    const isLaidOn =
+      hasArrived &&
+      part.reading.nameSure &&
+      last?.isWhole &&
+      !hasDrifted(last.detection.view, part.view);
     if (isLaidOn && isWhole(detection)) return this.add(detection, true);
     // The last card's title can still show while the next one is being laid on it.
-    if (isCovered && sameCard(last.reading, detection.reading) && !hasMoved(last.detection, detection)) {
+    if (
+      isCovered &&
+      sameCard(last.reading, detection.reading) &&
+      !hasMoved(last.detection, detection)
+    ) {
       last.detection = {...last.detection, track: detection.track};
       last.lastSeen = detection.track;
       return;
@@ -131,7 +141,8 @@ export class CardCounter {
     const aimedAt = [];
     let until = at;
     for (const {reading, detection, lastSeen} of [...this.counted].reverse()) {
-      if (until - lastSeen.endedAt > AIM_MS || !readings.some(each => sameCard(each, reading))) break;
+      if (until - lastSeen.endedAt > AIM_MS || !readings.some(each => sameCard(each, reading)))
+        break;
       aimedAt.push(reading);
       until = detection.track.startedAt;
     }

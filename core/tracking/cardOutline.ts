@@ -37,7 +37,10 @@ function longestRun(steps: Int8Array, along: Axis, across: Axis, place: number, 
   let [run, longest] = [0, 0];
   for (let at = 0; at < along.length; at++) {
     const crossing = place + offsets[at]!;
-    const step = crossing > 0 && crossing < across.length ? steps[at * along.stride + crossing * across.stride]! : 0;
+    const step =
+      crossing > 0 && crossing < across.length
+        ? steps[at * along.stride + crossing * across.stride]!
+        : 0;
     run = step * run > 0 ? run + step : step;
     if (run * run > longest * longest) longest = run;
   }

@@ -37,7 +37,16 @@ const topCardOf = shot => readingOf(shot, picture => names.get(picture));
 const placed = (reading, shot) => ({...reading, place: topCardOf(shot).place});
 
 function camera(read = async shot => topCardOf(shot)) {
-  const seen = {cards: [], readings: [], better: [], states: [], errors: [], reads: 0, unread: 0, repeats: 0};
+  const seen = {
+    cards: [],
+    readings: [],
+    better: [],
+    states: [],
+    errors: [],
+    reads: 0,
+    unread: 0,
+    repeats: 0,
+  };
   const shots = new Map();
   const watcher = new CardWatcher({
     read: picture => {
@@ -125,7 +134,9 @@ test.each([1, 2, 3, 4])(
   },
 );
 
-const [[SLID_ON], SCENES] = partition(COUNTING_SCENES, ({title}) => /copy that hesitates/.test(title));
+const [[SLID_ON], SCENES] = partition(COUNTING_SCENES, ({title}) =>
+  /copy that hesitates/.test(title),
+);
 
 test('a second copy that hesitates on top of the first counts', async () => {
   const {cards} = await camera().play(SLID_ON.shotsOf(pictures.get(SENTINEL), seededRandom(1)));
@@ -203,14 +214,17 @@ test('when too many cards wait, the one that is held is read once there is room'
 
 test('a later frame supplies the collector line that the first one lacked', async () => {
   const answers = [makeReading(STUDY), makeReading(STUDY, 'smp', '7')];
-  const {readings} = await camera(async shot => placed(answers.shift(), shot)).play(still(STUDY, 2));
+  const {readings} = await camera(async shot => placed(answers.shift(), shot)).play(
+    still(STUDY, 2),
+  );
   expect(readings).toMatchObject([{title: STUDY, numbers: [{text: '7'}]}]);
 });
 
 test('a collector line that a hand uncovers improves the card already counted', async () => {
   const hand = {picture: handPicture('#c68642'), x: -0.15, y: 0.4, width: 0.7};
   const covered = held({pictures: [lying(STUDY), hand]}, 1);
-  const read = async shot => (shot === covered[0] ? placed(makeReading(STUDY), shot) : topCardOf(shot));
+  const read = async shot =>
+    shot === covered[0] ? placed(makeReading(STUDY), shot) : topCardOf(shot);
   const {cards, better} = await camera(read).play(covered, still(STUDY, 1));
   expect({cards, better}).toMatchObject({cards: [STUDY], better: [{setCodes: [{text: 'smp'}]}]});
 });
@@ -248,7 +262,10 @@ test('copies that slide slowly in and out all count', async () => {
   const at = step => ({pictures: [lying(STUDY, {x: step * 0.08})]});
   const steps = Array.from({length: 12}, (_, step) => step + 1);
   const visit = [...steps.map(step => at(step - 13)), ...still(STUDY, 0.5), ...steps.map(at)];
-  expect((await camera().play(emptyTable(0.3), visit, emptyTable(0.2), visit)).cards).toEqual([STUDY, STUDY]);
+  expect((await camera().play(emptyTable(0.3), visit, emptyTable(0.2), visit)).cards).toEqual([
+    STUDY,
+    STUDY,
+  ]);
 });
 
 test('a card that stays half in the guide counts, and is read better once it is whole', async () => {
@@ -264,7 +281,10 @@ test('a card that rests unread, or crosses without resting, is reported when it 
   expect(seen.unread).toBe(0);
   await play(emptyTable(0.5));
   expect(seen.unread).toBe(1);
-  const crossing = [-0.75, -0.5, -0.25, 0, 0.25, 0.5, 0.75].map(x => ({pictures: [lying(STUDY, {x})], blur: 5}));
+  const crossing = [-0.75, -0.5, -0.25, 0, 0.25, 0.5, 0.75].map(x => ({
+    pictures: [lying(STUDY, {x})],
+    blur: 5,
+  }));
   await play(crossing, emptyTable(0.5));
   expect(seen).toMatchObject({cards: [], unread: 2});
 
@@ -278,7 +298,10 @@ test('cards that were aimed at and then photographed are not counted again', asy
   await play(still(COLOSSUS, 0.5), emptyTable(0.3), still(STUDY, 0.5));
   watcher.setPaused(true);
   wait(30_000);
-  const aimedAt = watcher.addPhoto([SENTINEL, STUDY].map(name => makeReading(name)), true);
+  const aimedAt = watcher.addPhoto(
+    [SENTINEL, STUDY].map(name => makeReading(name)),
+    true,
+  );
   expect(aimedAt.map(({title}) => title)).toEqual([STUDY]);
   watcher.setPaused(false);
   await play(emptyTable(1), still(SENTINEL, 0.5), emptyTable(0.3), still(STUDY, 0.5));

@@ -54,7 +54,10 @@ export const isWhole = (detection: Detection) =>
   shareInGuide(detection) >= WHOLE_SHARE &&
   (isIdentified(detection.reading) || showsCardOutline(detection.view));
 
-export function hasMoved({reading: {place: from}, size}: Detection, {reading: {place: to}}: Detection) {
+export function hasMoved(
+  {reading: {place: from}, size}: Detection,
+  {reading: {place: to}}: Detection,
+) {
   return Math.hypot((to.x - from.x) / size.width, (to.y - from.y) / size.height) >= MOVED_SHARE;
 }
 
@@ -65,8 +68,7 @@ export function isPartOf(part: Detection, other: Detection): boolean {
   // A title that the guide cuts short can spell another name.
   const isCutShort = other.reading.title.includes(reading.title.slice(1, -1));
   return (
-    hasMoved(part, other) &&
-    (sameCard(reading, other.reading) || (reading.nameSure && isCutShort))
+    hasMoved(part, other) && (sameCard(reading, other.reading) || (reading.nameSure && isCutShort))
   );
 }
 

@@ -60,7 +60,15 @@ export function signatureOf(thumbnail: Picture): FrameSignature {
     squares += mean * mean;
   }
   const contrast = Math.sqrt(Math.max(0, squares / CELLS - (sum / CELLS) ** 2));
-  const signature = {thumbnail, light, darkest: light.slice(), lightest: light.slice(), red, green, contrast};
+  const signature = {
+    thumbnail,
+    light,
+    darkest: light.slice(),
+    lightest: light.slice(),
+    red,
+    green,
+    contrast,
+  };
   for (let cell = 0; cell < CELLS; cell++) {
     if (cell % COLUMNS > 0) widen(signature, cell, cell - 1);
     if (cell >= COLUMNS) widen(signature, cell, cell - COLUMNS);

@@ -95,7 +95,8 @@ export class FrameTracker {
       const liesElsewhere = change <= ALIKE_SHARE && hasDrifted(before, view);
       const isAsBefore = this.uncovered && isUnchanged(this.uncovered, view);
       // What has returned is either a card from under a hand, or the table from under a card.
-      const isTable = isAsBefore && (isEmpty || (showsCardOutline(before) && !showsCardOutline(view)));
+      const isTable =
+        isAsBefore && (isEmpty || (showsCardOutline(before) && !showsCardOutline(view)));
       const isBack = isAsBefore && !isTable;
       const isNew = !isBack && (isTable || this.sawSwap || (this.sawDisturbance && liesElsewhere));
       if (isNew) [this.swaps, this.contrast] = [this.swaps + 1, 0];

@@ -4,13 +4,18 @@ import type {TrayRow} from './trayRow';
 
 const RETRY_MS = 10_000;
 
-/** Looks up a tray's waiting rows behind the scanning, oldest first, until it is stopped. */
+/**
+ * Looks up a tray's waiting rows behind the scanning, oldest first, until it is stopped. A row in
+ * doubt is looked up again when a card of another set is settled beside it.
+ */
 export class CatchUp {
   private readonly stopped = new AbortController();
   private readonly unsubscribe: () => void;
   /** Rows whose lookup failed since the last retry. They must not hold up the others. */
   private readonly failed = new Set<string>();
-  private isBusy = false;
+  /** For each row that was looked up, the sets that its neighbours had then. */
+  private readonly knownSets = new Map<string, Set<string>>();
+  private working?: Promise<void>;
   private timer?: ReturnType<typeof setTimeout>;
 
   /** `onFailure` gets the reason that rows are waiting, and null once they no longer are. */
@@ -18,6 +23,7 @@ export class CatchUp {
     private readonly tray: Tray,
     private readonly source: ScanSource,
     private readonly onFailure: (error: unknown) => void,
+    private readonly deckPrintings: readonly string[] = [],
   ) {
     this.unsubscribe = tray.subscribe(() => void this.work());
     void this.work();
@@ -36,27 +42,47 @@ export class CatchUp {
     clearTimeout(this.timer);
   }
 
-  private next() {
-    if (this.stopped.signal.aborted) return undefined;
-    const waiting = this.tray.rows().filter(row => row.standing === 'waiting');
-    return waiting.filter(row => !this.failed.has(row.id)).at(-1);
+  /** Resolves when every lookup that is due has been answered or has failed. */
+  work(): Promise<void> {
+    if (!this.working && this.nextIndex() !== undefined) this.working = this.resolveAll();
+    return this.working ?? Promise.resolve();
   }
 
-  private async work() {
-    if (this.isBusy) return;
-    this.isBusy = true;
-    for (let row = this.next(); row; row = this.next()) await this.resolve(row);
-    this.isBusy = false;
+  private async resolveAll() {
+    for (let at = this.nextIndex(); at !== undefined; at = this.nextIndex()) await this.resolve(at);
+    this.working = undefined;
   }
 
-  private async resolve(row: TrayRow) {
+  private nextIndex() {
+    const rows = this.stopped.signal.aborted ? [] : this.tray.rows();
+    const oldest = (isDue: (row: TrayRow, index: number) => boolean) => {
+      for (let index = rows.length - 1; index >= 0; index--) {
+        if (isDue(rows[index]!, index) && !this.failed.has(rows[index]!.id)) return index;
+      }
+    };
+    const hasNewNeighbour = ({id, standing}: TrayRow, index: number) => {
+      const known = standing === 'doubtful' && this.knownSets.get(id);
+      return !!known && this.tray.setsAround(index).some(set => !known.has(set));
+    };
+    return oldest(row => row.standing === 'waiting') ?? oldest(hasNewNeighbour);
+  }
+
+  private async resolve(index: number) {
+    const row = this.tray.rows()[index]!;
     const {id, reading, setLock} = row;
     const {signal} = this.stopped;
+    const runSets = this.tray.setsAround(index);
     try {
-      const options = {setLock: setLock || undefined, signal, background: true};
-      const found = await lookUpReading(reading, this.source, options);
+      const context = {setLock: setLock || undefined, runSets, deckPrintings: this.deckPrintings};
+      const found = await lookUpReading(reading, this.source, {
+        ...context,
+        signal,
+        background: true,
+      });
       const standing = !found ? 'unmatched' : found.sure ? 'settled' : 'doubtful';
-      await this.tray.answer(row, {card: found?.card, standing});
+      const stays = row.wasSettled && found?.card.setCode !== setLock;
+      await this.tray.answer(row, stays ? {standing: 'settled'} : {card: found?.card, standing});
+      this.knownSets.set(id, new Set(runSets));
       if (this.failed.size === 0) this.onFailure(null);
     } catch (error) {
       if (signal.aborted) return;

@@ -5,7 +5,7 @@ import {type Identification, identify, type IdentifyOptions} from '../recognitio
 import type {Reading} from '../recognition/reading';
 import {ensure} from '../shared/collections';
 
-export type ScanSource = CardSource & CardFinder;
+export type ScanSource = CardSource & Pick<CardFinder, 'fuzzy' | 'search'>;
 
 const SHORTEST_TITLE = 3;
 const MAX_MATCHES = 20;

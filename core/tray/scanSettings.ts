@@ -1,7 +1,6 @@
 import {DEFAULT_TRAITS} from '../collection/entry';
 import {defineSlot} from '../store/tables';
 import type {Transaction} from '../store/transaction';
-import type {AddTarget} from './target';
 import type {RunSettings} from './trayRow';
 
 export const SCAN_MODES = ['single', 'bulk'] as const;
@@ -14,26 +13,28 @@ export const handsFreeSlot = defineSlot('handsFree', false);
 /** Null until the user chooses. */
 export const zoomSlot = defineSlot<number | null>('cameraZoom', null);
 
-const {condition, finish, location} = DEFAULT_TRAITS;
+/** In cents of the user's currency. A card worth this much gets a stronger signal. */
+export const priceSignalSlot = defineSlot<number | null>('priceSignal', null);
 
-export const runSlot = defineSlot<RunSettings>('scanRun', {
+interface StoredRun extends RunSettings {
+  /** Absent from a run that 1.0.0 stored, whose `plain` was the default and so no choice. */
+  offersAuto?: true;
+}
+
+const {condition, location} = DEFAULT_TRAITS;
+
+export const runSlot = defineSlot<StoredRun>('scanRun', {
   condition,
-  finish,
+  finish: 'auto',
   location,
   setLock: '',
 });
 
+export const runOf = ({offersAuto, ...run}: StoredRun): RunSettings =>
+  !offersAuto && run.finish === 'plain' ? {...run, finish: 'auto'} : run;
+
+export const storedRunOf = (run: RunSettings): StoredRun => ({...run, offersAuto: true});
+
 /** The next pile must not inherit this one's condition or place. Only the set lock is remembered. */
 export const endRun = (tx: Transaction) =>
   tx.write(runSlot, {...runSlot.initial, setLock: tx.read(runSlot).setLock});
-
-export function trayIdOf(target: AddTarget): string {
-  switch (target.kind) {
-    case 'collection':
-      return target.kind;
-    case 'deck':
-      return `deck/${target.deckId}/${target.section ?? 'main'}`;
-    case 'trade':
-      return `trade/${target.tradeId}/${target.side}`;
-  }
-}

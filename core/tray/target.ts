@@ -1,6 +1,7 @@
 import {addCopies, type Copies} from '../collection/edits';
 import type {Section} from '../deckRules/deck';
 import {addToDeck} from '../decks/edits';
+import type {LocalStore} from '../store/localStore';
 import type {Transaction} from '../store/transaction';
 import {addToTrade} from '../trades/edits';
 import type {Side} from '../trades/trade';
@@ -29,4 +30,21 @@ export function addToTarget(tx: Transaction, target: AddTarget, additions: reado
       addToTrade(tx, target.tradeId, target.side, additions);
       break;
   }
+}
+
+export function trayIdOf(target: AddTarget): string {
+  switch (target.kind) {
+    case 'collection':
+      return target.kind;
+    case 'deck':
+      return `deck/${target.deckId}/${target.section ?? 'main'}`;
+    case 'trade':
+      return `trade/${target.tradeId}/${target.side}`;
+  }
+}
+
+/** The printings that cards scanned for a target are likely to be. */
+export function expectedPrintings(store: LocalStore, target: AddTarget): string[] {
+  const deck = 'deckId' in target ? store.get('decks', target.deckId) : undefined;
+  return deck?.cards.flatMap(({scryfallId}) => scryfallId ?? []) ?? [];
 }

@@ -61,7 +61,7 @@ test('edits are on disk and in the total, and leave earlier rows untouched', asy
   expect(cents()).toBe(6_400);
   await tray.remove([newest.id]);
   expect(cents()).toBe(2_400);
-  expect(oldest).toMatchObject({quantity: 1, finish: 'plain'});
+  expect(oldest).toMatchObject({quantity: 1, finish: 'auto'});
   expect((await open(disk)).cents()).toBe(2_400);
 });
 

@@ -1,15 +1,40 @@
 import {sumBy} from 'es-toolkit/math';
 import {createNanoEvents} from 'nanoevents';
 import type {Currency} from '../cards/card';
-import {priceOf} from '../cards/money';
 import type {Copies} from '../collection/edits';
 import type {Reading} from '../recognition/reading';
 import {newId} from '../shared/record';
 import type {Change, LocalStore} from '../store/localStore';
 import type {Transaction} from '../store/transaction';
-import {copiesOf, finishOf, needsChecking, type Scan, type TrayRow} from './trayRow';
+import {keepUnresolved} from './keptScans';
+import {
+  copiesOf,
+  needsChecking,
+  priceOfScan,
+  readingOfName,
+  type RunSettings,
+  type Scan,
+  type TrayRow,
+} from './trayRow';
 
 const UNDO_STEPS = 200;
+/** The rows on either side of a card whose sets hint at its own. */
+const NEIGHBOUR_ROWS = 12;
+
+/** A row that is to be looked up again, under another set lock. */
+function relocked(row: TrayRow): TrayRow {
+  const {card, reading, standing} = row;
+  const wasSettled = standing === 'settled' || (standing === 'waiting' && row.wasSettled);
+  if (wasSettled && (!row.setLock || card?.setCode === row.setLock)) return row;
+  const isCorrected =
+    wasSettled && card && reading.nameSure && reading.names[0]?.name !== card.name;
+  return {
+    ...row,
+    reading: isCorrected ? {...readingOfName(card.name), foilMark: reading.foilMark} : reading,
+    standing: 'waiting',
+    wasSettled,
+  };
+}
 
 /** The scans that wait for Done. Every change is on disk before it shows. */
 export class Tray {
@@ -61,16 +86,34 @@ export class Tray {
     });
   }
 
+  /** Gives every row these settings. Under another set lock, a row is looked up again. */
+  applyRun(settings: Partial<RunSettings>) {
+    return this.edit(tx => {
+      for (const row of this.rows()) {
+        const changed = {...row, ...settings};
+        tx.put('tray', changed.setLock === row.setLock ? changed : relocked(changed));
+      }
+    });
+  }
+
+  /** The sets of the settled cards around the row at `index`, oldest first. A new card is at -1. */
+  setsAround(index: number): string[] {
+    return this.rows()
+      .slice(Math.max(0, index - NEIGHBOUR_ROWS), index + NEIGHBOUR_ROWS + 1)
+      .flatMap(({card, standing}) => (card && standing === 'settled' ? card.setCode : []))
+      .reverse();
+  }
+
   remove(ids: string[]) {
     return this.edit(tx => ids.forEach(id => tx.remove('tray', id)));
   }
 
   /** Records a lookup's answer, unless the user has removed or settled the row meanwhile. */
-  async answer({id, reading}: TrayRow, answer: Pick<Scan, 'card' | 'standing'>) {
+  async answer(asked: TrayRow, answer: Pick<Scan, 'card' | 'standing'>) {
     await this.store.transact(tx => {
-      const row = tx.get('tray', id);
-      if (row?.standing === 'waiting' && row.reading === reading)
-        tx.put('tray', {...row, ...answer});
+      const row = tx.get('tray', asked.id);
+      const isOpen = row?.standing === asked.standing && row.setLock === asked.setLock;
+      if (isOpen && row.reading === asked.reading) tx.put('tray', {...row, ...answer});
     });
   }
 
@@ -78,20 +121,22 @@ export class Tray {
   async reread(earlier: Reading, reading: Reading) {
     await this.store.transact(tx => {
       const row = this.rows().find(each => each.reading === earlier);
-      if (row && row.standing !== 'settled') tx.put('tray', {...row, reading, standing: 'waiting'});
+      if (row && row.standing !== 'settled')
+        tx.put('tray', {...row, reading, standing: 'waiting', wasSettled: false});
     });
   }
 
-  /** Takes back the user's last scan or edit. */
-  async undo() {
+  /** Takes back the user's last scan or edit. Returns the rows that this took out of the tray. */
+  async undo(): Promise<TrayRow[]> {
     const step = this.history.pop();
-    if (!step) return;
+    if (!step) return [];
     try {
       await this.store.transact(tx => step.forEach(({id, before}) => tx.set('tray', id, before)));
     } catch (error) {
       this.remember([...this.history, step]);
       throw error;
     }
+    return step.flatMap(({before, after}) => (after && !before ? after : []));
   }
 
   /** Hands every row to `keep` and empties the tray, in one transaction. Returns the card count. */
@@ -99,6 +144,7 @@ export class Tray {
     const {result} = await this.store.transact(tx => {
       const rows = [...this.rows()].reverse();
       if (rows.length > 0) keep(tx, rows.map(copiesOf));
+      keepUnresolved(tx, rows);
       for (const {id} of rows) tx.remove('tray', id);
       return sumBy(rows, row => row.quantity);
     });
@@ -122,10 +168,7 @@ export function totalsOf(scans: readonly Scan[], currency: Currency) {
     sumBy(scans, scan => (isCounted(scan) ? scan.quantity : 0));
   return {
     cards: countOf(() => true),
-    cents: sumBy(
-      scans,
-      scan => scan.quantity * (priceOf(scan.card, finishOf(scan), currency) ?? 0),
-    ),
+    cents: sumBy(scans, scan => scan.quantity * (priceOfScan(scan, currency) ?? 0)),
     toCheck: countOf(needsChecking),
     waiting: countOf(({standing}) => standing === 'waiting'),
   };

@@ -1,14 +1,16 @@
-import type {Card, Finish} from '../cards/card';
+import type {Card, Currency, Finish} from '../cards/card';
 import type {CardRef} from '../cards/cardRef';
-import {nearestFinish} from '../cards/money';
+import {nearestFinish, priceOf} from '../cards/money';
 import type {Copies} from '../collection/edits';
-import type {Condition} from '../collection/entry';
-import type {Reading} from '../recognition/reading';
+import type {Condition, Purchase} from '../collection/entry';
+import {copyTraitsOf} from '../recognition/copyTraits';
+import {NO_FOOTER, type Reading} from '../recognition/reading';
 
 /** What is set once for a run of cards. */
-export interface RunSettings {
+export interface RunSettings extends Purchase {
   condition: Condition;
-  finish: Finish;
+  /** `auto` takes each card's finish from what is printed on it. */
+  finish: Finish | 'auto';
   location: string;
   /** A set code, or empty. */
   setLock: string;
@@ -24,6 +26,10 @@ export interface Scan extends RunSettings {
   reading: Reading;
   card?: Card;
   standing: Standing;
+  /** While waiting: it was settled, and only a printing of the locked set may replace its card. */
+  wasSettled?: boolean;
+  /** Scryfall's code, where the user has set one. */
+  language?: string;
   quantity: number;
 }
 
@@ -42,19 +48,44 @@ export const scanOf = (reading: Reading, run: RunSettings): Scan => ({
   quantity: 1,
 });
 
+/** For a card that the user named, of which nothing else is known. */
+export const readingOfName = (name: string): Reading => ({
+  ...NO_FOOTER,
+  names: [{name, text: name, confidence: 1}],
+  nameSure: true,
+  title: name,
+  place: {x: 0, y: 0, angle: 0, cardWidth: 0},
+});
+
 /** The card, or what was read of it while there is none. */
-export const subjectOf = ({card, reading}: Scan): Card | CardRef =>
+export const subjectOf = ({card, reading, setLock}: Scan): Card | CardRef =>
   card ?? {
     scryfallId: null,
     name: reading.names[0]?.name ?? reading.title,
-    setCode: reading.setCodes[0]?.text ?? '',
+    setCode: reading.setCodes[0]?.text ?? setLock,
     collectorNumber: reading.numbers[0]?.text ?? '',
   };
 
 export const needsChecking = ({standing}: Scan) =>
   standing === 'doubtful' || standing === 'unmatched';
 
-export const finishOf = ({card, finish}: Scan) => (card ? nearestFinish(card, finish) : finish);
+export function finishOf({card, finish, reading}: Scan): Finish {
+  if (finish === 'auto') return copyTraitsOf(reading, card).finish;
+  return card ? nearestFinish(card, finish) : finish;
+}
+
+/** Foil for a plain card and plain for a foil one. Undefined if the printing has no such finish. */
+export function flippedFinishOf(scan: Scan): Finish | undefined {
+  const isPlain = finishOf(scan) === 'plain';
+  const flipped = finishOf({...scan, finish: isPlain ? 'foil' : 'plain'});
+  return isPlain === (flipped === 'plain') ? undefined : flipped;
+}
+
+export const languageOf = ({language, reading, card}: Scan) =>
+  language ?? copyTraitsOf(reading, card).language;
+
+export const priceOfScan = (scan: Scan, currency: Currency) =>
+  priceOf(scan.card, finishOf(scan), currency);
 
 export const copiesOf = (scan: Scan): Copies => ({
   card: subjectOf(scan),
@@ -62,8 +93,9 @@ export const copiesOf = (scan: Scan): Copies => ({
   finish: finishOf(scan),
   condition: scan.condition,
   location: scan.location,
-  // An English title outweighs two small letters of the collector line.
-  language: (scan.reading.nameSure ? undefined : scan.reading.language) ?? scan.card?.language,
+  language: languageOf(scan),
+  ...(scan.cost !== undefined && {cost: scan.cost, costCurrency: scan.costCurrency}),
+  ...(scan.acquired && {acquired: scan.acquired}),
 });
 
 declare module '../store/tables' {

@@ -9,6 +9,7 @@ import {flagMissing, wasMissingLately} from '../cards/missingCards';
 import {frontName, nameKey} from '../cards/names';
 import {resolveRefs} from '../cards/resolveRefs';
 import type {Changes, LocalStore} from '../store/localStore';
+import {resolveKeptScans} from '../tray/keptScans';
 import {namedCards, refsIn, repointRows, TABLES_WITH_CARDS} from './cardRows';
 
 /** Each save redraws the lists, so several batches are saved together. */
@@ -44,6 +45,9 @@ class Upkeep {
 
   async run() {
     const {store} = this;
+    await resolveKeptScans(store, this.source, this.options, (tx, found) =>
+      repointRows(tx, store, found),
+    );
     const refs = [...namedCards(store).values()];
     const hopeless = refs.filter(ref => wasMissingLately(store, ref));
     const asked = refs.filter(ref => !wasMissingLately(store, ref));

@@ -52,7 +52,9 @@ async function paint(canvas: Float32Array, placed: Placed) {
       const row = corner < 2 ? top : top + 1;
       if (column < 0 || row < 0 || column >= width || row >= height) continue;
       const from = (row * width + column) * 4;
-      const near = (corner % 2 ? across - left : 1 + left - across) * (corner < 2 ? 1 + top - down : down - top);
+      const near =
+        (corner % 2 ? across - left : 1 + left - across) *
+        (corner < 2 ? 1 + top - down : down - top);
       const weight = (near * data[from + 3]!) / 255;
       cover += weight;
       red += weight * data[from]!;
@@ -98,7 +100,10 @@ export async function thumbnailOf(shot: Shot, frameNumber = 0): Promise<Picture>
  * Stands in for the text model, which reads nothing from a blurred shot. It reads the top card whose
  * title shows, and failing that takes a line of rules text for a title, as the model does.
  */
-export function readingOf(shot: Shot, nameOf: (picture: Buffer) => string | undefined): Reading | null {
+export function readingOf(
+  shot: Shot,
+  nameOf: (picture: Buffer) => string | undefined,
+): Reading | null {
   if (shot.blur) return null;
   const cards = shot.pictures.filter(({picture}) => nameOf(picture)).reverse();
   const lines = [

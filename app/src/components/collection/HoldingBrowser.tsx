@@ -16,12 +16,14 @@ import {SelectionBar} from './SelectionBar';
 interface Props {
   holdings: readonly Holding[];
   selection: Selection;
+  /** Shown above the search field. */
+  notice?: ReactNode;
   /** Floats over the list while nothing is being selected. */
   children?: ReactNode;
 }
 
 /** A page of holdings to search, filter, sort, open and select. */
-export function HoldingBrowser({holdings, selection, children}: Props) {
+export function HoldingBrowser({holdings, selection, notice, children}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const browsing = useBrowsing(holdings);
@@ -46,6 +48,7 @@ export function HoldingBrowser({holdings, selection, children}: Props) {
   );
   return (
     <Page scroll={false} footer={footer}>
+      {notice}
       <BrowsingBar browsing={browsing} onFilter={() => setFiltering(true)} />
       {browsing.shown.length > 0 ? (
         <HoldingList

@@ -1,16 +1,26 @@
-import {runSlot} from '@deckbuilder/core/tray/scanSettings';
+import {typedCents} from '@deckbuilder/core/ai/request';
+import {FINISHES} from '@deckbuilder/core/cards/card';
+import {entrySchema} from '@deckbuilder/core/collection/entry';
+import {priceSignalSlot} from '@deckbuilder/core/tray/scanSettings';
 import type {AddTarget} from '@deckbuilder/core/tray/target';
 import type {Tray} from '@deckbuilder/core/tray/tray';
 import type {RunSettings} from '@deckbuilder/core/tray/trayRow';
+import {lightFormat} from 'date-fns/lightFormat';
+import {t} from 'i18next';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ConditionChoice, FinishChoice} from '@/components/cards/copyChoices';
+import {StyleSheet} from 'react-native';
+import {ConditionChoice} from '@/components/cards/copyChoices';
 import {LocationField} from '@/components/cards/LocationField';
 import {AppText} from '@/components/shared/AppText';
 import {Button} from '@/components/shared/Button';
+import {Field} from '@/components/shared/Field';
+import {Column, Row} from '@/components/shared/Layout';
+import {Segments} from '@/components/shared/Segments';
 import {Sheet} from '@/components/shared/Sheet';
 import {Toggle} from '@/components/shared/Toggle';
+import {useRun} from '@/hooks/scanner/useRun';
 import {useTrayContents} from '@/hooks/scanner/useTray';
+import {useMoney} from '@/hooks/useMoney';
 import {useSlot} from '@/hooks/useStore';
 import {showError} from '@/services/toast';
 import {SetLockField} from './SetLockField';
@@ -21,38 +31,108 @@ interface Props {
   onClose(): void;
 }
 
-/** What is set once for a run. Leaving the sheet in any way keeps the changes. */
+export const finishText = (finish: RunSettings['finish']) =>
+  finish === 'auto' ? t('scanner.run.auto') : t(`cards.finishes.${finish}`);
+
+/** An optional amount that is being typed. `cents` is null for none, and undefined for nonsense. */
+function useAmount(initialCents: number | null | undefined) {
+  const [value, onChangeText] = useState(
+    typeof initialCents === 'number' ? (initialCents / 100).toFixed(2) : '',
+  );
+  const cents = value.trim() ? typedCents(value) : null;
+  const error = cents === undefined ? t('scanner.run.wrongAmount') : undefined;
+  return {cents, input: {value, onChangeText, error, inputMode: 'decimal'} as const};
+}
+
+/** The same for a day. */
+function useDay(initial = '') {
+  const [value, onChangeText] = useState(initial);
+  const {data: day, success} = entrySchema.shape.acquired.safeParse(value.trim() || undefined);
+  const error = success ? undefined : t('scanner.run.wrongDay');
+  return {
+    day,
+    input: {value, onChangeText, error, placeholder: lightFormat(Date.now(), 'yyyy-MM-dd')},
+  };
+}
+
+/** What is set once for a run. Leaving the sheet in any way keeps the changes that are valid. */
 export function RunSheet({target, tray, onClose}: Props) {
-  const {t} = useTranslation();
-  const {rows, totals} = useTrayContents(tray);
-  const [saved, saveRun] = useSlot(runSlot);
+  const {totals} = useTrayContents(tray);
+  const {currency} = useMoney();
+  const [saved, saveRun] = useRun();
+  const [savedSignal, saveSignal] = useSlot(priceSignalSlot);
+  const signal = useAmount(savedSignal);
   const [changes, setChanges] = useState<Partial<RunSettings>>({});
   const [appliesToTray, setAppliesToTray] = useState(false);
-  const run = {...saved, ...changes};
+  const cost = useAmount(saved.cost);
+  const acquired = useDay(saved.acquired);
+  const isCostChanged = cost.cents !== undefined && cost.cents !== (saved.cost ?? null);
+  const run: RunSettings = {
+    ...saved,
+    ...changes,
+    ...(isCostChanged && {cost: cost.cents ?? undefined, costCurrency: currency}),
+    ...(!acquired.input.error && {acquired: acquired.day}),
+  };
+  const isValid = [signal, cost, acquired].every(({input}) => !input.error);
   const change = (more: Partial<RunSettings>) => setChanges({...changes, ...more});
+  const inCurrency = {currency: currency.toUpperCase()};
 
-  async function finish() {
+  async function close() {
     await saveRun(run);
-    const ids = rows.map(({id}) => id);
-    if (appliesToTray) await tray.change(ids, changes).catch(showError);
+    if (signal.cents !== undefined) await saveSignal(signal.cents);
+    // Auto is the default, so it undoes the user's flips only when it has just been chosen.
+    const {finish, ...others} = run;
+    const applied = finish === 'auto' && !changes.finish ? others : run;
+    if (appliesToTray) await tray.applyRun(applied).catch(showError);
     onClose();
   }
 
   return (
-    <Sheet title={t('scanner.run.title')} onClose={finish}>
+    <Sheet title={t('scanner.run.title')} onClose={close}>
       <AppText variant="small" tone="muted">
         {t('scanner.run.hint')}
       </AppText>
       {target.kind !== 'deck' && (
         <>
-          <FinishChoice card={undefined} value={run.finish} onChange={to => change({finish: to})} />
+          <Column gap={4}>
+            <Segments
+              label={t('cards.finish')}
+              options={['auto', ...FINISHES]}
+              value={run.finish}
+              labelOf={finishText}
+              onChange={finish => change({finish})}
+            />
+            {run.finish === 'auto' && (
+              <AppText variant="caption">{t('scanner.run.autoHint')}</AppText>
+            )}
+          </Column>
           <ConditionChoice value={run.condition} onChange={condition => change({condition})} />
         </>
       )}
       {target.kind === 'collection' && (
-        <LocationField value={run.location} onChange={location => change({location})} />
+        <>
+          <LocationField value={run.location} onChange={location => change({location})} />
+          <Row style={styles.pair}>
+            <Column grow>
+              <Field
+                {...cost.input}
+                label={t('scanner.run.cost', {
+                  currency: (run.costCurrency ?? currency).toUpperCase(),
+                })}
+              />
+            </Column>
+            <Column grow>
+              <Field {...acquired.input} label={t('scanner.run.acquired')} />
+            </Column>
+          </Row>
+        </>
       )}
       <SetLockField value={run.setLock} onChange={setLock => change({setLock})} />
+      <Field
+        {...signal.input}
+        label={t('scanner.run.signal', inCurrency)}
+        hint={t('scanner.run.signalHint')}
+      />
       {totals.cards > 0 && (
         <Toggle
           label={t('scanner.run.applyToTray', {count: totals.cards})}
@@ -60,7 +140,9 @@ export function RunSheet({target, tray, onClose}: Props) {
           onChange={setAppliesToTray}
         />
       )}
-      <Button label={t('common.save')} onPress={finish} />
+      <Button label={t('common.save')} disabled={!isValid} onPress={close} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({pair: {alignItems: 'flex-start'}});

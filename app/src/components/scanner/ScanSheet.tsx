@@ -1,17 +1,21 @@
 import {type Match, matchesOf} from '@deckbuilder/core/tray/lookUp';
-import type {Scan} from '@deckbuilder/core/tray/trayRow';
+import type {AddTarget} from '@deckbuilder/core/tray/target';
+import {finishOf, type Scan} from '@deckbuilder/core/tray/trayRow';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PrintingSheet} from '@/components/cards/PrintingSheet';
 import {Button} from '@/components/shared/Button';
 import {Row} from '@/components/shared/Layout';
 import {Notice} from '@/components/shared/Notice';
+import {Tag} from '@/components/shared/Tag';
 import {useIdentification} from '@/hooks/scanner/useIdentification';
+import {CopyDetails} from './CopyDetails';
 import {OwnedTag} from './OwnedTag';
 import {UnresolvedSheet} from './UnresolvedSheet';
 import {WhichCardSheet} from './WhichCardSheet';
 
 interface Props {
+  target: AddTarget;
   scan: Scan;
   confirmLabel: string;
   onConfirm(scan: Scan): unknown;
@@ -21,9 +25,10 @@ interface Props {
 }
 
 /** Settles one scan with the user: which card it is, then which printing and finish. */
-export function ScanSheet({scan, confirmLabel, onConfirm, onScanAgain, onClose}: Props) {
+export function ScanSheet({target, scan, confirmLabel, onConfirm, onScanAgain, onClose}: Props) {
   const {t} = useTranslation();
-  const {found, error, isSlow, retry} = useIdentification(scan);
+  const {found, error, isSlow, retry} = useIdentification(scan, target);
+  const [details, setDetails] = useState<Partial<Scan>>({});
   const [chosen, setChosen] = useState<Match | 'asking'>();
   const [isKeeping, setKeeping] = useState(false);
 
@@ -48,10 +53,10 @@ export function ScanSheet({scan, confirmLabel, onConfirm, onScanAgain, onClose}:
         key={choice.name}
         name={choice.name}
         preselected={choice.card}
-        initialFinish={scan.finish}
+        initialFinish={finishOf({...scan, card: undefined})}
         confirmLabel={confirmLabel}
         onConfirm={(printing, finish) =>
-          onConfirm({...scan, card: printing, finish, standing: 'settled'})
+          onConfirm({...scan, ...details, card: printing, finish, standing: 'settled'})
         }
         onClose={onClose}>
         {isInDoubt && (
@@ -60,9 +65,15 @@ export function ScanSheet({scan, confirmLabel, onConfirm, onScanAgain, onClose}:
             text={t(`scanner.confirm.${found.nameSure ? 'checkPrinting' : 'checkName'}`)}
           />
         )}
+        <CopyDetails
+          target={target}
+          scan={{...scan, ...details, card: choice.card}}
+          onChange={changes => setDetails({...details, ...changes})}
+        />
         <Row wrap>
           <Row grow>
             <OwnedTag name={choice.name} />
+            {scan.reading.foilMark && <Tag tone="warning" label={t('scanner.confirm.star')} />}
           </Row>
           {again}
           <Button

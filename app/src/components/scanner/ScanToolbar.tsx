@@ -1,4 +1,4 @@
-import {runSlot, SCAN_MODES, scanModeSlot} from '@deckbuilder/core/tray/scanSettings';
+import {SCAN_MODES, scanModeSlot} from '@deckbuilder/core/tray/scanSettings';
 import {useTranslation} from 'react-i18next';
 import {detailText} from '@/components/cards/printingText';
 import {AppText} from '@/components/shared/AppText';
@@ -7,8 +7,10 @@ import {IconButton} from '@/components/shared/IconButton';
 import {Row} from '@/components/shared/Layout';
 import {Segments} from '@/components/shared/Segments';
 import {Touchable} from '@/components/shared/Touchable';
+import {useRun} from '@/hooks/scanner/useRun';
 import {useSlot} from '@/hooks/useStore';
 import {defineLook, usePalette} from '@/theme/look';
+import {finishText} from './RunSheet';
 
 interface Props {
   onSettings(): void;
@@ -21,13 +23,8 @@ export function ScanToolbar({onSettings, onPhoto, onSearch}: Props) {
   const styles = useLook();
   const {text} = usePalette();
   const [mode, setMode] = useSlot(scanModeSlot);
-  const [{condition, finish, location, setLock}] = useSlot(runSlot);
-  const summary = detailText(
-    setLock.toUpperCase(),
-    condition,
-    t(`cards.finishes.${finish}`),
-    location,
-  );
+  const [{condition, finish, location, setLock}] = useRun();
+  const summary = detailText(setLock.toUpperCase(), condition, finishText(finish), location);
   return (
     <Row gap={4} style={styles.bar}>
       <Segments

@@ -12,10 +12,12 @@ const SHOWN_MS = 2_500;
 interface Props {
   tray: Tray;
   lookups: ReturnType<typeof useCatchUp>;
+  /** Cards that have passed unread. */
+  unread: {count: number; clear(): void};
 }
 
 /** Over the preview: the card that has just been scanned, and what is holding lookups up. */
-export function TrayNews({tray, lookups: {holdUp, retry}}: Props) {
+export function TrayNews({tray, lookups: {holdUp, retry}, unread}: Props) {
   const {t} = useTranslation();
   const {rows, totals} = useTrayContents(tray);
   const [newest] = rows;
@@ -32,6 +34,14 @@ export function TrayNews({tray, lookups: {holdUp, retry}}: Props) {
         <View aria-live="polite">
           <ScanLine scan={newest}>{newest.card && <OwnedTag name={newest.card.name} />}</ScanLine>
         </View>
+      )}
+      {unread.count > 0 && (
+        <Notice
+          tone="danger"
+          icon="eye-off-outline"
+          text={t('scanner.unread', {count: unread.count})}
+          action={{label: t('scanner.clearUnread'), onPress: unread.clear}}
+        />
       )}
       {holdUp && totals.waiting > 0 ? (
         <Notice

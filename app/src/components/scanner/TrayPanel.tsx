@@ -13,7 +13,6 @@ import {Toggle} from '@/components/shared/Toggle';
 import {Touchable} from '@/components/shared/Touchable';
 import {useTrayContents} from '@/hooks/scanner/useTray';
 import {useSlot} from '@/hooks/useStore';
-import {showError} from '@/services/toast';
 import {TrayTile} from './TrayTile';
 
 /** Older scans are in the review list, so that a scan costs the same however full the tray is. */
@@ -25,10 +24,12 @@ interface Props {
   isReviewing: boolean;
   onOpenRow(row: TrayRow): void;
   onReview(): void;
+  onUndo(): void;
   onDone(): void;
 }
 
-export function TrayPanel({tray, isBulk, isReviewing, onOpenRow, onReview, onDone}: Props) {
+export function TrayPanel(props: Props) {
+  const {tray, isBulk, isReviewing, onOpenRow, onReview, onUndo, onDone} = props;
   const {t} = useTranslation();
   const {rows, totals} = useTrayContents(tray);
   const canUndo = useSyncExternalStore(tray.subscribe, tray.canUndo);
@@ -40,7 +41,7 @@ export function TrayPanel({tray, isBulk, isReviewing, onOpenRow, onReview, onDon
         icon="undo"
         label={t('common.undo')}
         disabled={!canUndo}
-        onPress={() => tray.undo().catch(showError)}
+        onPress={onUndo}
       />
       <Button
         tone="money"
@@ -86,7 +87,7 @@ export function TrayPanel({tray, isBulk, isReviewing, onOpenRow, onReview, onDon
             style={styles.grow}
             contentContainerStyle={styles.tiles}>
             {rows.slice(0, TILES).map(row => (
-              <TrayTile key={row.id} row={row} onPress={onOpenRow} />
+              <TrayTile key={row.id} tray={tray} row={row} onPress={onOpenRow} />
             ))}
           </ScrollView>
         )}
@@ -100,7 +101,7 @@ const styles = StyleSheet.create({
   panel: {paddingHorizontal: 12, paddingBottom: 8},
   footer: {paddingHorizontal: 12, paddingVertical: 8},
   review: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6},
-  shelf: {minHeight: 98},
+  shelf: {minHeight: 112},
   grow: {flex: 1},
   tiles: {gap: 8},
 });

@@ -11,6 +11,7 @@ import {IconButton} from '@/components/shared/IconButton';
 import {Column, Row} from '@/components/shared/Layout';
 import {EmptyState} from '@/components/shared/States';
 import {Stepper} from '@/components/shared/Stepper';
+import {useConfirm} from '@/context/confirm';
 import {useTrayContents} from '@/hooks/scanner/useTray';
 import {useBackButton} from '@/hooks/useBackButton';
 import {showError} from '@/services/toast';
@@ -61,7 +62,18 @@ export function TrayReview({tray, onOpenRow, onClose}: Props & {onClose(): void}
   const {rows, totals} = useTrayContents(tray);
   const [wantsDoubts, setWantsDoubts] = useState(false);
   const showsDoubts = wantsDoubts && totals.toCheck > 0;
+  const confirm = useConfirm();
   useBackButton(onClose);
+
+  async function empty() {
+    const isWanted = await confirm({
+      title: t('scanner.tray.clearTitle'),
+      message: t('scanner.tray.clearHint', {count: totals.cards}),
+      confirmLabel: t('scanner.tray.clearConfirm'),
+      destructive: true,
+    });
+    if (isWanted) await tray.remove(rows.map(({id}) => id)).catch(showError);
+  }
 
   const header = (
     <Row style={styles.header}>
@@ -78,12 +90,7 @@ export function TrayReview({tray, onOpenRow, onClose}: Props & {onClose(): void}
           {t('scanner.tray.hint')}
         </AppText>
       )}
-      <Button
-        kind="plain"
-        tone="danger"
-        label={t('scanner.tray.clear')}
-        onPress={() => tray.remove(rows.map(({id}) => id)).catch(showError)}
-      />
+      <Button kind="plain" tone="danger" label={t('scanner.tray.clear')} onPress={empty} />
     </Row>
   );
   return (

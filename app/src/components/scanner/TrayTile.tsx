@@ -1,66 +1,93 @@
-import {priceOf} from '@deckbuilder/core/cards/money';
-import {finishOf, type TrayRow} from '@deckbuilder/core/tray/trayRow';
+import type {Tray} from '@deckbuilder/core/tray/tray';
+import {finishOf, flippedFinishOf, priceOfScan, type TrayRow} from '@deckbuilder/core/tray/trayRow';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {CardPicture} from '@/components/cards/CardPicture';
 import {detailText} from '@/components/cards/printingText';
 import {AppText} from '@/components/shared/AppText';
 import {Glyph} from '@/components/shared/Glyph';
 import {Touchable} from '@/components/shared/Touchable';
 import {useMoney} from '@/hooks/useMoney';
-import {defineLook} from '@/theme/look';
+import {showError} from '@/services/toast';
+import {usePalette} from '@/theme/look';
 import {GOLD, INK} from '@/theme/palette';
 import {scanName} from './ScanLine';
 
-const PICTURE_WIDTH = 56;
+const PICTURE_WIDTH_PT = 48;
 
 interface Props {
+  tray: Tray;
   row: TrayRow;
   onPress(row: TrayRow): void;
 }
 
-export const TrayTile = memo(function Tile({row, onPress}: Props) {
+/** The picture opens the card. The star and price under it flip its finish. */
+export const TrayTile = memo(function Tile({tray, row, onPress}: Props) {
   const {t} = useTranslation();
-  const styles = useLook();
+  const palette = usePalette();
   const {currency, money} = useMoney();
   const {card, standing, quantity} = row;
-  const finish = finishOf(row);
-  const price = money(priceOf(card, finish, currency));
+  const name = scanName(row);
+  const isFoil = finishOf(row) !== 'plain';
+  const flipped = flippedFinishOf(row);
+  const price = money(priceOfScan(row, currency));
   const doubt = standing !== 'settled' && t(`scanner.tray.standings.${standing}`);
   const tone = !doubt ? 'money' : standing === 'waiting' ? 'muted' : 'warning';
-  return (
-    <Touchable
-      aria-label={detailText(scanName(row), doubt || price)}
-      onPress={() => onPress(row)}
-      style={styles.tile}>
-      <CardPicture card={card} width={PICTURE_WIDTH} />
+  const foot = (
+    <>
       <AppText variant="caption" tone={tone} centered numberOfLines={1} style={styles.caption}>
-        {standing === 'waiting' ? scanName(row) : doubt || price}
+        {standing === 'waiting' ? name : doubt || price}
       </AppText>
-      {(finish !== 'plain' || quantity > 1) && (
-        <View style={styles.badge}>
-          {finish !== 'plain' && <Glyph name="star" size={12} color={INK} />}
-          {quantity > 1 && <AppText style={styles.count}>{`×${quantity}`}</AppText>}
-        </View>
+      {(isFoil || flipped) && (
+        <Glyph
+          name={isFoil ? 'star' : 'star-outline'}
+          size={20}
+          color={isFoil ? GOLD : palette.muted}
+        />
       )}
-    </Touchable>
+    </>
+  );
+  return (
+    <View style={styles.tile}>
+      <Touchable
+        aria-label={detailText(name, doubt || price)}
+        onPress={() => onPress(row)}
+        style={styles.picture}>
+        <CardPicture card={card} width={PICTURE_WIDTH_PT} />
+        {quantity > 1 && <AppText style={styles.count}>{`×${quantity}`}</AppText>}
+      </Touchable>
+      {flipped ? (
+        <Touchable
+          role="switch"
+          aria-checked={isFoil}
+          aria-label={t('scanner.tray.foil', {name})}
+          onPress={() => tray.change([row.id], {finish: flipped}).catch(showError)}
+          style={styles.foot}>
+          {foot}
+        </Touchable>
+      ) : (
+        <View style={styles.foot}>{foot}</View>
+      )}
+    </View>
   );
 });
 
-const useLook = defineLook(() => ({
-  tile: {width: PICTURE_WIDTH, gap: 2},
-  caption: {fontSize: 11, fontWeight: '700'},
-  badge: {
+const styles = StyleSheet.create({
+  tile: {width: 56},
+  picture: {alignSelf: 'center'},
+  foot: {alignItems: 'center', paddingTop: 2},
+  caption: {alignSelf: 'stretch', fontSize: 11, fontWeight: '700'},
+  count: {
     position: 'absolute',
     top: 2,
     right: 2,
-    flexDirection: 'row',
-    alignItems: 'center',
+    overflow: 'hidden',
     paddingHorizontal: 3,
-    paddingVertical: 1,
     borderRadius: 8,
     backgroundColor: GOLD,
+    fontSize: 11,
+    fontWeight: '700',
+    color: INK,
   },
-  count: {fontSize: 11, fontWeight: '700', color: INK},
-}));
+});

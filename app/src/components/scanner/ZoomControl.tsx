@@ -22,6 +22,7 @@ export function ZoomControl({zoom: wanted, maxZoom, onChange}: Props) {
       icon={icon}
       color={CAMERA.searching}
       label={label}
+      repeats
       disabled={!step}
       onPress={() => step && onChange(step)}
     />

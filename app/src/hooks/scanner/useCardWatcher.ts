@@ -3,6 +3,7 @@ import type {CameraFrame} from '@deckbuilder/core/tracking/cameraFrame';
 import {CardWatcher, type WatchState} from '@deckbuilder/core/tracking/cardWatcher';
 import type {Tray} from '@deckbuilder/core/tray/tray';
 import {useCallback, useEffect, useRef, useState} from 'react';
+import {signalUnread} from '@/services/haptics';
 import {showError} from '@/services/toast';
 import type {Reads} from './useCardReader';
 
@@ -11,18 +12,23 @@ interface Options {
   tray: Tray;
   isPaused: boolean;
   /** Returns whether the card is going to be put to the user, so that the next one must wait. */
-  onCard(reading: Reading): boolean;
+  onCard(reading: Reading, isRepeat: boolean): boolean;
 }
 
 export function useCardWatcher({reads, tray, isPaused, onCard}: Options) {
-  const [state, setState] = useState<WatchState>('searching');
+  const [view, setView] = useState({state: 'searching' as WatchState, isBlurred: false});
+  const [unreadCount, setUnreadCount] = useState(0);
   const listener = useRef(onCard);
   const [watcher] = useState(() => {
     const made: CardWatcher = new CardWatcher({
       read: reads.readFrame,
-      onCard: reading => listener.current(reading) && made.setPaused(true),
+      onCard: (reading, isRepeat) => listener.current(reading, isRepeat) && made.setPaused(true),
       onBetterReading: (earlier, better) => tray.reread(earlier, better).catch(showError),
-      onState: setState,
+      onUnread() {
+        signalUnread();
+        setUnreadCount(count => count + 1);
+      },
+      onState: (state, isBlurred) => setView({state, isBlurred}),
       onError: showError,
     });
     return made;
@@ -33,8 +39,9 @@ export function useCardWatcher({reads, tray, isPaused, onCard}: Options) {
   useEffect(() => watcher.setPaused(isPaused), [watcher, isPaused]);
 
   return {
-    state,
-    onFrame: useCallback((frame: CameraFrame) => watcher.watch(frame), [watcher]),
-    readAgain: () => watcher.readAgain(),
+    ...view,
+    watcher,
+    unread: {count: unreadCount, clear: () => setUnreadCount(0)},
+    onFrame: useCallback((frame: CameraFrame) => void watcher.watch(frame), [watcher]),
   };
 }

@@ -1,26 +1,34 @@
 import type {Reading} from '@deckbuilder/core/recognition/reading';
 import {newId} from '@deckbuilder/core/shared/record';
-import {handsFreeSlot, runSlot, scanModeSlot} from '@deckbuilder/core/tray/scanSettings';
+import {notYetInTray} from '@deckbuilder/core/tray/photoCards';
+import {handsFreeSlot, scanModeSlot} from '@deckbuilder/core/tray/scanSettings';
 import type {AddTarget} from '@deckbuilder/core/tray/target';
 import {type Scan, scanOf} from '@deckbuilder/core/tray/trayRow';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSlot} from '@/hooks/useStore';
 import type {PhotoSource} from '@/services/camera/cameraTypes';
-import {showToast} from '@/services/toast';
+import {showError, showToast} from '@/services/toast';
 import {useCardReader} from './useCardReader';
 import {useCardWatcher} from './useCardWatcher';
 import {usePhotoScan} from './usePhotoScan';
+import {usePriceSignal} from './usePriceSignal';
+import {useRun} from './useRun';
 import {useScanSaving} from './useScanSaving';
 import {useTray} from './useTray';
+
+/** Time to reach another control, before a card that was turned down is offered again. */
+const OFFER_AGAIN_MS = 2_000;
 
 /** Routes each card that is read: to the user for confirming, or straight into the tray. */
 export function useScanner(target: AddTarget, isCovered: boolean) {
   const {t} = useTranslation();
   const isBulk = useSlot(scanModeSlot)[0] === 'bulk';
   const [handsFree] = useSlot(handsFreeSlot);
-  const [run] = useSlot(runSlot);
+  const [run] = useRun();
+  const [isPaused, setPaused] = useState(false);
   const tray = useTray(target);
+  usePriceSignal(tray);
   const saving = useScanSaving(target, tray);
   const reader = useCardReader();
   const photo = usePhotoScan(reader.reads);
@@ -38,45 +46,71 @@ export function useScanner(target: AddTarget, isCovered: boolean) {
     return isAdded;
   }
 
-  const watcher = useCardWatcher({
+  const {watcher, state, isBlurred, unread, onFrame} = useCardWatcher({
     reads: reader.reads,
     tray,
-    isPaused: isCovered || offers.length > 0 || photo.stage !== undefined || !!reader.error,
-    onCard(reading: Reading) {
-      const asks = !(isBulk && handsFree);
+    isPaused:
+      isPaused || isCovered || offers.length > 0 || photo.stage !== undefined || !!reader.error,
+    onCard(reading: Reading, isRepeat: boolean) {
+      const asks = isRepeat || !(isBulk && handsFree);
       if (asks) offer([scanOf(reading, run)]);
       else void addUnasked([scanOf(reading, run)]);
       return asks;
     },
   });
 
+  function turnDown(afterMs: number) {
+    if (offered) watcher.takeBack(offered.scan.reading, afterMs);
+    dismiss();
+  }
+
+  async function addPhotoCards(readings: Reading[], source: PhotoSource) {
+    const fresh = notYetInTray(
+      readings,
+      watcher.addPhoto(readings, source === 'camera'),
+      tray.rows(),
+    );
+    if (fresh.length > 0 && !(await addUnasked(fresh.map(reading => scanOf(reading, run))))) return;
+    const known = readings.length - fresh.length;
+    const found = t('scanner.photo.added', {count: readings.length});
+    const text = known > 0 ? t('scanner.photo.known', {found, count: known}) : found;
+    showToast({text, tone: 'money'});
+  }
+
+  const liveState = isPaused ? 'paused' : reader.isLoading ? 'loading' : state;
   return {
-    ...saving,
     isBulk,
     tray,
     reader,
     offered,
-    onFrame: watcher.onFrame,
+    onFrame,
+    unread,
+    lastSaved: saving.lastSaved,
+    pause: {isPaused, onChange: setPaused},
     photoReview: photo.review,
     isCameraLent: photo.stage === 'camera',
-    state: photo.stage === 'reading' ? 'photo' : reader.isLoading ? 'loading' : watcher.state,
-    dismiss,
+    state: photo.stage === 'reading' ? 'photo' : liveState,
+    isBlurred: isBlurred && !isPaused,
+    saveTray: () => saving.saveTray(unread.count),
+    closeOffer: () => turnDown(OFFER_AGAIN_MS),
+    scanAgain: () => turnDown(0),
 
     async accept(scan: Scan) {
       if (await (isBulk ? saving.addToTray([scan]) : saving.saveOne(scan))) dismiss();
     },
 
-    scanAgain() {
-      watcher.readAgain();
-      dismiss();
+    async undoLastSaved() {
+      const scan = saving.lastSaved;
+      if (scan && (await saving.undoLastSaved())) watcher.takeBack(scan.reading, OFFER_AGAIN_MS);
     },
 
+    undoInTray: () =>
+      tray.undo().then(([row]) => row && watcher.takeBack(row.reading, OFFER_AGAIN_MS), showError),
+
     async scanPhoto(source: PhotoSource) {
-      const scans = (await photo.scan(source, isBulk)).map(reading => scanOf(reading, run));
-      if (!isBulk) return offer(scans);
-      if (scans.length > 0 && (await addUnasked(scans))) {
-        showToast({text: t('scanner.photo.added', {count: scans.length}), tone: 'money'});
-      }
+      const readings = await photo.scan(source, isBulk);
+      if (!isBulk) offer(readings.map(reading => scanOf(reading, run)));
+      else if (readings.length > 0) await addPhotoCards(readings, source);
     },
   } as const;
 }

@@ -6,6 +6,7 @@ import {CollectionMenuSheet} from '@/components/collection/CollectionMenuSheet';
 import {FirstSyncGate} from '@/components/collection/FirstSyncGate';
 import {HoldingBrowser} from '@/components/collection/HoldingBrowser';
 import {TallyText} from '@/components/collection/TallyText';
+import {TrayNotice} from '@/components/scanner/TrayNotice';
 import {Button} from '@/components/shared/Button';
 import {FloatingButton} from '@/components/shared/FloatingButton';
 import {IconButton} from '@/components/shared/IconButton';
@@ -53,6 +54,7 @@ export function CollectionPage() {
   if (isEmpty) {
     return (
       <Page>
+        <TrayNotice {...TO_COLLECTION} />
         <FirstSyncGate
           actions={
             <Button kind="outlined" icon="camera" label={t('collection.scan')} onPress={scan} />
@@ -91,7 +93,10 @@ export function CollectionPage() {
     );
   }
   return (
-    <HoldingBrowser holdings={holdings} selection={selection}>
+    <HoldingBrowser
+      holdings={holdings}
+      selection={selection}
+      notice={<TrayNotice {...TO_COLLECTION} inset />}>
       <FloatingButton icon="camera" label={t('collection.scan')} onPress={scan} />
       {isMenuOpen && (
         <CollectionMenuSheet

@@ -1,7 +1,7 @@
 import {CARD_SHAPE} from '@deckbuilder/core/tracking/guide';
 import type {Scan, TrayRow} from '@deckbuilder/core/tray/trayRow';
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useFocusEffect, useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -45,14 +45,17 @@ function Scanner({route, navigation}: PageProps<'Scanner'>) {
   const [isReviewing, setReviewing] = useState(false);
   const scanner = useScanner(target, isReviewing || !!sheet || !!opened);
   const {tray, isBulk, state, reader, offered} = scanner;
-  useEffect(keepAwake, []);
-  const lookups = useCatchUp(tray);
+  useFocusEffect(keepAwake);
+  const lookups = useCatchUp(target);
   const showsTray = useTrayContents(tray).rows.length > 0 || isBulk || isReviewing;
-  const search = () => navigation.navigate('Search', {target});
+  const search = () => navigation.navigate('ScanSearch', {target});
   const closeSheet = () => setSheet(undefined);
 
-  async function settle(id: string, {card, finish, standing}: Scan) {
-    if (card) await tray.change([id], {card, finish, standing}).catch(showError);
+  async function settle(id: string, {card, finish, standing, condition, location, language}: Scan) {
+    if (card)
+      await tray
+        .change([id], {card, finish, standing, condition, location, language})
+        .catch(showError);
     setOpened(undefined);
   }
 
@@ -66,6 +69,8 @@ function Scanner({route, navigation}: PageProps<'Scanner'>) {
         shape={CARD_SHAPE}
         color={GUIDE_COLORS[state] ?? CAMERA.searching}
         status={t(`scanner.states.${state}`)}
+        hint={scanner.isBlurred ? t('scanner.blurred') : undefined}
+        pause={scanner.pause}
         isOff={scanner.isCameraLent}
         onFrame={scanner.onFrame}
         fallback={
@@ -74,7 +79,7 @@ function Scanner({route, navigation}: PageProps<'Scanner'>) {
             {state === 'photo' && <Notice icon="image-search" text={t('scanner.states.photo')} />}
           </>
         }>
-        <TrayNews tray={tray} lookups={lookups} />
+        <TrayNews tray={tray} lookups={lookups} unread={scanner.unread} />
       </Viewfinder>
     );
   }
@@ -98,6 +103,7 @@ function Scanner({route, navigation}: PageProps<'Scanner'>) {
             isReviewing={isReviewing}
             onOpenRow={setOpened}
             onReview={() => setReviewing(!isReviewing)}
+            onUndo={scanner.undoInTray}
             onDone={async () => (await scanner.saveTray()) && navigation.goBack()}
           />
         ) : (
@@ -111,6 +117,7 @@ function Scanner({route, navigation}: PageProps<'Scanner'>) {
       {scanner.photoReview && <PhotoReviewSheet review={scanner.photoReview} />}
       {opened && (
         <ScanSheet
+          target={target}
           scan={opened}
           confirmLabel={t('common.save')}
           onConfirm={scan => settle(opened.id, scan)}
@@ -120,13 +127,14 @@ function Scanner({route, navigation}: PageProps<'Scanner'>) {
       {offered && !opened && !sheet && (
         <ScanSheet
           key={offered.key}
+          target={target}
           scan={offered.scan}
           confirmLabel={t(
             isBulk ? 'scanner.confirm.addToTray' : `cards.search.addTo.${target.kind}`,
           )}
           onConfirm={scanner.accept}
           onScanAgain={scanner.scanAgain}
-          onClose={scanner.dismiss}
+          onClose={scanner.closeOffer}
         />
       )}
     </View>

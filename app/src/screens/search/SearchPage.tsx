@@ -11,10 +11,16 @@ import {GameChangerBadge} from '@/components/cards/cardTags';
 import {Page} from '@/components/shared/Page';
 import {SearchField} from '@/components/shared/SearchField';
 import {useMoney} from '@/hooks/useMoney';
-import type {PageProps} from '@/navigation/pages';
+import type {Routes} from '@/navigation/pages';
 import {NameSuggestions} from './NameSuggestions';
 
-export function SearchPage({route}: PageProps<'Search'>) {
+interface Props {
+  route: {params: Routes['Search']};
+  /** Adds the card that is picked. */
+  AddSheet?: typeof AddCardSheet;
+}
+
+export function SearchPage({route, AddSheet = AddCardSheet}: Props) {
   const {target} = route.params;
   const {t} = useTranslation();
   const {currency} = useMoney();
@@ -51,7 +57,7 @@ export function SearchPage({route}: PageProps<'Search'>) {
         )}
       />
       {opened && (
-        <AddCardSheet
+        <AddSheet
           target={target}
           name={opened.name}
           preselected={opened.card}
