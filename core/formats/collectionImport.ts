@@ -2,10 +2,19 @@ import {sumBy} from 'es-toolkit/math';
 import {z} from 'zod';
 import {putLots} from '../collection/edits';
 import {type CollectionEntry, purchaseOf, type Purchase} from '../collection/entry';
-import {addFlow, changeEntry, splitEntry, takeFrom, takenBy, undoLots} from '../collection/ledger';
+import {
+  addFlow,
+  changeEntry,
+  ledgerOf,
+  lotOf,
+  splitEntry,
+  takeFrom,
+  takenBy,
+  undoLots,
+} from '../collection/ledger';
 import {digestOf} from '../shared/digest';
 import {instantSchema, recordSchema} from '../shared/record';
-import type {TableRules} from '../store/tables';
+import {outboxId, type TableRules} from '../store/tables';
 import type {RecordReader, Transaction} from '../store/transaction';
 import {changedSince} from '../store/undo';
 import {compareImport, type ImportChoice, usualChoice} from './importComparison';
@@ -24,6 +33,10 @@ export type PastImport = z.infer<typeof pastImportSchema>;
 declare module '../store/tables' {
   interface SyncedTables {
     imports: PastImport;
+  }
+  interface Unsent {
+    /** For an import, the others that its file has been compared with. */
+    comparedImports?: string[];
   }
 }
 
@@ -66,7 +79,15 @@ export function importToCollection(
   }
   if (added.length === 0 && removed.size === 0) return undefined;
   putLots(tx, added, (_, key) => `${id}-${digestOf(key)}`);
-  return tx.put('imports', {id, at: tx.now, label}).id;
+  tx.put('imports', {id, at: tx.now, label});
+  noteCompared(tx, id);
+  return id;
+}
+
+function noteCompared(tx: Transaction, importId: string) {
+  const unsent = tx.get('outbox', outboxId('imports', importId));
+  const comparedImports = tx.storedRows('imports').map(({id}) => id);
+  if (unsent) tx.set('outbox', unsent.id, {...unsent, comparedImports});
 }
 
 export interface StandingImport extends PastImport {
@@ -123,4 +144,46 @@ export function takeBackImport(tx: Transaction, {id}: Pick<PastImport, 'id'>) {
   for (const [entryId, count] of standing.removed) addFlow(tx, entryId, id, count);
 }
 
-export const IMPORT_RULES: TableRules<PastImport> = {undo: takeBackImport};
+/** The lots that an import began with, by their traits and number. */
+const lotsOf = ({entries}: StandingImport) =>
+  new Map(
+    entries
+      .filter(({id}) => id === lotOf(id))
+      .map(entry => [`${entry.id.split('-')[1]} ${ledgerOf(entry).opening}`, entry]),
+  );
+
+const copiesIn = (lots: Iterable<CollectionEntry>) =>
+  sumBy([...lots], lot => ledgerOf(lot).opening);
+
+/**
+ * An import that is still unsent may meet one that this device had not heard of. If each is mostly
+ * the other, row for row, they are one collection, and this device's repeats are taken back.
+ */
+function dropRepeats(tx: Transaction) {
+  const imports = tx.storedRows('imports');
+  for (const own of imports) {
+    const compared = tx.get('outbox', outboxId('imports', own.id))?.comparedImports;
+    const unheard = compared ? imports.filter(({id}) => !compared.includes(id)) : [];
+    if (unheard.length === 0) continue;
+    noteCompared(tx, own.id);
+    // This device's own later imports were compared with this one when they were made.
+    const others = unheard.filter(
+      ({id}) => !tx.get('outbox', outboxId('imports', id))?.comparedImports,
+    );
+    const [ours = new Map<string, CollectionEntry>(), ...theirs] = standingsOf(tx, [
+      own,
+      ...others,
+    ]).map(lotsOf);
+    for (const lots of theirs) {
+      const repeats = [...ours].flatMap(([key, lot]) => (lots.has(key) ? lot : []));
+      const larger = Math.max(copiesIn(ours.values()), copiesIn(lots.values()));
+      if (2 * copiesIn(repeats) > larger)
+        undoLots(
+          tx,
+          repeats.map(({id}) => id),
+        );
+    }
+  }
+}
+
+export const IMPORT_RULES: TableRules<PastImport> = {undo: takeBackImport, reconcile: dropRepeats};

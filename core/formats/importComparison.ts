@@ -87,6 +87,8 @@ function pairUp(entries: CollectionEntry[], file: Listed[], likenesses: Likeness
   const wanted = new Map(file.map(listed => [listed, listed.copies.quantity]));
   const filled: ImportEffect['filled'] = [];
 
+  const hasPurchases = file.some(({copies}) => copies.cost !== undefined || copies.acquired);
+
   function pair(listed: Listed, candidates: CollectionEntry[] = []) {
     for (let entry = candidates.at(-1); entry && wanted.has(listed); entry = candidates.at(-1)) {
       const [held, needed] = [unpaired.get(entry) ?? 0, wanted.get(listed) ?? 0];
@@ -100,7 +102,7 @@ function pairUp(entries: CollectionEntry[], file: Listed[], likenesses: Likeness
   }
 
   for (const {keyOf, appliesTo} of likenesses) {
-    for (const isSamePurchase of [true, false]) {
+    for (const isSamePurchase of hasPurchases ? [true, false] : [false]) {
       const open = [...wanted.keys()].filter(listed => appliesTo?.(listed) ?? true);
       if (open.length === 0 || unpaired.size === 0) break;
       const suffix = ({cost, acquired}: Copies | CollectionEntry) =>

@@ -18,8 +18,7 @@ export function mergeVersions<Row extends SyncedRecord>(
 /** Settles what merges mean for other records, table by table in the order of `tables.rules`. */
 export function reconcile(tx: Transaction, merges: Map<SyncedTable, Versions<SyncedRecord>[]>) {
   for (const table of Object.keys(tx.tables.rules) as SyncedTable[]) {
-    const versions = merges.get(table);
-    if (versions) recordRulesOf(tx, table).reconcile?.(tx, versions);
+    recordRulesOf(tx, table).reconcile?.(tx, merges.get(table) ?? []);
   }
 }
 

@@ -92,9 +92,15 @@ export class CountingModel {
       trade: () => this.trade(phone),
       deck: () => this.editDeck(phone),
     };
-    const often = ['add', 'take', 'take', 'move', 'move', 'label', 'recount'];
+    const often = ['add', 'take', 'take', 'move', 'move', 'label', 'recount', 'recount'];
     for (;;) {
-      const kind = this.pick([...Object.keys(actions), ...often, ...often]) as keyof typeof actions;
+      const kind = this.pick([
+        ...Object.keys(actions),
+        ...often,
+        ...often,
+        ...often,
+        ...often,
+      ]) as keyof typeof actions;
       if (await actions[kind]()) return void (this.done[kind] = (this.done[kind] ?? 0) + 1);
     }
   }
@@ -127,8 +133,10 @@ export class CountingModel {
     }));
 
   private someStack(phone: Phone): Stack | undefined {
+    // New cards are left in one stack for a round, so that the next can recount them.
+    const known = this.names.slice(0, -2);
     const imported = [...this.importedNames.values()].slice(-3).flat();
-    return this.pick(this.stacksOf(phone, this.pick([...this.names, ...this.names, ...imported])));
+    return this.pick(this.stacksOf(phone, this.pick([...known, ...known, ...known, ...imported])));
   }
 
   private moved(phone: Phone, name: string, copies: number) {
@@ -150,7 +158,8 @@ export class CountingModel {
 
   private add(phone: Phone) {
     const [name, quantity] = [this.pick(this.names), this.upTo(3)];
-    const location = this.random() < 0.8 ? '' : this.pick(PLACES);
+    const isNew = this.names.slice(-2).includes(name);
+    const location = isNew || this.random() < 0.8 ? '' : this.pick(PLACES);
     this.moved(phone, name, quantity);
     return phone.store.transact(tx => addCopies(tx, [{card: cardNamed(name), quantity, location}]));
   }

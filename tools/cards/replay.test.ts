@@ -114,6 +114,8 @@ const STORIES = [
   ['a import i 4,Bolt; a move 3 Box; a edit condition=LP; a import j 4,Bolt', '1 LP, 3 Box'],
   ['a import i 4,Bolt; a edit location=Box; b import j 4,Bolt', '4 Box'],
   ['a import i 1,Bolt 4,Opt; b import j 1,Bolt 4,Ring', '2, 4 Opt, 4 Ring'],
+  ['a import i 4,Bolt 2,Opt; b import j 1,Ring 2,Opt 4,Bolt', '4, 2 Opt, 1 Ring'],
+  ['a import i 4,Bolt; b import j 3,Bolt', '7'],
   ['a import i 4,Bolt; a undo-import i; b import j 4,Bolt', '4'],
   ['a import i 4,Bolt; a undo-import i; a import j 4,Bolt', '4'],
   ['a import i 4,Bolt; a move 2 Box; a undo-import i', ''],

@@ -5,6 +5,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PackageButton} from '@/components/ai/PackageButton';
 import {WaitingDrafts} from '@/components/ai/WaitingDrafts';
+import {FirstSyncGate} from '@/components/collection/FirstSyncGate';
 import {DeckTile} from '@/components/decks/DeckTile';
 import {Button} from '@/components/shared/Button';
 import {FloatingButton} from '@/components/shared/FloatingButton';
@@ -39,12 +40,17 @@ export function DecksPage() {
     return (
       <Page>
         <WaitingDrafts />
-        <EmptyState
-          icon="cards-variant"
-          title={t('decks.list.emptyTitle')}
-          hint={t('decks.list.emptyHint')}>
-          <Button icon="plus" label={t('decks.list.add')} onPress={add} />
-        </EmptyState>
+        <FirstSyncGate
+          actions={
+            <Button kind="outlined" icon="plus" label={t('decks.list.add')} onPress={add} />
+          }>
+          <EmptyState
+            icon="cards-variant"
+            title={t('decks.list.emptyTitle')}
+            hint={t('decks.list.emptyHint')}>
+            <Button icon="plus" label={t('decks.list.add')} onPress={add} />
+          </EmptyState>
+        </FirstSyncGate>
       </Page>
     );
   }

@@ -3,6 +3,7 @@ import {isOpen} from '@deckbuilder/core/trades/trade';
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {FirstSyncGate} from '@/components/collection/FirstSyncGate';
 import {Button} from '@/components/shared/Button';
 import {FloatingButton} from '@/components/shared/FloatingButton';
 import {Row} from '@/components/shared/Layout';
@@ -51,12 +52,15 @@ export function TradesPage() {
         </Row>
       }
       empty={
-        <EmptyState
-          icon="swap-horizontal-bold"
-          title={t('trades.emptyTitle')}
-          hint={t('trades.emptyHint')}>
-          <Button icon="plus" label={t('trades.add')} onPress={add} />
-        </EmptyState>
+        <FirstSyncGate
+          actions={<Button kind="outlined" icon="plus" label={t('trades.add')} onPress={add} />}>
+          <EmptyState
+            icon="swap-horizontal-bold"
+            title={t('trades.emptyTitle')}
+            hint={t('trades.emptyHint')}>
+            <Button icon="plus" label={t('trades.add')} onPress={add} />
+          </EmptyState>
+        </FirstSyncGate>
       }
       keyOf={item => item.id}
       renderItem={item => (
