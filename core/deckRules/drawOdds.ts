@@ -8,6 +8,15 @@ function choose(n: number, k: number): number {
   return row[k] as number;
 }
 
+/** The chance of `wanted` or more of a library's `hits` among the first `seen` cards. */
+export function chanceOfAtLeast(wanted: number, seen: number, hits: number, library: number) {
+  let misses = 0;
+  for (let drawn = 0; drawn < wanted; drawn++) {
+    misses += choose(hits, drawn) * choose(library - hits, seen - drawn);
+  }
+  return Math.max(1 - misses / choose(library, seen), 0);
+}
+
 export interface DrawQuestion {
   library: number;
   /** Mana sources in the library, and how many of those make the colour. */

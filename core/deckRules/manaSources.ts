@@ -71,6 +71,8 @@ const productionOf = perCard(card => {
 export interface ManaSource {
   line: DeckLine;
   kinds: ManaKind[];
+  /** A land, or a spell with a land on its back. */
+  isLandDrop: boolean;
   /** The first turn on which it can pay for a spell. */
   fromTurn: number;
 }
@@ -88,6 +90,6 @@ export function sourcesOf(lines: readonly DeckLine[]): ManaSource[] {
     const found = finds ? lands.filter(land => finds(land.typeLine)) : [];
     const made = new Set(kinds.concat(...found.map(land => land.kinds)));
     if (made.size === 0 && !isLandDrop) return [];
-    return {line, kinds: [...made], fromTurn: isLandDrop ? 1 : line.card.manaValue + 1};
+    return {line, kinds: [...made], isLandDrop, fromTurn: isLandDrop ? 1 : line.card.manaValue + 1};
   });
 }

@@ -36,6 +36,13 @@ function readCost({manaCost}: CardFace, into: CostSymbols) {
   for (const demand of required.values()) into.demands.push({...demand, turn: total});
 }
 
+/** The coloured symbols in one face's cost. */
+export function costOf(face: CardFace): CostSymbols {
+  const symbols: CostSymbols = {counts: {}, demands: []};
+  readCost(face, symbols);
+  return symbols;
+}
+
 /** The coloured symbols in the costs of all of a card's faces. */
 export const symbolsOf = perCard(card => {
   const symbols: CostSymbols = {counts: {}, demands: []};

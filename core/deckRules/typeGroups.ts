@@ -1,5 +1,5 @@
 import {sumBy} from 'es-toolkit/math';
-import {hasType} from '../cards/card';
+import {type Card, hasType} from '../cards/card';
 import {groupBy} from '../shared/collections';
 import type {DeckItem} from './deck';
 
@@ -16,32 +16,33 @@ const TYPES = [
 ] as const;
 
 const [LAND, ...SPELL_TYPES] = TYPES;
-const GROUP_ORDER = ['unresolved', ...SPELL_TYPES, 'other', LAND, 'maybe'] as const;
-export type GroupKind = (typeof GROUP_ORDER)[number];
+const TYPE_ORDER = [...SPELL_TYPES, 'other', LAND] as const;
 
-export interface TypeGroup {
-  kind: GroupKind;
+export interface CardGroup<Kind> {
+  kind: Kind | 'unresolved' | 'maybe';
   count: number;
   items: DeckItem[];
-}
-
-function kindOf({row, card}: DeckItem): GroupKind {
-  if (row.section === 'maybe') return 'maybe';
-  return card ? (TYPES.find(type => hasType(card, type)) ?? 'other') : 'unresolved';
 }
 
 const byCostThenName = (a: DeckItem, b: DeckItem) =>
   (a.card?.manaValue ?? 0) - (b.card?.manaValue ?? 0) ||
   Number(a.row.name > b.row.name) - Number(a.row.name < b.row.name);
 
-/** Every row but the commanders', in the sections that a deck list is read in. */
-export function typeGroupsOf(items: readonly DeckItem[]): TypeGroup[] {
+/** Every row but the commanders', in sections: the unresolved, each kind in order, and maybe. */
+export function groupCards<Kind extends string>(
+  items: readonly DeckItem[],
+  order: readonly Kind[],
+  kindOf: (card: Card) => Kind,
+): CardGroup<Kind>[] {
   const groups = groupBy(
     items.filter(item => item.row.section !== 'commander'),
-    kindOf,
+    ({row, card}) => (row.section === 'maybe' ? 'maybe' : card ? kindOf(card) : 'unresolved'),
   );
-  return GROUP_ORDER.flatMap(kind => {
+  return (['unresolved', ...order, 'maybe'] as const).flatMap(kind => {
     const members = groups.get(kind)?.sort(byCostThenName);
     return members ? [{kind, count: sumBy(members, item => item.row.qty), items: members}] : [];
   });
 }
+
+export const typeGroupsOf = (items: readonly DeckItem[]) =>
+  groupCards(items, TYPE_ORDER, card => TYPES.find(type => hasType(card, type)) ?? 'other');

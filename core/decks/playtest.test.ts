@@ -12,6 +12,10 @@ import {
   piecesIn,
   playPiece,
   putOnBottom,
+  putOnTop,
+  searchLibrary,
+  shuffleLibrary,
+  takeFound,
   toggleTapped,
 } from './playtest';
 
@@ -92,4 +96,37 @@ test('a playtest belongs to the deck only until its cards change', () => {
   expect(isDealtFrom(test, deckOf(99))).toBe(true);
   const changed = {id: 'deck', cards: [row('Boss', 1, 'commander'), row('Other', 99, 'main')]};
   expect(isDealtFrom(test, changed)).toBe(false);
+});
+
+describe('the library', () => {
+  const cards = Array.from({length: 40}, (_, at) => row(`Card ${at + 10}`, 1 + (at % 2), 'main'));
+  const game = keepHand(newHand({id: 'deck', cards}, seededRandom(2)));
+  const order = test => piecesIn(test, 'library').map(piece => piece.id);
+  const last = piecesIn(game, 'library').at(-1);
+
+  test('is shuffled without touching the hand', () => {
+    const mixed = shuffleLibrary(game, random);
+    expect(order(mixed)).not.toEqual(order(game));
+    expect(order(mixed).sort()).toEqual(order(game).sort());
+    expect(piecesIn(mixed, 'hand')).toEqual(piecesIn(game, 'hand'));
+  });
+
+  test('takes a card on top, which is the next one drawn', () => {
+    const [held] = piecesIn(game, 'hand');
+    expect(order(putOnTop(game, held.id))).toEqual([held.id, ...order(game)]);
+  });
+
+  test('is searched by name, in an order that hides its own', () => {
+    const names = searchLibrary(game, '').map(({piece}) => piece.name);
+    expect(names).toEqual([...new Set(names)].sort());
+    expect(searchLibrary(game, last.name.toUpperCase())).toMatchObject([
+      {piece: {name: last.name}},
+    ]);
+  });
+
+  test('is shuffled by a search, before the card goes on top', () => {
+    const [top, ...rest] = order(takeFound(game, last.id, 'top', false, random));
+    expect(top).toBe(last.id);
+    expect(rest).not.toEqual(order(game).slice(0, -1));
+  });
 });

@@ -1,6 +1,9 @@
+import {partition} from 'es-toolkit/array';
 import {type Card, hasType, isLand} from '../cards/card';
 import {type CardRef, refOf} from '../cards/cardRef';
+import {foldText} from '../cards/names';
 import {type Deck, OPENING_HAND, sizeOf} from '../deckRules/deck';
+import {groupBy} from '../shared/collections';
 import {type Random, shuffled} from '../shared/random';
 import {Refusal} from '../shared/refusal';
 import {defineSlot} from '../store/tables';
@@ -52,6 +55,42 @@ export function movePiece(test: Playtest, id: number, zone: Zone, asLand = false
     .map(piece => ({...piece, zone, tapped: false, asLand: asLand && zone === 'battlefield'}));
   return {...test, pieces: [...test.pieces.filter(piece => piece.id !== id), ...moved]};
 }
+
+export function putOnTop(test: Playtest, id: number): Playtest {
+  const {pieces} = movePiece(test, id, 'library');
+  const [moved, others] = partition(pieces, piece => piece.id === id);
+  return {...test, pieces: [...moved, ...others]};
+}
+
+export function shuffleLibrary(test: Playtest, random: Random): Playtest {
+  const [library, others] = partition(test.pieces, piece => piece.zone === 'library');
+  return {...test, pieces: [...others, ...shuffled(library, random)]};
+}
+
+/** The library as a search shows it: one piece of each name, in an order that gives nothing away. */
+export function searchLibrary(test: Playtest, text: string): {piece: Piece; copies: number}[] {
+  const wanted = foldText(text.trim());
+  const found = piecesIn(test, 'library').filter(piece => foldText(piece.name).includes(wanted));
+  return Array.from(groupBy(found, piece => piece.name).values(), pieces => ({
+    piece: pieces[0] as Piece,
+    copies: pieces.length,
+  })).sort((a, b) => (a.piece.name < b.piece.name ? -1 : 1));
+}
+
+/** Ends a search: the rest of the library is shuffled, and the card that was found goes to its place. */
+export function takeFound(
+  test: Playtest,
+  id: number,
+  to: Zone | 'top',
+  asLand: boolean,
+  random: Random,
+) {
+  const mixed = shuffleLibrary(test, random);
+  return to === 'top' ? putOnTop(mixed, id) : movePiece(mixed, id, to, asLand);
+}
+
+/** Whether dealing again would lose anything that the player has decided. */
+export const isUnderWay = (test: Playtest) => test.owed !== null;
 
 const moveAll = (test: Playtest, pieces: Piece[], zone: Zone) =>
   pieces.reduce((state, piece) => movePiece(state, piece.id, zone), test);

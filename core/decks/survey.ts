@@ -4,9 +4,9 @@ import {deckIdentity, fitsIdentity} from '../deckRules/commanders';
 import {curveOf} from '../deckRules/curve';
 import {type Deck, type DeckItem, linesOf, sizeOf} from '../deckRules/deck';
 import {balanceOf} from '../deckRules/manaBalance';
-import {typeGroupsOf} from '../deckRules/typeGroups';
 import {warningsOf} from '../deckRules/warnings';
 import {ratingsOf} from '../scoring/ratings/storedRatings';
+import {roleCountsOf} from '../scoring/roleCounts';
 import {scoreDeck} from '../scoring/scoreDeck';
 import type {StoreReader} from '../store/transaction';
 import {landAdviceOf} from './landCount';
@@ -20,15 +20,16 @@ export function surveyDeck(reader: StoreReader, deck: Deck) {
     .filter(item => !item.card)
     .map(({row}) => ({name: row.name, qty: row.qty, isCommander: row.section === 'commander'}));
   const identity = unresolved.some(row => row.isCommander) ? null : deckIdentity(lines);
+  const ratings = ratingsOf(reader);
   const curve = curveOf(lines);
   return {
     deck,
     size: sizeOf(deck),
+    items,
     played,
     lines,
     leaders: played.filter(item => item.row.section === 'commander'),
     identity,
-    groups: typeGroupsOf(items),
     warnings: warningsOf(lines, unresolved),
     curve,
     pie: pieOf(lines),
@@ -36,10 +37,12 @@ export function surveyDeck(reader: StoreReader, deck: Deck) {
     balance: balanceOf(
       lines.filter(({card}) => identity?.openChoices !== 0 || fitsIdentity(card, identity.colors)),
     ),
+    roleCounts: roleCountsOf(lines),
     landAdvice: landAdviceOf(lines, curve.average),
+    ratings,
     score: scoreDeck(lines, {
       intent: deck.intent,
-      ratings: ratingsOf(reader),
+      ratings,
       hasUnresolved: unresolved.length > 0,
     }),
   };

@@ -3,7 +3,7 @@ import {makeCard} from '../../testing/support/makeCard';
 import type {Card} from '../cards/card';
 import type {DeckLine} from '../deckRules/deck';
 import {crispiChange, crispiOf} from './crispi';
-import {AXES} from './crispiWeight';
+import {AXES} from './jobs';
 
 const line = (card: Card, qty = 1, isCommander = false): DeckLine => ({card, qty, isCommander});
 const spell = (oracle_text: string, cmc: number, type_line = 'Instant', game_changer = false) =>
@@ -22,7 +22,8 @@ const TEXTS = [
   "You may pay 2 life rather than pay this spell's mana cost.",
   'Take an extra turn after this one.',
 ];
-const forests = (qty: number) => line(makeCard('Forest', {type_line: 'Basic Land', cmc: 0}), qty);
+const forests = (qty: number) =>
+  line(makeCard('Forest', {type_line: 'Basic Land — Forest', cmc: 0}), qty);
 const bears = (qty: number) => line(spell('', 4, 'Creature'), qty);
 
 const anySpell = fc.record({

@@ -1,19 +1,27 @@
 import {sumBy} from 'es-toolkit/math';
 import type {Card} from '../cards/card';
 import {COMMANDER_DECK_CARDS, type DeckLine} from '../deckRules/deck';
-import {AXES, type Axis, byAxis, crispiPartsOf, crispiWeightOf} from './crispiWeight';
+import {type CardWorth, worthIn} from './cardWorth';
+import {allCombos, type Combo} from './combos/findCombos';
+import {byAxis} from './crispiWeight';
+import {AXES, type Axis, type Job} from './jobs';
+import {NO_RATINGS, type Ratings} from './ratings/ratings';
 
 export interface AxisScore {
   /** 0 to 10, to 0.1. */
   score: number;
-  /** The cards that earn the score, strongest first. `points` counts every copy. */
-  cards: {card: Card; points: number}[];
+  /** The cards that earn the score, strongest first, and for what. `points` counts every copy. */
+  cards: {card: Card; job: Job; points: number}[];
 }
 
 export interface Crispi {
   /** 0 to 10, to 0.1. It lies between the weakest and the strongest axis. */
   score: number;
+  /** Before rounding, for comparing two versions of a deck. */
+  exact: number;
   axes: Record<Axis, AxisScore>;
+  /** Of each line, in order. */
+  worths: CardWorth[];
   /** False while the deck has too few cards for the score to mean much. */
   isComplete: boolean;
 }
@@ -28,35 +36,58 @@ const toTenth = (value: number) => Math.round(value * 10) / 10;
 /** A typical precon's 100 points score 4.4. Each doubling adds about 1.5, up to 10. */
 const scale = (points: number) => Math.min(10, 2.3 * Math.log(1 + points / 17));
 
-/** Extra cards dilute a deck. Missing ones simply earn nothing. */
-const normalised = (points: number, size: number) =>
-  scale((points * COMMANDER_DECK_CARDS) / Math.max(size, COMMANDER_DECK_CARDS));
-
-const copiesOf = (line: DeckLine) => line.qty * (line.isCommander ? COMMANDER_COPIES : 1);
-const sizeOf = (lines: readonly DeckLine[]) => sumBy(lines, line => line.qty);
-
-/** The sum of a deck's weights, before it is put on the scale. */
-export const deckWeightOf = (lines: readonly DeckLine[], weightOf = crispiWeightOf) =>
-  sumBy(lines, line => copiesOf(line) * weightOf(line.card));
-
-function axisOf(lines: readonly DeckLine[], axis: Axis): AxisScore {
-  const cards = lines
-    .map(line => ({card: line.card, points: copiesOf(line) * crispiPartsOf(line.card)[axis]}))
-    .filter(({points}) => points > 0)
-    .sort((a, b) => b.points - a.points);
-  // An axis scores what the deck would if every axis were as strong.
-  const points = AXES.length * sumBy(cards, entry => entry.points);
-  return {score: toTenth(normalised(points, sizeOf(lines))), cards};
+export function crispiOf(
+  lines: readonly DeckLine[],
+  combos: readonly Combo[] = allCombos(lines, NO_RATINGS),
+): Crispi {
+  const size = sumBy(lines, line => line.qty);
+  // Extra cards dilute a deck. Missing ones simply earn nothing.
+  const normalised = (points: number) =>
+    scale((points * COMMANDER_DECK_CARDS) / Math.max(size, COMMANDER_DECK_CARDS));
+  const weigh = worthIn(lines, combos);
+  const earners = byAxis((): AxisScore['cards'] => []);
+  const worths = lines.map(({card, qty, isCommander}) => {
+    const worth = weigh(card);
+    const copies = qty * (isCommander ? COMMANDER_COPIES : 1);
+    for (const {job, axis, points} of worth.jobs) {
+      const last = earners[axis].at(-1);
+      if (last?.card === card) last.points += copies * points;
+      else if (points > 0) earners[axis].push({card, job, points: copies * points});
+    }
+    return worth;
+  });
+  const points = byAxis(axis => sumBy(earners[axis], earner => earner.points));
+  const exact = normalised(sumBy(AXES, axis => points[axis]));
+  return {
+    score: toTenth(exact),
+    exact,
+    axes: byAxis(axis => ({
+      // An axis scores what the deck would if every axis were as strong.
+      score: toTenth(normalised(AXES.length * points[axis])),
+      cards: earners[axis].sort((a, b) => b.points - a.points),
+    })),
+    worths,
+    isComplete: size >= CARDS_TO_JUDGE,
+  };
 }
 
-export const crispiOf = (lines: readonly DeckLine[]): Crispi => ({
-  score: toTenth(normalised(deckWeightOf(lines), sizeOf(lines))),
-  axes: byAxis(axis => axisOf(lines, axis)),
-  isComplete: sizeOf(lines) >= CARDS_TO_JUDGE,
-});
+const crispiWith = (lines: readonly DeckLine[], card: Card, ratings: Ratings) => {
+  const grown = [...lines, {card, qty: 1, isCommander: false}];
+  return crispiOf(grown, allCombos(grown, ratings));
+};
 
-/** How far one more copy of `card` would move the score, unrounded: show it to 0.01. */
-export function crispiChange(lines: readonly DeckLine[], card: Card): number {
-  const [points, size] = [deckWeightOf(lines), sizeOf(lines)];
-  return normalised(points + crispiWeightOf(card), size + 1) - normalised(points, size);
+/** How far one more copy of `card` would move the score, which is now `exact`. Show it to 0.01. */
+export const crispiChange = (
+  lines: readonly DeckLine[],
+  card: Card,
+  ratings = NO_RATINGS,
+  exact = crispiOf(lines, allCombos(lines, ratings)).exact,
+) => crispiWith(lines, card, ratings).exact - exact;
+
+/** A card's worth in a deck that holds it, or would. */
+export function worthOf(lines: readonly DeckLine[], card: Card): CardWorth {
+  const held = lines.some(line => line.card === card)
+    ? lines
+    : [...lines, {card, qty: 1, isCommander: false}];
+  return worthIn(held, allCombos(held, NO_RATINGS))(card);
 }

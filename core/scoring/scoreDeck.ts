@@ -49,8 +49,9 @@ export function scoreDeck(
 ): DeckScore {
   const cards = Array.from(linesByKey(lines).values(), line => line.card);
   const gameChangers = cards.filter(card => card.gameChanger);
-  const [combos, otherCombos] = partition(allCombos(lines, ratings), countsForBracket);
-  const crispi = crispiOf(lines);
+  const pairs = allCombos(lines, ratings);
+  const [combos, otherCombos] = partition(pairs, countsForBracket);
+  const crispi = crispiOf(lines, pairs);
   const reasons = bracketReasons(gameChangers, combos);
   const bracket = bracketFor(reasons, intent);
   const playsLikeReasons = officialReasons(cards, combos)

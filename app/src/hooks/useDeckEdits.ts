@@ -6,8 +6,10 @@ import {
   changePrinting,
   type CommanderSlot,
   moveToSection,
+  swapInDeck,
   takeFromDeck,
 } from '@deckbuilder/core/decks/edits';
+import type {Transaction} from '@deckbuilder/core/store/transaction';
 import {t} from 'i18next';
 import {useMemo} from 'react';
 import {useBracketGuard} from './useBracketGuard';
@@ -36,6 +38,11 @@ export function useDeckEdits(deckId: string) {
         row.qty > 1 ? save(tx => takeFromDeck(tx, deckId, row, 1)) : remove(row),
       move: async (row: DeckCard, card: Card | undefined, section: Section) =>
         (await mayEnter(card, section)) && save(tx => moveToSection(tx, deckId, row, section)),
+      swap: async (add: Card, cut: Card) => {
+        const edit = (tx: Transaction) => swapInDeck(tx, deckId, {add, cut});
+        const done = t('decks.advice.swapped', {add: add.name, cut: cut.name});
+        return save(edit, {done, undoable: true});
+      },
       reprint: (row: DeckCard, card: Card) => save(tx => changePrinting(tx, deckId, row, card)),
       appoint: async (card: Card, slot: CommanderSlot) =>
         (await mayEnter(card, 'commander')) && save(tx => appointCommander(tx, deckId, card, slot)),

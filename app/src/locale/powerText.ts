@@ -3,6 +3,7 @@ import {frontName} from '@deckbuilder/core/cards/names';
 import type {Reason} from '@deckbuilder/core/scoring/brackets/bracket';
 import {TYPICAL_PRECON_SALT} from '@deckbuilder/core/scoring/salt/deckSalt';
 import type {DeckScore} from '@deckbuilder/core/scoring/scoreDeck';
+import type {Standing} from '@deckbuilder/core/scoring/standing';
 import {t} from 'i18next';
 
 const LEVEL_WITHIN_PERCENT = 10;
@@ -22,6 +23,9 @@ export const verdictText = ({bracket, playsLike, isAtLeast}: DeckScore) =>
 /** For a place too narrow for words: "3+" is at least 3. */
 export const bracketFigure = ({bracket, isAtLeast}: Pick<DeckScore, 'bracket' | 'isAtLeast'>) =>
   `${bracket}${isAtLeast ? '+' : ''}`;
+
+export const standingText = ({verdict, bracket}: Standing) =>
+  t(`power.standing.${verdict}`, {bracket});
 
 export const reasonTitle = ({kind, cards}: Reason) =>
   kind === 'gameChangers'

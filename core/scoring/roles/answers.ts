@@ -69,6 +69,7 @@ export const protects = mentions(
   /(?:you control|target \w+) phases? out|\bregenerate (?:target|each|all|enchanted|another)/,
   /\bchoose new targets for target spell|\bchange (?:the|a) target of target spell/,
   /\bspells you control can't be countered|\b(?:umbra|totem) armor/,
+  /^creatures can't attack you\b/,
 );
 
 /** Taxes or forbids what opponents would do. */

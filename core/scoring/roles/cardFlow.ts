@@ -39,7 +39,7 @@ export const selects = mentions(
 
 const SEARCH =
   /\bsearch(?:es)? (?:your|their|target \w+'s) [^.\n]{0,40}?library[^.\n]{0,30}? for ([^.\n]*)/;
-const SOMEBODY_ELSE = /(?:controller|opponent) (?:may )?$/;
+const SOMEBODY_ELSE = /(?:controller|opponent|that player) (?:may )?$/;
 const CYCLING_SEARCH = /\b(\w+)cycling\b/;
 
 /** The words for what the card searches its owner's library for, or null when it does not search. */

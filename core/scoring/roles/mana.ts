@@ -60,7 +60,7 @@ export function addsLands(card: Card): boolean {
 }
 
 const makesManaIndirectly = mentions(
-  /\bcreates? [^.\n]*\b(?:treasure|gold|powerstone|lander|land) tokens?/,
+  /(?<!controller )\bcreates? [^.\n]*\b(?:treasure|gold|powerstone|lander|land) tokens?/,
   /\buntap (?:all |(?:up to \w+ |another |two |x )?target )(?:basic |snow )?(?:land|forest|permanent)/,
   /\}: add \{.\} for each|\bproduces (?:twice|three times) as much|\bfirebending \w/,
 );

@@ -1,6 +1,7 @@
 import {type Card, isBasicLand} from '../../cards/card';
 import {perCard} from '../../cards/perCard';
 import {cardKey, MAX_SALT, NO_RATINGS, type Ratings} from '../ratings/ratings';
+import {hasRole} from '../roles';
 import {saltFeatures} from './features';
 import {NOTORIOUS} from './notorious';
 import {type Annoyance, TRAITS, traitsOf} from './traits';
@@ -38,6 +39,7 @@ export function saltOf(card: Card, ratings: Ratings = NO_RATINGS): CardSalt {
 
 /** The main reason why a card annoys, if its text or its reputation gives one. */
 export function annoyanceOf(card: Card): Annoyance | undefined {
-  const [trait] = traitsOf(card);
-  return NOTORIOUS.get(cardKey(card))?.annoyance ?? (trait && TRAITS[trait].annoyance);
+  const [byText] = traitsOf(card).flatMap(trait => TRAITS[trait].annoyance ?? []);
+  const byRole = hasRole(card, 'sweeper') ? 'sweeper' : undefined;
+  return NOTORIOUS.get(cardKey(card))?.annoyance ?? byText ?? byRole;
 }

@@ -5,7 +5,7 @@ import type {Ratings} from '../ratings/ratings';
 import {type CardSalt, saltOf, toHundredths} from './cardSalt';
 
 /** The median total of the official preconstructed decks, which `bench:decks` prints. */
-export const TYPICAL_PRECON_SALT = 25;
+export const TYPICAL_PRECON_SALT = 24;
 
 export interface SaltLine extends CardSalt {
   card: Card;

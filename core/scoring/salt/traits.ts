@@ -19,13 +19,18 @@ export type Annoyance =
   | 'mill'
   | 'fastMana'
   | 'tutor'
+  | 'repeatedRemoval'
+  | 'punishes'
+  | 'cardAdvantage'
+  | 'hardToStop'
   | 'takesOver';
 
 interface Trait {
   test: CardTest;
-  annoyance: Annoyance;
+  /** Absent where the wording predicts salt but would explain nothing to a player. */
+  annoyance?: Annoyance;
 }
-const trait = (annoyance: Annoyance, ...tests: CardTest[]): Trait => ({
+const trait = (annoyance: Annoyance | undefined, ...tests: CardTest[]): Trait => ({
   annoyance,
   test: anyOf(...tests),
 });
@@ -109,7 +114,7 @@ export const TRAITS = {
   castsTheirCards: trait(
     'theft',
     says("opponent's library"),
-    says('mana of any type'),
+    says('mana of any type can be spent'),
     says('as though it were mana'),
   ),
   scrambles: trait(
@@ -131,7 +136,7 @@ export const TRAITS = {
   sweeps: trait('sweeper', says(' all ', /(?:destroy|exile|return|sacrifices) all (?!cards)/)),
   shrinksTheirs: trait('sweeper', says('opponents control get -')),
   edicts: trait(
-    'sweeper',
+    undefined,
     says('sacrifices', /each (?:other )?(?:player|opponent) sacrifices|that player sacrifices/),
   ),
   emptiesHands: trait('discard', says('discards their hand'), says('maximum hand size is')),
@@ -144,7 +149,7 @@ export const TRAITS = {
   ),
   picksFromHand: trait('discard', says('reveals their hand')),
   mills: trait('mill', says('mills')),
-  punishes: trait('takesOver', says('whenever an opponent'), says('whenever a player')),
+  punishes: trait('punishes', says('whenever an opponent'), says('whenever a player')),
   doubles: trait(
     'takesOver',
     says('twice that'),
@@ -155,12 +160,12 @@ export const TRAITS = {
   extraCombat: trait('takesOver', says('additional combat')),
   storms: trait('takesOver', says('storm', /^storm$/m), says('cascade'), says('eminence')),
   shields: trait(
-    'takesOver',
+    'hardToStop',
     says('indestructible'),
     says('protection from'),
     says("can't be countered"),
   ),
-  hitsEveryone: trait('takesOver', says('each player'), says('that player')),
+  hitsEveryone: trait(undefined, says('each player'), says('that player')),
   addsBookkeeping: trait(
     'chaos',
     says('becomes day'),
@@ -169,13 +174,13 @@ export const TRAITS = {
     says('sticker'),
     says('attraction'),
   ),
-  evadesAll: trait('takesOver', says('horsemanship'), says('shadow', /^shadow$/m)),
+  evadesAll: trait('hardToStop', says('horsemanship'), says('shadow', /^shadow$/m)),
   slivers: trait('takesOver', says('sliver')),
   tutors: trait(
     'tutor',
     says(
       'search your library for',
-      /library for (?!(?:a|up to \w+) (?:basic|land|plains|island|swamp|mountain|forest))/,
+      /library for (?!(?:an?|up to \w+) (?:basic|land|plains|island|swamp|mountain|forest))/,
     ),
   ),
   burstsMana: trait('fastMana', says('add ', /add (?:\{.\}\{.\}\{.\}|three mana|\{.\} for each)/)),

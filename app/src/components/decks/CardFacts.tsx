@@ -1,6 +1,8 @@
-import type {Card} from '@deckbuilder/core/cards/card';
+import {type Card, isLand} from '@deckbuilder/core/cards/card';
 import {deckPriceOf, type Holding} from '@deckbuilder/core/decks/ownership';
-import {AXES, crispiPartsOf, crispiWeightOf} from '@deckbuilder/core/scoring/crispiWeight';
+import type {DeckLine} from '@deckbuilder/core/deckRules/deck';
+import {faultOf} from '@deckbuilder/core/scoring/cardWorth';
+import {worthOf} from '@deckbuilder/core/scoring/crispi';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Amount} from '@/components/cards/Amount';
@@ -10,9 +12,10 @@ import {printingText} from '@/components/cards/printingText';
 import {AppText} from '@/components/shared/AppText';
 import {Column, Row} from '@/components/shared/Layout';
 import {useMoney} from '@/hooks/useMoney';
-import {holdingText, signedText} from './deckText';
+import {holdingText, percentText} from './deckText';
 
 const NAMED_DECKS = 5;
+const CHEAP_MANA = 2;
 
 function Whereabouts({holding}: {holding: Holding}) {
   const {t} = useTranslation();
@@ -33,11 +36,43 @@ function Whereabouts({holding}: {holding: Holding}) {
   );
 }
 
-/** A card as a brewer weighs it: its text, price, copies at hand and part in CRISPI. */
-export function CardFacts({card, holding}: {card: Card; holding: Holding}) {
+interface DeckCardProps {
+  card: Card;
+  /** The deck that it is in, or might join. */
+  lines: readonly DeckLine[];
+}
+
+function PartInDeck({card, lines}: DeckCardProps) {
   const {t} = useTranslation();
+  const worth = worthOf(lines, card);
+  const fault = faultOf(worth);
+  // Every spell earns something for its cost, which is worth saying only of a cheap one.
+  const jobs = worth.jobs.filter(({job}) => job !== 'cheap' || card.manaValue <= CHEAP_MANA);
+  return (
+    <Column gap={0}>
+      <AppText variant="label">{t('decks.card.part')}</AppText>
+      {jobs.map(({job}) => (
+        <AppText key={job} variant="caption">
+          {t(`decks.jobs.${job}`)}
+        </AppText>
+      ))}
+      {!isLand(card) && (
+        <AppText variant="caption">
+          {t('decks.card.castOdds', {percent: percentText(worth.castOdds)})}
+        </AppText>
+      )}
+      {fault && (
+        <AppText variant="caption" tone="warning">
+          {t(`decks.faults.${fault}`)}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+/** A card as a brewer weighs it: its text, price, copies at hand and part in the deck. */
+export function CardFacts({card, holding, lines}: DeckCardProps & {holding: Holding}) {
   const {currency} = useMoney();
-  const parts = crispiPartsOf(card);
   return (
     <>
       <Row gap={12} style={styles.top}>
@@ -49,16 +84,7 @@ export function CardFacts({card, holding}: {card: Card; holding: Holding}) {
             <GameChangerBadge card={card} />
           </Row>
           <Whereabouts holding={holding} />
-          <Column gap={0}>
-            <AppText variant="label">
-              {t('decks.card.weight', {weight: crispiWeightOf(card).toFixed(2)})}
-            </AppText>
-            {AXES.filter(axis => parts[axis] !== 0).map(axis => (
-              <AppText key={axis} variant="caption">
-                {t(`decks.crispi.axes.${axis}`)} {signedText(parts[axis])}
-              </AppText>
-            ))}
-          </Column>
+          <PartInDeck card={card} lines={lines} />
         </Column>
       </Row>
       {card.faces.map((face, index) => (

@@ -13,6 +13,8 @@ export interface ListedCard {
   card: Card | undefined;
   name: string;
   qty?: number;
+  /** In place of the card's type. */
+  detail?: string;
   aside?: ReactNode;
 }
 
@@ -36,12 +38,12 @@ export function CardListSheet({title, cards, onClose}: Props) {
   return (
     <Sheet title={title} onClose={onClose}>
       <Column>
-        {cards.map(({card, name, qty = 1, aside}, index) => (
+        {cards.map(({card, name, qty = 1, detail, aside}, index) => (
           <CardLine
             key={index}
             card={card}
             name={qty > 1 ? `${qty} × ${name}` : name}
-            detail={card && typeLineOf(card)}
+            detail={detail ?? (card && typeLineOf(card))}
             aside={aside}
           />
         ))}

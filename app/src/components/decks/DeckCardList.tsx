@@ -1,12 +1,14 @@
 import {COMMANDER_DECK_CARDS, type DeckItem} from '@deckbuilder/core/deckRules/deck';
-import type {TypeGroup} from '@deckbuilder/core/deckRules/typeGroups';
 import {rowKey} from '@deckbuilder/core/decks/edits';
+import {type DeckGroup, deckLayoutSlot, groupsOf} from '@deckbuilder/core/decks/grouping';
 import type {DeckSurvey} from '@deckbuilder/core/decks/survey';
 import {ensure} from '@deckbuilder/core/shared/collections';
 import {useNavigation} from '@react-navigation/native';
+import {commandersOf} from '@deckbuilder/core/deckRules/commanders';
+import {chunk} from 'es-toolkit/array';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
 import {DeckNewsNotice} from '@/components/power/DeckNewsNotice';
 import {AppText} from '@/components/shared/AppText';
 import {Button} from '@/components/shared/Button';
@@ -16,19 +18,35 @@ import {ProgressBar} from '@/components/shared/ProgressBar';
 import {EmptyState} from '@/components/shared/States';
 import {useDeckEdits} from '@/hooks/useDeckEdits';
 import {useOwnership} from '@/hooks/useDeckSurvey';
+import {useSlot} from '@/hooks/useStore';
+import {CommanderArt} from './CommanderArt';
 import {CommanderSlots} from './CommanderSlots';
 import {CurvePanel} from './CurvePanel';
 import {DeckCardSheet} from './DeckCardSheet';
 import {DeckCost} from './DeckCost';
+import {DeckGridRow, gridFor} from './DeckGridRow';
 import {DeckLineItem} from './DeckLineItem';
 import {holdingText, sizeTone} from './deckText';
+import {LayoutBar} from './LayoutBar';
+import {RolesPanel} from './RolesPanel';
 import {WarningList} from './WarningList';
 
-/** The editor's main view: the commander, the state of the deck, its curve, and its cards by type. */
+/** A heading, a card, or a row of the picture grid. */
+type Entry = DeckGroup | DeckItem | DeckItem[];
+
+function keyOf(entry: Entry): string {
+  if (Array.isArray(entry)) return `grid/${entry.map(keyOf).join()}`;
+  return 'row' in entry ? rowKey(entry.row) : entry.kind;
+}
+
+/** The editor's main view: the commander, the state of the deck, its curve, and its cards in groups. */
 export function DeckCardList({survey}: {survey: DeckSurvey}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {deck, groups, warnings, played} = survey;
+  const {deck, items, warnings, played} = survey;
+  const [{grouping, isGrid}] = useSlot(deckLayoutSlot);
+  const {columns, width} = gridFor(useWindowDimensions().width);
+  const groups = groupsOf(items, grouping);
   const edits = useDeckEdits(deck.id);
   const holdingOf = useOwnership(deck.id);
   const [opened, setOpened] = useState<DeckItem>();
@@ -46,9 +64,11 @@ export function DeckCardList({survey}: {survey: DeckSurvey}) {
   }
 
   // The list asks for every row again each time that it draws a few more.
-  const drawn = new Map<TypeGroup | DeckItem, ReactElement>();
-  const renderEntry = (entry: TypeGroup | DeckItem) =>
-    'row' in entry ? (
+  const drawn = new Map<Entry, ReactElement>();
+  const renderEntry = (entry: Entry) =>
+    Array.isArray(entry) ? (
+      <DeckGridRow items={entry} width={width} faultOf={faultOf} onOpen={setOpened} />
+    ) : 'row' in entry ? (
       <DeckLineItem
         {...entry}
         holding={holdingText(holdingOf(entry.row))}
@@ -65,8 +85,11 @@ export function DeckCardList({survey}: {survey: DeckSurvey}) {
   return (
     <>
       <FlatList
-        data={groups.flatMap(group => [group, ...group.items])}
-        keyExtractor={entry => ('row' in entry ? rowKey(entry.row) : entry.kind)}
+        data={groups.flatMap((group): Entry[] => [
+          group,
+          ...(isGrid ? chunk(group.items, columns) : group.items),
+        ])}
+        keyExtractor={keyOf}
         renderItem={({item}) => ensure(drawn, item, () => renderEntry(item))}
         initialNumToRender={2}
         maxToRenderPerBatch={3}
@@ -77,6 +100,7 @@ export function DeckCardList({survey}: {survey: DeckSurvey}) {
           <Column gap={12}>
             <DeckNewsNotice deckId={deck.id} />
             <Panel>
+              <CommanderArt cards={commandersOf(survey.lines)} />
               <CommanderSlots survey={survey} onOpen={setOpened} />
               {deck.theme ? (
                 <AppText variant="small" tone="muted" numberOfLines={2}>
@@ -92,6 +116,8 @@ export function DeckCardList({survey}: {survey: DeckSurvey}) {
               {played.length > 0 && <DeckCost played={played} />}
             </Panel>
             {survey.curve.average !== null && <CurvePanel curve={survey.curve} />}
+            {survey.curve.average !== null && <RolesPanel counts={survey.roleCounts} />}
+            {groups.length > 0 && <LayoutBar />}
           </Column>
         }
         ListEmptyComponent={

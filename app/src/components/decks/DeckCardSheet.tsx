@@ -25,7 +25,7 @@ interface Props {
 /** One row of a deck, and all that can be done with it. */
 export function DeckCardSheet({
   item: {row, card},
-  survey: {deck, leaders},
+  survey: {deck, leaders, lines},
   holding,
   edits,
   onClose,
@@ -59,7 +59,7 @@ export function DeckCardSheet({
     <Sheet flush title={row.name} onClose={onClose}>
       <Column gap={12} style={styles.facts}>
         {card ? (
-          <CardFacts card={card} holding={holding} />
+          <CardFacts card={card} holding={holding} lines={lines} />
         ) : (
           <Notice tone="warning" text={t('decks.warnings.unknown', {card: row.name})} />
         )}

@@ -9,25 +9,27 @@ import {ListRow} from '@/components/shared/ListRow';
 import {Sheet} from '@/components/shared/Sheet';
 import {useRow} from '@/hooks/useStore';
 
-const ZONES: Zone[] = ['battlefield', 'hand', 'graveyard', 'exile', 'library', 'command'];
+export type Place = Zone | 'top';
+
+const PLACES: Place[] = ['battlefield', 'hand', 'top', 'library', 'graveyard', 'exile', 'command'];
 
 interface Props {
   piece: Piece;
   /** Absent until a hand has been kept. */
-  onMove?(zone: Zone, asLand: boolean): void;
+  onMove?(place: Place, asLand: boolean): void;
   onClose(): void;
 }
 
 export function PieceSheet({piece, onMove, onClose}: Props) {
   const {t} = useTranslation();
   const card = useRow('cards', piece.scryfallId);
-  const zones = ZONES.filter(
+  const zones = PLACES.filter(
     zone => zone !== piece.zone && (zone !== 'command' || piece.isCommander),
   );
   return (
     <Sheet flush title={piece.name} onClose={onClose}>
       <Row style={styles.picture}>
-        <CardPicture described card={card} width={onMove ? 180 : 280} />
+        <CardPicture described card={card} width={onMove ? 140 : 280} />
       </Row>
       {onMove && card && hasLandBack(card) && !piece.asLand && (
         <ListRow title={t('decks.playtest.asLand')} onPress={() => onMove('battlefield', true)} />

@@ -55,6 +55,7 @@ export function TurnButtons({test, play}: Props) {
         grow
         kind="outlined"
         label={t('decks.playtest.draw')}
+        repeats
         disabled={isDecked}
         onPress={() => play(now => drawCards(now, 1))}
       />

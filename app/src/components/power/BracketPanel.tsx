@@ -1,4 +1,5 @@
 import {changeDetails} from '@deckbuilder/core/decks/edits';
+import {standingOf} from '@deckbuilder/core/scoring/standing';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@/components/shared/AppText';
 import {Notice} from '@/components/shared/Notice';
@@ -6,7 +7,7 @@ import {Panel} from '@/components/shared/Panel';
 import {Segments} from '@/components/shared/Segments';
 import type {ScoredDeck} from '@/hooks/useDeckScore';
 import {useSave} from '@/hooks/useStore';
-import {namesText, verdictText} from '@/locale/powerText';
+import {namesText, standingText, verdictText} from '@/locale/powerText';
 import {BracketScale} from './BracketScale';
 import {ReasonList} from './ReasonList';
 
@@ -15,10 +16,12 @@ const INTENTS = ['casual', 'normal', 'cedh'] as const;
 export function BracketPanel({deck, score}: ScoredDeck) {
   const {t} = useTranslation();
   const save = useSave();
+  const standing = standingOf(score);
   const isByIntent = score.reasons.length === 0 || deck.intent === 'cedh';
   return (
     <Panel title={verdictText(score)}>
       <BracketScale score={score} />
+      {standing && <AppText>{standingText(standing)}</AppText>}
       {isByIntent && (
         <AppText variant="small" tone="muted">
           {t(`power.reasons.${deck.intent}`)}

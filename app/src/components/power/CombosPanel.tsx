@@ -27,15 +27,15 @@ export function CombosPanel(scored: ScoredDeck) {
     const {cards, does, isEarly, status} = combo;
     return (
       <ComboLine key={pairText(cards)} cards={cards} title={pairText(cards)} does={does}>
-        <Row wrap gap={4}>
-          {countsForBracket(combo) && (
-            <Tag
-              tone={isEarly ? 'warning' : 'accent'}
-              label={t(isEarly ? 'power.combos.early' : 'power.combos.late')}
-            />
-          )}
-          {status !== 'listed' && <Tag label={t(`power.combos.status.${status}`)} />}
-        </Row>
+        {countsForBracket(combo) && (
+          <Tag
+            tone={isEarly ? 'warning' : 'accent'}
+            label={t(isEarly ? 'power.combos.early' : 'power.combos.late')}
+          />
+        )}
+        {status !== 'listed' && (
+          <AppText variant="caption">{t(`power.combos.status.${status}`)}</AppText>
+        )}
       </ComboLine>
     );
   };

@@ -1,3 +1,4 @@
+import {standingOf} from '@deckbuilder/core/scoring/standing';
 import {t} from 'i18next';
 import type {ScoredDeck} from '@/hooks/useDeckScore';
 import {
@@ -6,6 +7,7 @@ import {
   reasonLine,
   saltComparison,
   saltText,
+  standingText,
   verdictText,
 } from '@/locale/powerText';
 import {unscoredCount} from './UnscoredNotice';
@@ -28,6 +30,7 @@ export const saltLabel = ({score}: ScoredDeck) =>
 /** The table summary as a message. */
 export function summaryText(scored: ScoredDeck): string {
   const {deck, score} = scored;
+  const standing = standingOf(score);
   const count = unscoredCount(scored);
   const line = (label: string, text: string) =>
     t('power.summary.line', {label, text: text || t('power.summary.none')});
@@ -40,6 +43,7 @@ export function summaryText(scored: ScoredDeck): string {
     line(t('power.combos.title'), comboTexts(scored).join(' · ')),
     line(saltLabel(scored), `${saltText(score.salt.total)} · ${saltComparison(score.salt.total)}`),
     line(t('power.summary.crispi'), score.crispi.score.toFixed(1)),
+    standing && standingText(standing),
     count > 0 && t('power.unscored', {count}),
   ]
     .filter(Boolean)

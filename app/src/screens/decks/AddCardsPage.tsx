@@ -32,7 +32,7 @@ function AddCards({deck, text}: {deck: Deck; text?: string}) {
   const {t} = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
-  const {lines, identity, size, score} = useDeckSurvey(deck);
+  const {lines, identity, size, score, ratings} = useDeckSurvey(deck);
   const edits = useDeckEdits(deck.id);
   const holdingOf = useOwnership(deck.id);
   const [anyColor, setAnyColor] = useState(false);
@@ -76,7 +76,9 @@ function AddCards({deck, text}: {deck: Deck; text?: string}) {
         {copies < copyLimit(card) && (
           <Tag
             tone="accent"
-            label={t('decks.crispi.change', {change: signedText(crispiChange(lines, card))})}
+            label={t('decks.crispi.change', {
+              change: signedText(crispiChange(lines, card, ratings, score.crispi.exact)),
+            })}
           />
         )}
         {copies > 0 && <Tag tone="money" label={t('decks.add.inDeck', {count: copies})} />}
@@ -125,7 +127,7 @@ function AddCards({deck, text}: {deck: Deck; text?: string}) {
       </CardChooser>
       {opened && (
         <Sheet title={opened.name} onClose={() => setOpened(undefined)}>
-          <CardFacts card={opened} holding={holdingOf(opened)} />
+          <CardFacts card={opened} holding={holdingOf(opened)} lines={lines} />
           <Row gap={12}>
             <Button
               grow

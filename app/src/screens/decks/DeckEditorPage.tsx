@@ -1,5 +1,6 @@
 import {COMMANDER_DECK_CARDS, type Deck} from '@deckbuilder/core/deckRules/deck';
 import type {DeckSurvey} from '@deckbuilder/core/decks/survey';
+import {CARDS_TO_JUDGE} from '@deckbuilder/core/scoring/crispi';
 import {memo, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
@@ -9,8 +10,10 @@ import {DeckCardList} from '@/components/decks/DeckCardList';
 import {DeckMenuSheet} from '@/components/decks/DeckMenuSheet';
 import {sizeTone} from '@/components/decks/deckText';
 import {Figures} from '@/components/decks/Figures';
+import {HowItRunsPanel} from '@/components/decks/HowItRunsPanel';
 import {LandPanel} from '@/components/decks/LandPanel';
 import {ManaPanel} from '@/components/decks/ManaPanel';
+import {SuggestionsPanel} from '@/components/decks/SuggestionsPanel';
 import {WithDeck} from '@/components/decks/WithDeck';
 import {ScoreCodeButton} from '@/components/play/ScoreCodeButton';
 import {PowerPanel} from '@/components/power/PowerPanel';
@@ -26,7 +29,7 @@ import {useHeader} from '@/hooks/useHeader';
 import {bracketFigure, saltText} from '@/locale/powerText';
 import type {PageProps} from '@/navigation/pages';
 
-const VIEWS = ['cards', 'colors', 'power'] as const;
+const VIEWS = ['cards', 'colors', 'power', 'advice'] as const;
 type ViewName = (typeof VIEWS)[number];
 
 function ColorsView({survey}: {survey: DeckSurvey}) {
@@ -49,15 +52,35 @@ function ColorsView({survey}: {survey: DeckSurvey}) {
   );
 }
 
+function AdviceView({survey}: {survey: DeckSurvey}) {
+  const {t} = useTranslation();
+  if (!survey.score.crispi.isComplete || !survey.identity) {
+    return (
+      <EmptyState
+        icon="lightbulb-on-outline"
+        title={t('decks.advice.emptyTitle')}
+        hint={t('decks.advice.emptyHint', {count: CARDS_TO_JUDGE})}
+      />
+    );
+  }
+  return (
+    <>
+      <HowItRunsPanel survey={survey} />
+      <SuggestionsPanel survey={survey} />
+    </>
+  );
+}
+
 const DeckView = memo(({view, survey}: {view: ViewName; survey: DeckSurvey}) =>
   view === 'cards' ? (
     <DeckCardList survey={survey} />
   ) : (
     <ScrollView key={view} tabIndex={0} contentContainerStyle={styles.panels}>
       {view === 'colors' && <ColorsView survey={survey} />}
-      {view === 'power' && <CrispiPanel crispi={survey.score.crispi} />}
+      {view === 'power' && <CrispiPanel scores={survey.score} />}
       {view === 'power' && <PowerPanel deck={survey.deck} />}
       {view === 'power' && <ScoreCodeButton deck={survey.deck} />}
+      {view === 'advice' && <AdviceView survey={survey} />}
     </ScrollView>
   ),
 );

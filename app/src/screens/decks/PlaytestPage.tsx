@@ -8,15 +8,20 @@ import {
   playPiece,
   type Playtest,
   putOnBottom,
+  putOnTop,
+  shuffleLibrary,
+  takeFound,
   toggleTapped,
   type Zone,
 } from '@deckbuilder/core/decks/playtest';
+import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {Figures} from '@/components/decks/Figures';
 import {WithDeck} from '@/components/decks/WithDeck';
-import {PieceSheet} from '@/components/playtest/PieceSheet';
+import {LibrarySheet} from '@/components/playtest/LibrarySheet';
+import {PieceSheet, type Place} from '@/components/playtest/PieceSheet';
 import {type PieceAction, PieceTile} from '@/components/playtest/PieceTile';
 import {TurnButtons} from '@/components/playtest/TurnButtons';
 import {AppText} from '@/components/shared/AppText';
@@ -28,6 +33,7 @@ import {useServices} from '@/context/services';
 import {useHeader} from '@/hooks/useHeader';
 import {usePlaytest} from '@/hooks/usePlaytest';
 import type {PageProps} from '@/navigation/pages';
+import {showToast} from '@/services/toast';
 
 /** The hand comes first, so that it stays put while the battlefield grows. */
 const SHOWN_ZONES: Zone[] = ['hand', 'battlefield', 'command', 'graveyard', 'exile'];
@@ -42,19 +48,34 @@ function actionOn({zone, tapped}: Piece, {owed}: Playtest): PieceAction {
 function Table({deck}: {deck: Deck}) {
   const {t} = useTranslation();
   const {store} = useServices();
-  const {test, deal, play} = usePlaytest(deck);
+  const {test, rival, deal, play} = usePlaytest(deck);
   const [opened, setOpened] = useState<Piece>();
+  const [isSearching, setSearching] = useState(false);
+  const navigation = useNavigation();
   const width = Math.min(
     Math.floor((useWindowDimensions().width - 2 * 16 - 3 * 8) / 4),
     WIDEST_CARD,
   );
   useHeader({
     buttons: useMemo(
-      () => <Button kind="plain" label={t('decks.playtest.newHand')} onPress={deal} />,
-      [t, deal],
+      () => !rival && <Button kind="plain" label={t('decks.playtest.newHand')} onPress={deal} />,
+      [t, rival, deal],
     ),
   });
 
+  if (rival) {
+    return (
+      <Page>
+        <EmptyState
+          icon="cards-playing-outline"
+          title={t('decks.playtest.rivalTitle', {name: rival.name})}
+          hint={t('decks.playtest.rivalHint')}>
+          <Button label={t('decks.playtest.discard')} onPress={deal} />
+          <Button kind="plain" label={t('decks.playtest.keepRival')} onPress={navigation.goBack} />
+        </EmptyState>
+      </Page>
+    );
+  }
   if (!test?.pieces.some(piece => !piece.isCommander)) {
     return (
       <Page>
@@ -75,9 +96,17 @@ function Table({deck}: {deck: Deck}) {
     else play(now => (action === 'bottom' ? putOnBottom : toggleTapped)(now, piece.id));
   }
 
-  function move(zone: Zone, asLand: boolean) {
-    if (opened) play(now => movePiece(now, opened.id, zone, asLand));
+  function move({id, zone}: Piece, place: Place, asLand: boolean) {
     setOpened(undefined);
+    play(now => {
+      if (zone === 'library') return takeFound(now, id, place, asLand, Math.random);
+      return place === 'top' ? putOnTop(now, id) : movePiece(now, id, place, asLand);
+    });
+  }
+
+  async function shuffle() {
+    if (await play(now => shuffleLibrary(now, Math.random)))
+      showToast({text: t('decks.playtest.shuffled'), tone: 'money'});
   }
 
   const isPlaying = test.owed === 0;
@@ -88,8 +117,27 @@ function Table({deck}: {deck: Deck}) {
           {label: t('decks.playtest.turn'), value: test.turn},
           {label: t('decks.playtest.lands'), value: landsInPlay(test)},
           {label: t('decks.playtest.zones.library'), value: piecesIn(test, 'library').length},
-        ]}
-      />
+        ]}>
+        {isPlaying && (
+          <Row>
+            <Button
+              grow
+              kind="plain"
+              icon="magnify"
+              label={t('decks.playtest.searchShort')}
+              aria-label={t('decks.playtest.search')}
+              onPress={() => setSearching(true)}
+            />
+            <Button
+              grow
+              kind="plain"
+              icon="shuffle-variant"
+              label={t('decks.playtest.shuffle')}
+              onPress={shuffle}
+            />
+          </Row>
+        )}
+      </Figures>
       <ScrollView contentContainerStyle={styles.table}>
         {SHOWN_ZONES.map(zone => {
           const pieces = piecesIn(test, zone).sort((a, b) => Number(a.asLand) - Number(b.asLand));
@@ -121,10 +169,20 @@ function Table({deck}: {deck: Deck}) {
           );
         })}
       </ScrollView>
+      {isSearching && (
+        <LibrarySheet
+          test={test}
+          onPick={piece => {
+            setSearching(false);
+            setOpened(piece);
+          }}
+          onClose={() => setSearching(false)}
+        />
+      )}
       {opened && (
         <PieceSheet
           piece={opened}
-          onMove={isPlaying ? move : undefined}
+          onMove={isPlaying ? (place, asLand) => move(opened, place, asLand) : undefined}
           onClose={() => setOpened(undefined)}
         />
       )}
