@@ -185,6 +185,13 @@ describe('building', () => {
       expect(await found('No elves or Meridian Ring')).toEqual([]);
     });
 
+    test('a price for each card holds', async () => {
+      const lines = linesOf((await build({theme: 'no cards over $1'}, ['Old Pipe'])).cards);
+      expect(lines.filter(line => !line.isCommander && costOf([{...line, qty: 1}]) > 100)).toEqual(
+        [],
+      );
+    });
+
     test('"no combos" holds in bracket 4 too', async () => {
       const combosWith = async theme =>
         scoreDeck(linesOf((await build({bracket: 4, theme}, namesOf(EARLY_PAIR))).cards), {

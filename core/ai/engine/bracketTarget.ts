@@ -5,7 +5,6 @@ import {type CutTarget, fewestCuts} from '../../scoring/brackets/cuts';
 import type {Ratings} from '../../scoring/ratings/ratings';
 import {scoreDeck} from '../../scoring/scoreDeck';
 import type {Note} from '../job';
-import {intentFor} from '../request';
 
 /** How many Game Changers a deck of the target bracket holds besides its commanders. */
 export function gameChangersFor(target: number, commanders: readonly Card[]) {
@@ -23,7 +22,7 @@ export const cardsAbove = (target: number, lines: readonly DeckLine[], ratings?:
 /** Why a built deck is not in its target bracket, if it is not. */
 export function bracketNote(target: number, lines: readonly DeckLine[], ratings?: Ratings): Note[] {
   const {bracket, playsLike} = scoreDeck(lines, {
-    intent: target === 1 ? intentFor(target) : 'normal',
+    intent: target === 1 ? 'casual' : 'normal',
     ratings,
   });
   if (playsLike > target) return [{code: 'commanderBracket', bracket: playsLike}];

@@ -93,8 +93,7 @@ export async function buildDeck(
 ): Promise<Answer> {
   const {pool, ratings} = resources;
   const theme = readTheme(input.theme, pool);
-  const cardLimit = theme.price?.scope === 'card' ? theme.price : undefined;
-  const budget = input.budget ?? (cardLimit ? undefined : theme.price);
+  const budget = input.budget ?? (theme.price?.scope === 'card' ? undefined : theme.price);
   const bracket = targetBracketOf(input);
   const commandZone = commanderLines(pool, input.commanders, budget);
   const commanders = commandZone.map(line => line.card);
@@ -103,7 +102,7 @@ export async function buildDeck(
     commanders,
     colors,
     theme,
-    cardLimit: cardLimit ?? budget,
+    cardLimit: budget,
     owned: input.onlyOwned ? new Set(owned?.map(name => pool.named(name))) : undefined,
     isCasual: bracket < 3,
   });
@@ -157,7 +156,7 @@ export async function buildDeck(
 
   return {
     cards: lines.map(({entry, qty, isCommander}) => ({
-      ...printingOf(entry, (budget ?? cardLimit)?.currency),
+      ...printingOf(entry, (budget ?? theme.price)?.currency),
       qty,
       section: isCommander ? 'commander' : 'main',
     })),

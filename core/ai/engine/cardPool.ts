@@ -3,6 +3,7 @@ import {type CardRef, refOf} from '../../cards/cardRef';
 import {foldText, frontName, nameKey} from '../../cards/names';
 import {deckPriceOf} from '../../decks/ownership';
 import {ensure} from '../../shared/collections';
+import type {Budget} from '../request';
 
 /** One card, whatever its printings. */
 export interface PoolCard {
@@ -22,6 +23,10 @@ const NO_SETS: readonly string[] = [];
 /** Null is "no price". */
 export const lowestPrice = (entry: PoolCard, currency: Currency) =>
   entry.cheapest[currency]?.cents ?? null;
+
+/** A card with no price is within no limit. */
+export const isWithin = (entry: PoolCard, {cents, currency}: Budget) =>
+  (lowestPrice(entry, currency) ?? Infinity) <= cents;
 
 export const printingOf = (entry: PoolCard, currency: Currency = 'usd') =>
   entry.cheapest[currency]?.printing ?? refOf(entry.card);

@@ -14,7 +14,7 @@ const UNRANKED = 25_000;
 /** Among this many of the most played cards, rank says little. */
 const STAPLES = 30;
 /** Fewer decks can play a card of more colours, so the same rank means more. */
-const ALL_COLORS_BONUS = 1.5;
+const ALL_COLORS_BONUS = 2;
 const POWER_WEIGHT = 0.4;
 /** Rating a card is slow, and few strong cards rank below this. */
 const LAST_RATED_RANK = 3_000;

@@ -37,6 +37,5 @@ export const contextOf = (lines: readonly DeckLine[], theme: Theme): DeckContext
   commanders: commandersOf(lines),
   colors: deckIdentity(lines)?.colors ?? COLORS,
   theme,
-  cardLimit: theme.price?.scope === 'card' ? theme.price : undefined,
   deck: lines.filter(line => !line.isCommander).map(line => line.card),
 });

@@ -1,8 +1,8 @@
-import {type Card, type Color, isBasicLand, isLand} from '../../cards/card';
+import {type Card, type Color, hasType, isBasicLand, isLand} from '../../cards/card';
 import {fitsIdentity} from '../../deckRules/commanders';
 import type {CardTest} from '../../scoring/says';
 import type {Budget} from '../request';
-import {type CardPool, lowestPrice, type PoolCard} from './cardPool';
+import {type CardPool, isWithin, type PoolCard} from './cardPool';
 import {popularityOf, powerBonusOf, servesColors} from './popularity';
 import {essentialsOf, synergiesOf} from './synergy';
 import {type Theme, themeMatchOf} from './theme';
@@ -24,6 +24,9 @@ export interface DeckContext {
 
 /** In the points of `popularityOf`, for a card that answers the whole theme. */
 const THEME_WEIGHT = 4;
+/** Players pick creatures for their plan, and cut a popular one with less synergy than this first. */
+const UNRELATED_CREATURE = {synergy: 1, points: -0.65};
+
 /**
  * Few decks play Walls, so by popularity even a commander that needs them would get none. The best
  * `cards` essentials therefore score at least as much as a staple: fewer of each kind, if there are several.
@@ -50,7 +53,12 @@ export class Ranking {
     );
     entries.forEach((entry, at) => {
       const [synergy, theme] = [synergies[at] ?? 0, themeMatchOf(context.theme, entry)];
-      const quality = popularityOf(entry.card, colors) + (isCasual ? 0 : powerBonusOf(entry.card));
+      const isUnrelated =
+        hasType(entry.card, 'Creature') && synergy < UNRELATED_CREATURE.synergy && theme === 0;
+      const quality =
+        (isUnrelated ? UNRELATED_CREATURE.points : 0) +
+        popularityOf(entry.card, colors) +
+        (isCasual ? 0 : powerBonusOf(entry.card));
       // The root lets a card that answers one of several topics still stand out.
       this.scores.set(entry, {
         synergy,
@@ -78,7 +86,7 @@ export class Ranking {
     const {theme, cardLimit, owned} = this.context;
     return (
       (owned?.has(entry) ?? true) &&
-      (!cardLimit || (lowestPrice(entry, cardLimit.currency) ?? Infinity) <= cardLimit.cents) &&
+      (!cardLimit || isWithin(entry, cardLimit)) &&
       !theme.rulesOut(entry)
     );
   }

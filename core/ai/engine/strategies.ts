@@ -34,6 +34,11 @@ const makesCreatureTokens = mentions(
   /\b(?:populate|fabricate \d|myriad|mobilize \w|offspring \{)|(?:^|[.,:] )amass /,
 );
 
+const rewardsDeaths = mentions(
+  /\bwhenever (?:~ or )?(?:an?|another|one or more) (?:other |nontoken )*(?:creatures?|\w+ you control)(?: you control)?(?: or \w+(?: you control)?)? (?:dies|die)\b/,
+  /\bwhenever (?:you|a player) sacrifices? (?:a|another|one or more) (?:other |nontoken )?(?:creature|permanent)|\bcreature dying/,
+);
+
 /** Commanders that name a keyword, as in "creatures with flying", want the cards that have it. */
 const keywordStrategy = (keyword: string, words?: RegExp): Strategy => ({
   words,
@@ -77,14 +82,16 @@ export const STRATEGIES: Strategy[] = [
   },
   {
     words: /\baristocrats?\b|\bsacrific\w+|\bsac(?: outlets?)?\b|\bdeath triggers?\b/,
-    isPayoff: mentions(
-      /\bwhenever (?:~ or )?(?:an?|another|one or more) (?:other |nontoken )*(?:creatures?|\w+ you control)(?: you control)?(?: or \w+(?: you control)?)? (?:dies|die)\b/,
-      /\bwhenever (?:you|a player) sacrifices? (?:a|another|one or more) (?:other |nontoken )?(?:creature|permanent)|\bcreature dying/,
-    ),
+    isPayoff: rewardsDeaths,
+    // Outlets, which sacrifice again and again.
     isEnabler: mentions(
-      /\bsacrifice (?:a|another|two|x|any number of) (?:other |nontoken )?(?:creature|permanent|artifact or creature)/,
-      /\beach player sacrifices an? (?:\w+ )?creature/,
+      /\bsacrifice (?:a|another) (?:other |nontoken )?(?:creature|permanent|artifact or creature)[^.\n]*:/,
     ),
+  },
+  {
+    isPayoff: rewardsDeaths,
+    isEnabler: mentions(/\b(?:~,|may|each player) sacrifices? (?:an?|another) (?:\w+ )?creature/),
+    isBroad: true,
   },
   {
     words: /\b(?:sacrifice )?fodder\b/,

@@ -3,7 +3,7 @@ import {foldText} from '../../cards/names';
 import {rulesText} from '../../cards/rulesText';
 import {hasRole, type Role} from '../../scoring/roles';
 import {readThemeText, type ThemeText} from '../themeText';
-import type {CardPool, PoolCard} from './cardPool';
+import {type CardPool, isWithin, type PoolCard} from './cardPool';
 import {hasTypeWord, singularsOf} from './creatureTypes';
 import {COLOR_WORDS} from './popularity';
 import {STRATEGIES} from './strategies';
@@ -150,7 +150,9 @@ export function readTheme(theme: string, pool: CardPool): Theme {
     colors: wanted.flatMap(part => part.colors),
     universe,
     price: text.price,
-    rulesOut: entry => unwanted.some(part => part.rulesOut(entry)),
+    rulesOut: entry =>
+      (text.price?.scope === 'card' && !isWithin(entry, text.price)) ||
+      unwanted.some(part => part.rulesOut(entry)),
     rulesOutCombos: text.unwanted.some(part => COMBOS.test(part)),
     unknownWords: [...new Set([...names, ...unwanted.flatMap(part => part.unknownWords)])],
   };
