@@ -4,7 +4,7 @@ import type {DeckLine} from '../../deckRules/deck';
 import type {DeckList} from '../request';
 import {type CardPool, lowestPrice, type PoolCard} from './cardPool';
 import type {DeckContext} from './ranking';
-import type {Theme} from './theme';
+import type {ParsedTheme} from './theme';
 
 export interface PricedLine extends DeckLine {
   entry: PoolCard;
@@ -33,7 +33,7 @@ export function resolveDeck(
 }
 
 /** Without a commander, any colour will do. */
-export const contextOf = (lines: readonly DeckLine[], theme: Theme): DeckContext => ({
+export const contextOf = (lines: readonly DeckLine[], theme: ParsedTheme): DeckContext => ({
   commanders: commandersOf(lines),
   colors: deckIdentity(lines)?.colors ?? COLORS,
   theme,

@@ -5,7 +5,7 @@ import type {Budget} from '../request';
 import {type CardPool, isWithin, type PoolCard} from './cardPool';
 import {popularityOf, powerBonusOf, servesColors} from './popularity';
 import {essentialsOf, synergiesOf} from './synergy';
-import {type Theme, themeMatchOf} from './theme';
+import {type ParsedTheme, themeMatchOf} from './theme';
 
 /** What cards are being chosen for. */
 export interface DeckContext {
@@ -13,7 +13,7 @@ export interface DeckContext {
   colors: readonly Color[];
   /** The rest of the deck, if there is one. */
   deck?: Card[];
-  theme: Theme;
+  theme: ParsedTheme;
   /** The most that one card may cost. */
   cardLimit?: Budget;
   /** If given, no other card may be chosen. */
@@ -28,10 +28,10 @@ const THEME_WEIGHT = 4;
 const UNRELATED_CREATURE = {synergy: 1, points: -0.65};
 
 /**
- * Few decks play Walls, so by popularity even a commander that needs them would get none. The best
+ * Few decks play Walls, so by popularity even a commander that needs them would get none. The most played
  * `cards` essentials therefore score at least as much as a staple: fewer of each kind, if there are several.
  */
-const ESSENTIALS = {cards: 15, leastScore: -3.5};
+const ESSENTIALS = {cards: 15, leastScore: -3.2};
 
 /** Scores the cards of one deck's colours, by popularity, synergy and theme. */
 export class Ranking {
@@ -74,10 +74,10 @@ export class Ranking {
       const holders = [...this.scores].filter(
         ([entry]) => isEssential(entry.card) && !isLand(entry.card) && this.isEligible(entry),
       );
-      const best = highestFirst(holders, ([, {total}]) => total).slice(
-        0,
-        ESSENTIALS.cards / Math.sqrt(kinds.length),
-      );
+      const best = highestFirst(
+        holders,
+        ([{card}]) => -(card.edhrecRank ?? Number.MAX_SAFE_INTEGER),
+      ).slice(0, ESSENTIALS.cards / Math.sqrt(kinds.length));
       for (const [, score] of best) score.total = Math.max(score.total, ESSENTIALS.leastScore);
     }
   }

@@ -13,7 +13,7 @@ import {isFrom, isOnlyFrom, type Universe, universeIn} from './universes';
 export type Topic = (card: Card) => number;
 
 /** What the engine makes of a theme in the user's words. */
-export interface Theme {
+export interface ParsedTheme {
   topics: Topic[];
   colors: Color[];
   universe: Universe | undefined;
@@ -137,7 +137,7 @@ function readUnwanted(text: string, pool: CardPool) {
   return {rulesOut, unknownWords};
 }
 
-export function readTheme(theme: string, pool: CardPool): Theme {
+export function readTheme(theme: string, pool: CardPool): ParsedTheme {
   const text = readThemeText(theme);
   const {universe, rest} = universeIn(text.wanted, pool);
   const wanted = rest.split(',').map(part => readPart(part, pool));
@@ -159,7 +159,7 @@ export function readTheme(theme: string, pool: CardPool): Theme {
 }
 
 /** The share of the theme's topics that a card answers, with 1 more if it is from its universe. */
-export function themeMatchOf({topics, universe}: Theme, entry: PoolCard): number {
+export function themeMatchOf({topics, universe}: ParsedTheme, entry: PoolCard): number {
   const matched = topics.reduce((sum, topic) => sum + topic(entry.card), 0);
   return (
     matched / Math.max(topics.length, 1) + when(universe !== undefined && isFrom(entry, universe))
