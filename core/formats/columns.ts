@@ -1,89 +1,68 @@
+import {distance} from 'fastest-levenshtein';
+import type {Currency} from '../cards/card';
+import {type App, appOf} from './apps';
+import {type Field, FIELD_WORDS} from './fields';
 import {type HeadingRow, headingRows} from './headingRows';
-import {OWN_APP} from './reading';
-import {wordKey} from './vocabulary';
+import {REMARKS, wordKey} from './vocabulary';
+import {readCurrency} from './writtenAmount';
 
-/** Each field's headings as word keys. Where a file has several, the earliest here is read. */
-const HEADINGS = {
-  name: 'name cardname card simplename productname englishname cardtitle title kartenname karte nom nombre',
-  quantity:
-    'quantity count qty quantityx regqty regularqty totalqty totalquantity amount copies owned have numberofcopies numberowned qtyowned quantityowned howmany anzahl menge quantite cantidad',
-  foilQuantity: 'foilqty foilquantity foilcount foils',
-  setCode: 'setcode editioncode setid expansioncode code set edition expansion',
-  setName: 'setname editionname expansionname edition set expansion',
-  collectorNumber:
-    'collectornumber collectorsnumber cardnumber collector# collectorno collectornum cardno card# setnumber cn number no nr num #',
-  scryfallId: 'scryfallid scryfalluuid id',
-  mtgoId: 'id#',
-  tcgplayerId: 'tcgplayerproductid productid',
-  finish: 'finish foil printing premium isfoil foiled foiling',
-  condition: 'condition cond grade zustand',
-  language: 'language lang sprache',
-  proxy: 'proxy isproxy playtestcard playtest',
-  location:
-    'location bindername foldername listname storagelocation storage storedin binder folder box where',
-  listType: 'bindertype listtype',
-  notes: 'notes note comments comment remarks',
-  tags: 'tags',
-  tradeable: 'tradeable tradable fortrade',
-  tradeQuantity: 'tradequantity tradelistcount',
-  section: 'decksection board',
-  sideboarded: 'sideboarded',
-};
-export type Field = keyof typeof HEADINGS;
-
-const FIELD_WORDS = Object.entries(HEADINGS).map(
-  ([field, words]) => [field as Field, words.split(' ')] as const,
-);
-
-interface App {
-  name: string;
-  /** Any one of these sets of headings gives the app away. */
-  marks: string[];
-  hasSevenGrades?: boolean;
-  /** Moxfield's trade count is a copy of its count unless the owner edits it. */
-  ignores?: Field;
-}
-
-const APPS: App[] = [
-  {name: OWN_APP, marks: ['finish tradeable location scryfallid proxy']},
-  {
-    name: 'ManaBox',
-    marks: ['manaboxid', 'bindertype', 'purchasepricecurrency'],
-    hasSevenGrades: true,
-  },
-  {
-    name: 'Dragon Shield',
-    marks: ['foldername cardname', 'pricebought', 'listtype listname'],
-    hasSevenGrades: true,
-  },
-  {name: 'Deckbox', marks: ['tradelistcount cardnumber', 'tradelistcount myprice']},
-  {name: 'Moxfield', marks: ['tradelistcount'], ignores: 'tradeQuantity'},
-  {name: 'Archidekt', marks: ['editioncode finish']},
-  {name: 'TCGplayer', marks: ['productid sku', 'simplename']},
-  {name: 'TopDecked', marks: ['acquireddate finish']},
-  {name: 'MTGGoldfish', marks: ['card setid']},
-  {name: 'MTGO', marks: ['id# premium']},
-  {name: 'Delver Lens', marks: ['regqty', 'quantityx', 'acquiredprice', 'collectorsnumber']},
-];
+const CURRENCY_SUFFIX = /(?:in)?(usd|eur|euro|\$|€)$/;
+/** Shorter words are a letter away from other words, as "owned" is from "owner". */
+const MIN_LETTERS_TO_MISSPELL = 6;
 
 export interface Header extends HeadingRow {
   app?: App;
   /** Each field's column, or -1. */
   columns: Record<Field, number>;
+  /** Columns such as Signed, with the note that each stands for. */
+  remarks: [column: number, note: string][];
+  /** The currency of costs that name none, where the heading or the app shows it. */
+  currency?: Currency;
 }
 
-function columnsOf(keys: string[]) {
-  const app = APPS.find(({marks}) =>
-    marks.some(mark => mark.split(' ').every(word => keys.includes(word))),
-  );
-  const taken: number[] = [];
-  const pairs = FIELD_WORDS.map(([field, words]) => {
-    const found = field === app?.ignores ? [] : words.map(word => keys.indexOf(word));
-    const column = found.find(at => at >= 0 && !taken.includes(at)) ?? -1;
-    if (column >= 0) taken.push(column);
-    return [field, column];
-  });
-  const columns = Object.fromEntries(pairs) as Header['columns'];
+const sortedLetters = (word: string) => [...word].sort().join('');
+
+/** One letter is wrong, missing or extra, or two are swapped. */
+function isMisspelling(key: string, word: string) {
+  if (Math.abs(key.length - word.length) > 1 || word.length < 4) return false;
+  const edits = distance(key, word);
+  if (edits === 1) return word.length >= MIN_LETTERS_TO_MISSPELL;
+  return edits === 2 && sortedLetters(key) === sortedLetters(word);
+}
+
+function placeFields(keys: string[], app?: App) {
+  const columns = Object.fromEntries(
+    FIELD_WORDS.map(([field]) => [field, -1]),
+  ) as Header['columns'];
+  const free = new Map(keys.entries());
+  for (const [key, field] of Object.entries(app?.meanings ?? {})) {
+    if (free.delete(keys.indexOf(key)) && field) columns[field] = keys.indexOf(key);
+  }
+  function place(matches: (key: string, word: string) => boolean) {
+    for (const [field, words] of FIELD_WORDS) {
+      for (const word of words) {
+        for (const [column, key] of free) {
+          if (columns[field] < 0 && matches(key, word) && free.delete(column))
+            columns[field] = column;
+        }
+      }
+    }
+  }
+  place((key, word) => key === word);
+  // A row with no exact heading may be a card, as "Tithe" is.
+  if (free.size < keys.length) {
+    const known = new Set(FIELD_WORDS.flatMap(([, words]) => words));
+    place((key, word) => !known.has(key) && isMisspelling(key, word));
+  }
+  return columns;
+}
+
+/** What the columns under these headings hold. Undefined if none of them names a card. */
+export function headerOf(row: HeadingRow): Header | undefined {
+  const written = row.headings.map(heading => wordKey(heading.replace(/["[\]]/g, '')));
+  const app = appOf(written);
+  const keys = written.map(key => key.replace(CURRENCY_SUFFIX, ''));
+  const columns = placeFields(keys, app);
   // A collector number means nothing without a set, so a lone "Number" is a number of copies.
   if (
     Math.max(columns.quantity, columns.setCode, columns.setName) < 0 &&
@@ -91,11 +70,23 @@ function columnsOf(keys: string[]) {
   ) {
     [columns.quantity, columns.collectorNumber] = [columns.collectorNumber, -1];
   }
+  const {name, tcgplayerId, mtgoId, cardmarketId, setCode, collectorNumber} = columns;
   const namesCard =
-    Math.max(columns.name, columns.tcgplayerId, columns.mtgoId, keys.indexOf('scryfallid')) >= 0 ||
-    Math.min(columns.setCode, columns.collectorNumber) >= 0;
-  return {app, columns, score: namesCard ? taken.length : 0};
+    Math.max(name, tcgplayerId, mtgoId, cardmarketId, keys.indexOf('scryfallid')) >= 0 ||
+    Math.min(setCode, collectorNumber) >= 0;
+  if (!namesCard) return undefined;
+  const remarks = keys.flatMap((key, column): Header['remarks'] => {
+    const note = REMARKS.get(key);
+    return note ? [[column, note]] : [];
+  });
+  const sign = CURRENCY_SUFFIX.exec(written[columns.cost] ?? '')?.[1] ?? '';
+  return {...row, app, columns, remarks, currency: readCurrency(sign) ?? app?.currency};
 }
+
+export const usedColumns = ({columns, remarks}: Header) => [
+  ...Object.values(columns).filter(column => column >= 0),
+  ...remarks.map(([column]) => column),
+];
 
 /** The line and separator that give the most known headings. Lines above it are titles. */
 export function findHeader(text: string): Header | undefined {
@@ -103,10 +94,9 @@ export function findHeader(text: string): Header | undefined {
   let bestScore = 0;
   for (const row of headingRows(text)) {
     if (bestScore >= 3 && row.line !== best?.line) break;
-    const {app, columns, score} = columnsOf(
-      row.headings.map(heading => wordKey(heading.replace(/"/g, ''))),
-    );
-    if (score > bestScore) [best, bestScore] = [{...row, app, columns}, score];
+    const header = headerOf(row);
+    const score = header ? usedColumns(header).length : 0;
+    if (score > bestScore) [best, bestScore] = [header, score];
   }
   return best;
 }

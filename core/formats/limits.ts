@@ -1,7 +1,7 @@
 import {cardRefSchema} from '../cards/cardRef';
 import {MAX_LOCATION_LENGTH, MAX_NOTES_LENGTH, MAX_QUANTITY} from '../collection/entry';
 import {Refusal} from '../shared/refusal';
-import {type ImportRow, problemAt, type Reading} from './reading';
+import {type ImportRow, type Problem, problemAt, type Reading} from './reading';
 
 export const MAX_IMPORT_MEGABYTES = 50;
 const MAX_IMPORT_ROWS = 250_000;
@@ -42,11 +42,20 @@ const isTooLong = (row: ImportRow) =>
   row.location.length > MAX_LOCATION_LENGTH ||
   row.notes.length > MAX_NOTES_LENGTH;
 
-/** Adds a row to the reading, or the reason why it cannot be stored. An unread count is NaN. */
-export function admitRow({rows, problems}: Reading, row: ImportRow, writtenCount: string) {
-  if (row.quantity === 0) problems.push(problemAt(row.line, 'noCopies', row.name));
-  else if (!(row.quantity <= MAX_QUANTITY))
-    problems.push(problemAt(row.line, 'badQuantity', row.name, writtenCount));
-  else if (isTooLong(row)) problems.push(problemAt(row.line, 'tooLong', row.name));
-  else rows.push(row);
+/** An unread count is NaN. */
+function faultOf(row: ImportRow): Problem['cause'] | undefined {
+  if (row.quantity === 0) return 'noCopies';
+  if (!(row.quantity <= MAX_QUANTITY)) return 'badQuantity';
+  return isTooLong(row) ? 'tooLong' : undefined;
+}
+
+/** Adds a row to the reading, or else the reason why it cannot be stored. */
+export function admitRow({rows, problems}: Reading, row: ImportRow, writtenCount: string): boolean {
+  const fault = faultOf(row);
+  if (!fault) rows.push(row);
+  else
+    problems.push(
+      problemAt(row.line, fault, row.name, fault === 'badQuantity' ? writtenCount : ''),
+    );
+  return !fault;
 }

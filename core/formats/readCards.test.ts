@@ -139,10 +139,10 @@ describe('collection tables', () => {
   });
 
   it('keeps a word that it does not know in the notes, and names the columns that it skips', async () => {
-    const reading = await read('Name,Condition,Paid', 'Opt,Chewed,3');
+    const reading = await read('Name,Condition,Rarity', 'Opt,Chewed,3');
     expect(reading).toMatchObject({
       rows: [{quantity: 1, notes: 'Condition: Chewed'}],
-      unusedColumns: ['Paid'],
+      unusedColumns: ['Rarity'],
     });
     expect(causes(reading)).toEqual(['2 unknownWord']);
   });
@@ -239,7 +239,7 @@ it.each(
   [
     ['noCards', ' \n'],
     ['noCards', 'Quantity,Name\n'],
-    ['noHeader', '4,Opt,DOM\n2,Shock,M19'],
+    ['noHeader', 'Opt,DOM,4\nShock,M19,2'],
     ['notUtf8', 'N\0a\0m\0e\0'],
     ['brokenXml', '<Deck><Cards Name="Opt" /><Cards Na'],
     ['brokenQuotes', `Name,Set\n${'"Opt"x,dom\n'.repeat(300)}`],

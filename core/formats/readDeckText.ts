@@ -1,7 +1,7 @@
 import {sumBy} from 'es-toolkit/math';
 import {COMMANDER_DECK_CARDS} from '../deckRules/deck';
 import type {Pacer} from '../shared/pace';
-import {readDeckLine} from './deckLine';
+import {readDeckLine, splitCount} from './deckLine';
 import {admitRow} from './limits';
 import {type ImportRow, type ListSection, problemAt, type Reading} from './reading';
 import {readSection} from './vocabulary';
@@ -16,15 +16,31 @@ const MAIN_DECK_SIZES = [60, 80, COMMANDER_DECK_CARDS];
 
 const cardsIn = (rows: ImportRow[]) => sumBy(rows, row => row.quantity);
 
-/** Null for a heading that only groups cards, and undefined for a line that is no heading. */
+/** Null for a heading that only groups cards, and undefined for a line that is no known heading. */
 function headingOf(text: string): ListSection | null | undefined {
   if (/^(?:\d|SB:\s*\S)/i.test(text)) return undefined;
   const words = text.replace(HEADING_MARKS, '').replace(HEADING_COUNT, '');
   const section = readSection(words);
   if (section) return section;
-  return /^(?:\/\/|#|\[[^\]]*\]$)|:$|\(\d\d?\)$/.test(text) || TYPE_HEADING.test(words)
-    ? null
-    : undefined;
+  return /^(?:\/\/|#|\[[^\]]*\]$)/.test(text) || TYPE_HEADING.test(words) ? null : undefined;
+}
+
+/**
+ * A heading in the writer's own words. `Ramp (3)` is one if the lines below it start with counts
+ * that add up to 3; otherwise it is three copies of a card.
+ */
+function isOwnHeading(lines: readonly string[], at: number): boolean {
+  const text = lines[at] ?? '';
+  if (/^\d/.test(text)) return false;
+  if (text.endsWith(':')) return true;
+  let wanted = Number(/\((\d+)(?: cards?)?\)$/i.exec(text)?.[1] ?? NaN);
+  for (let next = at + 1; wanted > 0 && next < lines.length; next++) {
+    if (!lines[next]) continue;
+    const {count = 0, isLeading} = splitCount(lines[next] ?? '');
+    if (!isLeading) return false;
+    wanted -= count;
+  }
+  return wanted === 0;
 }
 
 /**
@@ -53,6 +69,9 @@ class DeckTextReader {
   private hasHeadings = false;
   private hasCounts = false;
   private isAfterBlank = false;
+  private hasPreamble = false;
+
+  constructor(private readonly lines: readonly string[]) {}
 
   take(text: string, line: number) {
     const isLeading = this.section === 'commander' || this.section === 'companion';
@@ -66,7 +85,11 @@ class DeckTextReader {
       return;
     }
     if (this.reading.rows.length === 0 && this.takePreamble(text)) return;
-    const heading = headingOf(text);
+    let heading = headingOf(text);
+    if (heading === undefined && isOwnHeading(this.lines, line - 1)) {
+      heading = null;
+      this.reading.problems.push(problemAt(line, 'heading', '', text));
+    }
     if (heading === undefined) {
       this.takeCard(readDeckLine(text, line, this.section), text);
     } else if (heading || (this.sectionHasCards && (isLeading || this.isAfterBlank))) {
@@ -85,11 +108,12 @@ class DeckTextReader {
     return this.reading;
   }
 
-  /** Arena starts a list with `About` and `Name My Deck`. */
+  /** Arena starts a list with `About` and `Name My Deck`, and Forge with `[metadata]` and `Name=My Deck`. */
   private takePreamble(text: string): boolean {
-    const name = /^(?:\/\/\s*)?Name:?\s+(.+)/i.exec(text)?.[1];
+    if (/^(?:about|\[metadata\])$/i.test(text)) return (this.hasPreamble = true);
+    const name = /^(?:\/\/\s*)?Name(?:\s*[:=]\s*|\s+)(.+)/i.exec(text)?.[1];
     if (name) this.reading.deckName = name;
-    return name !== undefined || /^about$/i.test(text);
+    return name !== undefined || (this.hasPreamble && /^[\w ]+=/.test(text));
   }
 
   private takeCard(row: ImportRow, text: string) {
@@ -106,7 +130,8 @@ class DeckTextReader {
 }
 
 export async function readDeckText(text: string, pacer: Pacer): Promise<Reading> {
-  const reader = new DeckTextReader();
-  await pacer.map(text.split('\n'), (content, index) => reader.take(content.trim(), index + 1));
+  const lines = await pacer.map(text.split('\n'), content => content.trim());
+  const reader = new DeckTextReader(lines);
+  await pacer.map(lines, (content, index) => reader.take(content, index + 1));
   return reader.finish();
 }

@@ -1,4 +1,4 @@
-import type {Finish} from '../cards/card';
+import type {Currency, Finish} from '../cards/card';
 import type {CardQuery} from '../cards/cardQuery';
 import {type Condition, DEFAULT_TRAITS} from '../collection/entry';
 
@@ -17,6 +17,12 @@ export interface ImportRow extends CardQuery {
   location: string;
   notes: string;
   section: ListSection;
+  /** Cents for one copy. */
+  cost?: number;
+  /** Absent where the file does not say. */
+  costCurrency?: Currency;
+  /** YYYY-MM-DD. */
+  acquired?: string;
   /** On a wish list, so not necessarily owned. */
   isWished?: boolean;
   /** A line of text with no count, which may be a title rather than a card. */
@@ -32,7 +38,15 @@ export const LEAVES_OUT = {
   noCopies: true,
   tooLong: true,
   notACard: true,
+  aboveHeadings: true,
+  heading: false,
   blankQuantity: false,
+  foilsIncluded: false,
+  badCost: false,
+  ambiguousCost: false,
+  otherCurrency: false,
+  badDate: false,
+  ambiguousDate: false,
   unknownWord: false,
   notFound: false,
   otherPrinting: false,

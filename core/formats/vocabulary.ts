@@ -1,11 +1,22 @@
+import {decode} from 'html-entities';
 import type {Finish} from '../cards/card';
 import {foldText} from '../cards/names';
 import type {Condition} from '../collection/entry';
-import type {ListSection} from './reading';
+import type {ImportRow, ListSection} from './reading';
 
 /** Equal for `Near Mint`, `near_mint` and `NearMint`. */
 export const wordKey = (text: string) =>
   foldText(text.normalize('NFKC')).replace(/[\s_\-.,:'’()?*/]/g, '');
+
+export const isBlank = (text: string) => /^(?:na|none|unknown|null)?$/.test(wordKey(text));
+
+/** Some sites leave `&#39;` and the like in the names that they export. */
+export const readCardName = (text: string) =>
+  text.includes('&') ? decode(text, {scope: 'strict'}) : text;
+
+export function addNote(row: ImportRow, note: string) {
+  row.notes = row.notes ? `${row.notes}\n${note}` : note;
+}
 
 /** Turns each meaning's space-separated words into a map from word to meaning. */
 export function glossary<T extends string>(words: Partial<Record<T, string>>): Map<string, T> {
@@ -17,7 +28,7 @@ export function glossary<T extends string>(words: Partial<Record<T, string>>): M
 
 const CONDITIONS = glossary<Condition>({
   NM: 'nm m mt mint nearmint nmm nmmint mnm new unplayed',
-  LP: 'lp sp ex exc gd g vg excellent good verygood lightlyplayed lightplayed lightplay slightlyplayed goodlightlyplayed',
+  LP: 'lp sp sl ex exc gd g vg excellent good verygood lightlyplayed lightplayed lightplay slightlyplayed goodlightlyplayed',
   MP: 'mp pl played moderatelyplayed moderateplay moderate',
   HP: 'hp heavilyplayed heavyplayed heavyplay',
   DMG: 'dmg d dm po damaged poor',
@@ -27,7 +38,7 @@ const CONDITIONS = glossary<Condition>({
 const SEVEN_GRADES = glossary<Condition>({MP: 'lightplayed lp', HP: 'played pl'});
 
 export function readCondition(text: string, hasSevenGrades: boolean): Condition | undefined {
-  const key = wordKey(text).replace(/foil$/, '');
+  const key = wordKey(text);
   return key ? (hasSevenGrades && SEVEN_GRADES.get(key)) || CONDITIONS.get(key) : 'NM';
 }
 
@@ -44,7 +55,7 @@ export function readFlag(text: string): boolean | undefined {
 
 const FINISHES = glossary<Finish>({
   plain: 'plain normal regular nonfoil nofoil notfoil nf standard',
-  foil: 'f premium holo',
+  foil: 'f fpre premium holo',
   etched: 'e',
 });
 
@@ -52,7 +63,7 @@ export function readFinish(text: string): Finish | undefined {
   const key = wordKey(text);
   const flag = readFlag(text);
   if (flag !== undefined) return flag ? 'foil' : 'plain';
-  if (key.includes('etched')) return 'etched';
+  if (key.includes('etch')) return 'etched';
   return FINISHES.get(key) ?? (key.includes('foil') ? 'foil' : undefined);
 }
 
@@ -67,8 +78,26 @@ export const LANGUAGES: Record<string, [string, ...string[]]> = {
   ja: ['Japanese', 'jp', 'jpn'],
   ko: ['Korean', 'kr'],
   ru: ['Russian'],
-  zhs: ['Chinese', 'Simplified Chinese', 'Chinese Simplified', 'Chinese (S)', 'zh_CN', 'zh', 'cs'],
-  zht: ['Traditional Chinese', 'Chinese Traditional', 'Chinese (T)', 'zh_TW', 'ct'],
+  zhs: [
+    'Chinese',
+    'Simplified Chinese',
+    'Chinese Simplified',
+    'Chinese (S)',
+    'zh_CN',
+    'zh',
+    'cs',
+    'cn',
+    'S-Chinese',
+  ],
+  zht: [
+    'Traditional Chinese',
+    'Chinese Traditional',
+    'Chinese (T)',
+    'zh_TW',
+    'ct',
+    'tw',
+    'T-Chinese',
+  ],
   ph: ['Phyrexian'],
   he: ['Hebrew'],
   la: ['Latin'],
@@ -95,6 +124,14 @@ const SECTIONS = glossary<ListSection>({
 });
 
 export const readSection = (text: string) => SECTIONS.get(wordKey(text));
+
+/** What can be said of a copy that has no field of its own. It goes to the notes. */
+export const REMARKS = glossary({
+  Signed: 'signed issigned signing signature signiert',
+  Altered: 'altered isaltered alter alteredart alteration',
+  Misprint: 'misprint misprinted',
+  'Artist proof': 'artistproof',
+});
 
 const DIGITS = /^\d+$/;
 const COUNT = /^x? ?(\d+)(?:[.,]00?)? ?x?$/i;

@@ -18,11 +18,13 @@ const BYTE_ORDER_MARK = '\ufeff';
 
 async function writeTable<Row>(rows: readonly Row[], columns: Columns<Row>, quotes: boolean) {
   const pacer = new Pacer();
+  // A spreadsheet may split at semicolons or tabs, where the rest of a cell could start a formula.
+  const isQuoted = (cell: string) => quotes || /[;\t]/.test(cell);
   const cellWriters = Object.values(columns);
-  const parts = [Papa.unparse([Object.keys(columns)], {quotes})];
+  const parts = [Papa.unparse([Object.keys(columns)], {quotes: isQuoted})];
   for (const batch of chunk(rows, ROWS_AT_ONCE)) {
     const cells = batch.map(row => cellWriters.map(write => String(write(row))));
-    parts.push(Papa.unparse(cells, {quotes}));
+    parts.push(Papa.unparse(cells, {quotes: isQuoted}));
     await pacer.rest();
   }
   return `${parts.join('\r\n')}\r\n`;

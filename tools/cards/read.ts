@@ -16,6 +16,14 @@ const WORDING: Record<Problem['cause'], string> = {
   noCopies: 'the quantity is 0',
   tooLong: 'a text is too long',
   notACard: 'not a card',
+  aboveHeadings: 'stands above the headings',
+  heading: 'read as a heading',
+  foilsIncluded: 'the count is taken to include the foils',
+  badCost: 'not an amount of money',
+  ambiguousCost: 'the mark may stand before cents or thousands; write two decimals',
+  otherCurrency: 'not in dollars or euros, kept in the notes',
+  badDate: 'not a date',
+  ambiguousDate: 'the day or the month may come first; write YYYY-MM-DD',
   blankQuantity: 'no quantity, counted as 1',
   unknownWord: 'not understood, kept in the notes',
   notFound: 'no such card',
@@ -40,10 +48,22 @@ function stacksOf({rows, problems}: ImportPlan) {
     const traits = {quantity, finish, condition, location, section, language, proxy, notes};
     const problem = describe(remarks.get(line));
     const wished = row.isWished || undefined;
-    return {line, name, set, number, ...traits, scryfallId, wished, resolved: !!row.card, problem};
+    const purchase = {cost: row.cost, costCurrency: row.costCurrency, acquired: row.acquired};
+    return {
+      line,
+      name,
+      set,
+      number,
+      ...traits,
+      ...purchase,
+      scryfallId,
+      wished,
+      resolved: !!row.card,
+      problem,
+    };
   });
   const leftOut = problems
-    .filter(({cause}) => LEAVES_OUT[cause])
+    .filter(({cause}) => LEAVES_OUT[cause] || cause === 'heading')
     .map(item => ({
       line: item.line,
       name: item.name,
