@@ -1,5 +1,10 @@
+import {sumBy} from 'es-toolkit/math';
+import type {Currency} from '../cards/card';
 import {foldText} from '../cards/names';
+import {purchaseOf} from '../collection/entry';
+import type {Stack} from '../collection/stack';
 import type {Deck} from '../deckRules/deck';
+import {groupBy} from '../shared/collections';
 import {
   type CardLookup,
   type OwnedRow,
@@ -37,16 +42,30 @@ export async function exportDeck(
   return {name: `${stem}-arena.txt`, text: writeArenaList(cards, cardOf), notOnArena};
 }
 
+/** One row for each cost and date that a stack's copies have. */
+function purchasesIn(stack: Stack): readonly OwnedRow[] {
+  if (stack.entries.length === 1) return stack.entries;
+  const groups = groupBy(stack.entries, entry => JSON.stringify(purchaseOf(entry)));
+  return Array.from(groups.values(), entries => ({
+    ...stack,
+    ...purchaseOf(entries[0] ?? {}),
+    quantity: sumBy(entries, entry => entry.quantity),
+  }));
+}
+
 export async function exportCollection(
-  stacks: readonly OwnedRow[],
+  stacks: readonly Stack[],
   format: ExportFormat,
   cardOf: CardLookup,
+  currency: Currency = 'usd',
 ): Promise<CardExport> {
-  const rows = [...stacks].sort((a, b) => (a.name < b.name ? -1 : Number(a.name > b.name)));
+  const rows = stacks
+    .flatMap(purchasesIn)
+    .sort((a, b) => (a.name < b.name ? -1 : Number(a.name > b.name)));
   if (format === 'csv')
     return {name: 'collection.csv', text: await writeCollectionCsv(rows, cardOf)};
   if (format === 'moxfield')
-    return {name: 'collection-moxfield.csv', text: await writeMoxfieldCsv(rows)};
+    return {name: 'collection-moxfield.csv', text: await writeMoxfieldCsv(rows, currency)};
   const cards = rows.map(row => ({...row, qty: row.quantity, section: 'main' as const}));
   return exportDeck({name: 'collection', cards}, format, cardOf);
 }

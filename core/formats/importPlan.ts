@@ -40,11 +40,16 @@ function settle(
   return problemAt(row.line, 'otherFinish', card.name, finish);
 }
 
+interface PlanOptions extends ResolveOptions {
+  /** The user's own, for costs whose file names no currency. */
+  currency?: Currency;
+}
+
 /** Looks up a reading's cards. A row whose card is not found stays, unresolved. */
 export async function planImport(
   reading: Reading,
   source: CardSource,
-  options: ResolveOptions = {},
+  {currency = 'usd', ...options}: PlanOptions = {},
 ): Promise<ImportPlan> {
   const {matches} = await resolveRefs(source, reading.rows, options);
   // Deck lists seldom state a finish, and our own file states what the owner chose.
@@ -59,6 +64,7 @@ export async function planImport(
       return;
     }
     const row: PlannedRow = {...written};
+    if (row.cost !== undefined) row.costCurrency ??= currency;
     const problem = match && settle(row, match, keepsFinish);
     if (problem) problems.push(problem);
     if (match === null) problems.push(problemAt(row.line, 'notFound', labelOf(row)));
@@ -97,3 +103,7 @@ export function withoutRepeats(rows: readonly PlannedRow[]): PlannedRow[] {
   const aside = new Set(rows.filter(row => row.section === 'sideboard').map(row => row.name));
   return rows.filter(row => row.section !== 'companion' || !aside.has(row.name));
 }
+
+/** Away from any deck, only a file whose cards stand in a deck's sections is taken for a deck. */
+export const usualDestination = ({rows}: ImportPlan, fileName: string): Reading['kind'] =>
+  fileName && rows.some(row => row.section !== 'main') ? 'deck' : 'collection';

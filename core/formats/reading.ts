@@ -1,11 +1,11 @@
-import type {Currency, Finish} from '../cards/card';
+import type {Finish} from '../cards/card';
 import type {CardQuery} from '../cards/cardQuery';
-import {type Condition, DEFAULT_TRAITS} from '../collection/entry';
+import {type Condition, DEFAULT_TRAITS, type Purchase} from '../collection/entry';
 
 export type ListSection = 'commander' | 'companion' | 'main' | 'sideboard' | 'maybe';
 
-/** Some equal copies, as a file describes them. */
-export interface ImportRow extends CardQuery {
+/** Some equal copies, as a file describes them. A cost has no currency if the file names none. */
+export interface ImportRow extends CardQuery, Purchase {
   line: number;
   quantity: number;
   finish: Finish;
@@ -17,12 +17,6 @@ export interface ImportRow extends CardQuery {
   location: string;
   notes: string;
   section: ListSection;
-  /** Cents for one copy. */
-  cost?: number;
-  /** Absent where the file does not say. */
-  costCurrency?: Currency;
-  /** YYYY-MM-DD. */
-  acquired?: string;
   /** On a wish list, so not necessarily owned. */
   isWished?: boolean;
   /** A line of text with no count, which may be a title rather than a card. */

@@ -11,12 +11,12 @@ import {StackIndex, stackKey} from '../collection/stack';
 import {startDeck} from '../decks/edits';
 import {openRecords, TABLES} from '../records/tables';
 import {readBackup, writeBackup} from './backup';
-import {restoreBackup} from './restore';
 import {importToCollection, standingImports, takeBackImport} from './collectionImport';
 import {deckAdditions, marksCommander, possibleCommanders} from './deckImport';
 import {exportCollection, exportDeck} from './exportCards';
 import {planImport, totalsOf, withoutRepeats} from './importPlan';
 import {readCards} from './readCards';
+import {restoreBackup} from './restore';
 import {LANGUAGES} from './vocabulary';
 
 let printed = 0;
@@ -49,7 +49,7 @@ const cards = [
 ];
 const foilOnly = card('Gilded Relic', {finishes: ['foil']});
 const catalog = new CardCatalog([...cards, foilOnly]);
-const cardOf = ref => catalog.find({scryfallId: ref.scryfallId}) ?? undefined;
+const cardOf = ref => catalog.find({scryfallId: ref.scryfallId ?? ''}) ?? undefined;
 const unresolved = {
   scryfallId: null,
   name: 'Card of Tomorrow',
@@ -81,7 +81,25 @@ async function holding(copies) {
 
 const awkwardText = fc
   .array(
-    fc.constantFrom('=', '+', '-', '@', "'", '"', ',', ';', '\n', '\r', '\t', ' ', 'a', 'é', '🂡'),
+    fc.constantFrom(
+      '=',
+      '+',
+      '-',
+      '@',
+      "'",
+      '"',
+      ',',
+      ';',
+      '\n',
+      '\r',
+      '\t',
+      '\0',
+      '\x1b',
+      ' ',
+      'a',
+      'é',
+      '🂡',
+    ),
     {maxLength: 6},
   )
   .map(parts => parts.join(''));
@@ -112,6 +130,38 @@ describe('a collection', () => {
           .filter(cell => /^\s*[=+\-@]/.test(cell)),
       ).toEqual([]);
     }));
+
+  it('keeps each copy’s cost and date through our CSV, and costs in the user’s currency through Moxfield’s', () => {
+    const bought = fc.record({
+      card: fc.constantFrom(opt, kess),
+      quantity: fc.integer({min: 1, max: 4}),
+      cost: fc.nat(500_000),
+      costCurrency: fc.constantFrom('usd', 'eur'),
+      acquired: fc.constantFrom('2024-03-05', '2019-12-31', undefined),
+    });
+    const copiesOf = (lots, describeCopy) =>
+      lots.flatMap(lot => Array(lot.quantity).fill(describeCopy(lot))).sort();
+    const purchase = lot => `${lot.cost} ${lot.costCurrency} ${lot.acquired}`;
+    const dollars = lot => (lot.costCurrency === 'usd' ? lot.cost : null);
+    return holds(fc.array(bought, {minLength: 1}), async lots => {
+      const stacks = stacksIn(await holding(lots));
+      const through = async format =>
+        (await imported((await exportCollection(stacks, format, cardOf)).text)).list('entries');
+      expect(copiesOf(await through('csv'), purchase)).toEqual(copiesOf(lots, purchase));
+      expect(copiesOf(await through('moxfield'), dollars)).toEqual(copiesOf(lots, dollars));
+    });
+  });
+
+  it('gets its costs from a second import of its file, and no more copies', async () => {
+    const store = await imported('Count,Name,Edition\n3,Opt,dom');
+    await imported('Count,Name,Edition,Alter,Purchase Price\n3,Opt,dom,True,0.40', store);
+    expect(store.list('entries')).toMatchObject([{quantity: 3, cost: 40, costCurrency: 'usd'}]);
+  });
+
+  it('has every cell with a semicolon quoted', async () => {
+    const store = await holding([{card: opt, quantity: 1, notes: 'a;=1+1'}]);
+    expect((await exportCollection(stacksIn(store), 'csv', cardOf)).text).toContain(',"a;=1+1",');
+  });
 
   it('keeps through Moxfield’s CSV all that it has columns for', () =>
     holds(fc.array(fc.record(sharedTraits), {minLength: 1}), async copies => {

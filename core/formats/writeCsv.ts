@@ -1,14 +1,14 @@
 import {chunk} from 'es-toolkit/array';
 import Papa from 'papaparse';
-import type {Card} from '../cards/card';
+import type {Card, Currency} from '../cards/card';
 import type {CardRef} from '../cards/cardRef';
-import type {Condition, Traits} from '../collection/entry';
+import type {Condition, Labels, Purchase, Traits} from '../collection/entry';
 import type {DeckCard} from '../deckRules/deck';
 import {Pacer} from '../shared/pace';
 import {guardText} from './spreadsheetText';
 import {LANGUAGES} from './vocabulary';
 
-export type OwnedRow = Traits & {quantity: number};
+export type OwnedRow = Traits & Purchase & {quantity: number};
 export type CardLookup = (ref: CardRef) => Card | undefined;
 type Columns<Row> = Record<string, (row: Row) => string | number>;
 
@@ -38,18 +38,28 @@ const printingColumns = (cardOf: CardLookup): Columns<CardRef> => ({
   'Scryfall ID': row => guardText(row.scryfallId ?? ''),
 });
 
+const amountText = (cents?: number) => (cents === undefined ? '' : (cents / 100).toFixed(2));
+
+/** The heading and the text of each field, so that a new field cannot be left out of the file. */
+const FIELD_COLUMNS: Record<keyof Labels | keyof Purchase, [string, (row: OwnedRow) => string]> = {
+  finish: ['Finish', row => row.finish],
+  condition: ['Condition', row => row.condition],
+  language: ['Language', row => guardText(row.language)],
+  location: ['Location', row => guardText(row.location)],
+  notes: ['Notes', row => guardText(row.notes)],
+  proxy: ['Proxy', row => (row.proxy ? 'yes' : 'no')],
+  tradeable: ['Tradeable', row => (row.tradeable ? 'yes' : 'no')],
+  cost: ['Cost', row => amountText(row.cost)],
+  costCurrency: ['Cost Currency', row => guardText(row.costCurrency?.toUpperCase() ?? '')],
+  acquired: ['Acquired', row => row.acquired ?? ''],
+};
+
 /** Our own CSV, which holds everything about a stack and is read back unchanged. */
 export async function writeCollectionCsv(rows: readonly OwnedRow[], cardOf: CardLookup) {
   const columns: Columns<OwnedRow> = {
     Quantity: row => row.quantity,
     ...printingColumns(cardOf),
-    Finish: row => row.finish,
-    Condition: row => row.condition,
-    Language: row => guardText(row.language),
-    Location: row => guardText(row.location),
-    Notes: row => guardText(row.notes),
-    Proxy: row => (row.proxy ? 'yes' : 'no'),
-    Tradeable: row => (row.tradeable ? 'yes' : 'no'),
+    ...Object.fromEntries(Object.values(FIELD_COLUMNS)),
   };
   return BYTE_ORDER_MARK + (await writeTable(rows, columns, false));
 }
@@ -75,7 +85,7 @@ const MOXFIELD_CONDITIONS: Record<Condition, string> = {
 const moxfieldName = (name: string) => (/^\+\d+ [a-z]+$/i.test(name) ? name : guardText(name));
 
 /** Moxfield's own 13 columns in its own order, since other apps' presets go by position. */
-const MOXFIELD_COLUMNS: Columns<OwnedRow> = {
+const moxfieldColumns = (currency: Currency): Columns<OwnedRow> => ({
   Count: row => row.quantity,
   'Tradelist Count': row => (row.tradeable ? row.quantity : 0),
   Name: row => moxfieldName(row.name),
@@ -88,8 +98,9 @@ const MOXFIELD_COLUMNS: Columns<OwnedRow> = {
   'Collector Number': row => guardText(row.collectorNumber),
   Alter: () => 'False',
   Proxy: row => (row.proxy ? 'True' : 'False'),
-  'Purchase Price': () => '',
-};
+  // It has no column for the currency, so a cost in another would be taken for the wrong sum.
+  'Purchase Price': row => (row.costCurrency === currency ? amountText(row.cost) : ''),
+});
 
-export const writeMoxfieldCsv = (rows: readonly OwnedRow[]) =>
-  writeTable(rows, MOXFIELD_COLUMNS, true);
+export const writeMoxfieldCsv = (rows: readonly OwnedRow[], currency: Currency) =>
+  writeTable(rows, moxfieldColumns(currency), true);

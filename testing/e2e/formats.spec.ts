@@ -106,10 +106,15 @@ test('a lookup can be cancelled, and offline the rows wait as unresolved', async
 
 test('a pasted list asks for its commander and goes out again for Arena', async ({page}) => {
   await button(page, 'Import from another app').click();
-  await page
-    .getByLabel('Or type a list')
-    .fill('1 Orrin, Prism Sovereign\n1 Flare/Frost\n1 Maelis, Grove Warden\n30 Forest');
-  await button(page, 'Preview').click();
+  const preview = async (text: string) => {
+    await page.getByLabel('Or type a list').fill(text);
+    await button(page, 'Preview').click();
+  };
+  await preview('https://archidekt.com/decks/1/elves');
+  await expect(page.getByText(/That is a link. On Archidekt/)).toBeVisible();
+  await preview('1 Orrin, Prism Sovereign\n1 Flare/Frost\n1 Maelis, Grove Warden\n30 Forest');
+  await expect(page.getByRole('radio', {name: 'Collection'})).toBeChecked();
+  await page.getByRole('radio', {name: 'New deck'}).click();
   await page.getByLabel('Deck name').fill('Grove');
   await checkScreen(page, 'import-deck');
   await button(page, 'Import 33 cards').click();

@@ -3,9 +3,9 @@ export const formats = {
     title: 'Import',
     fileTitle: 'Bring your cards',
     fileHint:
-      'A collection from Moxfield, ManaBox, Archidekt, Deckbox, Dragon Shield, TCGplayer, Delver Lens, MTGGoldfish, TopDecked, MTGO or your own spreadsheet, or any deck list. You see a preview first.',
+      'A collection from Moxfield, ManaBox, Archidekt, Deckbox, Dragon Shield, TCGplayer, Delver Lens, MTGGoldfish, TopDecked, Helvault, Cardmarket, MTGO or your own spreadsheet, or any deck list. You see a preview first.',
     deckFileHint:
-      'A list from Arena, Moxfield, ManaBox, Archidekt or MTGO. You see a preview first.',
+      'A list from Arena, Moxfield, ManaBox, Archidekt, TappedOut, Forge, Cockatrice or MTGO. You see a preview first.',
     chooseFile: 'Choose a file',
     paste: 'Paste from the clipboard',
     listField: 'Or type a list',
@@ -94,6 +94,17 @@ export const formats = {
     noCopies: 'Its quantity is 0.',
     tooLong: 'Its name, location or notes are too long.',
     notACard: '“{{value}}” is not a card.',
+    aboveHeadings: 'It stands above the headings. Move them to the top of the file.',
+    heading: '“{{value}}” is read as a heading, not as a card.',
+    foilsIncluded:
+      'Its count is taken to include its foils ({{value}}). If it does not, head that column “Regular quantity”.',
+    badCost: '“{{value}}” is not an amount of money, so it has no cost.',
+    ambiguousCost:
+      'In “{{value}}” the mark may stand before cents or thousands, so it has no cost. Write it with two decimals and import again.',
+    otherCurrency: '{{value}} is not in dollars or euros, so it is kept in the notes.',
+    badDate: '“{{value}}” is not a date, so it has none.',
+    ambiguousDate:
+      'In “{{value}}” the day or the month may come first, so it has no date. Write it like 2024-03-31 and import again.',
     blankQuantity: 'Its quantity is blank, so it counts as 1.',
     unknownWord: '“{{value}}” is not understood, so it is kept in the notes.',
     notFound: 'No such card was found. It is kept as unresolved.',
@@ -179,6 +190,25 @@ export const formats = {
     brokenQuotes:
       'Many rows have a stray quote mark, such as line {{line}}. Export the file again.',
     brokenXml: 'Line {{line}} is not valid XML: {{cause}}',
+    link: {
+      moxfield:
+        'That is a link. On Moxfield, choose More, then Export, copy the list and paste it here.',
+      archidekt:
+        'That is a link. On Archidekt, choose Extras, then Export deck, copy the text and paste it here.',
+      tappedout:
+        'That is a link. On TappedOut, choose Download / Export, then Text, and bring that file here.',
+      mtggoldfish: 'That is a link. On MTGGoldfish, choose Download, and bring that file here.',
+      deckstats:
+        'That is a link. On Deckstats, choose Tools, then Export, copy the list and paste it here.',
+      manabox:
+        'That is a link. In ManaBox, share or export the list as text or CSV, and bring that here.',
+      deckbox: 'That is a link. On Deckbox, choose Tools, then Export, and bring that file here.',
+      scryfall:
+        'That is a link. On Scryfall, download the deck as text or CSV, and bring that file here.',
+      edhrec: 'That is a link. On EDHREC, copy the deck list to the clipboard and paste it here.',
+      other:
+        'That is a link, and the app does not open other sites. Export the list there as text or CSV, and bring that here.',
+    },
     isBackup: 'This is a backup. Restore it from “Export all” in Settings.',
     notBackup: 'This is not a backup. To add cards from a list or another app, use Import.',
     damagedBackup: 'Line {{line}} of the backup is damaged, so nothing was restored.',

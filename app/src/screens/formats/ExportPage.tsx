@@ -1,5 +1,6 @@
 import {cardFor} from '@deckbuilder/core/cards/cardCache';
 import type {CardRef} from '@deckbuilder/core/cards/cardRef';
+import {currencySlot} from '@deckbuilder/core/cards/money';
 import {
   EXPORT_FORMATS,
   exportCollection,
@@ -44,7 +45,9 @@ export function ExportPage({route}: PageProps<'Export'>) {
   } = useQuery({
     queryKey: ['export', deckId, format, useVersion('entries', 'decks')],
     queryFn: () =>
-      deck ? exportDeck(deck, format, cardOf) : exportCollection(stacks, format, cardOf),
+      deck
+        ? exportDeck(deck, format, cardOf)
+        : exportCollection(stacks, format, cardOf, store.read(currencySlot)),
     networkMode: 'always',
     gcTime: 0,
   });

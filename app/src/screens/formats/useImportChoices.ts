@@ -16,6 +16,7 @@ import {
 import {
   type ImportPlan,
   type PlannedRow,
+  usualDestination,
   withoutRepeats,
 } from '@deckbuilder/core/formats/importPlan';
 import type {Transaction} from '@deckbuilder/core/store/transaction';
@@ -45,7 +46,9 @@ export function useImportChoices(
     fileName.replace(/\.\w+$/, '') ||
     t('formats.preview.defaultDeckName');
   const [deckName, setDeckName] = useState(suggestedName.slice(0, MAX_DECK_NAME_LENGTH));
-  const [destination, setDestination] = useState(deckId || newDeck ? 'deck' : plan.kind);
+  const [destination, setDestination] = useState(
+    deckId || newDeck ? 'deck' : usualDestination(plan, fileName),
+  );
   const [takesUnowned, setTakesUnowned] = useState(false);
   const isForDeck = destination === 'deck';
 

@@ -1,3 +1,4 @@
+import {currencySlot} from '@deckbuilder/core/cards/money';
 import type {TextFile} from '@deckbuilder/core/formats/exportCards';
 import {type ImportPlan, planImport} from '@deckbuilder/core/formats/importPlan';
 import {readCards} from '@deckbuilder/core/formats/readCards';
@@ -31,6 +32,7 @@ export function useImportPlan() {
       enter({name: 'working'});
       const plan = await planImport(await readCards(file.text, signal), cards, {
         signal,
+        currency: store.read(currencySlot),
         known: store.list('cards'),
         onProgress: (done, total) => enter({name: 'working', progress: {done, total}}),
       });
