@@ -9,7 +9,7 @@ import {
   fitsIdentity,
   isBackground,
 } from './commanders';
-import {COMMANDER_DECK_CARDS, type DeckLine} from './deck';
+import {COMMANDER_DECK_CARDS, type DeckItem, type DeckLine} from './deck';
 
 export type Rule =
   'size' | 'singleton' | 'identity' | 'legality' | 'commander' | 'pair' | 'unknown';
@@ -24,6 +24,16 @@ export interface RuleWarning {
   /** For `legality`: banned, as opposed to never having been legal. */
   banned?: boolean;
 }
+
+/** Every deck starts short of cards and of a commander, which is no mistake. */
+export const isUnfinished = ({card, count = 0, limit = 0}: RuleWarning) =>
+  card === null && count <= limit;
+
+/** The rows without card data, as `warningsOf` takes them. */
+export const unresolvedIn = (played: readonly DeckItem[]) =>
+  played
+    .filter(item => !item.card)
+    .map(({row}) => ({name: row.name, qty: row.qty, isCommander: row.section === 'commander'}));
 
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(
   ' ',

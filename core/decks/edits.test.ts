@@ -10,6 +10,7 @@ import {
   changeDetails,
   changePrinting,
   copyDeck,
+  linesWithCommander,
   moveToSection,
   rescoreDeck,
   startDeck,
@@ -17,6 +18,7 @@ import {
   takeFromDeck,
 } from './edits';
 import {DeckHistory} from './history';
+import {summaryOf} from './summary';
 
 const [ring, stone] = [makeCard('Sol Ring'), makeCard('Mind Stone')];
 const [tymna, kraum, akiri] = ['Tymna', 'Kraum', 'Akiri'].map(name => makeLegend(name, 'Partner'));
@@ -166,4 +168,53 @@ describe('appointing', () => {
     await edit(appointCommander, kraum, 'commander');
     expect(rows()).toEqual(['1 Kraum commander', '1 Tymna commander']);
   });
+});
+
+const rowsIn = deck => deck.cards.map(row => `${row.section} ${row.qty} ${row.name}`).sort();
+
+test.each(['commander', 'main'])(
+  'a list with the chosen commander in %s does not double it',
+  async section => {
+    const {deck, edit} = await open(one(solo, 'commander'));
+    const foil = {...one(makeLegend('Solo', '', {set: 'new'}), section), finish: 'foil'};
+    await edit(addToDeck, [foil, one(ring)]);
+    expect(rowsIn(deck())).toEqual(['commander 1 Solo', 'main 1 Sol Ring']);
+    expect(deck().cards).toContainEqual(expect.objectContaining({setCode: 'new', finish: 'foil'}));
+  },
+);
+
+test("a list brings the commander's partner, but does not unseat another commander", async () => {
+  const list = [one(tymna, 'commander'), one(kraum, 'commander')];
+  const [same, other] = [await open(one(tymna, 'commander')), await open(one(solo, 'commander'))];
+  for (const {edit} of [same, other]) await edit(addToDeck, list);
+  expect(rowsIn(same.deck())).toEqual(['commander 1 Kraum', 'commander 1 Tymna']);
+  expect(rowsIn(other.deck())).toEqual(['commander 1 Solo', 'main 1 Kraum', 'main 1 Tymna']);
+});
+
+test('a card that enters the deck leaves the maybe section, copy for copy', async () => {
+  const {deck, edit} = await open(one(ring, 'maybe'), one(stone, 'maybe', 3));
+  await edit(addToDeck, [one(makeCard('Sol Ring', {set: 'old'})), one(stone, 'main', 2)]);
+  expect(rowsIn(deck())).toEqual(['main 1 Sol Ring', 'main 2 Mind Stone', 'maybe 1 Mind Stone']);
+});
+
+test('a new commander is judged without the one that it replaces', async () => {
+  const {store, deck} = await open(one(solo, 'commander'), one(ring), one(tymna));
+  const lines = linesWithCommander(store, deck(), tymna, 'commander');
+  expect(lines.map(({card, isCommander}) => [card.name, isCommander])).toEqual([
+    ['Tymna', true],
+    ['Sol Ring', false],
+  ]);
+});
+
+test('the list of decks counts broken rules, and values a foil as a foil', async () => {
+  const lotus = makeCard('Lotus', {
+    legalities: {commander: 'banned'},
+    prices: {usd: '1.00', usd_foil: '5.00'},
+  });
+  const {store, deck} = await open(
+    one(solo, 'commander'),
+    {...one(lotus), finish: 'foil'},
+    one(ring, 'main', 2),
+  );
+  expect(summaryOf(store, deck(), 'usd')).toMatchObject({faults: 2, cents: 500});
 });

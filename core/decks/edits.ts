@@ -1,11 +1,12 @@
 import type {Card} from '../cards/card';
 import {cardFor, keepCard} from '../cards/cardCache';
 import {type CardRef, refOf} from '../cards/cardRef';
-import {frontName, nameKey} from '../cards/names';
+import {nearestFinish} from '../cards/money';
 import {canPair} from '../deckRules/commanders';
 import {
   type Deck,
   type DeckCard,
+  type DeckLine,
   deckNameSchema,
   linesOf,
   MAX_DECK_COPIES,
@@ -16,6 +17,8 @@ import {
   type RowRef,
   type Section,
 } from '../deckRules/deck';
+import {copyLimit} from '../deckRules/warnings';
+import {ratingKey} from '../scoring/ratings/ratings';
 import {ratingsOf} from '../scoring/ratings/storedRatings';
 import {scoreDeck} from '../scoring/scoreDeck';
 import {newId} from '../shared/record';
@@ -126,8 +129,53 @@ export function copyDeck(tx: Transaction, deckId: string, name: string): Deck {
 export const changeDetails = (tx: Transaction, deckId: string, details: Partial<DeckDetails>) =>
   putDeck(tx, {...requireDeck(tx, deckId), ...details});
 
-export const addToDeck = (tx: Transaction, deckId: string, additions: readonly DeckAddition[]) =>
-  changeRows(tx, deckId, rows => [...rows, ...additions.map(addition => rowOf(tx, addition))]);
+const nameOf = ({name}: {name: string}) => ratingKey(name);
+const namesSame = (a: {name: string}, b: {name: string}) => nameOf(a) === nameOf(b);
+
+/** The rows less one copy of the card, in any printing, from a section. Null if none is there. */
+function lessOne(rows: readonly DeckCard[], card: {name: string}, section: Section) {
+  const found = rows.find(row => row.section === section && namesSame(row, card));
+  return found ? rows.map(row => (row === found ? {...row, qty: row.qty - 1} : row)) : null;
+}
+
+/** The rows less as many copies in the maybe section as `entering` brings into the deck. */
+function lessMaybe(rows: readonly DeckCard[], entering: readonly DeckCard[]): DeckCard[] {
+  const owed = new Map<string, number>();
+  for (const row of entering) owed.set(nameOf(row), row.qty + (owed.get(nameOf(row)) ?? 0));
+  return rows.map(row => {
+    const taken = row.section === 'maybe' ? Math.min(owed.get(nameOf(row)) ?? 0, row.qty) : 0;
+    if (taken === 0) return row;
+    owed.set(nameOf(row), (owed.get(nameOf(row)) ?? 0) - taken);
+    return {...row, qty: row.qty - taken};
+  });
+}
+
+/**
+ * Adds cards without doubling one that only changes place. A list that names the deck's commander
+ * again gives that row its printing, and a copy that enters the deck leaves the maybe section.
+ */
+export function addToDeck(tx: Transaction, deckId: string, additions: readonly DeckAddition[]) {
+  return changeRows(tx, deckId, rows => {
+    const incoming = additions.map(addition => rowOf(tx, addition));
+    const played = incoming.filter(row => row.section !== 'maybe');
+    const seated = rows.filter(row => row.section === 'commander');
+    const listed = incoming.filter(row => row.section === 'commander');
+    // The list's commanders are seated unless the deck has chosen another.
+    const isSameLead = seated.every(seat => listed.some(row => namesSame(row, seat)));
+    if (!isSameLead) for (const row of listed) row.section = 'main';
+
+    const kept = rows.map(row => {
+      const again = row.section === 'commander' && played.find(other => namesSame(other, row));
+      if (!again) return row;
+      const card = cardFor(tx, again);
+      // A few legends may be played in any number, and then only a list's commander repeats it.
+      if (card && copyLimit(card) > 1 && !listed.includes(again)) return row;
+      again.qty--;
+      return card ? {...again, qty: row.qty, section: row.section} : row;
+    });
+    return [...lessMaybe(kept, played), ...incoming];
+  });
+}
 
 function changeRow(tx: Transaction, deckId: string, ref: RowRef, to: (row: DeckCard) => DeckCard) {
   const key = rowKey(ref);
@@ -141,17 +189,14 @@ export const takeFromDeck = (tx: Transaction, deckId: string, ref: RowRef, qty =
 export const moveToSection = (tx: Transaction, deckId: string, ref: RowRef, section: Section) =>
   changeRow(tx, deckId, ref, row => ({...row, section}));
 
-export const changePrinting = (tx: Transaction, deckId: string, ref: RowRef, card: Card) =>
-  changeRow(tx, deckId, ref, row => rowOf(tx, {...row, card}));
-
-const namesSame = (a: {name: string}, b: {name: string}) =>
-  nameKey(frontName(a.name)) === nameKey(frontName(b.name));
-
-/** The rows less one copy of the card, in any printing, from a section. Null if none is there. */
-function lessOne(rows: readonly DeckCard[], card: {name: string}, section: Section) {
-  const found = rows.find(row => row.section === section && namesSame(row, card));
-  return found ? rows.map(row => (row === found ? {...row, qty: row.qty - 1} : row)) : null;
-}
+/** Also mends an unresolved row, which keeps its count and its section. */
+export const changePrinting = (
+  tx: Transaction,
+  deckId: string,
+  ref: RowRef,
+  card: Card,
+  finish = ref.finish && nearestFinish(card, ref.finish),
+) => changeRow(tx, deckId, ref, row => rowOf(tx, {...row, card, finish}));
 
 /** Cuts one card from the main deck and adds another. It refuses whole if the cut card has left. */
 export function swapInDeck(
@@ -180,30 +225,55 @@ export type CommanderSlot = 'commander' | 'partner';
  * displaces, and a partner who cannot stay beside a new commander, move to the maybe section.
  */
 export function appointCommander(tx: Transaction, deckId: string, card: Card, slot: CommanderSlot) {
-  return changeRows(tx, deckId, rows => {
-    const seated = rows.filter(row => row.section === 'commander');
-    const leaders = seated.filter(row => !namesSame(row, card));
-    const pairsWithCard = (row: DeckCard) => {
-      const other = cardFor(tx, row);
-      return other !== undefined && canPair(card, other);
-    };
-    // The last one seated is the partner, unless a lone commander is being replaced.
-    const partner = seated.length > 1 ? leaders.slice(-1).find(pairsWithCard) : undefined;
-    const staying = slot === 'partner' ? leaders[0] : partner;
-    const appointed = rowOf(tx, {card, qty: 1, section: 'commander'});
-    const pair = !staying
-      ? [appointed]
-      : slot === 'partner'
-        ? [staying, appointed]
-        : [appointed, staying];
-    const rest = rows.filter(row => row.section !== 'commander');
-    const displaced = leaders.filter(row => row !== staying);
-    return [
-      ...pair,
-      ...(lessOne(rest, card, 'main') ?? lessOne(rest, card, 'maybe') ?? rest),
-      ...displaced.map((row): DeckCard => ({...row, section: 'maybe'})),
-    ];
-  });
+  keepCard(tx, card);
+  return changeRows(tx, deckId, rows => withCommander(tx, rows, card, slot));
+}
+
+/** The deck as `appointCommander` would leave it. */
+export const linesWithCommander = (
+  reader: StoreReader,
+  deck: Deck,
+  card: Card,
+  slot: CommanderSlot,
+): DeckLine[] =>
+  linesOf(withCommander(reader, deck.cards, card, slot), id =>
+    id === card.scryfallId ? card : reader.get('cards', id),
+  );
+
+function withCommander(
+  reader: StoreReader,
+  rows: readonly DeckCard[],
+  card: Card,
+  slot: CommanderSlot,
+) {
+  const seated = rows.filter(row => row.section === 'commander');
+  const leaders = seated.filter(row => !namesSame(row, card));
+  const pairsWithCard = (row: DeckCard) => {
+    const other = cardFor(reader, row);
+    return other !== undefined && canPair(card, other);
+  };
+  // The last one seated is the partner, unless a lone commander is being replaced.
+  const partner = seated.length > 1 ? leaders.slice(-1).find(pairsWithCard) : undefined;
+  const staying = slot === 'partner' ? leaders[0] : partner;
+  const finish = rows.find(row => row.scryfallId === card.scryfallId)?.finish;
+  const appointed: DeckCard = {
+    ...refOf(card),
+    qty: 1,
+    section: 'commander',
+    ...(finish && {finish}),
+  };
+  const pair = !staying
+    ? [appointed]
+    : slot === 'partner'
+      ? [staying, appointed]
+      : [appointed, staying];
+  const rest = rows.filter(row => row.section !== 'commander');
+  const displaced = leaders.filter(row => row !== staying);
+  return [
+    ...pair,
+    ...(lessOne(rest, card, 'main') ?? lessOne(rest, card, 'maybe') ?? rest),
+    ...displaced.map((row): DeckCard => ({...row, section: 'maybe'})),
+  ].filter(row => row.qty > 0);
 }
 
 export const deleteDeck = (tx: Transaction, deckId: string) => tx.remove('decks', deckId);

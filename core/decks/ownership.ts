@@ -1,5 +1,5 @@
 import {sumBy} from 'es-toolkit/math';
-import type {Card, Currency} from '../cards/card';
+import type {Card, Currency, Finish} from '../cards/card';
 import {nearestFinish, priceOf} from '../cards/money';
 import {frontName} from '../cards/names';
 import type {Stack} from '../collection/stack';
@@ -79,9 +79,9 @@ export function holdingFinder(stacks: readonly Stack[], otherDecks: readonly Dec
     ensure(holdings, name, () => holdingOf(frontName(name), stacks, otherDecks));
 }
 
-/** A deck names no finish, so a card costs its plain price unless it was only printed in foil. */
-export const deckPriceOf = (card: Card | undefined, currency: Currency) =>
-  card ? priceOf(card, nearestFinish(card, 'plain'), currency) : null;
+/** With no finish chosen, a card costs its plain price unless it was only printed in foil. */
+export const deckPriceOf = (card: Card | undefined, currency: Currency, finish?: Finish) =>
+  card ? priceOf(card, finish ?? nearestFinish(card, 'plain'), currency) : null;
 
 export interface Bill {
   copies: number;
@@ -93,7 +93,7 @@ export interface Bill {
 export function billOf(items: readonly DeckItem[], currency: Currency): Bill {
   const bill = {copies: 0, cents: 0, unpriced: 0};
   for (const {row, card} of items) {
-    const price = deckPriceOf(card, currency);
+    const price = deckPriceOf(card, currency, row.finish);
     bill.copies += row.qty;
     if (price === null) bill.unpriced += row.qty;
     else bill.cents += price * row.qty;

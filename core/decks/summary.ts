@@ -1,6 +1,8 @@
 import type {Currency} from '../cards/card';
 import {cardFor} from '../cards/cardCache';
-import {type Deck, sizeOf} from '../deckRules/deck';
+import {type Deck, linesOf, sizeOf} from '../deckRules/deck';
+import {isUnfinished, unresolvedIn, warningsOf} from '../deckRules/warnings';
+import {isLowerBound} from '../scoring/brackets/bracket';
 import type {StoreReader} from '../store/transaction';
 import {billOf} from './ownership';
 
@@ -11,7 +13,14 @@ export function summaryOf(reader: StoreReader, deck: Deck, currency: Currency) {
     .map(row => ({row, card: cardFor(reader, row)}));
   const leaders = deck.cards.filter(row => row.section === 'commander');
   const commanders = leaders.flatMap(row => cardFor(reader, row) ?? []);
+  const unresolved = unresolvedIn(played);
+  const warnings = warningsOf(
+    linesOf(deck.cards, id => reader.get('cards', id)),
+    unresolved,
+  );
   return {
+    faults: warnings.filter(warning => !isUnfinished(warning)).length,
+    isAtLeast: isLowerBound(deck.bracket, unresolved.length > 0),
     size: sizeOf(deck),
     leaders,
     commanders,

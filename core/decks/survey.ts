@@ -4,7 +4,7 @@ import {deckIdentity, fitsIdentity} from '../deckRules/commanders';
 import {curveOf} from '../deckRules/curve';
 import {type Deck, type DeckItem, linesOf, sizeOf} from '../deckRules/deck';
 import {balanceOf} from '../deckRules/manaBalance';
-import {warningsOf} from '../deckRules/warnings';
+import {unresolvedIn, warningsOf} from '../deckRules/warnings';
 import {ratingsOf} from '../scoring/ratings/storedRatings';
 import {roleCountsOf} from '../scoring/roleCounts';
 import {scoreDeck} from '../scoring/scoreDeck';
@@ -16,9 +16,7 @@ export function surveyDeck(reader: StoreReader, deck: Deck) {
   const items = deck.cards.map((row): DeckItem => ({row, card: cardFor(reader, row)}));
   const played = items.filter(item => item.row.section !== 'maybe');
   const lines = linesOf(deck.cards, id => reader.get('cards', id));
-  const unresolved = played
-    .filter(item => !item.card)
-    .map(({row}) => ({name: row.name, qty: row.qty, isCommander: row.section === 'commander'}));
+  const unresolved = unresolvedIn(played);
   const identity = unresolved.some(row => row.isCommander) ? null : deckIdentity(lines);
   const ratings = ratingsOf(reader);
   const curve = curveOf(lines);

@@ -34,11 +34,17 @@ export function deckAdditions(
   );
   const rest = rows.map((row): DeckAddition => ({
     card: cardOrRef(row),
+    finish: row.finish,
     qty: row.quantity - Number(leaders.includes(row)),
     section: row.section === 'main' || row.section === 'commander' ? 'main' : 'maybe',
   }));
   return [
-    ...leaders.map((row): DeckAddition => ({card: cardOrRef(row), qty: 1, section: 'commander'})),
+    ...leaders.map((row): DeckAddition => ({
+      card: cardOrRef(row),
+      finish: row.finish,
+      qty: 1,
+      section: 'commander',
+    })),
     ...rest.filter(({qty}) => qty > 0),
   ];
 }

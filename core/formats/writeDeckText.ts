@@ -5,7 +5,7 @@ import type {DeckCard, Section} from '../deckRules/deck';
 import {groupBy} from '../shared/collections';
 import type {CardLookup} from './writeCsv';
 
-type ListRow = CardRef & Pick<DeckCard, 'qty' | 'section'>;
+type ListRow = CardRef & Pick<DeckCard, 'qty' | 'section' | 'finish'>;
 
 const inSection = (rows: readonly ListRow[], section: Section) =>
   rows.filter(row => row.section === section);
@@ -16,9 +16,11 @@ function paragraphs(...groups: [heading: string, lines: string[]][]): string {
   return filled.map(([heading, lines]) => `${[heading, ...lines].join('\n').trim()}\n`).join('\n');
 }
 
-function moxfieldLine({qty, name, setCode, collectorNumber}: ListRow): string {
+const FINISH_MARKS = {plain: '', foil: '*F*', etched: '*E*'};
+
+function moxfieldLine({qty, name, setCode, collectorNumber, finish = 'plain'}: ListRow): string {
   const printing = /^\w{2,6}$/.test(setCode) ? `(${setCode.toUpperCase()}) ${collectorNumber}` : '';
-  return `${qty} ${name} ${printing}`.trim();
+  return [qty, name, printing.trim(), FINISH_MARKS[finish]].filter(Boolean).join(' ');
 }
 
 /** Moxfield's text has no mark for the commander, so it comes first. */

@@ -6,6 +6,7 @@ import {
   bracketFor,
   bracketReasons,
   type Intent,
+  isLowerBound,
   officialReasons,
   type Reason,
 } from './brackets/bracket';
@@ -62,7 +63,7 @@ export function scoreDeck(
     reasons,
     playsLike: playsLikeReasons[0]?.bracket ?? bracket,
     playsLikeReasons,
-    isAtLeast: hasUnresolved && bracket < 4,
+    isAtLeast: isLowerBound(bracket, hasUnresolved),
     gameChangers,
     combos,
     otherCombos,

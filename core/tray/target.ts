@@ -22,7 +22,7 @@ export function addToTarget(tx: Transaction, target: AddTarget, additions: reado
       addToDeck(
         tx,
         deckId,
-        additions.map(({card, quantity}) => ({card, qty: quantity, section})),
+        additions.map(({card, quantity, finish}) => ({card, qty: quantity, section, finish})),
       );
       break;
     }

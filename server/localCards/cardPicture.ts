@@ -76,7 +76,7 @@ const strengthBox = ({power, toughness}: CardFace, fill: string) =>
     : '';
 
 /** The card as an SVG picture in the frame used since 2015, with the collector line at its foot. */
-export function drawCard(raw: ServedCard, {back = false} = {}): string {
+export function drawCard(raw: ServedCard, {back = false, isArtOnly = false} = {}): string {
   const card = fromScryfall(raw, 0);
   const face = (back && card.faces.at(-1)) || card.faces[0];
   const {frame, panel, hue} = inkOf(card);
@@ -84,6 +84,9 @@ export function drawCard(raw: ServedCard, {back = false} = {}): string {
   const title = raw.flavor_name ?? raw.printed_name ?? face.name;
   const rarity = card.rarity.charAt(0).toUpperCase();
   const seed = parseInt(card.scryfallId.slice(0, 6), 16) + Number(back);
+  if (isArtOnly) {
+    return `<svg xmlns="http://www.w3.org/2000/svg" width="626" height="457" viewBox="48 100 534 388">${artwork(seed, hue)}</svg>`;
+  }
   const bar = (y: number) =>
     `<rect x="38" y="${y}" width="554" height="54" rx="16" fill="${panel}" stroke="#111" stroke-width="2"/>`;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${CARD_SIZE.width}" height="${CARD_SIZE.height}" viewBox="0 0 630 880">

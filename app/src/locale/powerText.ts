@@ -21,7 +21,7 @@ export const verdictText = ({bracket, playsLike, isAtLeast}: DeckScore) =>
   });
 
 /** For a place too narrow for words: "3+" is at least 3. */
-export const bracketFigure = ({bracket, isAtLeast}: Pick<DeckScore, 'bracket' | 'isAtLeast'>) =>
+export const bracketFigure = ({bracket, isAtLeast}: {bracket: number; isAtLeast: boolean}) =>
   `${bracket}${isAtLeast ? '+' : ''}`;
 
 export const standingText = ({verdict, bracket}: Standing) =>

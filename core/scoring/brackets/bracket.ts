@@ -48,3 +48,7 @@ const LOWEST: Record<Intent, Bracket> = {casual: 1, normal: 2, cedh: 5};
 
 export const bracketFor = (reasons: readonly Reason[], intent: Intent) =>
   reasons.reduce((high, {bracket}) => (bracket > high ? bracket : high), LOWEST[intent]);
+
+/** A card that is not known could raise a deck, but no card takes it past bracket 4. */
+export const isLowerBound = (bracket: number, hasUnresolved: boolean) =>
+  hasUnresolved && bracket < 4;

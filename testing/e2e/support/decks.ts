@@ -1,4 +1,5 @@
 import type {Card} from '@deckbuilder/core/cards/card';
+import type {CardRef} from '@deckbuilder/core/cards/cardRef';
 import type {Section} from '@deckbuilder/core/deckRules/deck';
 import {startDeck} from '@deckbuilder/core/decks/edits';
 import type {Transaction} from '@deckbuilder/core/store/transaction';
@@ -6,7 +7,7 @@ import type {Page} from '@playwright/test';
 import {seed} from './deviceStore';
 import {openTab} from './fixtures';
 
-export type Listed = [card: Card, qty?: number, section?: Section];
+export type Listed = [card: Card | CardRef, qty?: number, section?: Section];
 
 export const seedDeck = (tx: Transaction, name: string, list: Listed[]) =>
   startDeck(

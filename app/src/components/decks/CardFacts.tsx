@@ -1,4 +1,4 @@
-import {type Card, isLand} from '@deckbuilder/core/cards/card';
+import {type Card, type Finish, isLand} from '@deckbuilder/core/cards/card';
 import {deckPriceOf, type Holding} from '@deckbuilder/core/decks/ownership';
 import type {DeckLine} from '@deckbuilder/core/deckRules/deck';
 import {faultOf} from '@deckbuilder/core/scoring/cardWorth';
@@ -71,7 +71,12 @@ function PartInDeck({card, lines}: DeckCardProps) {
 }
 
 /** A card as a brewer weighs it: its text, price, copies at hand and part in the deck. */
-export function CardFacts({card, holding, lines}: DeckCardProps & {holding: Holding}) {
+export function CardFacts({
+  card,
+  holding,
+  lines,
+  finish,
+}: DeckCardProps & {holding: Holding; finish?: Finish}) {
   const {currency} = useMoney();
   return (
     <>
@@ -79,7 +84,7 @@ export function CardFacts({card, holding, lines}: DeckCardProps & {holding: Hold
         <CardPicture card={card} width={144} />
         <Column grow>
           <Row wrap>
-            <Amount variant="strong" cents={deckPriceOf(card, currency)} />
+            <Amount variant="strong" cents={deckPriceOf(card, currency, finish)} />
             <AppText variant="caption">{printingText(card)}</AppText>
             <GameChangerBadge card={card} />
           </Row>

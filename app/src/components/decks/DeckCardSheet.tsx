@@ -43,9 +43,11 @@ export function DeckCardSheet({
       <PrintingSheet
         name={row.name}
         preselected={card}
-        withFinish={false}
+        initialFinish={row.finish}
         confirmLabel={t('decks.card.usePrinting')}
-        onConfirm={async printing => (await edits.reprint(row, printing)) && onClose()}
+        onConfirm={async (printing, finish) =>
+          (await edits.reprint(row, printing, finish)) && onClose()
+        }
         onClose={onClose}
       />
     );
@@ -59,7 +61,7 @@ export function DeckCardSheet({
     <Sheet flush title={row.name} onClose={onClose}>
       <Column gap={12} style={styles.facts}>
         {card ? (
-          <CardFacts card={card} holding={holding} lines={lines} />
+          <CardFacts card={card} holding={holding} lines={lines} finish={row.finish} />
         ) : (
           <Notice tone="warning" text={t('decks.warnings.unknown', {card: row.name})} />
         )}
@@ -100,9 +102,7 @@ export function DeckCardSheet({
         <ListRow
           icon="magnify"
           title={t('decks.card.find')}
-          onPress={closing(() =>
-            navigation.navigate('AddCards', {deckId: deck.id, text: row.name}),
-          )}
+          onPress={closing(() => navigation.navigate('ReplaceCard', {deckId: deck.id, row}))}
         />
       )}
       <ListRow

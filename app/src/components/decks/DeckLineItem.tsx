@@ -51,7 +51,8 @@ export const DeckLineItem = memo(({row, card, holding, fault, edits, onOpen}: Pr
       controls={controls}
       onPress={() => onOpen({row, card})}>
       {costSymbols(card).length > 0 && <ManaPips symbols={costSymbols(card)} />}
-      <Amount variant="caption" cents={deckPriceOf(card, currency)} />
+      <Amount variant="caption" cents={deckPriceOf(card, currency, row.finish)} />
+      {row.finish && row.finish !== 'plain' && <Tag label={t(`cards.finishes.${row.finish}`)} />}
       <GameChangerBadge card={card} />
       <LookupTag row={row} />
       {fault ? <Tag tone="danger" label={fault} /> : null}

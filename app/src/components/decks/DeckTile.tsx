@@ -13,6 +13,7 @@ import {Touchable} from '@/components/shared/Touchable';
 import {useServices} from '@/context/services';
 import {useMoney} from '@/hooks/useMoney';
 import {useVersion} from '@/hooks/useStore';
+import {bracketFigure} from '@/locale/powerText';
 import {defineLook, SHADOWS} from '@/theme/look';
 import {identitySymbols, sizeTone} from './deckText';
 
@@ -22,7 +23,7 @@ export const DeckTile = memo(({deck}: {deck: Deck}) => {
   const styles = useLook();
   const navigation = useNavigation();
   useVersion('cards');
-  const {size, leaders, commanders, cents} = summaryOf(
+  const {size, leaders, commanders, cents, faults, isAtLeast} = summaryOf(
     useServices().store,
     deck,
     useMoney().currency,
@@ -46,8 +47,13 @@ export const DeckTile = memo(({deck}: {deck: Deck}) => {
           </AppText>
         </Row>
         <Row wrap gap={4}>
-          <Tag tone={sizeTone(size)} label={`${size}/${COMMANDER_DECK_CARDS}`} />
-          <Tag label={t('decks.list.bracket', {bracket: deck.bracket})} />
+          <Tag tone={sizeTone(size, faults)} label={`${size}/${COMMANDER_DECK_CARDS}`} />
+          {faults > 0 && <Tag tone="danger" label={t('decks.list.warnings', {count: faults})} />}
+          <Tag
+            label={t('decks.list.bracket', {
+              bracket: bracketFigure({bracket: deck.bracket, isAtLeast}),
+            })}
+          />
           <Tag label={t('decks.list.crispi', {score: deck.crispi.toFixed(1)})} />
         </Row>
       </Column>

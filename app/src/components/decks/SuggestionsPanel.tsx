@@ -31,13 +31,11 @@ function Change({deckId, suggestion}: {deckId: string; suggestion: Suggestion}) 
   return (
     <Row gap={12} style={styles.top}>
       <CardPicture card={add} width={56} />
-      <Column grow gap={2} style={styles.top}>
+      <Column grow gap={4} style={styles.top}>
         <AppText variant="label">{t('decks.advice.add', names)}</AppText>
         <AppText variant="caption">
           {'gap' in why ? t(`decks.advice.gaps.${why.gap}`) : t(`decks.jobs.${why.job}`)}
         </AppText>
-        <AppText variant="label">{t('decks.advice.cut', names)}</AppText>
-        <AppText variant="caption">{t(`decks.faults.${whyCut}`)}</AppText>
         <Row wrap gap={4}>
           {!isBasicLand(add) && (
             <Tag tone={isOwned ? 'money' : undefined} label={holdingText(holding)} />
@@ -45,6 +43,8 @@ function Change({deckId, suggestion}: {deckId: string; suggestion: Suggestion}) 
           {!isOwned && <Amount variant="caption" cents={deckPriceOf(add, currency)} />}
           <GameChangerBadge card={add} />
         </Row>
+        <AppText variant="label">{t('decks.advice.cut', names)}</AppText>
+        <AppText variant="caption">{t(`decks.faults.${whyCut}`)}</AppText>
         <Button
           kind="outlined"
           icon="swap-horizontal"

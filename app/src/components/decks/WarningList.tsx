@@ -1,4 +1,4 @@
-import type {RuleWarning} from '@deckbuilder/core/deckRules/warnings';
+import {isUnfinished, type RuleWarning} from '@deckbuilder/core/deckRules/warnings';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -10,9 +10,6 @@ import {usePalette} from '@/theme/look';
 import {warningText} from './deckText';
 
 const AT_FIRST = 3;
-
-/** Every deck starts short of cards and of a commander, which is no mistake. */
-const isUnfinished = ({card, count = 0, limit = 0}: RuleWarning) => card === null && count <= limit;
 
 function Verdict({text, tone}: {text: string; tone: 'money' | 'warning' | 'danger'}) {
   return (

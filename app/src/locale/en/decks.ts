@@ -6,6 +6,8 @@ export const decks = {
     search: 'Search decks',
     noMatch: 'No deck matches',
     noCommander: 'No commander',
+    warnings_one: '⚠ 1 warning',
+    warnings_other: '⚠ {{count}} warnings',
     crispi: 'CRISPI {{score}}',
     bracket: 'Bracket {{bracket}}',
   },
@@ -237,6 +239,8 @@ export const decks = {
     printing: 'Change printing',
     usePrinting: 'Use this printing',
     find: 'Search for this card',
+    findTitle: 'Replace {{name}}',
+    replaced: 'Replaced {{old}} with {{name}}',
     remove: 'Remove from deck',
   },
   curve: {

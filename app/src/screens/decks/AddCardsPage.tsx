@@ -28,7 +28,7 @@ import {bracketFigure} from '@/locale/powerText';
 import type {PageProps} from '@/navigation/pages';
 import {usePalette} from '@/theme/look';
 
-function AddCards({deck, text}: {deck: Deck; text?: string}) {
+function AddCards({deck}: {deck: Deck}) {
   const {t} = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
@@ -108,7 +108,6 @@ function AddCards({deck, text}: {deck: Deck; text?: string}) {
     <Page scroll={false} footer={footer}>
       <CardChooser
         scope={colors && !anyColor ? identityScope(colors) : ANY_CARD}
-        initialText={text}
         renderCard={renderCard}>
         <ChipRow>
           {colors && (
@@ -144,9 +143,5 @@ function AddCards({deck, text}: {deck: Deck; text?: string}) {
 }
 
 export function AddCardsPage({route: {params}}: PageProps<'AddCards'>) {
-  return (
-    <WithDeck deckId={params.deckId}>
-      {deck => <AddCards deck={deck} text={params.text} />}
-    </WithDeck>
-  );
+  return <WithDeck deckId={params.deckId}>{deck => <AddCards deck={deck} />}</WithDeck>;
 }

@@ -1,18 +1,18 @@
 import type {Card} from '@deckbuilder/core/cards/card';
 import {COMMANDER_SCOPE, partnerScope} from '@deckbuilder/core/decks/cardChoices';
-import {useMemo, useRef} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CandidateLine} from '@/components/decks/CandidateLine';
 import {CardChooser} from '@/components/decks/CardChooser';
 import {Page} from '@/components/shared/Page';
 import {Tag} from '@/components/shared/Tag';
-import {useDeckEdits} from '@/hooks/useDeckEdits';
+import {useChoice, useDeckEdits} from '@/hooks/useDeckEdits';
 import {useOwnership} from '@/hooks/useDeckSurvey';
 import {useHeader} from '@/hooks/useHeader';
 import {useRow} from '@/hooks/useStore';
 import type {PageProps} from '@/navigation/pages';
 
-export function ChooseCommanderPage({route, navigation}: PageProps<'ChooseCommander'>) {
+export function ChooseCommanderPage({route}: PageProps<'ChooseCommander'>) {
   const {deckId, slot} = route.params;
   const {t} = useTranslation();
   const edits = useDeckEdits(deckId);
@@ -20,15 +20,8 @@ export function ChooseCommanderPage({route, navigation}: PageProps<'ChooseComman
   const leader = useRow('decks', deckId)?.cards.find(row => row.section === 'commander');
   const commander = useRow('cards', slot === 'partner' ? leader?.scryfallId : null);
   const scope = useMemo(() => (commander ? partnerScope(commander) : COMMANDER_SCOPE), [commander]);
-  const isChoosing = useRef(false);
+  const choose = useChoice((card: Card) => edits.appoint(card, slot));
   useHeader({title: t(`decks.summary.choose.${slot}`)});
-
-  async function choose(card: Card) {
-    if (isChoosing.current) return;
-    isChoosing.current = true;
-    if (await edits.appoint(card, slot)) navigation.goBack();
-    else isChoosing.current = false;
-  }
 
   return (
     <Page scroll={false}>

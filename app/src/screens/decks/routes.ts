@@ -1,3 +1,4 @@
+import type {DeckCard} from '@deckbuilder/core/deckRules/deck';
 import type {CommanderSlot} from '@deckbuilder/core/decks/edits';
 import type {PageTable} from '@/navigation/pages';
 import {TOUCH_TARGET} from '@/theme/palette';
@@ -6,6 +7,7 @@ import {ChooseCommanderPage} from './ChooseCommanderPage';
 import {DeckEditorPage} from './DeckEditorPage';
 import {DeckFormPage} from './DeckFormPage';
 import {PlaytestPage} from './PlaytestPage';
+import {ReplaceCardPage} from './ReplaceCardPage';
 
 /** What was typed for a deck that a list or the AI builder is about to start. */
 export type NewDeck = Record<'name' | 'theme', string>;
@@ -14,7 +16,9 @@ export type DeckRoutes = {
   /** Without a deck, it starts a new one. */
   DeckForm: {deckId?: string};
   DeckEditor: {deckId: string};
-  AddCards: {deckId: string; text?: string};
+  AddCards: {deckId: string};
+  /** Finds the card that an unresolved row stands for. */
+  ReplaceCard: {deckId: string; row: DeckCard};
   ChooseCommander: {deckId: string; slot: CommanderSlot};
   Playtest: {deckId: string};
 };
@@ -30,6 +34,7 @@ export const deckPages: PageTable<DeckRoutes> = {
     options: {headerTitleStyle: editorTitle},
   },
   AddCards: {component: AddCardsPage, title: 'decks.editor.addCards'},
+  ReplaceCard: {component: ReplaceCardPage, title: 'decks.card.find'},
   ChooseCommander: {component: ChooseCommanderPage, title: 'decks.summary.choose.commander'},
   Playtest: {component: PlaytestPage, title: 'decks.playtest.title'},
 };
