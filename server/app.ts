@@ -7,8 +7,12 @@ import {appleGateway} from './accounts/appleGateway';
 import {serveLocalIssuer} from './accounts/localIssuer';
 import {accountRoutes, removeExpiredSecrets, signInRoutes} from './accounts/routes';
 import {webReturnRoute} from './accounts/webReturn';
+import {cataloguePool} from './ai/cataloguePool';
 import {startAiQueue} from './ai/queue';
 import {aiRoutes} from './ai/routes';
+import {type CardFeed, scryfallFeed} from './catalogue/feed';
+import {type CataloguePublisher, startPublisher} from './catalogue/publisher';
+import {catalogueRoutes, priceRoutes} from './catalogue/routes';
 import type {ServerContext} from './context';
 import {openDatabase} from './db/database';
 import {repeatJob, startJobs} from './db/jobs';
@@ -23,8 +27,10 @@ import type {Settings} from './settings';
 import {syncRoutes} from './sync/routes';
 
 export interface AppOptions {
-  /** Where the app is told to get cards. Live Scryfall by default. */
+  /** Where the app is told to get cards. Without it, that is Scryfall, and no catalogue is built. */
   cards?: CardsConfig;
+  /** Where the catalogue's cards come from, if not from the bulk file at `cards`. */
+  cardFeed?: CardFeed;
   /** The built web app, to serve at `/`. */
   webRoot?: string;
   /** For a bundled server, which no longer sits beside its migrations. */
@@ -38,10 +44,11 @@ export interface AppOptions {
 declare module 'fastify' {
   interface FastifyInstance {
     context: ServerContext;
+    catalogue: CataloguePublisher;
   }
 }
 
-const LIVE_CARDS: CardsConfig = {kind: 'live', apiUrl: 'https://api.scryfall.com'};
+export const LIVE_CARDS: CardsConfig = {kind: 'live', apiUrl: 'https://api.scryfall.com'};
 
 /** The server, not yet listening. Routes added to it afterwards are open and have no rate limit. */
 export async function buildApp(settings: Settings, options: AppOptions = {}) {
@@ -86,7 +93,15 @@ async function addRoutes(app: FastifyInstance, options: AppOptions) {
     policies: policies && {terms: policies.TERMS_URL, privacy: policies.PRIVACY_URL},
   };
 
-  const aiQueue = await startAiQueue(app, config.cards.apiUrl);
+  const feed = options.cardFeed ?? (options.cards && scryfallFeed(options.cards.apiUrl));
+  const buildsCatalogue = context.settings.CATALOGUE_JOB === 'on';
+  const catalogue = await startPublisher(
+    app,
+    config.cards.kind,
+    buildsCatalogue ? feed : undefined,
+  );
+  app.decorate('catalogue', catalogue);
+  const aiQueue = await startAiQueue(app, cataloguePool(app, catalogue));
 
   await mountApi(app, context, {
     async open(api) {
@@ -95,6 +110,7 @@ async function addRoutes(app: FastifyInstance, options: AppOptions) {
         await context.db.execute(sql`select 1`);
         return {ok: true};
       });
+      catalogueRoutes(api, catalogue);
       signInRoutes(api, context, issuer);
       if (apple) await api.register(webReturnRoute);
       if (apple) appleEventRoute(api, context, issuer);
@@ -105,6 +121,7 @@ async function addRoutes(app: FastifyInstance, options: AppOptions) {
       syncRoutes(api, context);
       aiRoutes(api, context, aiQueue);
       ratingRoutes(api, context);
+      priceRoutes(api, context, catalogue);
       purchaseRoutes(api, context, stores);
     },
   });

@@ -1,9 +1,11 @@
-import {buildApp} from './app';
+import {buildApp, LIVE_CARDS} from './app';
 import {listenUntilStopped} from './listen';
 import {readSettings} from './settings';
 
 async function main() {
-  const address = await listenUntilStopped(await buildApp(readSettings(process.env)));
+  const address = await listenUntilStopped(
+    await buildApp(readSettings(process.env), {cards: LIVE_CARDS}),
+  );
   console.log(`Listening at ${address}`);
 }
 

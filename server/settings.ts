@@ -38,6 +38,7 @@ const baseSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TRUSTED_PROXIES: z.string().optional(),
   REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(600),
+  CATALOGUE_JOB: z.enum(['on', 'off']).default('on'),
   ACCOUNT_MEGABYTES: z.coerce.number().positive().default(500),
 });
 

@@ -4,6 +4,7 @@ import {build} from 'esbuild';
 const UNBUNDLED = [
   'onnxruntime-node',
   'sharp',
+  'libsql',
   'esbuild',
   '@electric-sql/pglite',
   'fs-native-extensions',

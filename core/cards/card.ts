@@ -76,6 +76,8 @@ export const cardSchema = z.object({
   tcgplayerId: z.number().optional(),
   cardmarketId: z.number().optional(),
   fetchedAt: instantSchema,
+  /** The device's catalogue has it, so the store need not save it. */
+  isCatalogued: z.literal(true).optional(),
 });
 
 /** One printing. Immutable: a refresh replaces the object, so results may be cached against it. */
@@ -103,3 +105,6 @@ const EXTRA_LAYOUTS = new Set([
 
 /** Tokens, emblems, art cards and theme cards: collectable, but not part of a deck. */
 export const isExtra = (card: Card) => EXTRA_LAYOUTS.has(card.layout);
+
+/** Gold-bordered and oversized printings are often the cheapest, but cannot be played. */
+export const isSouvenir = (card: Card) => card.setType === 'memorabilia' || card.oversized === true;

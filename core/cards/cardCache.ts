@@ -1,3 +1,4 @@
+import type {TableRules} from '../store/tables';
 import type {StoreReader, Transaction} from '../store/transaction';
 import type {Card} from './card';
 import type {CardRef} from './cardRef';
@@ -10,6 +11,9 @@ export function keepCard(tx: Transaction, card: Card) {
   const kept = tx.get('cards', card.scryfallId);
   if (!kept || kept.fetchedAt < card.fetchedAt) tx.put('cards', card);
 }
+
+/** Only cards that the catalogue lacks take up room on disk. */
+export const CARD_RULES: TableRules<Card> = {isKeptElsewhere: card => card.isCatalogued === true};
 
 /** Scryfall's prices change once a day. */
 const FRESH_FOR_MS = 24 * 60 * 60 * 1000;

@@ -1,7 +1,7 @@
 import type {Card} from './card';
 import type {CardRef} from './cardRef';
 import type {CardIdentifier} from './cardSource';
-import {nameKey} from './names';
+import {nameKey, plainNumber} from './names';
 import {type SetDirectory, setNameWords} from './setDirectory';
 import {isMisspelled, isNamed, readName, type WrittenName} from './writtenName';
 
@@ -27,10 +27,6 @@ export type Question = CardIdentifier | {printingsOf: string};
 export type Inquiry<Result = Match | null> = Generator<Question, Result, Card[]>;
 
 export const SCRYFALL_ID = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
-
-/** `073/269` is number 73. */
-const plainNumber = (written: string) =>
-  written.replace(/^#?0*(?=\d)|\/\d+$|\.0+$/g, '').replace(/\*$/, '★');
 
 /** Apps drop or change the affixes of numbers such as `741z`, `U8` and `DDC-49`. */
 const digitsOf = (number: string) => /(\d+)\D*$/.exec(number)?.[1];

@@ -25,6 +25,8 @@ export interface LookupOptions {
 }
 
 export interface BatchOptions extends LookupOptions {
+  /** Prices more than a day old will not do. */
+  mustBeFresh?: boolean;
   onProgress?: (done: number, total: number) => void;
 }
 
@@ -33,6 +35,8 @@ export interface BatchOptions extends LookupOptions {
  * card file in the cards command. A miss is an empty answer; only a failure to ask throws.
  */
 export interface CardSource {
+  /** The part of it that needs no network, for work that would rather ask the rest only once. */
+  onDevice?(): Promise<CardSource | undefined>;
   /** Every playable card's full name. */
   names(options?: LookupOptions): Promise<string[]>;
   sets(options?: LookupOptions): Promise<CardSet[]>;
@@ -48,7 +52,6 @@ export type FuzzyAnswer = {kind: 'found'; card: Card} | {kind: 'ambiguous'} | {k
 
 export interface CardPage {
   cards: Card[];
-  total: number;
   hasMore: boolean;
 }
 

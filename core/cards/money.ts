@@ -1,5 +1,5 @@
 import {defineSlot} from '../store/tables';
-import type {Card, Currency, Finish} from './card';
+import {type Card, CURRENCIES, type Currency, type Finish, FINISHES} from './card';
 
 /** Scryfall's decimal strings as whole cents. */
 export const toCents = (decimal: string) => Math.round(Number(decimal) * 100);
@@ -7,6 +7,9 @@ export const toCents = (decimal: string) => Math.round(Number(decimal) * 100);
 /** Null is "no price". Another finish or currency never stands in. */
 export const priceOf = (card: Card | undefined, finish: Finish, currency: Currency) =>
   card?.prices[currency][finish] ?? null;
+
+export const isPriced = (card: Card) =>
+  CURRENCIES.some(currency => FINISHES.some(finish => priceOf(card, finish, currency) !== null));
 
 /** The wanted finish if the printing exists in it, else one that it does exist in. */
 export function nearestFinish(card: Card, wanted: Finish): Finish {

@@ -8,7 +8,8 @@ import type {BatchOptions, CardIdentifier, CardSource} from './cardSource';
 import {SetDirectory} from './setDirectory';
 
 /** Each search for a card's printings is a slow request of its own. */
-const MAX_SEARCHES = 60;
+const OVER_NETWORK = {batch: CARDS_PER_BATCH, searches: 60};
+const ON_DEVICE = {batch: 1_000, searches: Infinity};
 
 export interface ResolveOptions extends BatchOptions {
   /** Cards that are already at hand, which answer ids and numbers without a request. */
@@ -53,6 +54,7 @@ class Resolver {
   constructor(
     private readonly source: CardSource,
     private readonly options: ResolveOptions,
+    private readonly limits = OVER_NETWORK,
   ) {
     this.pacer = new Pacer(options.signal);
     for (const card of options.known ?? []) {
@@ -117,7 +119,7 @@ class Resolver {
       this.options.onProgress?.(this.asked, total);
       await this.pacer.rest();
     };
-    for (const batch of chunk(questions.filter(isIdentifier), CARDS_PER_BATCH)) {
+    for (const batch of chunk(questions.filter(isIdentifier), this.limits.batch)) {
       const cards = await this.source.lookUp(batch, this.lookup);
       await record(
         batch,
@@ -131,7 +133,7 @@ class Resolver {
   }
 
   private async printings(name: string): Promise<Card[]> {
-    return ++this.searches > MAX_SEARCHES ? [] : this.source.printings(name, this.lookup);
+    return ++this.searches > this.limits.searches ? [] : this.source.printings(name, this.lookup);
   }
 }
 
@@ -139,8 +141,20 @@ class Resolver {
  * Finds the cards that rows name, in as few requests as it can. If the source fails part-way, what
  * was found is returned with the failure. Only cancelling throws.
  */
-export const resolveRefs = (
+export async function resolveRefs(
   source: CardSource,
   queries: readonly CardQuery[],
   options: ResolveOptions = {},
-): Promise<Resolved> => new Resolver(source, options).run(queries);
+): Promise<Resolved> {
+  const device = await source.onDevice?.();
+  if (!device) return new Resolver(source, options).run(queries);
+  // A row takes several guesses, and the network is asked only if none of them fits on the device.
+  const {matches} = await new Resolver(device, {...options, known: []}, ON_DEVICE).run(queries);
+  const isSettled = (at: number) => matches[at] && !matches[at].differs;
+  const rest = await new Resolver(source, options).run(queries.filter((_, at) => !isSettled(at)));
+  let next = 0;
+  return {
+    ...rest,
+    matches: matches.map((match, at) => (isSettled(at) ? match : rest.matches[next++])),
+  };
+}

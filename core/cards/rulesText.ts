@@ -6,6 +6,8 @@ const REMINDER = / ?\([^)]*\)/g;
 const SELF =
   /\bthis (?:creature|artifact|enchantment|land|spell|card|permanent|planeswalker|aura|equipment|vehicle|spacecraft|saga|class|case|siege|battle)\b/g;
 
+export const withoutReminders = (text: string) => text.replace(REMINDER, '');
+
 /** Legends go by a short name in their own text: "Krenko" for "Krenko, Mob Boss". */
 function ownNames({name, typeLine}: CardFace): string[] {
   const short = typeLine.includes('Legendary') ? /^(.{3,}?)(?:,| the | of )/.exec(name)?.[1] : null;
@@ -18,7 +20,7 @@ function ownNames({name, typeLine}: CardFace): string[] {
  */
 export function faceText(face: CardFace): string {
   const text = ownNames(face).reduce((rest, name) => rest.split(name).join('~'), face.oracleText);
-  return foldText(text.replace(REMINDER, '')).replace(SELF, '~').trim();
+  return foldText(withoutReminders(text)).replace(SELF, '~').trim();
 }
 
 /** `faceText` of every face, front first, joined by line breaks. */

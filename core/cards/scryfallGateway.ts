@@ -11,7 +11,7 @@ import {
 } from './batchLookup';
 import type {Card} from './card';
 import {isFresh} from './cardCache';
-import {CardCatalog} from './cardCatalog';
+import {CardCatalog, printingOddness, usualFirst} from './cardCatalog';
 import {SCRYFALL_ID} from './cardQuery';
 import type {
   BatchOptions,
@@ -24,16 +24,19 @@ import type {
   LookupOptions,
 } from './cardSource';
 import {fromScryfall, type RawCard} from './fromScryfall';
-import {foldText, nameKey} from './names';
+import {foldText} from './names';
 import {RequestQueue} from './requestQueue';
 import {SavedList} from './savedList';
+import {badSearch, scryfallQuery} from './search/tokens';
 import {isMiss, type Miss, ScryfallHttp, type ScryfallRequest} from './scryfallHttp';
 import {idChangeOf, type RawList, type RawMigration, type RawSet, setOf} from './scryfallLists';
 
 const SLOW_PATHS = ['/cards/search', '/cards/named', '/cards/collection'];
 const REMEMBERED_CARDS = 5_000;
 const MAX_QUERY_LENGTH = 1_000;
-const NO_CARDS: CardPage = {cards: [], total: 0, hasMore: false};
+/** As many as fit in one query. */
+const ORACLE_IDS_PER_SEARCH = 18;
+const NO_CARDS: CardPage = {cards: [], hasMore: false};
 
 export interface GatewaySettings {
   baseUrl: string;
@@ -93,20 +96,7 @@ export class ScryfallGateway implements CardService {
 
   async printings(name: string, options?: LookupOptions): Promise<Card[]> {
     if (!name.trim()) return [];
-    const q = `!"${name.replace(/["\\]/g, '')}" game:paper`;
-    const params = {
-      q,
-      unique: 'prints',
-      order: 'released',
-      include_extras: true,
-      include_variations: true,
-    };
-    const cards: Card[] = [];
-    for (let page = 1, hasMore = true; hasMore; page++) {
-      const found = await this.page(`prints ${page} ${nameKey(name)}`, {...params, page}, options);
-      cards.push(...found.cards);
-      hasMore = found.hasMore;
-    }
+    const cards = await this.allPrintings(`!"${name.replace(/["\\]/g, '')}"`, options);
     // A token, an art card or another card's second face can bear the same name.
     return new CardCatalog(cards).printingsOf(name);
   }
@@ -134,7 +124,7 @@ export class ScryfallGateway implements CardService {
     }
     for (const batch of chunk(batched, CARDS_PER_BATCH)) {
       onProgress?.(answers.size, distinct.size);
-      const cards = await this.batch(batch, options);
+      const cards = await this.withUsualPrintings(batch, await this.batch(batch, options), options);
       batch
         .map(identifierKey)
         .forEach((key, at) => answers.set(key, this.remember(key, cards[at] ?? null)));
@@ -150,21 +140,17 @@ export class ScryfallGateway implements CardService {
       if ('id' in reply) return {kind: 'found', card: fromScryfall(reply, Date.now())};
       return {kind: reply.type === 'ambiguous' ? 'ambiguous' : 'none'};
     };
-    return this.ask(
-      `fuzzy ${foldText(fuzzy)}`,
-      {path: '/cards/named', params: {fuzzy}},
-      read,
-      options,
-    );
+    const request = {path: '/cards/named', params: {fuzzy}};
+    const answer = await this.ask(`fuzzy ${foldText(fuzzy)}`, request, read, options);
+    if (answer.kind !== 'found') return answer;
+    const [card] = await this.withUsualPrintings([{name: fuzzy}], [answer.card], options);
+    return {kind: 'found', card: card ?? answer.card};
   }
 
   async search(query: string, page: number, options?: LookupOptions): Promise<CardPage> {
-    const q = query.trim();
-    if (q.length > MAX_QUERY_LENGTH) {
-      const cause = `A search can have at most ${MAX_QUERY_LENGTH} characters.`;
-      throw new Refusal('badSearch', cause, {cause});
-    }
-    return q ? this.page(`search ${page} ${q}`, {q, page}, options) : NO_CARDS;
+    if (!query.trim()) return NO_CARDS;
+    const q = scryfallQuery(query);
+    return this.page(`search ${page} ${q}`, {q, page}, options);
   }
 
   async suggest(text: string, options?: LookupOptions): Promise<string[]> {
@@ -191,6 +177,53 @@ export class ScryfallGateway implements CardService {
     return this.ask(identifierKey(identifier), {path}, cardOf, options);
   }
 
+  /** For a bare name Scryfall often gives a digital or unpriced printing, so a better one is sought. */
+  private async withUsualPrintings(
+    asked: CardIdentifier[],
+    cards: (Card | null)[],
+    options?: LookupOptions,
+  ) {
+    const isOdd = (card: Card | null, at: number): card is Card => {
+      const identifier = asked[at]!;
+      const isBareName = 'name' in identifier && !identifier.setCode;
+      // A flavour name or a language belongs to the printing that bears it.
+      return isBareName && !!card && !card.otherNames && printingOddness(card) > 0;
+    };
+    const oracleIds = [...new Set(cards.filter(isOdd).map(card => card.oracleId))];
+    const others: Card[] = [];
+    for (const some of chunk(oracleIds, ORACLE_IDS_PER_SEARCH)) {
+      others.push(
+        ...(await this.allPrintings(`(${some.map(id => `oracleid:${id}`).join(' or ')})`, options)),
+      );
+    }
+    return cards.map((card, at) =>
+      isOdd(card, at)
+        ? [card, ...others.filter(other => other.oracleId === card.oracleId)].sort(usualFirst)[0]!
+        : card,
+    );
+  }
+
+  private async allPrintings(terms: string, options?: LookupOptions) {
+    const params = {
+      q: `${terms} game:paper`,
+      unique: 'prints',
+      order: 'released',
+      include_extras: true,
+      include_variations: true,
+    };
+    const cards: Card[] = [];
+    for (let page = 1, hasMore = true; hasMore; page++) {
+      const found = await this.page(
+        `prints ${page} ${foldText(terms)}`,
+        {...params, page},
+        options,
+      );
+      cards.push(...found.cards);
+      hasMore = found.hasMore;
+    }
+    return cards;
+  }
+
   private async batch(batch: CardIdentifier[], options: LookupOptions) {
     const body = {identifiers: batch.map(batchIdentifier)};
     const {data} = await this.list<RawCard>({path: '/cards/collection', body}, options);
@@ -199,9 +232,11 @@ export class ScryfallGateway implements CardService {
 
   private page(key: string, params: ScryfallRequest['params'], options?: LookupOptions) {
     const read = (reply: RawList<RawCard> | Miss): CardPage => {
+      // Scryfall skips a term that it does not know, and answers the rest as if that were all.
+      if (reply.warnings?.length) throw badSearch(reply.warnings.join(' '));
       if (isMiss(reply)) return NO_CARDS;
       const cards = reply.data.map(raw => fromScryfall(raw, Date.now()));
-      return {cards, total: reply.total_cards ?? cards.length, hasMore: reply.has_more ?? false};
+      return {cards, hasMore: reply.has_more ?? false};
     };
     return this.ask(key, {path: '/cards/search', params}, read, options);
   }

@@ -10,6 +10,7 @@ const DEFAULT_LOCKOUT_SECONDS = 60;
 export interface Miss {
   object: 'error';
   type?: string;
+  warnings?: string[];
 }
 
 export interface ScryfallRequest {

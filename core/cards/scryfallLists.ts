@@ -4,7 +4,7 @@ export interface RawList<T> {
   object: 'list' | 'catalog';
   data: T[];
   has_more?: boolean;
-  total_cards?: number;
+  warnings?: string[];
 }
 
 export interface RawSet {

@@ -1,6 +1,6 @@
 import {distance} from 'fastest-levenshtein';
 import {type Card, hasType, isExtra} from './card';
-import {frontName, nameKey} from './names';
+import {frontName, nameKey, titlesOf} from './names';
 
 const TRAILING_TAGS = /(?:\s?(?:\([^()]*\)|\[[^[\]]*\]|<[^<>]*>))+$/;
 const ART_CARD = /^art card: | art card$/i;
@@ -38,8 +38,7 @@ export function readName(written: string): WrittenName {
   return {spellings: [...new Set(spellings.filter(Boolean))], wholeKey, extraPrefix};
 }
 
-const titleKeys = (card: Card) =>
-  [card.name, ...card.faces.map(face => face.name), ...(card.otherNames ?? [])].map(nameKey);
+const titleKeys = (card: Card) => titlesOf(card).map(nameKey);
 
 /** An art card or a token often shares its name with a playable card that is worth far more. */
 export function isNamed(card: Card, {spellings, extraPrefix}: WrittenName): boolean {

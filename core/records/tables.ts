@@ -1,5 +1,5 @@
 import {aiJobSchema, recommendationSchema} from '../ai/job';
-import type {} from '../cards/cardCache';
+import {CARD_RULES} from '../cards/cardCache';
 import {ENTRY_RULES} from '../collection/conflicts';
 import {entrySchema} from '../collection/entry';
 import {HISTORY_RULES} from '../collection/history';
@@ -41,6 +41,7 @@ export const TABLES: TableSet = {
     decks: DECK_RULES,
     imports: IMPORT_RULES,
     history: HISTORY_RULES,
+    cards: CARD_RULES,
   },
   upgrade,
 };

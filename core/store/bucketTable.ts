@@ -47,7 +47,10 @@ export class BucketTable<Row> {
 
   constructor(
     private readonly idField: string,
-    private readonly isHidden?: (row: Row) => boolean,
+    private readonly rules: {
+      isHidden?(row: Row): boolean;
+      isKeptElsewhere?(row: Row): boolean;
+    } = {},
   ) {}
 
   idOf(row: Row): string {
@@ -74,12 +77,14 @@ export class BucketTable<Row> {
     const hashes = new Map<Row, number>();
     const touched = new Map<string, Row[]>();
     await pacer.map([...changes], ([id, row]) => {
+      if (!this.isForDisk(row) && !this.isForDisk(this.rows.get(id) ?? this.hiddenRows.get(id)))
+        return;
       const hash = hashOf(id);
       const path = this.pathOf(hash);
       const bucket = ensure(touched, path, () =>
         (this.buckets.get(path) ?? []).filter(old => !changes.has(this.idOf(old))),
       );
-      if (!row) return;
+      if (!this.isForDisk(row)) return;
       bucket.push(row);
       hashes.set(row, hash);
     });
@@ -121,8 +126,12 @@ export class BucketTable<Row> {
     return {writes, apply};
   }
 
+  private isForDisk(row: Row | undefined): row is Row {
+    return row !== undefined && !this.rules.isKeptElsewhere?.(row);
+  }
+
   private mapFor(row: Row) {
-    return this.isHidden?.(row) ? this.hiddenRows : this.rows;
+    return this.rules.isHidden?.(row) ? this.hiddenRows : this.rows;
   }
 
   private markAncestors(path: string) {

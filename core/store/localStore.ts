@@ -57,7 +57,7 @@ export class LocalStore implements RecordReader {
     this.buckets = Object.fromEntries(
       tableNamesOf(tables).map(table => [
         table,
-        new BucketTable(idFieldOf(tables, table), rulesOf(tables, table).isHidden),
+        new BucketTable(idFieldOf(tables, table), rulesOf(tables, table)),
       ]),
     ) as Buckets;
   }
@@ -140,7 +140,7 @@ export class LocalStore implements RecordReader {
         after: tx.get(table, id),
       }));
     }
-    await this.save(writes);
+    if (Object.keys(writes).length > 0) await this.save(writes);
     for (const plan of plans) plan.apply();
     for (const table of tx.pending.keys()) {
       this.versions.set(table, this.versionOf(table) + 1);

@@ -30,6 +30,8 @@ export interface Versions<Row> {
 export interface TableRules<Row> extends FieldRules<Row> {
   /** A hidden row is stored and synced, but only `stored` and `storedRows` answer with it. */
   isHidden?(row: Row): boolean;
+  /** Such a row is held in memory and not saved. Whoever keeps it puts it back after each start. */
+  isKeptElsewhere?(row: Row): boolean;
   /** Corrects the result of merging field by field. */
   finishMerge?(merged: Row, versions: Versions<Row>): Row;
   /** What is left of a record that another device deleted. By default the later of the two wins. */

@@ -11,12 +11,33 @@ import {isOpen} from '../trades/trade';
 /** The small tables come first, so that a new device has their cards soon. */
 export const TABLES_WITH_CARDS = ['decks', 'trades', 'entries'] as const;
 
-/** A past trade is a record, so only a row that still lacks its name is looked up. */
-export function refsIn(record: Tables[(typeof TABLES_WITH_CARDS)[number]]): readonly CardRef[] {
-  if ('items' in record)
-    return isOpen(record) ? record.items : record.items.filter(item => !item.name);
-  return 'cards' in record ? record.cards : [record];
+type RecordWithCards = Tables[(typeof TABLES_WITH_CARDS)[number]];
+
+export const rowsIn = (record: RecordWithCards): readonly CardRef[] =>
+  'items' in record ? record.items : 'cards' in record ? record.cards : [record];
+
+/** The ids that records name, past trades included. */
+export function cardIdsIn(
+  store: LocalStore,
+  tables: readonly (typeof TABLES_WITH_CARDS)[number][] = TABLES_WITH_CARDS,
+): Set<string> {
+  const ids = new Set<string>();
+  for (const table of tables) {
+    for (const record of store.all(table).values()) {
+      for (const {scryfallId} of rowsIn(record)) if (scryfallId) ids.add(scryfallId);
+    }
+  }
+  return ids;
 }
+
+export function dropUnusedCards(tx: Transaction, store: LocalStore) {
+  const used = cardIdsIn(store);
+  for (const id of store.all('cards').keys()) if (!used.has(id)) tx.remove('cards', id);
+}
+
+/** A past trade is a record, so only a row that still lacks its name is looked up. */
+export const refsIn = (record: RecordWithCards) =>
+  'items' in record && !isOpen(record) ? record.items.filter(item => !item.name) : rowsIn(record);
 
 /** Each card that the user's records name, by `refKey`. */
 export function namedCards(store: LocalStore): Map<string, CardRef> {

@@ -8,9 +8,11 @@ import type {CardService, LookupOptions} from '../cards/cardSource';
 import {flagMissing, wasMissingLately} from '../cards/missingCards';
 import {frontName, nameKey} from '../cards/names';
 import {resolveRefs} from '../cards/resolveRefs';
+import {hashOf} from '../store/bucketTable';
 import type {Changes, LocalStore} from '../store/localStore';
 import {resolveKeptScans} from '../tray/keptScans';
-import {namedCards, refsIn, repointRows, TABLES_WITH_CARDS} from './cardRows';
+import type {CardLoader} from './cardLoader';
+import {dropUnusedCards, namedCards, refsIn, repointRows, TABLES_WITH_CARDS} from './cardRows';
 
 /** Each save redraws the lists, so several batches are saved together. */
 const CARDS_PER_SAVE = 4 * CARDS_PER_BATCH;
@@ -35,16 +37,25 @@ export interface UpkeepProgress {
 /** Hears how far a long fetch of absent cards has come, and null when there is none. */
 type Report = (progress: UpkeepProgress | null) => void;
 
+/** Neighbours in the store are saved together, so that each bucket is written about once. */
+const inBucketOrder = (refs: CardRef[]) =>
+  refs
+    .map(ref => ({ref, hash: hashOf(refKey(ref))}))
+    .sort((a, b) => a.hash - b.hash)
+    .map(({ref}) => ref);
+
 class Upkeep {
   constructor(
     private readonly store: LocalStore,
     private readonly source: CardService,
     private readonly options: LookupOptions,
     private readonly report?: Report,
+    private readonly loader?: CardLoader,
   ) {}
 
   async run() {
     const {store} = this;
+    await this.loader?.catchUp();
     await resolveKeptScans(store, this.source, this.options, (tx, found) =>
       repointRows(tx, store, found),
     );
@@ -52,25 +63,28 @@ class Upkeep {
     const hopeless = refs.filter(ref => wasMissingLately(store, ref));
     const asked = refs.filter(ref => !wasMissingLately(store, ref));
     const absent = asked.filter(ref => ref.scryfallId && !cardFor(store, ref));
-    const stale = asked.filter(ref => !isFresh(cardFor(store, ref) ?? {fetchedAt: Date.now()}));
+    const isStale = (ref: CardRef) => !isFresh(cardFor(store, ref) ?? {fetchedAt: Date.now()});
 
     // Rows without a card show nothing at all, so they come before day-old prices.
     const unresolved = asked.filter(ref => !ref.scryfallId);
     const unmatched = await this.respell(await this.resolve(unresolved));
-    const vanished = await this.refresh(absent, stale);
+    const unknown = await this.refresh(absent, this.report).finally(() => this.report?.(null));
+    if (asked.some(isStale)) await this.loader?.renew();
+    const vanished = [...unknown, ...(await this.refresh(inBucketOrder(asked.filter(isStale))))];
     const gone = await this.resolve(await this.migrate(vanished));
-    await store.transact(tx => flagMissing(tx, [...gone, ...unmatched], hopeless));
+    await store.transact(tx => {
+      flagMissing(tx, [...gone, ...unmatched], hopeless);
+      dropUnusedCards(tx, store);
+    });
   }
 
   // Each step below returns the rows that it could not settle.
 
-  private async refresh(absent: CardRef[], stale: CardRef[]) {
+  private async refresh(refs: CardRef[], report?: Report) {
     const vanished: CardRef[] = [];
-    const total = absent.length;
-    let done = 0;
-    for (const batch of chunk([...absent, ...stale], CARDS_PER_SAVE)) {
-      this.report?.(total > CARDS_PER_BATCH && done < total ? {done, total} : null);
-      done += batch.length;
+    const total = refs.length;
+    for (const [index, batch] of chunk(refs, CARDS_PER_SAVE).entries()) {
+      if (total > CARDS_PER_BATCH) report?.({done: index * CARDS_PER_SAVE, total});
       const cards = await this.byIds(batch.map(refKey));
       await this.store.transact(tx => cards.forEach(card => card && tx.put('cards', card)));
       vanished.push(...batch.filter((ref, at) => cards[at]?.scryfallId !== ref.scryfallId));
@@ -134,7 +148,7 @@ class Upkeep {
   private byIds(ids: string[]) {
     return this.source.lookUp(
       ids.map(scryfallId => ({scryfallId})),
-      this.options,
+      {...this.options, mustBeFresh: true},
     );
   }
 }
@@ -148,5 +162,5 @@ export const keepCardsCurrent = (
   source: CardService,
   signal?: AbortSignal,
   report?: Report,
-) =>
-  new Upkeep(store, source, {signal, background: true}, report).run().finally(() => report?.(null));
+  loader?: CardLoader,
+) => new Upkeep(store, source, {signal, background: true}, report, loader).run();

@@ -1,4 +1,5 @@
 import {answer} from '@deckbuilder/core/ai/engine/answer';
+import type {CardPool} from '@deckbuilder/core/ai/engine/cardPool';
 import {isEmptyResult} from '@deckbuilder/core/ai/job';
 import {aiRequestSchema, type PostedRequest} from '@deckbuilder/core/ai/request';
 import {indexRatings} from '@deckbuilder/core/scoring/ratings/ratings';
@@ -7,7 +8,6 @@ import {and, eq, inArray, lt, type SQL} from 'drizzle-orm';
 import type {FastifyInstance} from 'fastify';
 import {describeError} from '../http/apiError';
 import {readShelf, shelfOf} from '../ratings/shelf';
-import {bulkCards} from './bulkCards';
 import {modelGateway} from './modelGateway';
 import {aiJobs, type JobRow} from './schema';
 
@@ -30,12 +30,14 @@ export interface AiQueue {
 }
 
 /** Starts this process's workers. The queue holds only ids, so nothing outlives an account. */
-export async function startAiQueue(app: FastifyInstance, cardsUrl: string): Promise<AiQueue> {
+export async function startAiQueue(
+  app: FastifyInstance,
+  cardPool: () => Promise<CardPool>,
+): Promise<AiQueue> {
   const {db, jobs, settings, now} = app.context;
   const closing = new AbortController();
   app.addHook('preClose', async () => closing.abort());
   const model = modelGateway(settings.env, closing.signal);
-  const cardPool = bulkCards(app, cardsUrl);
 
   const updateUnfinished = (change: Partial<JobRow>, ...where: SQL[]) =>
     db

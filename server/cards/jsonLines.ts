@@ -9,12 +9,17 @@ export function openBytes(path: string): Readable {
   return /\.gz$/i.test(path) ? pipeline(file, createGunzip(), () => {}) : file;
 }
 
-/** Reads a JSON Lines file, gzipped if its name ends in `.gz`. Errors name the file and the line. */
-export async function* readJsonLines<T>(
-  path: string,
+/** Reads a JSON Lines file, gzipped if its name ends in `.gz`. */
+export async function* readJsonLines<T>(path: string, parse: (value: unknown) => T) {
+  yield* parseJsonLines(openBytes(path), path, parse);
+}
+
+/** Errors give `name` and the line. */
+export async function* parseJsonLines<T>(
+  input: Readable,
+  name: string,
   parse: (value: unknown) => T,
 ): AsyncGenerator<T> {
-  const input = openBytes(path);
   let lineNumber = 0;
   try {
     for await (const line of createInterface({input, crlfDelay: Infinity})) {
@@ -23,7 +28,7 @@ export async function* readJsonLines<T>(
       if (text) yield parse(JSON.parse(text));
     }
   } catch (error) {
-    const place = lineNumber > 0 ? `${path}, line ${lineNumber}` : path;
+    const place = lineNumber > 0 ? `${name}, line ${lineNumber}` : name;
     throw new Error(`${place}: ${(error as Error).message}`, {cause: error});
   }
 }

@@ -4,7 +4,7 @@ export class ApiError extends Error {
     readonly status: number,
     readonly code: string,
     details: string,
-    readonly extra: {type?: string; subcode?: string} = {},
+    readonly extra: {type?: string; subcode?: string; warnings?: string[]} = {},
   ) {
     super(details);
   }

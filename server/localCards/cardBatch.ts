@@ -27,10 +27,13 @@ function find(shelf: CardShelf, identifier: z.infer<typeof identifierSchema>): C
 }
 
 /** `POST /cards/collection`: one malformed identifier fails the whole batch. */
-export function answerBatch(shelf: CardShelf, body: unknown) {
+export function answerBatch(shelf: CardShelf, body: unknown, forBareName = (card: Card) => card) {
   const {data, error} = bodySchema.safeParse(body);
   if (error) throw badRequest(z.prettifyError(error));
-  const answers = data.identifiers.map(identifier => find(shelf, identifier));
+  const answers = data.identifiers.map(identifier => {
+    const card = find(shelf, identifier);
+    return card && 'name' in identifier && !identifier.set ? forBareName(card) : card;
+  });
   return {
     found: answers.filter(card => card !== null),
     missed: data.identifiers.filter((_, at) => !answers[at]),

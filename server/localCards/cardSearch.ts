@@ -1,43 +1,75 @@
 import {type Card, isExtra} from '@deckbuilder/core/cards/card';
-import {printingOddness} from '@deckbuilder/core/cards/cardCatalog';
+import {usualFirst} from '@deckbuilder/core/cards/cardCatalog';
 import {nameKey} from '@deckbuilder/core/cards/names';
+import {matcherOf} from '@deckbuilder/core/cards/search/condition';
+import {parseSearch} from '@deckbuilder/core/cards/search/parseSearch';
+import {compareBy} from '@deckbuilder/core/cards/search/searchItems';
+import {isDisplayTerm, isOpening, tokensOf} from '@deckbuilder/core/cards/search/tokens';
+import {Refusal} from '@deckbuilder/core/shared/refusal';
+import {uniqBy} from 'es-toolkit/array';
 import {distance} from 'fastest-levenshtein';
 import {ApiError, badRequest, notFound} from './apiError';
 import type {CardShelf} from './cardShelf';
-import {parseQuery} from './searchSyntax';
 
 export type Params = Record<string, string | undefined>;
 
-const MAX_QUERY_LENGTH = 1_000;
 const MAX_SUGGESTIONS = 20;
-const collator = new Intl.Collator('en', {numeric: true});
+const byName = compareBy({fields: ['name'], descending: false});
 
-const byName = (a: Card, b: Card) => collator.compare(a.name, b.name);
-const newestFirst = (a: Card, b: Card) => collator.compare(b.releasedAt, a.releasedAt);
-const ORDERS: Record<string, typeof byName> = {
-  released: newestFirst,
-  set: (a, b) =>
-    collator.compare(`${a.setCode} ${a.collectorNumber}`, `${b.setCode} ${b.collectorNumber}`),
-  cmc: (a, b) => a.manaValue - b.manaValue,
-  usd: (a, b) => (b.prices.usd.plain ?? 0) - (a.prices.usd.plain ?? 0),
-  edhrec: (a, b) => (a.edhrecRank ?? 1e9) - (b.edhrecRank ?? 1e9),
-};
-
-export function runSearch(shelf: CardShelf, params: Params) {
-  const text = params.q ?? '';
-  if (text.length > MAX_QUERY_LENGTH) throw badRequest('Your search is too long.');
-  const {matches, display, warnings} = parseQuery(text);
-  const {unique, order = 'name', include, include_extras} = {...params, ...display} as Params;
-  const all = shelf.catalog.cards.filter(matches);
-  // Scryfall shows tokens and art cards when asked to, or when nothing else matches.
-  const hidesExtras = include_extras !== 'true' && include !== 'extras' && !all.every(isExtra);
-  let cards = hidesExtras ? all.filter(card => !isExtra(card)) : all;
-  if (cards.length === 0) throw notFound('Your query didn’t match any cards.');
-  if (unique !== 'prints') {
-    cards.sort((a, b) => printingOddness(b) - printingOddness(a) || newestFirst(b, a));
-    cards = [...new Map(cards.map(card => [card.oracleId, card])).values()];
+/** The app's own search forgives these faults, and Scryfall does not. */
+function checkBrackets(tokens: string[]) {
+  let depth = 0;
+  for (const token of tokens) {
+    depth += Number(isOpening(token)) - Number(token === ')');
+    if (depth > 0 && isDisplayTerm(token)) {
+      throw badRequest('Display options may not be specified inside parentheses.');
+    }
   }
-  return {cards: cards.sort((a, b) => ORDERS[order]?.(a, b) || byName(a, b)), warnings};
+  if (depth !== 0) throw badRequest('Your search contains unclosed parentheses.');
+}
+
+/** Like Scryfall, it skips a term that it does not know, and warns of it. */
+function readQuery({q = '', unique, order, include_extras}: Params) {
+  const warnings: string[] = [];
+  const display = [
+    unique && `unique:${unique}`,
+    order && `order:${order}`,
+    include_extras === 'true' && 'include:extras',
+  ];
+  let tokens = [...display.filter(term => typeof term === 'string'), ...tokensOf(q)];
+  checkBrackets(tokens);
+  for (;;) {
+    try {
+      const search = parseSearch(tokens.join(' '));
+      if ('parts' in search.condition && search.condition.parts.length === 0) {
+        throw badRequest(['All of your terms were ignored.', ...warnings].join(' '));
+      }
+      return {search, warnings};
+    } catch (fault) {
+      if (!(fault instanceof Refusal)) throw fault;
+      const {term} = fault.details;
+      if (!term) throw badRequest(fault.message);
+      warnings.push(`Invalid expression “${term}” was ignored.`);
+      tokens = tokens.filter(token => token !== term && token !== `-${term}`);
+    }
+  }
+}
+
+/** `prefer` puts first the printing that stands for a card. */
+export function runSearch(shelf: CardShelf, params: Params, prefer = usualFirst) {
+  const {search, warnings} = readQuery(params);
+  const matches = matcherOf<void>(search.condition);
+  const all = shelf.catalog.cards.filter(card => matches(card));
+  // Scryfall shows tokens and art cards when asked to, or when nothing else matches.
+  let cards = search.withExtras || all.every(isExtra) ? all : all.filter(card => !isExtra(card));
+  if (cards.length === 0) {
+    throw new ApiError(404, 'not_found', 'Your query didn’t match any cards.', {
+      warnings: warnings[0] ? warnings : undefined,
+    });
+  }
+  if (!search.everyPrinting) cards = uniqBy(cards.sort(prefer), card => card.oracleId);
+  const compare = search.order ? compareBy(search.order) : byName;
+  return {cards: cards.sort((a, b) => compare(a, b) || byName(a, b)), warnings};
 }
 
 /** Names within a few typing errors, the nearest only. */

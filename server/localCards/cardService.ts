@@ -1,8 +1,10 @@
 import {Readable} from 'node:stream';
-import {createGzip} from 'node:zlib';
 import type {Card} from '@deckbuilder/core/cards/card';
+import {usualFirst} from '@deckbuilder/core/cards/cardCatalog';
 import type {RawMigration} from '@deckbuilder/core/cards/scryfallLists';
+import {Refusal} from '@deckbuilder/core/shared/refusal';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
+import type {CardFeed} from '../catalogue/feed';
 import {ApiError, notFound} from './apiError';
 import {answerBatch} from './cardBatch';
 import {drawCard} from './cardPicture';
@@ -12,7 +14,7 @@ import type {CardShelf} from './cardShelf';
 type Request = FastifyRequest<{Querystring: Params; Params: Params}>;
 
 const PAGE_SIZE = 175;
-const BULK_TYPES = ['default_cards', 'oracle_cards'];
+const BULK_TYPES = ['default_cards'];
 
 const catalogOf = (data: string[]) => ({object: 'catalog', total_values: data.length, data});
 
@@ -20,12 +22,32 @@ const catalogOf = (data: string[]) => ({object: 'catalog', total_values: data.le
 export class LocalCardService {
   /** What `/migrations` lists, newest first. */
   migrations: RawMigration[] = [];
-  private readonly startedAt = new Date();
+  /** What `/bulk-data` says of its file. */
+  updatedAt = new Date();
 
   constructor(public shelf: CardShelf) {}
 
   /** Sees each request first, and may refuse it by throwing. */
   protected admit?(path: string, request: FastifyRequest, reply: FastifyReply): void;
+
+  /** Puts first the printing that stands for a card in a search. */
+  protected prefer = usualFirst;
+
+  /** The printing that answers a name without a set, given the one that the shelf chose. */
+  protected forBareName = (card: Card) => card;
+
+  protected bulkFile(): Iterable<Buffer> {
+    return this.shelf.blocks;
+  }
+
+  /** The shelf's cards, for the server's catalogue. */
+  readonly feed: CardFeed = {
+    isLocal: true,
+    latest: async () => {
+      const {version, catalog} = this.shelf;
+      return {version, load: async () => ({cards: catalog.cards})};
+    },
+  };
 
   /** A Fastify plugin; register it under any prefix. */
   readonly routes = async (app: FastifyInstance) => {
@@ -52,7 +74,7 @@ export class LocalCardService {
     const bulkItem = (request: Request, type: string) => ({
       object: 'bulk_data',
       type,
-      updated_at: this.startedAt,
+      updated_at: this.updatedAt,
       jsonl_download_uri: `${baseUrl(request)}/files/${type}.jsonl.gz`,
     });
 
@@ -63,25 +85,32 @@ export class LocalCardService {
       const known =
         error instanceof ApiError
           ? error
-          : new ApiError(error.statusCode ?? 500, 'error', error.message);
+          : new ApiError(
+              error.statusCode ?? (error instanceof Refusal ? 400 : 500),
+              'error',
+              error.message,
+            );
       return reply.code(known.status).send(known.toJSON());
     });
 
     app.get('/cards/search', async (request: Request) => {
-      const {cards, warnings} = runSearch(this.shelf, request.query);
+      const {cards, warnings} = runSearch(this.shelf, request.query, this.prefer);
       const page = pageOf(request, cards);
       const data = page.data.map(card => this.shelf.served(card, baseUrl(request)));
       return {...page, total_cards: cards.length, warnings: warnings[0] && warnings, data};
     });
     app.post('/cards/collection', async request => {
-      const {found, missed} = answerBatch(this.shelf, request.body);
+      const {found, missed} = answerBatch(this.shelf, request.body, this.forBareName);
       const data = found.map(card => this.shelf.served(card, baseUrl(request)));
       return {object: 'list', not_found: missed, data};
     });
     app.get('/cards/autocomplete', async (request: Request) =>
       catalogOf(suggestNames(this.shelf, request.query.q)),
     );
-    cardRoute('/cards/named', params => namedCard(this.shelf, params));
+    cardRoute('/cards/named', params => {
+      const card = namedCard(this.shelf, params);
+      return params.set ? card : this.forBareName(card);
+    });
     cardRoute('/cards/tcgplayer/:id', ({id = ''}) =>
       this.shelf.catalog.find({tcgplayerId: Number(id)}),
     );
@@ -119,10 +148,9 @@ export class LocalCardService {
       if (!BULK_TYPES.includes(type)) throw notFound('No such bulk data.');
       return bulkItem(request, type);
     });
-    app.get('/files/:file', (request: Request, reply) => {
-      const lines = this.shelf.lines({onePerCard: request.params.file === 'oracle_cards.jsonl.gz'});
-      return reply.type('application/gzip').send(Readable.from(lines).pipe(createGzip({level: 1})));
-    });
+    app.get('/files/:file', (_, reply) =>
+      reply.type('application/gzip').send(Readable.from(this.bulkFile())),
+    );
     app.get('/pictures/:size/:side/:a/:b/:id.jpg', async (request: Request, reply) => {
       const raw = this.shelf.raw(request.params.id ?? '');
       if (!raw) throw notFound('No such picture.');

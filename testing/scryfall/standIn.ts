@@ -1,3 +1,5 @@
+import type {Card} from '@deckbuilder/core/cards/card';
+import {usualFirst} from '@deckbuilder/core/cards/cardCatalog';
 import {ensure} from '@deckbuilder/core/shared/collections';
 import {ApiError, badRequest} from '@deckbuilder/server/localCards/apiError';
 import {LocalCardService} from '@deckbuilder/server/localCards/cardService';
@@ -26,6 +28,8 @@ export class ScryfallStandIn extends LocalCardService {
   visits: Visit[] = [];
   /** While set, API requests fail: with this status, by a dropped connection, or by silence. */
   fault?: number | 'drop' | 'hang';
+  /** While set, the bulk file ends after this many bytes. */
+  bulkBytes?: number;
   private lockedUntil = 0;
   private readonly recent = new Map<string, number[]>();
 
@@ -36,8 +40,21 @@ export class ScryfallStandIn extends LocalCardService {
   reset() {
     this.visits = [];
     this.fault = undefined;
+    this.bulkBytes = undefined;
     this.lockedUntil = 0;
     this.recent.clear();
+  }
+
+  /** Scryfall often lets a digital printing with no price stand for a card. Here it always does. */
+  protected prefer = (a: Card, b: Card) =>
+    Number(b.digital) - Number(a.digital) || usualFirst(a, b);
+
+  protected forBareName = (usual: Card) =>
+    this.shelf.catalog.cards.find(card => card.digital && card.oracleId === usual.oracleId) ??
+    usual;
+
+  protected bulkFile() {
+    return [Buffer.concat(this.shelf.blocks).subarray(0, this.bulkBytes)];
   }
 
   protected admit(path: string, request: FastifyRequest, reply: FastifyReply) {

@@ -14,9 +14,23 @@ jest.mock('@invertase/react-native-apple-authentication', () => ({
 }));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
+  DocumentDirectoryPath: '/documents',
   MainBundlePath: '/bundle',
+  mkdir: jest.fn(async () => {}),
   exists: jest.fn(async () => false),
   writeFile: jest.fn(async () => {}),
+}));
+// Real SQLite, behind the calls of op-sqlite that the app makes.
+jest.mock('@op-engineering/op-sqlite', () => ({
+  open() {
+    const sqlite = new (require('libsql'))(':memory:');
+    const run = ([sql, values = []]) => sqlite.prepare(sql).run(values);
+    return {
+      execute: async (sql, values = []) => ({rows: sqlite.prepare(sql).all(values)}),
+      executeBatch: async batch => sqlite.transaction(() => batch.forEach(run))(),
+      delete: () => sqlite.close(),
+    };
+  },
 }));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('@react-native-clipboard/clipboard', () =>

@@ -7,7 +7,7 @@ import type {Environment} from '@deckbuilder/server/settings';
 
 export const serverProcess = (env: Environment) =>
   spawn(process.execPath, ['--import=tsx', 'server/main.ts'], {
-    env: {PATH: process.env.PATH, PORT: '0', LOG_LEVEL: 'error', ...env},
+    env: {PATH: process.env.PATH, PORT: '0', LOG_LEVEL: 'error', CATALOGUE_JOB: 'off', ...env},
   });
 
 /** The real server in a process of its own, on a free loopback port, once it listens. */

@@ -1,7 +1,5 @@
-import {createHash} from 'node:crypto';
-import {stat} from 'node:fs/promises';
 import type {CardsConfig} from '@deckbuilder/core/api/config';
-import {type AppOptions, buildApp} from '@deckbuilder/server/app';
+import {type AppOptions, buildApp, LIVE_CARDS} from '@deckbuilder/server/app';
 import {readRawCards} from '@deckbuilder/server/cards/cardFile';
 import {LocalCardService} from '@deckbuilder/server/localCards/cardService';
 import {CardShelf} from '@deckbuilder/server/localCards/cardShelf';
@@ -22,12 +20,7 @@ async function localCards(file?: string): Promise<{config: CardsConfig; shelf: C
   const shelf = await CardShelf.of(readRawCards(file));
   if (shelf.catalog.cards.length === 0) throw new Error(`${file} holds no cards.`);
   // The app keeps the list of names for each address, so each file gets an address of its own.
-  const {size, mtimeMs} = await stat(file);
-  const edition = createHash('sha256')
-    .update(`${file} ${size} ${mtimeMs}`)
-    .digest('hex')
-    .slice(0, 8);
-  return {config: {kind: 'file', apiUrl: `/scryfall/${edition}`}, shelf};
+  return {config: {kind: 'file', apiUrl: `/scryfall/${shelf.version}`}, shelf};
 }
 
 /** The server, the web app and, if chosen, the local card service on one origin; not yet listening. */
@@ -38,10 +31,15 @@ export async function assembleProduct(
   Service = LocalCardService,
 ) {
   const settings = readSettings(env);
-  const local = choice.cards || choice.demo ? await localCards(choice.cards) : undefined;
-  const app = await buildApp(settings, {...options, cards: local?.config});
-  if (!local) return {app};
+  if (!choice.cards && !choice.demo)
+    return {app: await buildApp(settings, {...options, cards: LIVE_CARDS})};
+  const local = await localCards(choice.cards);
   const cardService = new Service(local.shelf);
+  const app = await buildApp(settings, {
+    ...options,
+    cards: local.config,
+    cardFeed: cardService.feed,
+  });
   await app.register(cardService.routes, {prefix: local.config.apiUrl});
   return {app, cardService, cardsPath: local.config.apiUrl};
 }

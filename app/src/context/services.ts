@@ -1,7 +1,9 @@
 import type {ServerConfig} from '@deckbuilder/core/api/config';
 import type {CardService} from '@deckbuilder/core/cards/cardSource';
+import type {DeviceCatalogue} from '@deckbuilder/core/catalogue/deviceCatalogue';
 import type {StackIndex} from '@deckbuilder/core/collection/stack';
 import type {LocalStore} from '@deckbuilder/core/store/localStore';
+import type {CardLoader} from '@deckbuilder/core/upkeep/cardLoader';
 import type {AxiosInstance} from 'axios';
 import {createContext, useContext} from 'react';
 
@@ -19,6 +21,8 @@ export interface Services extends SignedIn {
   store: LocalStore;
   stacks: StackIndex;
   cards: CardService;
+  catalogue: DeviceCatalogue;
+  cardLoader: CardLoader;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

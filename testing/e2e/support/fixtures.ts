@@ -15,6 +15,8 @@ export {expect};
 interface TestFixtures {
   /** Set to false with `test.use` to start at the sign-in page. */
   signedIn: boolean;
+  /** Whether devices get the catalogue, which signing in then waits for. Else they ask Scryfall. */
+  catalogue: boolean;
   /** The local-mode user that `page` signs in as. New for each test. */
   subject: string;
   /** The card service, with its log and faults cleared. */
@@ -38,6 +40,14 @@ export const openTab = (page: Page, name: string) => page.getByRole('tab', {name
 export async function signIn(page: Page) {
   await page.getByRole('button', {name: 'Sign in with Apple'}).click();
   await expect(page.getByRole('tab', {name: 'Collection'})).toBeVisible();
+}
+
+/** Does what starts the catalogue's download, and waits until it is installed. */
+export async function downloading(page: Page, start: () => Promise<unknown>) {
+  await Promise.all([page.waitForResponse('**/catalogue/parts/*'), start()]);
+  await expect(page.getByRole('progressbar', {name: /offline/i, includeHidden: true})).toHaveCount(
+    0,
+  );
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
@@ -64,13 +74,15 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   launchOptions: [({clipFile}, provide) => provide(chromiumOptions(clipFile)), {scope: 'worker'}],
   baseURL: ({product}, provide) => provide(product.url),
   signedIn: [true, {option: true}],
+  catalogue: [false, {option: true}],
   subject: ({}, provide) => provide(randomUUID()),
 
   scryfall: [
-    async ({product: {scryfall}}, provide) => {
+    async ({product: {app, scryfall}}, provide) => {
       const {shelf} = scryfall;
       await provide(scryfall);
       Object.assign(scryfall, {shelf, migrations: []}).reset();
+      await app.catalogue.renew();
     },
     {auto: true},
   ],
@@ -81,7 +93,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       return fromScryfall(scryfall.shelf.served(card, cardsUrl) as RawCard, Date.now());
     }),
 
-  async prepare({}, provide) {
+  async prepare({catalogue}, provide) {
     const faults: string[] = [];
     await provide(async (context, subject) => {
       context.on('weberror', failure => faults.push(`Uncaught: ${failure.error().stack}`));
@@ -90,19 +102,20 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         const isForeign = protocol.startsWith('http') && hostname !== '127.0.0.1';
         if (isForeign) faults.push(`Left this machine: ${request.url()}`);
       });
+      if (!catalogue) await context.route('**/catalogue', route => route.fulfill({status: 503}));
       await context.addInitScript(name => {
         if (location.protocol === 'http:') localStorage.localSubject ??= name;
       }, subject);
     });
     expect(faults).toEqual([]);
   },
-  async page({page, prepare, subject, signedIn}, provide) {
+  async page({page, prepare, subject, signedIn, catalogue}, provide) {
     await prepare(page.context(), subject);
     await page.goto('/');
-    if (signedIn) await signIn(page);
+    if (signedIn) await (catalogue ? downloading(page, () => signIn(page)) : signIn(page));
     await provide(page);
   },
-  async openProfile({browser, prepare}, provide) {
+  async openProfile({browser, prepare, catalogue}, provide) {
     const contexts: BrowserContext[] = [];
     await provide(async (subject = randomUUID()) => {
       // The stand-in limits each agent by itself, as Scryfall does each address.
@@ -111,7 +124,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       await prepare(context, subject);
       const page = await context.newPage();
       await page.goto('/');
-      await signIn(page);
+      await (catalogue ? downloading(page, () => signIn(page)) : signIn(page));
       return page;
     });
     for (const context of contexts) await context.close();

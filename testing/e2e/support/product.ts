@@ -27,6 +27,7 @@ export async function startProduct(env: Record<string, string> = {}) {
     standIn.ScryfallStandIn,
   );
   const url = await app.listen({host: '127.0.0.1', port: Number(env.PORT ?? 0)});
+  await app.catalogue.renew();
   return {app, url, cardsUrl: url + cardsPath, scryfall: cardService as ScryfallStandIn};
 }
 export type Product = Awaited<ReturnType<typeof startProduct>>;

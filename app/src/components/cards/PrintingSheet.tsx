@@ -1,6 +1,6 @@
 import type {Card, Finish} from '@deckbuilder/core/cards/card';
 import {nearestFinish} from '@deckbuilder/core/cards/money';
-import {foldText} from '@deckbuilder/core/cards/names';
+import {filterPrintings} from '@deckbuilder/core/cards/search/printingFilter';
 import {useQuery} from '@tanstack/react-query';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,11 +12,10 @@ import {SearchField} from '@/components/shared/SearchField';
 import {Sheet} from '@/components/shared/Sheet';
 import {useServices} from '@/context/services';
 import {describeError} from '@/locale/describeError';
-import {CardLoading} from './CardLoading';
+import {CardLoading, PauseNotice} from './CardLoading';
 import {GameChangerBadge} from './cardTags';
 import {FinishChoice} from './copyChoices';
 import {PrintingStrip} from './PrintingStrip';
-import {printingText} from './printingText';
 
 interface Props {
   name: string;
@@ -33,13 +32,6 @@ interface Props {
 }
 
 const NARROW_FROM = 8;
-
-function narrowed(printings: Card[], text: string) {
-  const wanted = foldText(text.trim());
-  return printings.filter(card =>
-    foldText(`${card.setName} ${printingText(card)}`).includes(wanted),
-  );
-}
 
 /** Chooses a printing and a finish. */
 export function PrintingSheet({
@@ -65,7 +57,7 @@ export function PrintingSheet({
 
   const others = (loaded.data ?? []).filter(card => card.scryfallId !== preselected?.scryfallId);
   const printings = preselected ? [preselected, ...others] : others;
-  const shown = narrowed(printings, text);
+  const shown = filterPrintings(printings, text);
   const chosen = shown.find(card => card.scryfallId === picked?.scryfallId) ?? shown[0];
   const finish = chosen ? nearestFinish(chosen, wantedFinish) : wantedFinish;
 
@@ -94,6 +86,7 @@ export function PrintingSheet({
         />
       )}
       {!chosen && loaded.isPending && <CardLoading label={t('cards.printings.loading')} />}
+      {chosen && loaded.isPending && <PauseNotice />}
       {!chosen && loaded.isSuccess && <AppText tone="muted">{t('cards.printings.none')}</AppText>}
       {loaded.isError && (
         <Notice

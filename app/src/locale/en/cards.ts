@@ -42,9 +42,32 @@ export const cards = {
     added_other: 'Added {{count}} × {{name}}',
     addTo: {collection: 'Add to collection', deck: 'Add to deck', trade: 'Add to trade'},
   },
+  catalogue: {
+    title: 'Offline cards',
+    installed: '{{count, number}} printings · prices of {{date}} · {{size, number}} MB',
+    firstDownload: 'Downloading cards for offline use. You can carry on meanwhile.',
+    downloading: 'Downloading, {{done, number}} of {{total, number}} MB',
+    absent: 'Not on this device. Download them to search and scan with no connection.',
+    offline: 'Not on this device yet. They will download when you are online.',
+    download: 'Download',
+    remove: 'Remove',
+    removeTitle: 'Remove offline cards?',
+    removeMessage:
+      'Searching and scanning will need a connection. Your collection and its prices stay.',
+    problems: {
+      unreachable: 'The download did not finish. It will be tried again.',
+      diskFull: 'There is not enough free space. Free about 100 MB, and it will be tried again.',
+      damaged:
+        'The offline cards were damaged, and will be downloaded again. Your collection is safe.',
+      storage: 'This device could not store them. Cards come from Scryfall meanwhile.',
+      format: 'Update the app to get new offline cards.',
+    },
+  },
   refusals: {
     rateLimited: 'Scryfall asked the app to slow down. Try again in {{seconds}} s.',
-    badSearch: 'Scryfall could not read that search: {{cause}}',
+    badSearch: 'That search cannot be read. {{cause}}',
+    unknownTerm:
+      'Only Scryfall can search for “{{term}}”, and it cannot be reached. Check the term, or try again online.',
     cardService: 'Scryfall is not answering properly. Try again in a moment. ({{cause}})',
   },
 };

@@ -2,6 +2,7 @@ import {MAX_IMPORT_MEGABYTES} from '@deckbuilder/core/formats/limits';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {PauseNotice} from '@/components/cards/CardLoading';
 import {PastImports} from '@/components/formats/PastImports';
 import {AppText} from '@/components/shared/AppText';
 import {Button} from '@/components/shared/Button';
@@ -31,6 +32,7 @@ function Working({progress, onCancel}: {progress?: Progress; onCancel(): void}) 
         <AppText variant="small" tone="muted">
           {t('formats.import.lookupHint')}
         </AppText>
+        <PauseNotice />
         <Button kind="outlined" label={t('common.cancel')} onPress={onCancel} />
       </Panel>
     </Page>

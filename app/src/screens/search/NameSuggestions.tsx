@@ -3,15 +3,16 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {useDebounce} from 'use-debounce';
 import {Chip} from '@/components/shared/Chip';
 import {useServices} from '@/context/services';
+import {useCatalogueDate} from '@/hooks/useCatalogue';
 
 const TYPING_PAUSE_MS = 120;
 const SHORTEST_TEXT = 2;
 
-/** Names that complete what is typed. They come from Scryfall's fast tier, ahead of the results. */
+/** Names that complete what is typed. Without a catalogue, they come well ahead of the results. */
 export function NameSuggestions({text, onPick}: {text: string; onPick(name: string): void}) {
   const {cards} = useServices();
   const [settled] = useDebounce(text.trim(), TYPING_PAUSE_MS);
-  const isAsking = settled.length >= SHORTEST_TEXT;
+  const isAsking = useCatalogueDate() === undefined && settled.length >= SHORTEST_TEXT;
   const {data: names} = useQuery({
     queryKey: ['suggestions', settled],
     queryFn: ({signal}) => cards.suggest(settled, {signal}),

@@ -3,6 +3,7 @@ import {currencySlot} from '@deckbuilder/core/cards/money';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {PolicyLinks} from '@/components/account/PolicyLinks';
+import {CatalogueRow} from '@/components/cards/CatalogueRow';
 import {AppText} from '@/components/shared/AppText';
 import {ListRow} from '@/components/shared/ListRow';
 import {Page} from '@/components/shared/Page';
@@ -43,6 +44,7 @@ export function SettingsPage() {
       <PlanPanel />
       <Panel flush title={t('account.data.title')}>
         <SyncRows />
+        <CatalogueRow />
         <ListRow
           icon="tray-arrow-down"
           title={t('account.data.import')}

@@ -1,0 +1,131 @@
+import {makeCard} from '../support/makeCard';
+
+const creature = (type: string, power: string, toughness: string) => ({
+  type_line: `Creature — ${type}`,
+  power,
+  toughness,
+});
+const colored = (...colors: ('W' | 'U' | 'B' | 'R' | 'G')[]) => ({colors, color_identity: colors});
+
+/** Invented cards that between them meet each rule of the search. */
+export const SEARCH_CARDS = [
+  makeCard('Thunder Dart', {
+    ...colored('R'),
+    type_line: 'Instant',
+    oracle_text: 'Deal 3 damage.',
+    rarity: 'common',
+    prices: {usd: '1.50'},
+    edhrec_rank: 5,
+  }),
+  makeCard('Thunder Dart', {
+    ...colored('R'),
+    type_line: 'Instant',
+    oracle_text: 'Deal 3 damage.',
+    rarity: 'rare',
+    prices: {usd_foil: '40.00', eur: '30.00'},
+    edhrec_rank: 5,
+    set: 'new',
+    collector_number: '280',
+    released_at: '2024-01-01',
+    flavor_name: 'Laser Volley',
+  }),
+  makeCard('Thunder Dartmaster', {
+    ...colored('R', 'G'),
+    ...creature('Orc Pirate', '4', '2'),
+    cmc: 4,
+    edhrec_rank: 1,
+    collector_number: '2',
+  }),
+  makeCard('Truth or Dare', {
+    ...colored('U'),
+    type_line: 'Sorcery',
+    oracle_text: 'Draw a card.',
+    cmc: 3,
+    prices: {usd: '0.25'},
+    collector_number: '3',
+  }),
+  makeCard('Truth Seeker', {
+    ...colored('W'),
+    ...creature('Rat', '*', '3'),
+    oracle_text: 'Reach (It can block flying.)',
+    keywords: ['Reach'],
+    edhrec_rank: 2,
+    collector_number: '4',
+  }),
+  makeCard("Ûlm's Ward: Red", {
+    type_line: 'Legendary Creature — Bat',
+    power: '1',
+    toughness: '1',
+    color_identity: ['G'],
+    oracle_text: 'Flying',
+    cmc: 0,
+    collector_number: '5',
+  }),
+  makeCard('Dawn // Dusk', {
+    layout: 'split',
+    ...colored('W', 'B'),
+    cmc: 5,
+    collector_number: '6',
+    card_faces: [
+      {name: 'Dawn', type_line: 'Sorcery'},
+      {name: 'Dusk', type_line: 'Battle'},
+    ],
+  }),
+  makeCard('Rat', {
+    layout: 'token',
+    ...creature('Rat', '1', '1'),
+    set: 'ttst',
+    legalities: {commander: 'not_legal'},
+  }),
+  makeCard('Web Dart', {digital: true, set: 'web', ...colored('R'), type_line: 'Instant'}),
+];
+
+const [DART, MASTER, DARE, SEEKER, WARD, DAWN] = [
+  'Thunder Dart',
+  'Thunder Dartmaster',
+  'Truth or Dare',
+  'Truth Seeker',
+  "Ûlm's Ward: Red",
+  'Dawn // Dusk',
+];
+
+/** Searches, and the playable paper cards that each must find. */
+export const SEARCHES: [query: string, names: string[]][] = [
+  ['ulms ward', [WARD]],
+  ['Ûlm’s Ward: Red', [WARD]],
+  ['dusk', [DAWN]],
+  ['laser volley', [DART]],
+  ['thudner dart', [DART]],
+  ['thundre dartm', [MASTER]],
+  ['truth seaker c:w', [SEEKER]],
+  ['!"thunder dart"', [DART]],
+  ['thunder -master', [DART]],
+  ['t:rat', [SEEKER]],
+  ['t:orc', [MASTER]],
+  ['t:bat', [WARD]],
+  ['T:LEGEND', [WARD]],
+  ['o:flying', [WARD]],
+  ['o:“draw a” mv>=3', [DARE]],
+  ['o:"draw a', [DARE]],
+  ['kw:reach', [SEEKER]],
+  ['c:r', [DART, MASTER]],
+  ['c=r', [DART]],
+  ['c:gruul', [MASTER]],
+  ['c:m', [DAWN, MASTER]],
+  ['c:c', [WARD]],
+  ['id:rg', [DART, MASTER, WARD]],
+  ['id>=g', [MASTER, WARD]],
+  ['mv<1 or cmc=5', [DAWN, WARD]],
+  ['pow>tou', [MASTER]],
+  ['pow=0', [SEEKER]],
+  ['-tou>=2 t:creature', [WARD]],
+  ['r>=rare', [DART]],
+  ['set:NEW cn:0280', [DART]],
+  ['set:new r:common', []],
+  ['usd<=1,50', [DART, DARE]],
+  ['usd>$39 eur=30', [DART]],
+  ['is:commander', [WARD]],
+  ['is:split or set:new', [DAWN, DART]],
+  ['-(t:creature or c:r) (mv=3 or mv=5', [DAWN, DARE]],
+  ['o:"\'; drop table cards; --"', []],
+];
