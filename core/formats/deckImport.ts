@@ -25,13 +25,9 @@ export function possibleCommanders(rows: readonly PlannedRow[]): Card[] {
 export function deckAdditions(
   rows: readonly PlannedRow[],
   chosen: readonly Card[],
-  isAlreadyLed = false,
 ): DeckAddition[] {
   const seats = chosen.flatMap(card => rows.find(row => row.card === card) ?? []);
-  const leaders = [...seats, ...rows.filter(row => row.section === 'commander')].slice(
-    0,
-    isAlreadyLed ? 0 : SEATS,
-  );
+  const leaders = [...seats, ...rows.filter(row => row.section === 'commander')].slice(0, SEATS);
   const rest = rows.map((row): DeckAddition => ({
     card: cardOrRef(row),
     finish: row.finish,

@@ -258,6 +258,14 @@ describe('a deck', () => {
     }),
   );
 
+  it.each(['csv', 'moxfield'])('keeps its finishes through %s', async format => {
+    const finishes = ['etched', 'foil', 'plain'];
+    const rows = finishes.map(finish => ({...row(opt), finish}));
+    const plan = await planOf((await exportDeck({name: 'Mine', cards: rows}, format, cardOf)).text);
+    expect(plan.kind).toBe('deck');
+    expect(deckAdditions(plan.rows, []).map(({finish}) => finish)).toEqual(finishes);
+  });
+
   it('is written as Arena wants it', async () => {
     const rows = [
       row(kess, 'commander'),

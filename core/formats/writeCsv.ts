@@ -69,6 +69,7 @@ export async function writeDeckCsv(rows: readonly DeckCard[], cardOf: CardLookup
     Quantity: row => row.qty,
     ...printingColumns(cardOf),
     'Deck Section': row => row.section,
+    Finish: row => row.finish ?? '',
   };
   return BYTE_ORDER_MARK + (await writeTable(rows, columns, false));
 }

@@ -1,3 +1,4 @@
+import {memoize} from 'es-toolkit/function';
 import {type Card, type Color, hasType} from '../cards/card';
 import {perCard} from '../cards/perCard';
 import type {DeckLine} from '../deckRules/deck';
@@ -31,13 +32,14 @@ const COLOR_WORDS: Record<Color, string> = {
 };
 
 /** Equal for a type's singular and plural: "elf" for Elf and Elves, "fairi" for Fairy and Fairies. */
-const stem = (word: string) =>
+const stem = memoize((word: string) =>
   word
     .toLowerCase()
     .replace(/^mice$/, 'mouse')
     .replace(/([lr])ves$/, '$1f')
     .replace(/(?:es|s|e)+$/, '')
-    .replace(/y$/, 'i');
+    .replace(/y$/, 'i'),
+);
 
 const TOKEN_MADE = /[Cc]reates? [^.]*?tokens?/g;
 const stemsIn = (text: string) => (text.match(/[A-Za-z'-]+/g) ?? []).map(stem);
@@ -103,7 +105,7 @@ function typesRewarded(ability: string): string[] {
 
 function themeNeeded(card: Card): Need | undefined {
   const {oracleText, name} = card.faces[0];
-  if (!/you control|spell/.test(oracleText)) return undefined;
+  if (!oracleText.includes('you control') && !oracleText.includes('spell')) return undefined;
   const abilities = oracleText
     .replace(/\([^)]*\)/g, '')
     .split(name)

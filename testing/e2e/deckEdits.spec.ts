@@ -38,6 +38,7 @@ test('a pasted list keeps its foils and one commander, and Maybe cards move and 
   await button(page, 'Done').click();
 
   await chooseFromMenu(page, 'Export');
+  await expect(page.getByText('100 cards · 25 more in maybe')).toBeVisible();
   await page.getByRole('radio', {name: 'Moxfield'}).click();
   await expect(page.getByText(/^2 Meridian Ring .* \*F\*$/)).toBeVisible();
   await goBack(page);

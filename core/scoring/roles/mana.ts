@@ -71,10 +71,12 @@ export const isRamp = (card: Card) =>
 export const reducesCosts = mentions(/\bspells?[^.\n]* you cast[^.\n]* costs? [^.\n]*less to cast/);
 
 /** Can be cast, or does its work from the hand, without paying mana. */
-export const isFree = mentions(
-  /\b(?:exile|pay \d+ life|sacrifice|return|discard|reveal|tap|pay \{0\})[^.\n]* rather than pay ~'s mana cost/,
-  /\byou may cast ~ without paying its mana cost/,
-  /^evoke—exile|^exile ~ from your hand:/,
+export const isFree = perCard(
+  mentions(
+    /\b(?:exile|pay \d+ life|sacrifice|return|discard|reveal|tap|pay \{0\})[^.\n]* rather than pay ~'s mana cost/,
+    /\byou may cast ~ without paying its mana cost/,
+    /^evoke—exile|^exile ~ from your hand:/,
+  ),
 );
 
 /** Always slows its player down by a turn, itself or through the land that it fetches. */

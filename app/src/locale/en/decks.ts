@@ -134,6 +134,7 @@ export const decks = {
   },
   menu: {
     export: 'Export',
+    inMaybe: '{{count, number}} more in maybe',
     analyse: 'Analyse with AI',
     package: 'Add a package with AI',
     duplicate: 'Duplicate',

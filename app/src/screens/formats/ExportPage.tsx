@@ -1,6 +1,7 @@
 import {cardFor} from '@deckbuilder/core/cards/cardCache';
 import type {CardRef} from '@deckbuilder/core/cards/cardRef';
 import {currencySlot} from '@deckbuilder/core/cards/money';
+import {sizeOf} from '@deckbuilder/core/deckRules/deck';
 import {
   EXPORT_FORMATS,
   exportCollection,
@@ -12,6 +13,7 @@ import {sumBy} from 'es-toolkit/math';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet} from 'react-native';
+import {detailText} from '@/components/cards/printingText';
 import {AppText} from '@/components/shared/AppText';
 import {Button} from '@/components/shared/Button';
 import {Column, Row} from '@/components/shared/Layout';
@@ -55,6 +57,7 @@ export function ExportPage({route}: PageProps<'Export'>) {
   const count = deckId
     ? sumBy(deck?.cards ?? [], row => row.qty)
     : sumBy(stacks, row => row.quantity);
+  const inMaybe = deck ? count - sizeOf(deck) : 0;
   if (count === 0) {
     return (
       <Page>
@@ -97,7 +100,10 @@ export function ExportPage({route}: PageProps<'Export'>) {
       <Panel>
         <AppText variant="heading">{deck?.name ?? t('formats.export.collection')}</AppText>
         <AppText variant="small" tone="muted">
-          {t('cards.count', {count})}
+          {detailText(
+            t('cards.count', {count: count - inMaybe}),
+            inMaybe > 0 && t('decks.menu.inMaybe', {count: inMaybe}),
+          )}
         </AppText>
         <Segments<ExportFormat>
           label={t('formats.export.format')}

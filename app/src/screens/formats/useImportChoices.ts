@@ -91,7 +91,7 @@ export function useImportChoices(
   /** Returns the id of the deck that it starts, if it starts one. */
   function apply(tx: Transaction, commanders: Card[]): string | undefined {
     if (!isForDeck) importToCollection(tx, rows, {label: fileName, choice});
-    else if (deckId) addToDeck(tx, deckId, deckAdditions(rows, commanders, isLed));
+    else if (deckId) addToDeck(tx, deckId, deckAdditions(rows, commanders));
     else
       return startDeck(tx, {name: deckName, theme: newDeck?.theme}, deckAdditions(rows, commanders))
         .id;
