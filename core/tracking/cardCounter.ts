@@ -1,6 +1,6 @@
 import {sameCard} from '../recognition/combine';
 import type {Reading} from '../recognition/reading';
-import {type Detection, hasMoved, isBetter, isPartOf, isWhole} from './detection';
+import {type Detection, hasMoved, hasReceded, isBetter, isPartOf, isWhole} from './detection';
 import {hasDrifted} from './difference';
 import type {Track} from './frameTracker';
 import {isPartlyCovered} from './sceneChange';
@@ -11,6 +11,8 @@ const SLIDE_MS = 1_000;
 const PART_WAIT_MS = 1_200;
 /** How long it takes to go from aiming at some cards to photographing them, or back. */
 const AIM_MS = 5_000;
+/** How long the picture takes to settle after a change of zoom. */
+const ZOOM_MS = 1_500;
 const REMEMBERED_CARDS = 20;
 
 export interface CountListener {
@@ -29,6 +31,8 @@ interface Counted {
   isWhole: boolean;
   /** Something as detailed as a card has lain on a part of it. */
   wasCovered?: boolean;
+  /** When the zoom was last changed while it was in the guide. */
+  zoomedAt?: number;
   /** The last track in which any of it showed. */
   lastSeen: Track;
 }
@@ -47,6 +51,13 @@ function isSameCopy(last: Counted, detection: Detection): boolean {
   const isSame = sameCard(last.reading, reading);
   if (!last.isWhole && follows(last.lastSeen, track) && isPartOf(last.detection, detection))
     return true;
+  // Asked to move back and zoom in, the user changes the whole picture and not the card.
+  const isZoomed = track.startedAt - (last.zoomedAt ?? -Infinity) <= ZOOM_MS;
+  const isRefocused =
+    last.detection.isBlurred &&
+    follows(last.lastSeen, track) &&
+    hasReceded(last.detection, detection);
+  if (isSame && (isZoomed || isRefocused)) return true;
   if (last.isWhole && last.wasCovered && isSame && hasDrifted(last.detection.view, view))
     return false;
   // With no swap seen, only a title that is plainly another one makes another card.
@@ -60,7 +71,7 @@ export class CardCounter {
   /** A card that is only partly in the guide. */
   private part?: Detection;
   /** A card that was not read, and may still be while it stays. */
-  private unread?: Track;
+  private unread?: {track: Track; isBlurred: boolean};
   private takenBack?: Track;
   private photographed?: {readings: readonly Reading[]; seen?: Pick<Track, 'endedAt'>};
 
@@ -71,6 +82,9 @@ export class CardCounter {
   }
 
   addDetection(detection: Detection) {
+    // A blur that turns into a legible card has been brought into focus.
+    if (this.unread?.isBlurred && follows(this.unread.track, detection.track))
+      this.unread = undefined;
     this.reach(detection.track);
     this.unread = undefined;
     const {part} = this;
@@ -102,10 +116,10 @@ export class CardCounter {
   }
 
   /** A track that showed a card, and gave no text. */
-  addUnread(track: Track) {
+  addUnread(track: Track, isBlurred: boolean) {
     this.reach(track);
     const known = [this.counted.at(-1)?.lastSeen, this.part?.track];
-    if (!known.some(each => each?.swaps === track.swaps)) this.unread = track;
+    if (!known.some(each => each?.swaps === track.swaps)) this.unread = {track, isBlurred};
   }
 
   /** Everything before `track` has been told, and the time is now `at`. */
@@ -114,8 +128,13 @@ export class CardCounter {
     // Once it has moved on, it is given time to come to rest and be read.
     const waitedMs = held && at - (track === held ? held.startedAt : held.endedAt);
     if (waitedMs && waitedMs >= PART_WAIT_MS) this.countPart();
-    if (this.unread && track && track.swaps !== this.unread.swaps) this.reportUnread();
+    if (this.unread && track && track.swaps !== this.unread.track.swaps) this.reportUnread();
     if (this.photographed) this.photographed.seen ??= {endedAt: at};
+  }
+
+  addZoom(at: number) {
+    const last = this.counted.at(-1);
+    if (last && at - last.lastSeen.endedAt <= ZOOM_MS) last.zoomedAt = at;
   }
 
   /** No more tracks will come. */
@@ -194,7 +213,7 @@ export class CardCounter {
     if (isBetter(next.reading, earlier)) {
       Object.assign(last, next);
       this.listener.onBetterReading(earlier, next.reading);
-    } else if (!last.isWhole) {
+    } else if (!last.isWhole || last.detection.track.swaps !== next.lastSeen.swaps) {
       Object.assign(last, next, {reading: earlier});
     }
   }

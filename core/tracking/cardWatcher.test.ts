@@ -258,6 +258,20 @@ test('a second copy counts after a dark mat has looked exactly as it did before'
   expect(cards).toEqual([STUDY, STUDY, STUDY]);
 });
 
+test('zooming, or moving back from a blurred card, does not count it again', async () => {
+  const zooming = camera();
+  await zooming.play(still(STUDY, 0.5, {width: 0.55}));
+  zooming.watcher.addZoom();
+  await zooming.play(still(STUDY, 2, {width: 0.85}), still(STUDY, 0.5, {width: 0.85, x: 0.06}));
+  expect(zooming.seen.cards).toEqual([STUDY]);
+
+  const near = held({pictures: [lying(STUDY, {width: 0.95})], blur: 16}, 0.5);
+  const read = async shot =>
+    shot.blur ? placed(makeReading(STUDY), {...shot, blur: 0}) : topCardOf(shot);
+  const {cards, better} = await camera(read).play(near, still(STUDY, 0.5, {width: 0.65}));
+  expect([cards.length, better.length]).toEqual([1, 1]);
+});
+
 test('copies that slide slowly in and out all count', async () => {
   const at = step => ({pictures: [lying(STUDY, {x: step * 0.08})]});
   const steps = Array.from({length: 12}, (_, step) => step + 1);

@@ -21,7 +21,7 @@ export type WatchState = 'searching' | 'struggling' | 'reading' | 'counted' | 'b
 
 export interface WatcherOptions extends CountListener {
   read(picture: Picture): Promise<Reading | null>;
-  /** `isBlurred` says that the card in the guide is out of focus. */
+  /** `isBlurred` says that cards are out of focus. */
   onState(state: WatchState, isBlurred: boolean): void;
   onError(error: unknown): void;
 }
@@ -39,6 +39,8 @@ export class CardWatcher {
   private reading?: Promise<void>;
   private hasRead = false;
   private isPaused = false;
+  /** Of the last frame that was read, since focus carries over from card to card. */
+  private isBlurred = false;
   /** No text had been found when the view last rested. */
   private wasEmpty = false;
   private searchingSince?: number;
@@ -75,6 +77,7 @@ export class CardWatcher {
       reader?.offer(frame, view, this.isHurried);
     const state = isBehind ? 'behind' : this.stateOf(reader, at);
     if (isSteady) this.wasEmpty = state === 'searching' || state === 'struggling';
+    if (this.wasEmpty && view.contrast < BLANK_CONTRAST_LEVELS) this.isBlurred = false;
     this.report(state);
     await this.readBacklog();
   }
@@ -98,6 +101,11 @@ export class CardWatcher {
     if (!this.counter.takeBack(reading) || !latest?.isCounted || latest.isOver) return;
     this.readers[this.readers.length - 1] = new TrackReader(latest.track);
     this.readAgainAt = (this.lastFrameAt ?? 0) + afterMs;
+  }
+
+  /** The camera's zoom is changing, so the card in the guide is about to look different. */
+  addZoom() {
+    this.counter.addZoom(this.lastFrameAt ?? 0);
   }
 
   /** See `CardCounter.addPhoto`. `isOfGuide` is false for a photo that may have been taken elsewhere. */
@@ -142,7 +150,7 @@ export class CardWatcher {
     const [reader] = this.readers;
     if (reader?.isFinished) {
       this.readers.shift();
-      if (reader.isUnreadCard) this.counter.addUnread(reader.track);
+      if (reader.isUnreadCard) this.counter.addUnread(reader.track, reader.isBlurred);
       return true;
     }
     const detection = reader?.conclude(this.isHurried);
@@ -150,7 +158,10 @@ export class CardWatcher {
       this.counter.addDetection(detection);
       return true;
     }
-    if (await reader?.readNext(this.options.read)) return (this.hasRead = true);
+    if (reader && (await reader.readNext(this.options.read))) {
+      this.isBlurred = reader.isBlurred;
+      return (this.hasRead = true);
+    }
     if (!reader?.hasText) this.counter.reach(reader?.track ?? null, this.lastUnpausedAt);
     return false;
   }
@@ -172,8 +183,7 @@ export class CardWatcher {
   }
 
   private report(state: WatchState) {
-    const latest = this.readers.at(-1);
-    const isBlurred = !!latest && !latest.isOver && latest.isBlurred;
+    const {isBlurred} = this;
     if (state === this.reported?.state && isBlurred === this.reported.isBlurred) return;
     this.reported = {state, isBlurred};
     this.options.onState(state, isBlurred);

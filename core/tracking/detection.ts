@@ -15,6 +15,9 @@ const WHOLE_SHARE = 0.8;
 /** Two cards that are each laid in the guide lie closer together than this share of it. */
 const MOVED_SHARE = 0.15;
 
+/** Two copies on one pile differ in size by less than this. */
+const RESIZED_RATIO = 1.15;
+
 /** A card that was read during a track, and the frame that it was read from. */
 export interface Detection {
   track: Track;
@@ -22,6 +25,7 @@ export interface Detection {
   view: FrameSignature;
   /** Of the picture that the reading's `place` refers to. */
   size: Size;
+  isBlurred: boolean;
 }
 
 const isLegible = ([best]: Guess[]) => (best?.confidence ?? 0) >= LEGIBLE;
@@ -60,6 +64,11 @@ export function hasMoved(
 ) {
   return Math.hypot((to.x - from.x) / size.width, (to.y - from.y) / size.height) >= MOVED_SHARE;
 }
+
+export const hasReceded = (
+  {reading: {place: from}}: Detection,
+  {reading: {place: to}}: Detection,
+) => from.cardWidth >= RESIZED_RATIO * to.cardWidth;
 
 /** Whether `part` can be what showed of the `other` card from another place. */
 export function isPartOf(part: Detection, other: Detection): boolean {

@@ -81,11 +81,11 @@ export class TrackReader {
       const {picture, view} = keyframe;
       const reading = await read(picture);
       this.reads++;
-      const size = {width: picture.width, height: picture.height};
-      if (reading) this.found.push({track: this.track, reading, view, size});
-      else this.hasIllegibleCard ||= showsCardOutline(view);
+      if (!reading) this.hasIllegibleCard ||= showsCardOutline(view);
       const lacksText = reading ? !isComplete(reading) && !reading.year : this.hasIllegibleCard;
-      this.isBlurred = lacksText && isSoft(picture);
+      const isBlurred = (this.isBlurred = lacksText && isSoft(picture));
+      const size = {width: picture.width, height: picture.height};
+      if (reading) this.found.push({track: this.track, reading, view, size, isBlurred});
     } finally {
       this.isReading = false;
     }

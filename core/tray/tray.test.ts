@@ -3,9 +3,10 @@ import {makeReading} from '../../testing/support/makeReading';
 import {MemoryDisk} from '../../testing/support/memoryDisk';
 import {addCopies} from '../collection/edits';
 import {openRecords} from '../records/tables';
-import {runSlot} from './scanSettings';
+import {notYetInTray} from './photoCards';
+import {runOf, runSlot, storedRunOf} from './scanSettings';
 import {totalsOf, Tray} from './tray';
-import {scanOf} from './trayRow';
+import {finishOf, flippedFinishOf, scanOf} from './trayRow';
 
 const ring = makeCard('Ring', {prices: {usd: '2.00', usd_foil: '8.00'}});
 const phoenix = makeCard('Phoenix', {prices: {usd_foil: '40.00'}, finishes: ['foil']});
@@ -99,4 +100,41 @@ test('each target has its own tray, and 2,000 scans survive a restart in order',
   const quantities = Array.from({length: 2_000}, (_, index) => index + 1);
   await tray.add(quantities.map(quantity => scanned(ring, {quantity})));
   expect((await open(disk)).tray.rows().map(row => row.quantity)).toEqual(quantities.reverse());
+});
+
+test('Auto takes the printed star or the only finish, and a tap flips what has two', () => {
+  const starred = {reading: {...makeReading('Ring'), foilMark: true}};
+  const scans = [
+    scanned(ring),
+    scanned(ring, starred),
+    scanned(ring, {...starred, finish: 'plain'}),
+    scanned(phoenix),
+  ];
+  expect(scans.map(finishOf)).toEqual(['plain', 'foil', 'plain', 'foil']);
+  expect(scans.map(flippedFinishOf)).toEqual(['foil', 'plain', 'foil', undefined]);
+});
+
+test("the first release's default finish becomes Auto, and a chosen finish stays", () => {
+  const run = finish => ({condition: 'LP', finish, location: 'Box', setLock: 'smp'});
+  expect([run('plain'), run('foil'), storedRunOf(run('plain'))].map(runOf)).toEqual(
+    ['auto', 'foil', 'plain'].map(run),
+  );
+});
+
+test("a run's cost and date, and a language that the user set, are saved", async () => {
+  const {store, tray} = await open();
+  const details = {cost: 25, costCurrency: 'eur', acquired: '2026-03-31', language: 'de'};
+  await tray.add([scanned(ring, details)]);
+  await tray.save(addCopies);
+  expect(store.list('entries')).toMatchObject([details]);
+});
+
+test('a photo leaves out one copy for each card that was counted while aiming', async () => {
+  const {tray} = await open();
+  const photo = ['Ring', 'Ring', 'Phoenix'].map(name => makeReading(name));
+  const titles = aimedAt => notYetInTray(photo, aimedAt, tray.rows()).map(({title}) => title);
+  await tray.add([scanned(phoenix), scanned(ring)]);
+  expect(titles([makeReading('Ring')])).toEqual(['Ring', 'Phoenix']);
+  await tray.remove([tray.rows()[0].id]);
+  expect(titles([makeReading('Ring')])).toEqual(['Ring', 'Ring', 'Phoenix']);
 });

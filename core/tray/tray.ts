@@ -96,12 +96,18 @@ export class Tray {
     });
   }
 
-  /** The sets of the settled cards around the row at `index`, oldest first. A new card is at -1. */
-  setsAround(index: number): string[] {
+  /** The row at `index` and its neighbours, oldest first. A new card is at -1. */
+  around(index: number): TrayRow[] {
     return this.rows()
       .slice(Math.max(0, index - NEIGHBOUR_ROWS), index + NEIGHBOUR_ROWS + 1)
-      .flatMap(({card, standing}) => (card && standing === 'settled' ? card.setCode : []))
       .reverse();
+  }
+
+  /** The sets of the settled cards among those. */
+  setsAround(index: number): string[] {
+    return this.around(index).flatMap(({card, standing}) =>
+      card && standing === 'settled' ? card.setCode : [],
+    );
   }
 
   remove(ids: string[]) {

@@ -1,6 +1,5 @@
 import {addCopies} from '@deckbuilder/core/collection/edits';
 import {seededRandom} from '@deckbuilder/core/shared/random';
-import {handsFreeSlot, scanModeSlot} from '@deckbuilder/core/tray/scanSettings';
 import {sampleRaw} from '@deckbuilder/server/localCards/sample/sampleCards';
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
@@ -11,7 +10,7 @@ import {button} from './support/controls';
 import {savedStore, seed} from './support/deviceStore';
 import {expect, test} from './support/fixtures';
 import {checkScreen} from './support/looks';
-import {choosePhoto, openScanner, savedTray, trayTotal} from './support/scannerPage';
+import {choosePhoto, goHandsFree, openScanner, savedTray, trayTotal} from './support/scannerPage';
 
 const pictureOf = (name: string, set?: string) => cardPng(sampleRaw(name, set));
 
@@ -23,12 +22,6 @@ async function runOf(...names: string[]) {
   const pictures = await Promise.all(names.map(name => pictureOf(name)));
   return clipOf([...emptyTable(3), ...showCards(pictures, 2, seededRandom(1)), ...emptyTable(120)]);
 }
-
-const goHandsFree = (page: Page) =>
-  seed(page, tx => {
-    tx.write(scanModeSlot, 'bulk');
-    tx.write(handsFreeSlot, true);
-  });
 
 const entriesOf = async (page: Page) => (await savedStore(page)).list('entries');
 const trayNames = async (page: Page) => (await savedTray(page)).map(row => row.card?.name);

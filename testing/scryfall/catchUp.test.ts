@@ -132,3 +132,34 @@ test('a collector line is not trusted against the title of another card', async 
   const reading = {...legible('Tidewater Scholar'), numbers: legible('Harbor Sentinel').numbers};
   assert.equal((await lookUpReading(reading, gateway, {})).card.name, 'Tidewater Scholar');
 });
+
+test('a set lock that is applied to the tray moves the cards that the set has, and no others', async context => {
+  const {catchUp} = start(context);
+  await scan(makeReading('Meridian Ring'));
+  await scan(legible('Harbor Sentinel'));
+  await scan(makeReading('Harbor Sentinel'));
+  await catchUp.work();
+  const corrected = await gateway.byNumber(
+    'smp',
+    sampleRaw('Cinder Volley', 'smp').collector_number,
+  );
+  await tray.change([tray.rows()[0].id], {card: corrected, standing: 'settled'});
+  await tray.applyRun({setLock: 'old', condition: 'LP'});
+  await catchUp.work();
+  assert.deepEqual(summary(), [
+    'settled Meridian Ring old',
+    'settled Harbor Sentinel smp',
+    'settled Cinder Volley old',
+  ]);
+  assert.ok(tray.rows().every(row => row.condition === 'LP'));
+});
+
+test('a card in doubt follows the set of a later card, and stays marked', async context => {
+  const {catchUp} = start(context);
+  await scan(makeReading('Cinder Volley'));
+  await catchUp.work();
+  assert.deepEqual(summary(), ['doubtful Cinder Volley smp']);
+  await scan(makeReading('Meridian Ring'), {setLock: 'old'});
+  await catchUp.work();
+  assert.deepEqual(summary(), ['doubtful Cinder Volley old', 'settled Meridian Ring old']);
+});

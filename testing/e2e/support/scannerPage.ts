@@ -1,8 +1,15 @@
+import {handsFreeSlot, scanModeSlot} from '@deckbuilder/core/tray/scanSettings';
 import {expect, type Page} from '@playwright/test';
 import {button} from './controls';
-import {savedStore} from './deviceStore';
+import {savedStore, seed} from './deviceStore';
 
 export const trayTotal = (page: Page) => page.getByRole('status', {name: /^Tray total/});
+
+export const goHandsFree = (page: Page) =>
+  seed(page, tx => {
+    tx.write(scanModeSlot, 'bulk');
+    tx.write(handsFreeSlot, true);
+  });
 
 export async function openScanner(page: Page) {
   await button(page, 'Scan').first().click();

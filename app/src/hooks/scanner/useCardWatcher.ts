@@ -1,8 +1,10 @@
 import type {Reading} from '@deckbuilder/core/recognition/reading';
 import type {CameraFrame} from '@deckbuilder/core/tracking/cameraFrame';
 import {CardWatcher, type WatchState} from '@deckbuilder/core/tracking/cardWatcher';
+import {zoomSlot} from '@deckbuilder/core/tray/scanSettings';
 import type {Tray} from '@deckbuilder/core/tray/tray';
 import {useCallback, useEffect, useRef, useState} from 'react';
+import {useSlot} from '@/hooks/useStore';
 import {signalUnread} from '@/services/haptics';
 import {showError} from '@/services/toast';
 import type {Reads} from './useCardReader';
@@ -37,6 +39,8 @@ export function useCardWatcher({reads, tray, isPaused, onCard}: Options) {
     listener.current = onCard;
   });
   useEffect(() => watcher.setPaused(isPaused), [watcher, isPaused]);
+  const [zoom] = useSlot(zoomSlot);
+  useEffect(() => watcher.addZoom(), [watcher, zoom]);
 
   return {
     ...view,
