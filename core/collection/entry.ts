@@ -108,13 +108,15 @@ export function purchaseOf(source: Purchase): Purchase {
 /** Equal for two spellings of one location, such as "binder" and "Binder". */
 export const placeKey = (location: string) => location.toLowerCase();
 
+const DEFAULT_VALUES = LABELS.map(label => DEFAULT_TRAITS[label]);
+
 /** Equal for copies that belong in one stack. */
 export function stackKey(traits: Traits): string {
   let key = refKey(traits);
   for (let at = 0; at < LABELS.length; at++) {
     const label = LABELS[at] as keyof Labels;
     const value = traits[label];
-    if (value === DEFAULT_TRAITS[label] || value === undefined) continue;
+    if (value === DEFAULT_VALUES[at] || value === undefined) continue;
     key += `\0${label}\0${label === 'location' ? placeKey(traits.location) : value}`;
   }
   return key;

@@ -1,5 +1,5 @@
 import {sumBy} from 'es-toolkit/math';
-import {ensure, groupBy} from '../shared/collections';
+import {ensure} from '../shared/collections';
 import type {Change, LocalStore} from '../store/localStore';
 import {type CollectionEntry, PURCHASE_FIELDS, stackKey, type Traits} from './entry';
 
@@ -38,9 +38,15 @@ export class StackIndex {
   private listed?: Stack[];
 
   constructor(private readonly store: LocalStore) {
-    groupBy(store.all('entries').values(), stackKey).forEach((entries, key) =>
-      this.stacks.set(key, stackOf(entries)),
-    );
+    // Most stacks have one entry, and this runs at every start, so only the others are grouped.
+    const shared = new Map<string, CollectionEntry[]>();
+    store.all('entries').forEach(entry => {
+      const key = stackKey(entry);
+      const first = this.stacks.get(key);
+      if (first) ensure(shared, key, () => [...first.entries]).push(entry);
+      else this.stacks.set(key, stackOf([entry]));
+    });
+    shared.forEach((entries, key) => this.stacks.set(key, stackOf(entries)));
     store.subscribe(({entries}) => entries && this.update(entries));
   }
 
