@@ -2,6 +2,7 @@ import {sumBy} from 'es-toolkit/math';
 import type {Card} from '../cards/card';
 import {keepCard} from '../cards/cardCache';
 import type {CardRef} from '../cards/cardRef';
+import {ensure, groupBy} from '../shared/collections';
 import {newId} from '../shared/record';
 import {Refusal} from '../shared/refusal';
 import {deviceIdOf} from '../store/deviceId';
@@ -131,16 +132,22 @@ export function recount(tx: Transaction, entry: CollectionEntry, quantity: numbe
   noteStep(tx, entry, Math.abs(quantity - entry.quantity), step);
 }
 
+const emptiedByTransaction = new WeakMap<Transaction, Map<string, CollectionEntry[]>>();
+
+/** By stack. It is worked out once in a transaction, which may recount many stacks. */
+const emptiedEntries = (tx: Transaction) =>
+  ensure(emptiedByTransaction, tx, () =>
+    groupBy(tx.storedRows('entries').filter(entry => entry.quantity === 0 && !entry.undone), stackKey),
+  );
+
 /**
  * Every entry of the stack is stamped, emptied ones too, so that this recount replaces an earlier
  * one whole. The difference goes to the oldest entries, which other devices are surest to have.
  */
 function recountStack(tx: Transaction, stack: Stack, quantity: number) {
   const entries = currentEntries(tx, stack);
-  const key = stackKey(stack);
-  for (const entry of tx.storedRows('entries')) {
-    if (entry.quantity > 0 || entry.undone || stackKey(entry) !== key) continue;
-    changeEntry(tx, entry.id, {recount: entry.recount ?? 0}, ['recount']);
+  for (const {id} of emptiedEntries(tx).get(stackKey(stack)) ?? []) {
+    changeEntry(tx, id, {recount: requireEntry(tx, id).recount ?? 0}, ['recount']);
   }
   let difference = quantity - sumBy(entries, entry => entry.quantity);
   const isNews = difference !== 0;

@@ -26,7 +26,7 @@ const labelsSchema = z.object({
 });
 export type Labels = z.infer<typeof labelsSchema>;
 
-/** A label that is added later must be `optional()`, since stored entries lack it. */
+/** A new label goes last in the schema and is `optional()`, since stored entries lack it. */
 export const DEFAULT_TRAITS: Required<Labels> = {
   finish: 'plain',
   condition: 'NM',
@@ -108,18 +108,16 @@ export function purchaseOf(source: Purchase): Purchase {
 /** Equal for two spellings of one location, such as "binder" and "Binder". */
 export const placeKey = (location: string) => location.toLowerCase();
 
-const DEFAULT_VALUES = LABELS.map(label => DEFAULT_TRAITS[label]);
+/** Every entry is stacked at each start, so the first seven labels are read there without a loop. */
+export const LATER_LABELS = LABELS.slice(7);
 
 /** Equal for copies that belong in one stack. */
 export function stackKey(traits: Traits): string {
-  let key = refKey(traits);
-  for (let at = 0; at < LABELS.length; at++) {
-    const label = LABELS[at] as keyof Labels;
-    const value = traits[label];
-    if (value === DEFAULT_VALUES[at] || value === undefined) continue;
-    key += `\0${label}\0${label === 'location' ? placeKey(traits.location) : value}`;
-  }
-  return key;
+  const key =
+    `${refKey(traits)}\0${traits.finish}${traits.condition}${+traits.proxy}${+traits.tradeable}` +
+    `${traits.language}\0${placeKey(traits.location)}\0${traits.notes}`;
+  if (LATER_LABELS.length === 0) return key;
+  return key + LATER_LABELS.map(label => `\0${traits[label] ?? DEFAULT_TRAITS[label]}`).join('');
 }
 
 declare module '../store/tables' {

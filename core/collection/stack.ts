@@ -1,7 +1,8 @@
 import {sumBy} from 'es-toolkit/math';
+import {pick} from 'es-toolkit/object';
 import {ensure} from '../shared/collections';
 import type {Change, LocalStore} from '../store/localStore';
-import {type CollectionEntry, PURCHASE_FIELDS, stackKey, type Traits} from './entry';
+import {type CollectionEntry, LATER_LABELS, stackKey, type Traits} from './entry';
 
 export {stackKey};
 
@@ -19,17 +20,27 @@ export const oldestFirst = (a: CollectionEntry, b: CollectionEntry) =>
   a.addedAt - b.addedAt || (a.id < b.id ? -1 : 1);
 
 function stackOf(entries: CollectionEntry[]): Stack {
-  if (entries.length > 1) entries.sort(oldestFirst);
-  const stack = {...(entries[0] as CollectionEntry), entries};
-  // A stack that is spread into new copies must not give them its oldest entry's cost.
-  if (stack.cost !== undefined || stack.acquired !== undefined) {
-    for (const field of PURCHASE_FIELDS) stack[field] = undefined;
-  }
-  if (entries.length > 1) {
-    stack.quantity = sumBy(entries, entry => entry.quantity);
-    stack.addedAt = entries.at(-1)?.addedAt ?? 0;
-  }
-  return stack;
+  const isSingle = entries.length === 1;
+  if (!isSingle) entries.sort(oldestFirst);
+  const oldest = entries[0] as CollectionEntry;
+  const stack: Stack = {
+    id: oldest.id,
+    scryfallId: oldest.scryfallId,
+    name: oldest.name,
+    setCode: oldest.setCode,
+    collectorNumber: oldest.collectorNumber,
+    finish: oldest.finish,
+    condition: oldest.condition,
+    language: oldest.language,
+    proxy: oldest.proxy,
+    tradeable: oldest.tradeable,
+    location: oldest.location,
+    notes: oldest.notes,
+    quantity: isSingle ? oldest.quantity : sumBy(entries, entry => entry.quantity),
+    addedAt: (entries[entries.length - 1] as CollectionEntry).addedAt,
+    entries,
+  };
+  return LATER_LABELS.length === 0 ? stack : {...stack, ...pick(oldest, LATER_LABELS)};
 }
 
 /** The collection as stacks. A change to the store rebuilds only the stacks that it touches. */

@@ -8,6 +8,7 @@ import {
   splitStack,
   takeCopies,
 } from '../collection/edits';
+import {LABELS, stackKey, traitsOf} from '../collection/entry';
 import {pastChanges, undoChange} from '../collection/history';
 import {StackIndex} from '../collection/stack';
 import {changeDetails, startDeck} from '../decks/edits';
@@ -113,6 +114,14 @@ test('copies keep their cost through a move, in one stack', async () => {
     costCurrency: 'eur',
     acquired: '2026-01-31',
   });
+});
+
+test('every label divides a stack', () => {
+  const traits = traitsOf(bolt, {});
+  for (const label of LABELS) {
+    const other = typeof traits[label] === 'boolean' ? true : 'other';
+    expect(stackKey({...traits, [label]: other})).not.toBe(stackKey(traits));
+  }
 });
 
 describe('importing again', () => {

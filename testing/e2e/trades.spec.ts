@@ -76,6 +76,12 @@ test('acceptance 11: a fair trade is shared by QR code and arrives with its side
   await tap(partner, 'Accept');
   await expect(partner.getByLabel('Trading with')).toBeVisible();
   await expect(partner.getByText('Fair', {exact: true}).last()).toBeVisible();
+
+  await tap(partner, 'Cancel');
+  await partner.reload();
+  await startReceiving(partner);
+  await expect(partner.getByText('You already have this trade.')).toBeVisible();
+  await expect(partner.getByRole('button', {name: 'Accept'})).toBeHidden();
 });
 
 test('a trade that is short of stock names the card; put right, it completes offline', async ({
