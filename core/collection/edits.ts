@@ -137,7 +137,10 @@ const emptiedByTransaction = new WeakMap<Transaction, Map<string, CollectionEntr
 /** By stack. It is worked out once in a transaction, which may recount many stacks. */
 const emptiedEntries = (tx: Transaction) =>
   ensure(emptiedByTransaction, tx, () =>
-    groupBy(tx.storedRows('entries').filter(entry => entry.quantity === 0 && !entry.undone), stackKey),
+    groupBy(
+      tx.storedRows('entries').filter(entry => entry.quantity === 0 && !entry.undone),
+      stackKey,
+    ),
   );
 
 /**
