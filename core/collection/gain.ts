@@ -1,0 +1,54 @@
+import {type Card, CURRENCIES, type Currency} from '../cards/card';
+import {priceOf} from '../cards/money';
+import type {CollectionEntry} from './entry';
+import type {Holding} from './holdings';
+
+/** What some copies cost and what they are worth now, in cents of one currency. */
+export interface Gain {
+  currency: Currency;
+  /** The copies that have both a cost and a price in this currency. No others are counted. */
+  copies: number;
+  cost: number;
+  worth: number;
+  /** `worth` less `cost`. */
+  cents: number;
+}
+
+type Priced = Pick<Holding, 'stack' | 'card'>;
+
+/** Cents gained on each copy of an entry. Null for a proxy, or with no cost or price in `currency`. */
+export function copyGain(entry: CollectionEntry, card: Card | undefined, currency: Currency) {
+  if (entry.cost === undefined || entry.costCurrency !== currency || entry.proxy) return null;
+  const price = priceOf(card, entry.finish, currency);
+  return price === null ? null : price - entry.cost;
+}
+
+/** Cents gained on a whole stack, or null if none of its copies has a gain in `currency`. */
+export function stackGain({stack, card}: Priced, currency: Currency): number | null {
+  let total = null;
+  for (const entry of stack.entries) {
+    const each = copyGain(entry, card, currency);
+    if (each !== null) total = (total ?? 0) + each * entry.quantity;
+  }
+  return total;
+}
+
+export function gainOf(holdings: readonly Priced[], currency: Currency): Gain {
+  let [copies, cost, cents] = [0, 0, 0];
+  for (const {stack, card} of holdings) {
+    for (const entry of stack.entries) {
+      const each = copyGain(entry, card, currency);
+      if (each === null) continue;
+      copies += entry.quantity;
+      cost += (entry.cost as number) * entry.quantity;
+      cents += each * entry.quantity;
+    }
+  }
+  return {currency, copies, cost, worth: cost + cents, cents};
+}
+
+/** A gain for each currency that copies were bought in, `first` first. They are never added up. */
+export const gainsOf = (holdings: readonly Priced[], first: Currency): Gain[] =>
+  [first, ...CURRENCIES.filter(currency => currency !== first)]
+    .map(currency => gainOf(holdings, currency))
+    .filter(gain => gain.copies > 0);
