@@ -4,6 +4,12 @@
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
 
+@font-face {
+  font-family: Mana;
+  font-display: block;
+  src: url('mana-font/fonts/mana.woff2');
+}
+
 html,
 body,
 #root {

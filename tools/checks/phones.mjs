@@ -38,6 +38,7 @@ function checkAutolinking() {
 function checkNativeInputs() {
   const gradle = readFileSync(installed('onnxruntime-react-native/android/build.gradle'), 'utf8');
   assert.doesNotMatch(gradle, /VersionNumber/, 'onnxruntime-react-native is not patched.');
+  assert.ok(existsSync(installed('mana-font/fonts/mana.ttf')), 'The Mana font is missing.');
   assert.ok(existsSync(join(app, 'assets/models')), 'The text model is missing: npm run model');
 }
 
@@ -55,6 +56,7 @@ function checkBuildSteps() {
   }
   for (const project of [xcode, textOf('android/app/build.gradle')]) {
     assert.match(project, /checkRelease\.js/, "A release build must check its server's address.");
+    assert.match(project, /mana-font\/fonts\/mana\.ttf/, 'A build must bring the Mana font.');
   }
 }
 

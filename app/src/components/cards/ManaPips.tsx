@@ -1,36 +1,45 @@
-import {StyleSheet, Text, View} from 'react-native';
-import {INK, MANA_FILLS} from '@/theme/palette';
+import type {Card} from '@deckbuilder/core/cards/card';
+import {symbolsOf} from '@deckbuilder/core/cards/manaSymbols';
+import {t} from 'i18next';
+import {StyleSheet, View} from 'react-native';
+import {symbolText} from '@/locale/symbolText';
+import {ManaSymbol} from './ManaSymbol';
 
-const fillOf = (symbol: string) =>
-  MANA_FILLS[(/[WUBRG]/.exec(symbol)?.[0] ?? 'C') as keyof typeof MANA_FILLS];
+interface Props {
+  symbols: readonly string[];
+  size?: number;
+  /** For screen readers, in place of the symbols' names. */
+  label?: string;
+}
 
-/** Lettered discs for colours or the symbols of a cost, so that nothing rests on colour alone. */
-export function ManaPips({symbols}: {symbols: readonly string[]}) {
+const spoken = (symbols: readonly string[]) => symbols.map(symbolText).join(', ');
+
+/** A row of mana symbols, read out as one. */
+export function ManaPips({symbols, size = 16, label = spoken(symbols)}: Props) {
+  if (symbols.length === 0) return null;
   return (
-    <View style={styles.pips}>
-      {symbols.map((symbol, index) => (
-        <Text
-          key={index}
-          allowFontScaling={false}
-          style={[styles.pip, {backgroundColor: fillOf(symbol)}]}>
-          {symbol}
-        </Text>
+    <View accessible role="img" aria-label={label} style={styles.pips}>
+      {symbols.map((symbol, at) => (
+        <ManaSymbol key={at} symbol={symbol} size={size} />
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  pips: {flexDirection: 'row', gap: 2},
-  pip: {
-    overflow: 'hidden',
-    minWidth: 16,
-    paddingHorizontal: 2,
-    borderRadius: 8,
-    color: INK,
-    fontSize: 10,
-    fontWeight: '700',
-    lineHeight: 16,
-    textAlign: 'center',
-  },
-});
+interface CostProps {
+  card: Card | undefined;
+  /** The front, unless given. */
+  face?: number;
+  size?: number;
+}
+
+/** Draws nothing for a card without a cost. */
+export function ManaCost({card, face = 0, size}: CostProps) {
+  const symbols = symbolsOf(card?.faces[face]?.manaCost ?? '');
+  if (symbols.length === 0) return null;
+  return (
+    <ManaPips symbols={symbols} size={size} label={t('mana.cost', {symbols: spoken(symbols)})} />
+  );
+}
+
+const styles = StyleSheet.create({pips: {flexDirection: 'row', gap: 2}});

@@ -9,6 +9,7 @@ import {Amount} from '@/components/cards/Amount';
 import {CardPicture} from '@/components/cards/CardPicture';
 import {GameChangerBadge} from '@/components/cards/cardTags';
 import {printingText} from '@/components/cards/printingText';
+import {SymbolText} from '@/components/cards/SymbolText';
 import {AppText} from '@/components/shared/AppText';
 import {Column, Row} from '@/components/shared/Layout';
 import {useMoney} from '@/hooks/useMoney';
@@ -95,11 +96,7 @@ export function CardFacts({
       {card.faces.map((face, index) => (
         <Column key={index} gap={2}>
           <AppText variant="label">{face.typeLine}</AppText>
-          {face.oracleText ? (
-            <AppText variant="small" tone="muted">
-              {face.oracleText}
-            </AppText>
-          ) : null}
+          {face.oracleText ? <SymbolText tone="muted" text={face.oracleText} /> : null}
         </Column>
       ))}
     </>

@@ -1,4 +1,5 @@
 import type {Card} from '@deckbuilder/core/cards/card';
+import {symbolsOf} from '@deckbuilder/core/cards/manaSymbols';
 import type {SliceKind} from '@deckbuilder/core/deckRules/colorPie';
 import {identityOf} from '@deckbuilder/core/deckRules/commanders';
 import {COMMANDER_DECK_CARDS} from '@deckbuilder/core/deckRules/deck';
@@ -19,8 +20,7 @@ export function signedText(value: number): string {
 export const colorText = (kind: SliceKind) =>
   kind === 'multi' ? t('decks.colors.multi') : t(`cards.colors.${kind}`);
 
-export const costSymbols = (card: Card | undefined) =>
-  card?.faces[0].manaCost.match(/[^{}]+(?=\})/g) ?? [];
+export const costSymbols = (card: Card | undefined) => symbolsOf(card?.faces[0].manaCost ?? '');
 
 export function identitySymbols(cards: readonly Card[]): string[] {
   const colors = identityOf(cards);

@@ -5,6 +5,7 @@ import {collection} from './collection';
 import {common} from './common';
 import {decks} from './decks';
 import {formats} from './formats';
+import {mana} from './mana';
 import {photoReview} from './photoReview';
 import {play} from './play';
 import {power} from './power';
@@ -19,6 +20,7 @@ const areas = {
   common,
   decks,
   formats,
+  mana,
   photoReview,
   play,
   power,
