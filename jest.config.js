@@ -9,6 +9,8 @@ module.exports = {
     {
       displayName: 'core',
       roots: ['core'],
+      // Jest's globals are slow to reach, which pixel loops feel.
+      sandboxInjectedGlobals: ['Math'],
       testRegex: '\\.test\\.ts$',
       transform,
       transformIgnorePatterns: ['node_modules/(?!(nanoevents|@exodus)/)'],

@@ -96,7 +96,7 @@ export const watchVerb = defineVerb('watch', 'Counts the cards in videos, as han
     // The file's every name is known to the reader, so searching it for a title finds no more.
     const source: ScanSource = Object.assign(await catalogFor(options), {
       fuzzy: async () => ({kind: 'none'}) as const,
-      search: async () => ({cards: [], total: 0, hasMore: false}),
+      search: async () => ({cards: [], hasMore: false}),
     });
     ensureModels();
     const reader = await scanReaderOn(loadNodeModel);

@@ -11,7 +11,9 @@ async function pickAny() {
   try {
     return (await pick())[0];
   } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+    // A second call is refused while the first one's picker is open.
+    const harmless: string[] = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
+    if (isErrorWithCode(error) && harmless.includes(error.code)) return null;
     throw error;
   }
 }
