@@ -2,7 +2,7 @@ import {cardRefSchema} from '../cards/cardRef';
 import {stampOf} from '../store/fields';
 import type {TableRules, Versions} from '../store/tables';
 import type {Transaction} from '../store/transaction';
-import {type CollectionEntry, LABELS, type Ledger} from './entry';
+import {type CollectionEntry, DEFAULT_TRAITS, LABELS, type Ledger} from './entry';
 import {changeEntry, ledgerOf, movesSince, withDestinations, withQuantity} from './ledger';
 import {coverShortfalls} from './shortfalls';
 
@@ -45,6 +45,10 @@ function finishMerge(merged: Entry, {ours, theirs}: Versions<Entry>): Entry {
   return withQuantity({...merged, ledger, ...(isBack && {undone: false, stamps})});
 }
 
+/** An entry that is older than a label lacks it. */
+const valueOf = (entry: Entry, field: keyof Entry) =>
+  entry[field] ?? (DEFAULT_TRAITS as Partial<Entry>)[field];
+
 /** Applies what one device said about an entry to the copies that another had moved out of it. */
 function carryLabels(tx: Transaction, labeller: Entry, mover: Entry) {
   const moved = movesSince(mover, ledgerOf(labeller).flows);
@@ -53,7 +57,7 @@ function carryLabels(tx: Transaction, labeller: Entry, mover: Entry) {
     if (stampOf(labeller, part) <= stampOf(mover, part)) continue;
     const change = Object.fromEntries(fields.map(field => [field, labeller[field]]));
     for (const entry of withDestinations(tx, moved)) {
-      const isAsMoved = fields.every(field => entry[field] === mover[field]);
+      const isAsMoved = fields.every(field => valueOf(entry, field) === valueOf(mover, field));
       if (entry.id !== mover.id && isAsMoved) changeEntry(tx, entry.id, change);
     }
   }

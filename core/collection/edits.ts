@@ -19,7 +19,7 @@ import {
   traitsSchema,
 } from './entry';
 import {describeChange, noteStep} from './history';
-import {changeEntry, recountEntry, requireEntry, splitEntry, takeFrom} from './ledger';
+import {changeEntry, partOf, recountEntry, requireEntry, splitEntry, takeFrom} from './ledger';
 import {noteStackmates} from './shortfalls';
 import type {Stack} from './stack';
 
@@ -174,8 +174,17 @@ export function editStack(
   changeStack(tx, stack, traitsOf(edited.card, edited));
 }
 
-/** Gives some of a stack's copies other labels. They stay the same copies, with the same cost. */
-export function changeSome(tx: Transaction, stack: Stack, count: number, labels: Partial<Labels>) {
+/**
+ * Gives some of a stack's copies other labels. They stay the same copies, with the same cost. What
+ * two devices change for one `errand` before they sync is changed once, and otherwise twice.
+ */
+export function changeSome(
+  tx: Transaction,
+  stack: Stack,
+  count: number,
+  labels: Partial<Labels>,
+  errand?: string,
+) {
   const changed = traitsOf(stack, {...stack, ...labels});
   if (stackKey(changed) === stackKey(stack)) return;
   const held = sumBy(currentEntries(tx, stack), entry => entry.quantity);
@@ -183,11 +192,12 @@ export function changeSome(tx: Transaction, stack: Stack, count: number, labels:
   const {location} = changed;
   describeChange(tx, location === stack.location ? {kind: 'label'} : {kind: 'move', location});
   drawCopies(tx, stack, count, (entry, moved) => {
-    const to = splitEntry(tx, entry, deviceIdOf(tx), moved, labels);
+    const by = errand ? `${errand}/${partOf(entry.id)}` : deviceIdOf(tx);
+    const to = splitEntry(tx, entry, by, moved, labels);
     noteStep(tx, entry, moved, {did: 'move', count: moved, to});
   });
 }
 
-/** Moves some of a stack's copies to another location. */
+/** Moves some of a stack's copies to another location, and out of any deck. */
 export const splitStack = (tx: Transaction, stack: Stack, count: number, location: string) =>
-  changeSome(tx, stack, count, {location});
+  changeSome(tx, stack, count, {location, heldBy: ''});

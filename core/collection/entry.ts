@@ -23,6 +23,8 @@ const labelsSchema = z.object({
   /** Empty when the copies have no place. */
   location: z.string().max(MAX_LOCATION_LENGTH),
   notes: z.string().max(MAX_NOTES_LENGTH),
+  /** The id of the built deck that the copies are in. Their location is then where they go back to. */
+  heldBy: z.string().max(100).optional(),
 });
 export type Labels = z.infer<typeof labelsSchema>;
 
@@ -35,6 +37,7 @@ export const DEFAULT_TRAITS: Required<Labels> = {
   tradeable: false,
   location: '',
   notes: '',
+  heldBy: '',
 };
 export const LABELS = labelsSchema.keyof().options;
 
@@ -108,14 +111,14 @@ export function purchaseOf(source: Purchase): Purchase {
 /** Equal for two spellings of one location, such as "binder" and "Binder". */
 export const placeKey = (location: string) => location.toLowerCase();
 
-/** Every entry is stacked at each start, so the first seven labels are read there without a loop. */
-export const LATER_LABELS = LABELS.slice(7);
+/** Every entry is stacked at each start, so the first eight labels are read there without a loop. */
+export const LATER_LABELS = LABELS.slice(8);
 
 /** Equal for copies that belong in one stack. */
 export function stackKey(traits: Traits): string {
   const key =
     `${refKey(traits)}\0${traits.finish}${traits.condition}${+traits.proxy}${+traits.tradeable}` +
-    `${traits.language}\0${placeKey(traits.location)}\0${traits.notes}`;
+    `${traits.language}\0${traits.heldBy ?? ''}\0${placeKey(traits.location)}\0${traits.notes}`;
   if (LATER_LABELS.length === 0) return key;
   return key + LATER_LABELS.map(label => `\0${traits[label] ?? DEFAULT_TRAITS[label]}`).join('');
 }

@@ -29,7 +29,7 @@ export interface PastChange {
   at: number;
   /** Orders the changes, whatever the clock does. */
   position: number;
-  kind: 'add' | 'take' | 'move' | 'recount' | 'label' | 'restore';
+  kind: 'add' | 'take' | 'move' | 'recount' | 'label' | 'restore' | 'putBack';
   /** The first card that it touched. */
   name: string;
   hasOtherCards: boolean;

@@ -78,6 +78,9 @@ export function recountEntry(tx: Transaction, id: string, quantity: number) {
 
 export const lotOf = (id: string) => id.split('.')[0] as string;
 
+/** Empty for the entry that its lot began as. */
+export const partOf = (id: string) => id.split('.')[1] ?? '';
+
 /** The entry that a flow's key names as where copies went, if it names one. */
 export function destinationOf(entryId: string, key: string): string | undefined {
   const [, part] = key.split('>');
@@ -93,7 +96,7 @@ export const movesSince = (entry: Entry, earlier: Ledger['flows']) =>
 
 /** Moves copies between two entries of one lot. */
 export function moveBetween(tx: Transaction, from: string, to: string, by: string, count: number) {
-  takeFrom(tx, from, `${by}>${to.split('.')[1] ?? ''}`, count);
+  takeFrom(tx, from, `${by}>${partOf(to)}`, count);
   addFlow(tx, to, by, count);
 }
 

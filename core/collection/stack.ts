@@ -36,6 +36,7 @@ function stackOf(entries: CollectionEntry[]): Stack {
     tradeable: oldest.tradeable,
     location: oldest.location,
     notes: oldest.notes,
+    heldBy: oldest.heldBy,
     quantity: isSingle ? oldest.quantity : sumBy(entries, entry => entry.quantity),
     addedAt: (entries[entries.length - 1] as CollectionEntry).addedAt,
     entries,

@@ -24,6 +24,7 @@ import {scoreDeck} from '../scoring/scoreDeck';
 import {newId} from '../shared/record';
 import {Refusal} from '../shared/refusal';
 import type {StoreReader, Transaction} from '../store/transaction';
+import {takeApart} from './building';
 
 export interface DeckAddition {
   /** A bare reference adds a row whose card is looked up later. */
@@ -276,4 +277,7 @@ function withCommander(
   ].filter(row => row.qty > 0);
 }
 
-export const deleteDeck = (tx: Transaction, deckId: string) => tx.remove('decks', deckId);
+export function deleteDeck(tx: Transaction, deckId: string) {
+  takeApart(tx, deckId);
+  tx.remove('decks', deckId);
+}

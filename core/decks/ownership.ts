@@ -9,10 +9,11 @@ import {ensure, groupBy} from '../shared/collections';
 export interface Holding {
   /** Copies in the collection, in any printing. Proxies do not count. */
   owned: number;
-  /** Where they are stored, fullest first. Copies with no place have an empty location. */
+  /** Their locations and built decks, fullest first. Copies with no place have an empty location. */
   places: {location: string; quantity: number}[];
-  /** The owned copies that other decks leave over. */
+  /** The owned copies that are in no other built deck. */
   free: number;
+  /** The other decks that list the card, built or not. */
   otherDecks: Deck[];
 }
 
@@ -47,36 +48,53 @@ export const copiesInDeck = (deck: Deck, card: {name: string}) =>
 
 const quantityOf = (stacks: readonly Stack[]) => sumBy(stacks, stack => stack.quantity);
 
-function holdingOf(name: string, stacks: readonly Stack[], decks: readonly Deck[]): Holding {
+type OwnDeck = Pick<Deck, 'id' | 'name'>;
+
+function holdingOf(
+  name: string,
+  stacks: readonly Stack[],
+  decks: readonly Deck[],
+  own?: OwnDeck,
+): Holding {
   const held = ownedByName(stacks).get(name);
   if (!held) return NOT_OWNED;
-  const places = Array.from(
-    groupBy(held, stack => stack.location),
-    ([location, stored]) => ({location, quantity: quantityOf(stored)}),
-  ).sort((a, b) => b.quantity - a.quantity);
+  const otherHolder = ({heldBy}: Stack) =>
+    heldBy ? decks.find(({id}) => id === heldBy) : undefined;
+  const placeOf = (stack: Stack) =>
+    (own && stack.heldBy === own.id ? own : otherHolder(stack))?.name ?? stack.location;
+  const places = Array.from(groupBy(held, placeOf), ([location, stored]) => ({
+    location,
+    quantity: quantityOf(stored),
+  })).sort((a, b) => b.quantity - a.quantity);
+  const free = quantityOf(held.filter(stack => !otherHolder(stack)));
   const otherDecks = decks.filter(deck => copiesOf(deck).has(name));
-  const free = quantityOf(held) - sumBy(otherDecks, deck => copiesOf(deck).get(name) ?? 0);
-  return {owned: quantityOf(held), places, free: Math.max(free, 0), otherDecks};
+  return {owned: quantityOf(held), places, free, otherDecks};
 }
 
 const lastAnswers = new WeakMap<
   readonly Stack[],
-  {otherDecks: readonly Deck[]; holdings: Map<string, Holding>}
+  {otherDecks: readonly Deck[]; own?: OwnDeck; holdings: Map<string, Holding>}
 >();
 
 /**
- * Answers what the collection holds of a card, and how much of that `otherDecks` have claimed.
- * Editing a deck changes neither, so the answers are kept from one edit to the next.
+ * Answers what the collection holds of a card, and how much of that is in `otherDecks`. Editing
+ * a deck's rows changes neither, so the answers are kept from one edit to the next.
  */
-export function holdingFinder(stacks: readonly Stack[], otherDecks: readonly Deck[]) {
+export function holdingFinder(
+  stacks: readonly Stack[],
+  otherDecks: readonly Deck[],
+  own?: OwnDeck,
+) {
   const last = lastAnswers.get(stacks);
   const isSame =
     last?.otherDecks.length === otherDecks.length &&
+    last.own?.id === own?.id &&
+    last.own?.name === own?.name &&
     last.otherDecks.every((deck, index) => deck === otherDecks[index]);
   const holdings = isSame ? last.holdings : new Map<string, Holding>();
-  lastAnswers.set(stacks, {otherDecks, holdings});
+  lastAnswers.set(stacks, {otherDecks, own, holdings});
   return ({name}: {name: string}) =>
-    ensure(holdings, name, () => holdingOf(frontName(name), stacks, otherDecks));
+    ensure(holdings, name, () => holdingOf(frontName(name), stacks, otherDecks, own));
 }
 
 /** With no finish chosen, a card costs its plain price unless it was only printed in foil. */

@@ -69,7 +69,7 @@ export function importToCollection(
   rows: readonly PlannedRow[],
   {label, choice}: {label: string; choice?: ImportChoice},
 ): string | undefined {
-  const effects = compareImport(tx.storedRows('entries'), rows);
+  const effects = compareImport(tx.storedRows('entries'), rows, tx);
   const {added, removed, filled} = effects[choice ?? usualChoice(effects)]();
   const id = nextImportId(tx, rows);
   for (const [entry, count] of removed) takeFrom(tx, entry.id, id, count);

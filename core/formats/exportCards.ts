@@ -58,12 +58,15 @@ export async function exportCollection(
   format: ExportFormat,
   cardOf: CardLookup,
   currency: Currency = 'usd',
+  locationOf = (row: OwnedRow) => row.location,
 ): Promise<CardExport> {
   const rows = stacks
     .flatMap(purchasesIn)
     .sort((a, b) => (a.name < b.name ? -1 : Number(a.name > b.name)));
-  if (format === 'csv')
-    return {name: 'collection.csv', text: await writeCollectionCsv(rows, cardOf)};
+  if (format === 'csv') {
+    const placed = rows.map(row => (row.heldBy ? {...row, location: locationOf(row)} : row));
+    return {name: 'collection.csv', text: await writeCollectionCsv(placed, cardOf)};
+  }
   if (format === 'moxfield')
     return {name: 'collection-moxfield.csv', text: await writeMoxfieldCsv(rows, currency)};
   const cards = rows.map(row => ({...row, qty: row.quantity, section: 'main' as const}));

@@ -11,8 +11,10 @@ import {
   type Traits,
   traitsOf,
 } from '../collection/entry';
+import {DECK_PREFIX, writtenLocation} from '../collection/place';
 import {oldestFirst} from '../collection/stack';
 import {groupBy} from '../shared/collections';
+import type {StoreReader} from '../store/transaction';
 import {cardOrRef, type PlannedRow} from './importPlan';
 
 /** Add only what the collection lacks, add everything, or make the collection match the file. */
@@ -51,6 +53,8 @@ function listedIn(rows: readonly PlannedRow[]): Listed[] {
 interface Likeness {
   keyOf(traits: Traits): string;
   appliesTo?(listed: Listed): boolean;
+  /** How the collection's copies would be written in a file. By default as they are. */
+  asWritten?(entry: CollectionEntry): Traits;
 }
 
 const kindOf = ({finish, language, proxy}: Traits) => `\0${finish}${language}${proxy}`;
@@ -74,6 +78,14 @@ const inSameState = ({keyOf, appliesTo}: Likeness): Likeness[] => [
 
 /** To match a file, a copy must also be in its condition and, if it names one, its location. */
 const STRICT: Likeness[] = [{keyOf: stackKey}, ...CARD_LIKENESSES.flatMap(inSameState)];
+
+/** Our own CSV names a built deck in the location of its copies. */
+const inSameDeck = (reader: StoreReader): Likeness => ({
+  keyOf: stackKey,
+  appliesTo: listed => listed.traits.location.startsWith(DECK_PREFIX),
+  asWritten: entry =>
+    entry.heldBy ? {...entry, heldBy: '', location: writtenLocation(reader, entry)} : entry,
+});
 
 /** A copy that has been moved or regraded since the last import is still there. */
 const LOOSE: Likeness[] = [{keyOf: stackKey}, ...CARD_LIKENESSES];
@@ -101,13 +113,16 @@ function pairUp(entries: CollectionEntry[], file: Listed[], likenesses: Likeness
     }
   }
 
-  for (const {keyOf, appliesTo} of likenesses) {
+  for (const {keyOf, appliesTo, asWritten} of likenesses) {
     for (const isSamePurchase of hasPurchases ? [true, false] : [false]) {
       const open = [...wanted.keys()].filter(listed => appliesTo?.(listed) ?? true);
       if (open.length === 0 || unpaired.size === 0) break;
       const suffix = ({cost, acquired}: Copies | CollectionEntry) =>
         isSamePurchase ? `\0${cost}${acquired}` : '';
-      const groups = groupBy(unpaired.keys(), entry => keyOf(entry) + suffix(entry));
+      const groups = groupBy(
+        unpaired.keys(),
+        entry => keyOf(asWritten?.(entry) ?? entry) + suffix(entry),
+      );
       for (const listed of open)
         pair(listed, groups.get(keyOf(listed.traits) + suffix(listed.copies)));
     }
@@ -122,6 +137,7 @@ export type ImportEffects = Record<ImportChoice, () => ImportEffect>;
 export function compareImport(
   entries: readonly CollectionEntry[],
   rows: readonly PlannedRow[],
+  reader: StoreReader,
 ): ImportEffects {
   const held = entries
     .filter(entry => entry.quantity > 0)
@@ -130,8 +146,8 @@ export function compareImport(
   const file = listedIn(rows);
   return {
     all: once(() => ({added: file.map(({copies}) => copies), removed: new Map(), filled: []})),
-    new: once(() => ({...pairUp(held, file, LOOSE), removed: new Map()})),
-    match: once(() => pairUp(held, file, STRICT)),
+    new: once(() => ({...pairUp(held, file, [inSameDeck(reader), ...LOOSE]), removed: new Map()})),
+    match: once(() => pairUp(held, file, [inSameDeck(reader), ...STRICT])),
   };
 }
 

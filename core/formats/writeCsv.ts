@@ -40,8 +40,11 @@ const printingColumns = (cardOf: CardLookup): Columns<CardRef> => ({
 
 const amountText = (cents?: number) => (cents === undefined ? '' : (cents / 100).toFixed(2));
 
+/** A deck's id means nothing in another account, so the deck is written into the location. */
+type Field = Exclude<keyof Labels, 'heldBy'> | keyof Purchase;
+
 /** The heading and the text of each field, so that a new field cannot be left out of the file. */
-const FIELD_COLUMNS: Record<keyof Labels | keyof Purchase, [string, (row: OwnedRow) => string]> = {
+const FIELD_COLUMNS: Record<Field, [string, (row: OwnedRow) => string]> = {
   finish: ['Finish', row => row.finish],
   condition: ['Condition', row => row.condition],
   language: ['Language', row => guardText(row.language)],

@@ -110,11 +110,12 @@ test('cards show where they are kept and what is free, and owned ones are added 
     card('Tidewater Scholar'),
   ];
   await openDeck(page, [[ring], [sentinel]], tx => {
+    const other = seedDeck(tx, 'Other', [[ring]]);
     addCopies(tx, [
-      {card: ring, quantity: 3, location: 'Red binder'},
+      {card: ring, quantity: 2, location: 'Red binder'},
+      {card: ring, quantity: 1, location: 'Red binder', heldBy: other.id},
       {card: scholar, quantity: 1},
     ]);
-    seedDeck(tx, 'Other', [[ring]]);
   });
   await expect(page.getByText('1 not owned: $10.00')).toBeVisible();
   await button(page, /^Meridian Ring Own 3 · 2 free · Red binder/).click();

@@ -30,6 +30,7 @@ export function useOwnership(deckId: string) {
       holdingFinder(
         stacks,
         decks.filter(deck => deck.id !== deckId),
+        decks.find(deck => deck.id === deckId),
       ),
     [stacks, decks, deckId],
   );

@@ -12,6 +12,7 @@ const ICONS: Record<PastChange['kind'], GlyphName> = {
   add: 'plus-circle-outline',
   take: 'minus-circle-outline',
   move: 'archive-outline',
+  putBack: 'archive-arrow-down-outline',
   recount: 'counter',
   label: 'pencil-outline',
   restore: 'backup-restore',

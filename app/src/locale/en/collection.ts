@@ -98,6 +98,7 @@ export const collection = {
       take: 'Removed {{cards}}',
       move: 'Moved {{cards}} to {{location}}',
       unplace: 'Removed the location of {{cards}}',
+      putBack: 'Put back {{cards}} from a deck',
       recount: 'Counted {{name}} as {{quantity, number}}',
       label: 'Edited {{cards}}',
       restore: 'Restored a backup',

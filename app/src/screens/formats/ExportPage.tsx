@@ -1,6 +1,7 @@
 import {cardFor} from '@deckbuilder/core/cards/cardCache';
 import type {CardRef} from '@deckbuilder/core/cards/cardRef';
 import {currencySlot} from '@deckbuilder/core/cards/money';
+import {writtenLocation} from '@deckbuilder/core/collection/place';
 import {sizeOf} from '@deckbuilder/core/deckRules/deck';
 import {
   EXPORT_FORMATS,
@@ -49,7 +50,9 @@ export function ExportPage({route}: PageProps<'Export'>) {
     queryFn: () =>
       deck
         ? exportDeck(deck, format, cardOf)
-        : exportCollection(stacks, format, cardOf, store.read(currencySlot)),
+        : exportCollection(stacks, format, cardOf, store.read(currencySlot), row =>
+            writtenLocation(store, row),
+          ),
     networkMode: 'always',
     gcTime: 0,
   });

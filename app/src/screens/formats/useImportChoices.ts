@@ -23,6 +23,7 @@ import type {Transaction} from '@deckbuilder/core/store/transaction';
 import {sumBy} from 'es-toolkit/math';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useServices} from '@/context/services';
 import {useBracketGuard} from '@/hooks/useBracketGuard';
 import {useRow, useRows} from '@/hooks/useStore';
 import type {FormatRoutes} from './routes';
@@ -38,6 +39,7 @@ export function useImportChoices(
   {deckId, newDeck}: FormatRoutes['Import'],
 ) {
   const {t} = useTranslation();
+  const {store} = useServices();
   const allow = useBracketGuard();
   const deck = useRow('decks', deckId);
   const suggestedName =
@@ -63,7 +65,7 @@ export function useImportChoices(
 
   const entries = useRows('entries');
   const [chosen, setChoice] = useState<ImportChoice>();
-  const effects = useMemo(() => compareImport(entries, rows), [entries, rows]);
+  const effects = useMemo(() => compareImport(entries, rows, store), [entries, rows, store]);
   const choice = isForDeck ? 'all' : (chosen ?? usualChoice(effects));
   const counts = countsOf(effects[choice]());
   /** Set when there is a collection to compare the file with. */
