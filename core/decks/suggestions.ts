@@ -1,4 +1,4 @@
-import {maxBy, uniqBy} from 'es-toolkit/array';
+import {chunk, maxBy, uniqBy} from 'es-toolkit/array';
 import {type Card, isBasicLand, isExtra, isLand} from '../cards/card';
 import {deckIdentity, fitsIdentity} from '../deckRules/commanders';
 import {curveOf} from '../deckRules/curve';
@@ -11,12 +11,15 @@ import type {Job} from '../scoring/jobs';
 import {cardKey} from '../scoring/ratings/ratings';
 import {type CountedRole, countedRolesOf, roleCountsOf} from '../scoring/roleCounts';
 import {type DeckScore, scoreDeck, type ScoreOptions} from '../scoring/scoreDeck';
-import {Pacer} from '../shared/pace';
+import {Pacer, SHORT_SLICE_MS} from '../shared/pace';
 import {landAdviceOf} from './landCount';
 
 export const SUGGESTED_CHANGES = 3;
 /** The candidates of each kind that are tried in the deck, after a first look at each card alone. */
 const TRIED = 6;
+/** Of a large collection only this many of the most played cards that fit are looked at. */
+const MOST_CANDIDATES = 500;
+const CARDS_BETWEEN_RESTS = 10;
 /** A smaller rise in CRISPI is not worth a trip to the card box. */
 const LEAST_GAIN = 0.01;
 /** The land count may stray this far from the advised one. */
@@ -93,6 +96,7 @@ async function swapsFrom(
   kept: ReadonlySet<Card>,
   pacer: Pacer,
 ): Promise<Swap[]> {
+  await pacer.rest();
   const roles = roleCountsOf(lines);
   const gapFilledBy = (card: Card) =>
     roles.find(({role, count, least}) => count < least && countedRolesOf(card).includes(role))
@@ -100,7 +104,11 @@ async function swapsFrom(
   const isSurplus = (card: Card) =>
     roles.some(({role, count, most}) => count >= most && countedRolesOf(card).includes(role));
   const worthOf = worthIn(lines, score.combos);
-  const worths = await pacer.map(pool, worthOf);
+  const worths = [];
+  for (const cards of chunk(pool, CARDS_BETWEEN_RESTS)) {
+    await pacer.rest();
+    worths.push(...cards.map(worthOf));
+  }
   const ranked = worths
     .filter(({card, lacks}) => !isLand(card) && !lacks && !isSurplus(card))
     .sort((a, b) => b.points * trustIn(b.card) - a.points * trustIn(a.card));
@@ -109,6 +117,7 @@ async function swapsFrom(
     ...ranked.filter(({card}) => gapFilledBy(card)).slice(0, TRIED),
   ];
 
+  await pacer.rest();
   const balance = balanceOf(lines);
   const short = balance.filter(color => color.shortBy > 0).map(color => color.kind);
   const wanted = short.length > 0 ? short : balance.map(color => color.kind);
@@ -162,16 +171,19 @@ export async function suggestChanges(
   const identity = deckIdentity(deck);
   let [lines, score] = [deck, scoreDeck(deck, options)];
   if (!identity || !score.crispi.isComplete) return [];
-  const pacer = new Pacer(signal);
+  const pacer = new Pacer(signal, SHORT_SLICE_MS);
   const suggestions: Suggestion[] = [];
   const added = new Set<Card>();
   const taken = new Set(deck.map(line => cardKey(line.card)));
   const fits = (card: Card) =>
     card.legality === 'legal' && !isExtra(card) && fitsIdentity(card, identity.colors);
   const basics = uniqBy([...deck.map(line => line.card), ...others].filter(isBasicLand), cardKey);
-  const pools = [[...owned.filter(card => !isBasicLand(card)), ...basics], others].map(pool =>
-    pool.filter(fits),
-  );
+  const poolOf = async (cards: readonly Card[]) =>
+    (await pacer.map(cards, card => (fits(card) && !isBasicLand(card) ? [card] : [])))
+      .flat()
+      .sort((a, b) => (a.edhrecRank ?? UNRANKED) - (b.edhrecRank ?? UNRANKED))
+      .slice(0, MOST_CANDIDATES);
+  const pools = [[...(await poolOf(owned)), ...basics.filter(fits)], await poolOf(others)];
 
   async function bestFrom(pool: readonly Card[]) {
     const changers = score.gameChangers.length;

@@ -68,6 +68,19 @@ test.each([
   expect(worthOf(deckOf(), black('Banner', 'Artifact', text)).lacks).toBeUndefined(),
 );
 
+test('a payoff gains from the cards that feed its mechanic, and loses nothing without them', () => {
+  const payoff = black(
+    'Vigil',
+    'Enchantment',
+    'Whenever you gain life, each opponent loses 1 life.',
+  );
+  const healers = line(black('Healer', 'Creature', 'Lifelink'), 15);
+  expect(worthOf(deckOf(), payoff).lacks).toBeUndefined();
+  expect(worthOf(deckOf(healers), payoff).points).toBeGreaterThan(
+    worthOf(deckOf(), payoff).points + 1,
+  );
+});
+
 describe("Thassa's Oracle", () => {
   const oracle = black("Thassa's Oracle", 'Creature', 'You win the game.', {game_changer: true});
 

@@ -77,10 +77,13 @@ export function worthIn(
     const usable = isFree(card) || hasRole(card, 'ramp') ? Math.min(castOdds, deckOdds) : castOdds;
     const share = usable * (1 - filled * loss);
 
+    const lacking = need?.kind === 'targets' ? 'targets' : 'theme';
+
     let jobs = jobsOf(card);
     if (isLand(card) && offColorLands.has(card))
       jobs = jobs.filter(({job}) => job !== 'land' && job !== 'untappedLand');
-    if (need?.kind === 'theme' && supplied > 0) jobs = [...jobs, earning('theme', supplied)];
+    if (need && need.kind !== 'targets' && supplied > 0)
+      jobs = [...jobs, earning('theme', supplied)];
     if (own.length > 0) jobs = [...jobs, ...comboJob(card, own)];
     if (share < 1) jobs = jobs.map(({job, axis, points}) => ({job, axis, points: points * share}));
     return {
@@ -88,7 +91,7 @@ export function worthIn(
       points: sumBy(jobs, job => job.points),
       jobs,
       castOdds,
-      lacks: isAlone ? 'partner' : loss >= NOTABLE_LOSS ? need?.kind : undefined,
+      lacks: isAlone ? 'partner' : loss >= NOTABLE_LOSS ? lacking : undefined,
     };
   };
 }

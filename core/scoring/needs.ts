@@ -3,12 +3,13 @@ import {type Card, type Color, hasType} from '../cards/card';
 import {perCard} from '../cards/perCard';
 import type {DeckLine} from '../deckRules/deck';
 import {ensure} from '../shared/collections';
+import {mechanicsFed, mechanicsRewarded} from './mechanics';
 import {isNamed} from './ratings/ratings';
 import {searchTarget} from './roles/cardFlow';
 
 /** Other cards that a card depends on: those that a tutor finds, or that a payoff rewards. */
 export interface Need {
-  kind: 'targets' | 'theme';
+  kind: 'targets' | 'theme' | 'mechanic';
   /** A card will do if it has every word of one of these, as in [['green', 'creature']]. */
   options: string[][];
   /** With this many the card works as well as it can. */
@@ -21,6 +22,7 @@ export interface Need {
 const MOST_RELIANCE = 0.75;
 const ENOUGH_TARGETS = 3;
 const ENOUGH_OF_A_SUBTYPE = 12;
+const ENOUGH_ENABLERS = 15;
 const ENOUGH_OF_A_TYPE = 18;
 
 const COLOR_WORDS: Record<Color, string> = {
@@ -130,7 +132,17 @@ function themeNeeded(card: Card): Need | undefined {
   };
 }
 
-export const needOf = perCard((card: Card) => themeNeeded(card) ?? targetsNeeded(card));
+/** Every deck has some tokens, deaths or land drops, so such a payoff loses nothing without more. */
+function mechanicNeeded(card: Card): Need | undefined {
+  const options = mechanicsRewarded(card).map(name => [name]);
+  return options.length > 0
+    ? {kind: 'mechanic', options, enough: ENOUGH_ENABLERS, reliance: 0}
+    : undefined;
+}
+
+export const needOf = perCard(
+  (card: Card) => themeNeeded(card) ?? targetsNeeded(card) ?? mechanicNeeded(card),
+);
 
 /** These are played for their combos, and do next to nothing without the other half. */
 export const needsComboPartner = isNamed(
@@ -140,6 +152,7 @@ export const needsComboPartner = isNamed(
 const isChangeling = (card: Card) => card.keywords.includes('Changeling');
 
 function meets({kind, options, enough}: Need, card: Card): boolean {
+  if (kind === 'mechanic') return options.some(([name = '']) => mechanicsFed(card).includes(name));
   const words = wordsOf(card);
   if (options.some(option => option.every(word => words.has(word)))) return true;
   if (kind === 'targets') return false;
@@ -154,7 +167,9 @@ export function supplyIn(lines: readonly DeckLine[]): (card: Card, need: Need) =
   const suppliers = new Map<string, DeckLine[]>();
   return (card, need) => {
     const meeting = ensure(suppliers, `${need.kind} ${need.options.join(';')}`, () =>
-      lines.filter(line => (need.kind === 'theme' || !line.isCommander) && meets(need, line.card)),
+      lines.filter(
+        line => (need.kind !== 'targets' || !line.isCommander) && meets(need, line.card),
+      ),
     );
     let count = 0;
     for (const line of meeting) count += line.card === card ? line.qty - 1 : line.qty;

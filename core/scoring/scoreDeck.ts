@@ -43,6 +43,22 @@ export interface DeckScore {
   crispi: Crispi;
 }
 
+let last:
+  {lines: readonly DeckLine[]; ratings: Ratings; pairs: Combo[]; crispi: Crispi} | undefined;
+
+const isSameLine = (a: DeckLine, b?: DeckLine) =>
+  a.card === b?.card && a.qty === b.qty && a.isCommander === b.isCommander;
+
+/** An edit is scored when it is saved and again when it is shown, so the last answer is kept. */
+function powerOf(lines: readonly DeckLine[], ratings: Ratings) {
+  const known = last;
+  const isSame = known?.lines.length === lines.length && known.ratings === ratings;
+  if (isSame && lines.every((line, at) => isSameLine(line, known.lines[at]))) return known;
+  const pairs = allCombos(lines, ratings);
+  last = {lines: lines.map(line => ({...line})), ratings, pairs, crispi: crispiOf(lines, pairs)};
+  return last;
+}
+
 /** Every score of a deck, each with the cards that caused it. */
 export function scoreDeck(
   lines: readonly DeckLine[],
@@ -50,9 +66,8 @@ export function scoreDeck(
 ): DeckScore {
   const cards = Array.from(linesByKey(lines).values(), line => line.card);
   const gameChangers = cards.filter(card => card.gameChanger);
-  const pairs = allCombos(lines, ratings);
+  const {pairs, crispi} = powerOf(lines, ratings);
   const [combos, otherCombos] = partition(pairs, countsForBracket);
-  const crispi = crispiOf(lines, pairs);
   const reasons = bracketReasons(gameChangers, combos);
   const bracket = bracketFor(reasons, intent);
   const playsLikeReasons = officialReasons(cards, combos)

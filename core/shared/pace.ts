@@ -1,4 +1,6 @@
 const SLICE_MS = 20;
+/** For work that runs unasked, while the user is free to tap and scroll. */
+export const SHORT_SLICE_MS = 6;
 const ITEMS_BETWEEN_CHECKS = 64;
 
 /** React Native's `AbortSignal` has no `throwIfAborted`. */
@@ -10,11 +12,14 @@ export function stopIfCancelled(signal?: AbortSignal) {
 export class Pacer {
   private restedAt = Date.now();
 
-  constructor(private readonly signal?: AbortSignal) {}
+  constructor(
+    private readonly signal?: AbortSignal,
+    private readonly sliceMs = SLICE_MS,
+  ) {}
 
   /** Waits a turn of the event loop if the work has held the thread for long enough. */
   async rest() {
-    if (Date.now() - this.restedAt >= SLICE_MS) {
+    if (Date.now() - this.restedAt >= this.sliceMs) {
       await new Promise<void>(resume => setTimeout(resume, 0));
       this.restedAt = Date.now();
     }

@@ -1,7 +1,7 @@
 /* eslint-disable no-bitwise -- sets of mana kinds are bit masks */
 import {type DeckLine} from '../../deckRules/deck';
 import {MANA_KINDS, type ManaKind} from '../../deckRules/manaSymbols';
-import {Pacer} from '../../shared/pace';
+import {Pacer, SHORT_SLICE_MS} from '../../shared/pace';
 import {seededRandom} from '../../shared/random';
 import {LAND_TURNS, LAST_TURN, type Opening, playOpening} from './playOpening';
 import {maskOf, simDeckOf} from './simCards';
@@ -52,7 +52,7 @@ export async function simulateOpenings(
     .sort((a, b) => (a.card.name < b.card.name ? -1 : 1));
   const deck = simDeckOf([...leaders.map(line => ({...line, qty: 1})), ...rest], size);
   const random = seededRandom(seed);
-  const openings = await new Pacer(signal).map(Array.from({length: games}), () =>
+  const openings = await new Pacer(signal, SHORT_SLICE_MS).map(Array.from({length: games}), () =>
     playOpening(deck, random),
   );
   const troubled = openings.filter(opening => opening.missingKinds !== 0);
