@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import {after, before, test} from 'node:test';
+import crypto from 'node:crypto';
+import {after, before, mock, test} from 'node:test';
 import {StackIndex} from '@deckbuilder/core/collection/stack';
 import {readBackup, writeBackup} from '@deckbuilder/core/formats/backup';
 import {restoreBackup} from '@deckbuilder/core/formats/restore';
@@ -16,6 +17,13 @@ const SEED = Number(process.env.SEED ?? 8);
 const ROUNDS = 100;
 const ACTIONS_PER_ROUND = 100;
 const HOUR_MS = 3_600_000;
+
+// Ids break ties between entries, so they must follow from the seed for a run to be repeatable.
+const randomForIds = seededRandom(SEED);
+mock.method(crypto, 'randomFillSync', bytes => {
+  for (let at = 0; at < bytes.length; at++) bytes[at] = randomForIds() * 256;
+  return bytes;
+});
 
 let server;
 let time = Date.UTC(2026, 0, 1);
