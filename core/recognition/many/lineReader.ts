@@ -19,6 +19,7 @@ export interface ReadLine extends Title {
 
 /** Text read upside down, and art, give letters that the model doubts more than this. */
 const LEGIBLE_LETTER_COST = 0.22;
+const FIRST_WORD_HEIGHTS = 4.5;
 
 function isLegible({text, steps, costs}: Strip): boolean {
   const letters = steps.filter((_, at) => /[a-z]/i.test(text[at]!));
@@ -56,14 +57,33 @@ export class LineReader {
       const lastLetter = strip.text.search(/[A-Za-z][^A-Za-z]*$/);
       const letters = stretchOf(strip.box, 0, distanceTo(strip, lastLetter) + 0.2 * line.height);
       if (await isCutOff(ocr, letters)) beginning = beginningOf(strip, [names, this.expected]);
-      if (!beginning && (title.names.length > 0 || isLegible(strip)))
-        title = await readTitle(ocr, line, names, true);
+      const isUnsettled = beginning
+        ? beginning.names.length > 1 && !isLegible(strip)
+        : title.names.length > 0 || isLegible(strip);
+      if (isUnsettled) {
+        const again = await readTitle(ocr, line, names, true);
+        // A pale title that the detector marked in part looks cut as well.
+        if (!beginning || (again.clear && again.text.length > strip.text.length + 2))
+          [title, beginning] = [again, undefined];
+      }
     }
+    if (title.clear && !beginning) title = await this.withFirstWords(title);
     if (!title.clear && beginsWithType(title.text) && !beginsWithType(title.names[0]?.text ?? ''))
       return {...title, kind: 'type'};
     const name = isNamed(title) ? title.names[0] : beginning?.names[0];
     if (name && isMention(title.text, name.text)) return {...title, kind: 'prose'};
     if (name) return {...title, beginning, kind: isNamed(title) ? 'name' : 'cut'};
     return {...title, kind: isLegible(strip) ? 'heading' : 'illegible'};
+  }
+
+  /** "Island" may be all that the detector marked of "Tropical Island". */
+  private async withFirstWords(title: Title): Promise<Title> {
+    const {line} = title;
+    const word = title.names[0]!.text;
+    if (word.includes(' ')) return title;
+    const longer = stretchOf(line, -FIRST_WORD_HEIGHTS * line.height, line.length);
+    const strip = await this.ocr.read(stretchOf(longer, 0, longer.length + 0.6 * line.height));
+    const whole = matchNames(longer, [strip], this.names);
+    return whole.clear && whole.names[0]!.text.endsWith(` ${word}`) ? whole : title;
   }
 }

@@ -2,6 +2,7 @@ import type {Lexicon} from '../lexicon';
 import {NameIndex} from '../nameIndex';
 import type {PictureOcr} from '../pictureOcr';
 import type {Reading} from '../reading';
+import {readLeftovers} from './leftovers';
 import {LineReader} from './lineReader';
 import {readingsOn} from './readings';
 import {secondLooks} from './secondLook';
@@ -37,12 +38,12 @@ const STAGES = {
   closer: [0.05, 0.55],
   closest: [0.55, 0.85],
   secondLooks: [0.85, 0.9],
-  footers: [0.9, 1],
+  footers: [0.9, 0.96],
+  leftovers: [0.96, 1],
 } as const;
 const LEAST_STEP_SHARE = 0.01;
 /** A search is repeated only for this much more zoom. */
 const WORTH_ZOOMING = 1.3;
-const MOST_ON_A_PAGE = 12;
 
 class Stopped extends Error {}
 
@@ -73,9 +74,11 @@ export async function readManyCards(
     await search(view, 'first');
     const viewAt = (cardWidthPx: number) =>
       viewOfCards(ocr.whole, table.guides, cardWidthPx / table.cardWidth);
-    const closer = table.cardWidth ? viewAt(CARD_WIDTH_PX) : await probeView(ocr);
+    // One large word may be on the playmat or a box, and says nothing of the cards' size.
+    const closer =
+      table.guides.length > 1 && table.cardWidth ? viewAt(CARD_WIDTH_PX) : await probeView(ocr);
     if (closer.zoom > WORTH_ZOOMING * view.zoom) await search((view = closer), 'closer');
-    const isDeck = table.titles.length > MOST_ON_A_PAGE;
+    const {isDeck} = table;
     if (isDeck || table.cardWidth * view.zoom * WORTH_ZOOMING < CARD_WIDTH_PX) {
       const closest = viewAt(isDeck ? DECK_CARD_WIDTH_PX : CARD_WIDTH_PX);
       if (isDeck) await search(narrowedTo(closest, table.lines, table.cardWidth), 'closest');
@@ -87,6 +90,7 @@ export async function readManyCards(
       await reporter('secondLooks')((at + 1) / looks.length);
     }
     const readings = await readingsOn(table, ocr, lexicon, new Set(expected), reporter('footers'));
+    readings.push(...(await readLeftovers(table, ocr, lexicon, readings, reporter('leftovers'))));
     return readings.sort((a, b) => a.place.y - b.place.y);
   } catch (error) {
     if (error instanceof Stopped) return [];

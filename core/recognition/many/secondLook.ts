@@ -1,9 +1,5 @@
-import {minBy} from 'es-toolkit/array';
-import {TITLE_TO_TYPE_WIDTHS} from '../corner';
-import {facing, moved, type Point, skew, startOf, stretchOf} from '../geometry';
-import {lengthOf} from '../outlines';
+import {facing, type Point, skew, startOf, stretchOf} from '../geometry';
 import {type PictureOcr, tilesOf} from '../pictureOcr';
-import type {TitlePlace} from '../reading';
 import {proposalsByOutline} from '../titleProposals';
 import {boxOf, isIn, TITLE_START, TYPE_LINE, WHOLE_CARD, type Zone} from './places';
 import {sideOf} from './survey';
@@ -40,24 +36,15 @@ const aroundFragments = (table: Table): Look[] =>
   });
 
 /** A type line with no title above it tells where the title is, and which way up. */
-function aboveTypeLines(ocr: PictureOcr, table: Table): Look[] {
-  const places = placesOn(table);
-  return table.reads
-    .filter(read => read.kind === 'type')
-    .map(({place}): TitlePlace => {
-      const {cardWidth} = minBy(places, other => lengthOf(other, place)) ?? place;
-      return {...place, ...moved(place, 0, -TITLE_TO_TYPE_WIDTHS * cardWidth), cardWidth};
-    })
-    .filter(place => ocr.shows(place) && !places.some(other => isIn(TITLE_START, place, other)))
-    .map(place => async () => {
-      const lines = await ocr.findLines(boxOf(AROUND_TITLE, place), CLOSE_UP_PIXELS);
-      const line = lines
-        .filter(found => Math.abs(skew(place.angle, found.angle)) < 0.2)
-        .map(found => facing(found, place.angle))
-        .find(found => found.length > 2 * found.height && isIn(TITLE_START, place, startOf(found)));
-      if (line) await table.readAt(line);
-    });
-}
+const aboveTypeLines = (ocr: PictureOcr, table: Table): Look[] =>
+  table.missingTitles.map(place => async () => {
+    const lines = await ocr.findLines(boxOf(AROUND_TITLE, place), CLOSE_UP_PIXELS);
+    const line = lines
+      .filter(found => Math.abs(skew(place.angle, found.angle)) < 0.2)
+      .map(found => facing(found, place.angle))
+      .find(found => found.length > 2 * found.height && isIn(TITLE_START, place, startOf(found)));
+    if (line) await table.readAt(line);
+  });
 
 /** A card's edges lead to a title that is too blurred or too turned for the detector. */
 function insideOutlines(ocr: PictureOcr, table: Table): Look[] {
@@ -68,9 +55,8 @@ function insideOutlines(ocr: PictureOcr, table: Table): Look[] {
   return [whole, ...tilesOf(whole, 0.5, 3)].map(tile => async () => {
     for (const proposal of await proposalsByOutline(ocr, tile, 8, 0.55)) {
       const line = await proposal.line();
-      const isCardSized = !(
-        Math.abs(Math.log(line.height / TITLE_HEIGHT_WIDTHS / cardWidth)) > 0.35
-      );
+      const misfit = Math.abs(Math.log(line.height / TITLE_HEIGHT_WIDTHS / cardWidth));
+      const isCardSized = !cardWidth || misfit < 0.35;
       if (isCardSized && !isOnFoundCard(table, line)) await table.readAt(line, proposal.corner);
     }
   });

@@ -1,17 +1,24 @@
 import {minBy} from 'es-toolkit/array';
 import {median} from 'es-toolkit/math';
-import {type Corner, cornerBelow} from '../corner';
-import {type Box, facing, flipped, holds, skew} from '../geometry';
+import {type Corner, cornerBelow, TITLE_TO_TYPE_WIDTHS} from '../corner';
+import {type Box, facing, flipped, holds, moved, skew} from '../geometry';
 import {isInParagraph} from '../layout';
 import {lengthOf} from '../outlines';
 import type {PictureOcr} from '../pictureOcr';
+import type {TitlePlace} from '../reading';
 import type {Title} from '../title';
 import type {LineReader, ReadLine} from './lineReader';
+import {isIn, readsAlike, TITLE_START, type Zone} from './places';
 import {barContrast} from './surroundings';
 import {type Candidate, type FoundTitle, titlesAmong} from './titleRules';
 
 /** Of the nearest title or type line. Collector lines are lower. */
 const LEAST_HEIGHT_SHARE = 0.55;
+const MOST_ON_A_PAGE = 12;
+/** On a narrower card the collector line is under 6 pixels high. */
+const LEAST_FOOTER_WIDTH_PX = 280;
+/** A card whose title starts here lies on the collector line. */
+const OVER_FOOTER: Zone = {left: -0.75, right: 0.25, top: 0.04, bottom: 1.25};
 
 const spellsName = ({kind}: ReadLine) => kind === 'name' || kind === 'cut';
 
@@ -49,12 +56,36 @@ export class Table {
     return (this.judged ??= titlesAmong(this.candidates, this.reads));
   }
 
-  /** The usual width of a card, by its title or else its type line. NaN until one is read. */
+  get isDeck() {
+    return this.titles.length > MOST_ON_A_PAGE;
+  }
+
+  /** The usual width of a card, by whole names or else by type lines. NaN until one is read. */
   get cardWidth(): number {
-    const {titles, reads} = this;
-    const known = titles.length > 0 ? titles : reads.filter(read => read.kind === 'type');
+    const named = this.titles.filter(title => title.kind === 'name');
+    const known = named.length > 0 ? named : this.reads.filter(read => read.kind === 'type');
     return median(known.map(read => read.place.cardWidth));
   }
+
+  /** Where titles should be, going by the type lines that have none above them. */
+  get missingTitles(): TitlePlace[] {
+    const places = this.titles.map(title => title.place);
+    return this.reads
+      .filter(read => read.kind === 'type')
+      .map(({place}) => {
+        const {cardWidth} = minBy(places, other => lengthOf(other, place)) ?? place;
+        return {...place, ...moved(place, 0, -TITLE_TO_TYPE_WIDTHS * cardWidth), cardWidth};
+      })
+      .filter(
+        place => this.ocr.shows(place) && !places.some(other => isIn(TITLE_START, place, other)),
+      );
+  }
+
+  showsFooter = (place: TitlePlace) =>
+    place.cardWidth >= LEAST_FOOTER_WIDTH_PX &&
+    !this.titles.some(
+      other => readsAlike(place, other.place) && isIn(OVER_FOOTER, place, other.place),
+    );
 
   /** The lines that are known to be the right way up. */
   get guides(): Box[] {
