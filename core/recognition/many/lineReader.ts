@@ -7,7 +7,7 @@ import {distanceTo, firstPhrase, type Strip} from '../strip';
 import {isPlausible, matchNames, readTitle, type Title} from '../title';
 import {type Beginning, beginningOf} from './cutShort';
 import {isCutOff} from './surroundings';
-import {beginsWithType, isMention, isProse} from './wording';
+import {beginsWithType, isMention, isProse, isQuoted} from './wording';
 
 /** What a line that stands alone turned out to be. */
 export interface ReadLine extends Title {
@@ -71,7 +71,8 @@ export class LineReader {
     if (!title.clear && beginsWithType(title.text) && !beginsWithType(title.names[0]?.text ?? ''))
       return {...title, kind: 'type'};
     const name = isNamed(title) ? title.names[0] : beginning?.names[0];
-    if (name && isMention(title.text, name.text)) return {...title, kind: 'prose'};
+    if (name && (isMention(title.text, name.text) || isQuoted(strip.text, name.text)))
+      return {...title, kind: 'prose'};
     if (name) return {...title, beginning, kind: isNamed(title) ? 'name' : 'cut'};
     return {...title, kind: isLegible(strip) ? 'heading' : 'illegible'};
   }

@@ -4,6 +4,7 @@ import type {PictureOcr} from '../pictureOcr';
 import type {Reading} from '../reading';
 import {readLeftovers} from './leftovers';
 import {LineReader} from './lineReader';
+import {readsAlike} from './places';
 import {readingsOn} from './readings';
 import {secondLooks} from './secondLook';
 import {
@@ -77,7 +78,12 @@ export async function readManyCards(
     // One large word may be on the playmat or a box, and says nothing of the cards' size.
     const closer =
       table.guides.length > 1 && table.cardWidth ? viewAt(CARD_WIDTH_PX) : await probeView(ocr);
-    if (closer.zoom > WORTH_ZOOMING * view.zoom) await search((view = closer), 'closer');
+    // The detector does best on upright text.
+    const isTurned = !readsAlike(closer.page, view.page);
+    if (isTurned || closer.zoom > WORTH_ZOOMING * view.zoom) {
+      view = {...closer, zoom: Math.max(closer.zoom, view.zoom)};
+      await search(view, 'closer');
+    }
     const {isDeck} = table;
     if (isDeck || table.cardWidth * view.zoom * WORTH_ZOOMING < CARD_WIDTH_PX) {
       const closest = viewAt(isDeck ? DECK_CARD_WIDTH_PX : CARD_WIDTH_PX);

@@ -25,12 +25,15 @@ const isOnFoundCard = (table: Table, point: Point) =>
 /** The detector may mark only a part of a pale or blurred title. */
 const aroundFragments = (table: Table): Look[] =>
   table.reads.flatMap(({kind, line, text}) => {
-    const lacksStart = /^[a-z]{4,}( [A-Z].*)?$/.test(text);
-    if (!lacksStart && (kind !== 'heading' || line.length > 8 * line.height)) return [];
+    const lacksStart = /^[a-z]{4,}( ?[A-Z].*)?$/.test(text);
+    const lacksEnd =
+      (kind === 'heading' || kind === 'illegible') &&
+      /^[A-Z][a-z]{2}/.test(text) &&
+      line.length < 8 * line.height;
+    if (!lacksStart && !lacksEnd) return [];
     const start = lacksStart ? -3 * line.height : 0;
     return async () => {
-      if (placesOn(table).some(place => isIn(lacksStart ? WHOLE_CARD : BELOW_PICTURE, place, line)))
-        return;
+      if (placesOn(table).some(place => isIn(BELOW_PICTURE, place, line))) return;
       await table.readAt(stretchOf(line, start, start + LONGEST_TITLE_HEIGHTS * line.height));
     };
   });

@@ -53,7 +53,7 @@ export class Table {
   ) {}
 
   get titles(): FoundTitle[] {
-    return (this.judged ??= titlesAmong(this.candidates, this.reads));
+    return (this.judged ??= titlesAmong(this.candidates, this.reads, this.lines));
   }
 
   get isDeck() {
@@ -101,6 +101,7 @@ export class Table {
   /** Reads the lines that are in no paragraph. `onLine` gets the share that has been read. */
   async readLines(lines: Box[], onLine: (share: number) => Promise<void>) {
     this.lines = lines;
+    this.judged = undefined;
     const lone = lines.filter(line => standsAlone(line, lines));
     for (const [at, line] of lone.entries()) {
       if (!this.isSettled(line)) await this.readEitherWay(line);

@@ -1,7 +1,7 @@
 import {sortBy} from 'es-toolkit/array';
 import {median} from 'es-toolkit/math';
 import {TITLE_TO_TYPE_WIDTHS} from '../corner';
-import {type Box, moved, startOf} from '../geometry';
+import {type Box, holds, moved, startOf} from '../geometry';
 import {lengthOf} from '../outlines';
 import type {ReadLine} from './lineReader';
 import {isIn, PICTURE, placeOnCard, readsAlike, TYPE_LINE, type Zone} from './places';
@@ -21,7 +21,7 @@ export interface FoundTitle extends Candidate {
 export const LEAST_BAR_CONTRAST = 0.15;
 const SURE_BAR_CONTRAST = 0.3;
 /** A keyword may stand between the rim of the text box and a shaded ability. */
-const KEYWORD_BAR_CONTRAST = 0.5;
+const KEYWORD_BAR_CONTRAST = 0.45;
 /** Of the height of the titles around it. */
 const LEAST_HEIGHT_SHARE = 0.6;
 const RULES_PRINT_SHARE = 0.88;
@@ -32,6 +32,7 @@ const NEIGHBOURS = 5;
 const BEFORE_SUBTYPE: Zone = {left: -0.2, right: 0.8, top: -0.035, bottom: 0.035};
 const ABOVE_FIRST_RULE: Zone = {left: -0.15, right: 0.1, top: -0.115, bottom: 0};
 const ABOVE_RULES: Zone = {left: -0.7, right: 0.15, top: -0.55, bottom: 0};
+const LINE_BEFORE: Zone = {left: -0.6, right: 0.6, top: -0.17, bottom: -0.025};
 const UNDER_MASTHEAD: Zone = {left: -0.5, right: 0.5, top: 0.03, bottom: 0.2};
 const SAME_ROW: Zone = {left: -1.6, right: 1.6, top: -0.15, bottom: 0.15};
 /** Seen from a title: its card, down to the end of the text box. */
@@ -72,7 +73,7 @@ function toCommonScale(candidates: Candidate[]): Candidate[] {
 }
 
 /** `others` and `typeLines` are read in the same direction as the candidate. */
-function judge(candidate: Candidate, others: Candidate[], typeLines: Box[]) {
+function judge(candidate: Candidate, others: Candidate[], typeLines: Box[], lines: Box[]) {
   const {place, text, barContrast} = candidate;
   const hasTypeLine = (zone: Zone) => typeLines.some(line => isIn(zone, place, startOf(line)));
   const isSubtype = typeLines.some(
@@ -95,20 +96,28 @@ function judge(candidate: Candidate, others: Candidate[], typeLines: Box[]) {
   const isOneWord = !name.includes(' ');
   if (hasTypeLine(ABOVE_FIRST_RULE) && (isOneWord || barContrast < KEYWORD_BAR_CONTRAST))
     return 'other';
-  const mayBeKeyword = isInSentenceCase(text, name) || (isOneWord && isInTextBox);
+  const isSentenceLike = isInSentenceCase(text, name);
+  if (isSentenceLike && !candidate.clear && !candidate.beginning) return 'other';
+  const mayBeKeyword = isSentenceLike || (isOneWord && isInTextBox);
   const isOnBar = barContrast >= (mayBeKeyword ? KEYWORD_BAR_CONTRAST : LEAST_BAR_CONTRAST);
 
   if (hasOwnTypeLine) return isOnBar || !(isInTextBox || mayBeKeyword) ? 'title' : 'likely';
   const mayBeMasthead = isOneWord && isInCapitals(text);
   if (isOnBar)
     return mayBeKeyword || mayBeMasthead || barContrast < SURE_BAR_CONTRAST ? 'likely' : 'title';
-  if (isInTextBox || mayBeKeyword) return 'other';
+  const followsText = lines.some(
+    line =>
+      line.length > 3 * line.height &&
+      isIn(LINE_BEFORE, place, line) &&
+      !others.some(other => holds(other.line, line)),
+  );
+  if (isInTextBox || mayBeKeyword || followsText) return 'other';
   const hasCompany = drops.length > 0 || others.some(other => isIn(SAME_ROW, place, other.place));
   return hasCompany || !isOneWord ? 'likely' : 'other';
 }
 
 /** The candidates that stand where a title does, and not in a type line, a text box or a masthead. */
-export function titlesAmong(found: Candidate[], reads: ReadLine[]): FoundTitle[] {
+export function titlesAmong(found: Candidate[], reads: ReadLine[], lines: Box[]): FoundTitle[] {
   const typeLines = reads.filter(read => read.kind === 'type').map(read => read.line);
   const candidates = toCommonScale(
     found.filter(line => !found.some(title => isNamedAgain(title, line))),
@@ -118,6 +127,7 @@ export function titlesAmong(found: Candidate[], reads: ReadLine[]): FoundTitle[]
       candidate,
       candidates.filter(other => other !== candidate && readsAlike(other.place, candidate.place)),
       typeLines.filter(line => readsAlike(line, candidate.place)),
+      lines,
     );
     return verdict === 'other' ? [] : [{...candidate, isPlaceSure: verdict === 'title'}];
   });

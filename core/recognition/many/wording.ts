@@ -23,24 +23,28 @@ export const isProse = (text: string) => PROSE.test(text) || SENTENCE.test(text)
 /** Capitals that differ from their small letters in more than size, so that the model tells them. */
 const PLAIN_CAPITAL = /\b[ABD-HL-NQRTY][a-z]{2,}/g;
 
-/** "Start your engines" for Start Your Engines. Old typefaces are misread so at times. */
+/**
+ * "Start your engines!" for Start Your Engines. It only raises doubt, since old typefaces and specks
+ * are misread so at times.
+ */
 export const isInSentenceCase = (text: string, name: string) =>
+  (/[a-z]{3} ?([.!?]["']?$|[—(])/.test(text) && !/[.!?(]/.test(name)) ||
   (name.match(PLAIN_CAPITAL) ?? []).some(
     word => !text.includes(word) && text.includes(word.toLowerCase()),
   );
 
-/** Whether text has a name in a sentence, as "Hedge Maze enters" and "—Urza" do. */
+/** Whether text has a name in a sentence, as "Hedge Maze enters" has. */
 export function isMention(text: string, name: string): boolean {
   const lastWord = name.slice(name.lastIndexOf(' ') + 1);
   const end = text.lastIndexOf(lastWord);
   const rest = end < 0 ? '' : text.slice(end + lastWord.length);
   const words = /^[^A-Za-z]*(.*[a-z])/.exec(text)?.[1] ?? '';
-  return (
-    /^([.!?]["']?$|,? ?[a-z]{3}| ?—| \()/.test(rest) ||
-    (/^\s*["—]/.test(text) && !name.startsWith('"')) ||
-    nameKey(words).length > 1.25 * nameKey(name).length + 2
-  );
+  return /^,? ?[a-z]{3}/.test(rest) || nameKey(words).length > 1.25 * nameKey(name).length + 2;
 }
+
+/** A quotation, or its speaker after a dash. */
+export const isQuoted = (text: string, name: string) =>
+  /^\s*("|—|--)/.test(text) && !name.startsWith('"');
 
 export const isInCapitals = (text: string) =>
   text.replace(/[^A-Z]/g, '').length > 2 * text.replace(/[^a-z]/g, '').length;
