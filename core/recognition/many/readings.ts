@@ -1,11 +1,14 @@
 import {readFooter} from '../footer';
 import type {Lexicon} from '../lexicon';
 import type {PictureOcr} from '../pictureOcr';
-import {hasCodes, NO_FOOTER, type Reading} from '../reading';
+import {hasCodes, isBlank, NO_FOOTER, type Reading} from '../reading';
 import {readingOf} from '../title';
 import {completed} from './cutShort';
 import type {Table} from './table';
 import type {FoundTitle} from './titleRules';
+
+/** If this many show nothing before any is read, the photo is too soft for small print. */
+const MOST_BLANK_FOOTERS = 4;
 
 /** The names that a title may stand for. Empty when it is cut too short to tell. */
 function namesOf(
@@ -30,11 +33,14 @@ export async function readingsOn(
   const {titles} = table;
   const seenWhole = new Set(titles.filter(title => title.clear).map(title => title.names[0]!.name));
   const readings = [];
+  let blanksLeft = MOST_BLANK_FOOTERS;
   for (const [at, title] of titles.entries()) {
     const {names, nameSure} = namesOf(title, [expected, seenWhole]);
-    const footer = table.showsFooter(title.place)
-      ? await readFooter(ocr, lexicon, table.cornerOf(title))
-      : NO_FOOTER;
+    let footer = NO_FOOTER;
+    if (blanksLeft > 0 && table.showsFooter(title.place)) {
+      footer = await readFooter(ocr, lexicon, table.cornerOf(title));
+      blanksLeft = isBlank(footer) ? blanksLeft - 1 : Infinity;
+    }
     if (names.length > 0 || hasCodes(footer))
       readings.push(readingOf({...title, names}, nameSure, footer));
     await onCard((at + 1) / titles.length);

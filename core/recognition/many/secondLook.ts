@@ -1,4 +1,4 @@
-import {facing, type Point, skew, startOf, stretchOf} from '../geometry';
+import {type Box, facing, type Point, skew, startOf, stretchOf} from '../geometry';
 import {type PictureOcr, tilesOf} from '../pictureOcr';
 import {proposalsByOutline} from '../titleProposals';
 import {boxOf, isIn, TITLE_START, TYPE_LINE, WHOLE_CARD, type Zone} from './places';
@@ -9,6 +9,8 @@ type Look = () => Promise<unknown>;
 
 const AROUND_TITLE: Zone = {left: -0.15, right: 0.8, top: -0.18, bottom: 0.18};
 const BELOW_PICTURE: Zone = {...WHOLE_CARD, top: TYPE_LINE.top};
+/** A card whose middle is here would lie largely on the found one. */
+const OVERLAPS_CARD: Zone = {left: -0.35, right: 1.15, top: -0.4, bottom: 1.6};
 const CLOSE_UP_PIXELS = 352 * 128;
 const TITLE_HEIGHT_WIDTHS = 0.062;
 const LONGEST_TITLE_HEIGHTS = 14;
@@ -49,6 +51,20 @@ const aboveTypeLines = (ocr: PictureOcr, table: Table): Look[] =>
     if (line) await table.readAt(line);
   });
 
+/** Whether a card could lie in a region beside those that are found, going by a grid of points. */
+function hasRoomForCard(table: Table, region: Box): boolean {
+  const {cardWidth} = table;
+  if (!cardWidth) return true;
+  const inner = {
+    ...region,
+    length: region.length - 0.8 * cardWidth,
+    height: region.height - 0.8 * cardWidth,
+  };
+  return tilesOf(inner, 0, 6).some(
+    point => !placesOn(table).some(place => isIn(OVERLAPS_CARD, place, point)),
+  );
+}
+
 /** A card's edges lead to a title that is too blurred or too turned for the detector. */
 function insideOutlines(ocr: PictureOcr, table: Table): Look[] {
   const {whole} = ocr;
@@ -56,6 +72,7 @@ function insideOutlines(ocr: PictureOcr, table: Table): Look[] {
   const share = cardWidth / sideOf(whole);
   if (share < LEAST_OUTLINED_SHARE || share > MOST_OUTLINED_SHARE) return [];
   return [whole, ...tilesOf(whole, 0.5, 3)].map(tile => async () => {
+    if (!hasRoomForCard(table, tile)) return;
     for (const proposal of await proposalsByOutline(ocr, tile, 8, 0.55)) {
       const line = await proposal.line();
       const misfit = Math.abs(Math.log(line.height / TITLE_HEIGHT_WIDTHS / cardWidth));

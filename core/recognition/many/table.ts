@@ -1,4 +1,4 @@
-import {minBy} from 'es-toolkit/array';
+import {minBy, sortBy} from 'es-toolkit/array';
 import {median} from 'es-toolkit/math';
 import {type Corner, cornerBelow, TITLE_TO_TYPE_WIDTHS} from '../corner';
 import {type Box, facing, flipped, holds, moved, skew} from '../geometry';
@@ -10,7 +10,7 @@ import type {Title} from '../title';
 import type {LineReader, ReadLine} from './lineReader';
 import {isIn, readsAlike, TITLE_START, type Zone} from './places';
 import {barContrast} from './surroundings';
-import {type Candidate, type FoundTitle, titlesAmong} from './titleRules';
+import {type Candidate, type FoundTitle, LEAST_BAR_CONTRAST, titlesAmong} from './titleRules';
 
 /** Of the nearest title or type line. Collector lines are lower. */
 const LEAST_HEIGHT_SHARE = 0.55;
@@ -19,6 +19,9 @@ const MOST_ON_A_PAGE = 12;
 const LEAST_FOOTER_WIDTH_PX = 280;
 /** A card whose title starts here lies on the collector line. */
 const OVER_FOOTER: Zone = {left: -0.75, right: 0.25, top: 0.04, bottom: 1.25};
+const BELOW_TYPE_LINE: Zone = {left: -0.1, right: 0.85, top: 0.85, bottom: 1.25};
+const NO_BAR_CONTRAST = 0.07;
+const LONGEST_TITLE_HEIGHTS = 22;
 
 const spellsName = ({kind}: ReadLine) => kind === 'name' || kind === 'cut';
 
@@ -35,7 +38,8 @@ function standsAlone(line: Box, lines: readonly Box[]): boolean {
       other.height > 0.7 * line.height
     );
   });
-  return line.length > 1.8 * line.height && !isInParagraph(line, near);
+  const aspect = line.length / line.height;
+  return aspect > 1.8 && aspect < LONGEST_TITLE_HEIGHTS && !isInParagraph(line, near);
 }
 
 /** All that has been seen and read in one photo so far. */
@@ -102,9 +106,19 @@ export class Table {
   async readLines(lines: Box[], onLine: (share: number) => Promise<void>) {
     this.lines = lines;
     this.judged = undefined;
-    const lone = lines.filter(line => standsAlone(line, lines));
+    // Titles have the fewest lines near them. Once they are known, less of the rest needs reading.
+    const crowdAround = (line: Box) =>
+      lines.filter(
+        other => Math.abs(other.x - line.x) + Math.abs(other.y - line.y) < 5 * line.height,
+      ).length;
+    const lone = sortBy(
+      lines
+        .filter(line => standsAlone(line, lines))
+        .map(line => ({line, crowd: line.length > 3 * line.height ? crowdAround(line) : Infinity})),
+      ['crowd'],
+    ).map(({line}) => line);
     for (const [at, line] of lone.entries()) {
-      if (!this.isSettled(line)) await this.readEitherWay(line);
+      if (!this.isSettled(line) && !(await this.isSmallPrint(line))) await this.readEitherWay(line);
       await onLine((at + 1) / lone.length);
     }
   }
@@ -124,6 +138,15 @@ export class Table {
         read.line.length > 0.75 * line.length &&
         holds(read.line, line),
     );
+
+  /** In the text box or at the foot of a named card, only a line on a bar can be another's title. */
+  private async isSmallPrint(line: Box): Promise<boolean> {
+    const isOnCard = this.candidates.some(
+      ({clear, place, barContrast: bar}) =>
+        clear && bar >= LEAST_BAR_CONTRAST && isIn(BELOW_TYPE_LINE, place, line),
+    );
+    return isOnCard && (await barContrast(this.ocr, line)) < NO_BAR_CONTRAST;
+  }
 
   /** Cards that lie parallel are mostly the same way up, so that way is tried first. */
   private async readEitherWay(line: Box) {
