@@ -9,7 +9,7 @@ import {readingOf} from '../title';
 import {boxOf, isIn, PICTURE, WHOLE_CARD, type Zone} from './places';
 import {barContrast} from './surroundings';
 import type {Table} from './table';
-import {LEAST_BAR_CONTRAST} from './titleRules';
+import {areHalves, LEAST_BAR_CONTRAST} from './titleRules';
 import {isInSentenceCase, isMention} from './wording';
 
 const AROUND_CARD: Zone = {left: -0.3, right: 1.1, top: -0.3, bottom: 1.55};
@@ -82,7 +82,10 @@ export async function readLeftovers(
     for (const region of cardRegions(rules, MOST_PARAGRAPHS)) leftovers.push({at: region, region});
   }
 
-  const readings = [];
+  const readings: Reading[] = [];
+  const namedOf = ({names, place}: Reading) => ({...names[0], place});
+  const isOtherHalf = (reading: Reading) =>
+    [...found, ...readings].some(other => areHalves(namedOf(other), namedOf(reading)));
   const searched: Box[] = [];
   for (const [step, {at, region, shortcut}] of leftovers.entries()) {
     const isSearched = searched.some(({length, height, ...middle}) =>
@@ -91,7 +94,7 @@ export async function readLeftovers(
     if (isTaken(at) || isSearched) continue;
     searched.push(region);
     const reading = (await shortcut?.()) ?? (await readOneCard(ocr.within(region), lexicon, true));
-    if (reading && !isTaken(reading.place) && isCredible(reading)) {
+    if (reading && !isTaken(reading.place) && isCredible(reading) && !isOtherHalf(reading)) {
       readings.push(reading);
       places.push(reading.place);
     }

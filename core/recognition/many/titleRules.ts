@@ -3,6 +3,7 @@ import {median} from 'es-toolkit/math';
 import {TITLE_TO_TYPE_WIDTHS} from '../corner';
 import {type Box, holds, moved, startOf} from '../geometry';
 import {lengthOf} from '../outlines';
+import type {TitlePlace} from '../reading';
 import type {ReadLine} from './lineReader';
 import {isIn, PICTURE, placeOnCard, readsAlike, TYPE_LINE, type Zone} from './places';
 import {isInCapitals, isInSentenceCase} from './wording';
@@ -42,11 +43,18 @@ const nameOf = (read: ReadLine) => (read.kind === 'name' ? read.names : read.beg
 
 const endOf = (line: Box) => moved(line, line.length / 2, 0);
 
+interface Named {
+  name?: string;
+  text?: string;
+  place: TitlePlace;
+}
+
+const namedOf = (read: ReadLine): Named => ({...nameOf(read), place: read.place});
+
 /** The two names on a split card, an adventure or a flip card. */
-function areHalves(a: Candidate, b: Candidate): boolean {
+export function areHalves(a: Named, b: Named): boolean {
   const {along, down} = placeOnCard(a.place, b.place);
-  const [first, second] = [nameOf(a), nameOf(b)];
-  return first.name === second.name && first.text !== second.text && Math.hypot(along, down) < 1.2;
+  return a.name === b.name && a.text !== b.text && Math.hypot(along, down) < 1.4;
 }
 
 /** A card names itself in its rules, in smaller print than a second copy's title has. */
@@ -131,5 +139,7 @@ export function titlesAmong(found: Candidate[], reads: ReadLine[], lines: Box[])
     );
     return verdict === 'other' ? [] : [{...candidate, isPlaceSure: verdict === 'title'}];
   });
-  return titles.filter((title, at) => !titles.slice(0, at).some(other => areHalves(other, title)));
+  return titles.filter(
+    (title, at) => !titles.slice(0, at).some(other => areHalves(namedOf(other), namedOf(title))),
+  );
 }

@@ -33,8 +33,12 @@ export const isInSentenceCase = (text: string, name: string) =>
     word => !text.includes(word) && text.includes(word.toLowerCase()),
   );
 
+const COPYRIGHT = /(19|20)\d\d\W*w|ards ?of ?the ?co/i;
+
 /** Whether text has a name in a sentence, as "Hedge Maze enters" has. */
 export function isMention(text: string, name: string): boolean {
+  // A name with a blank, such as Wizards of the _____, fits whatever fills it.
+  if (COPYRIGHT.test(text) || name.includes('_')) return true;
   const lastWord = name.slice(name.lastIndexOf(' ') + 1);
   const end = text.lastIndexOf(lastWord);
   const rest = end < 0 ? '' : text.slice(end + lastWord.length);
