@@ -33,6 +33,7 @@ test.each([
   ['M21·EN JOHN', 'm21 en'],
   ['0R1*EN', 'ori en'],
   ['ORI·DEALEX', 'ori de'],
+  ['M21*DE  NILS', 'm21 de'],
   ['M21 JP', 'm21 ja'],
   ['NEW·EN', 'new en'],
   ['Whenever', undefined],
@@ -40,6 +41,16 @@ test.each([
 ])('the set line %s says %s', (text, expected) => {
   const line = parseSetLine(stripOf(text), ['m21', 'ori', 'whe']);
   expect(line && `${line.setCodes[0]?.text} ${line.language}`).toBe(expected);
+});
+
+test.each([
+  ['060/269 P FNM', 'P'],
+  ['007/019T', 'T'],
+  ['T 0007', 'T'],
+  ['R0070 Story', 'R'],
+  ['141/269', undefined],
+])('the rarity in %s is %s', (text, rarity) => {
+  expect(parseNumberLine(stripOf(text))?.rarity).toBe(rarity);
 });
 
 test('an old copyright line gives its last year and the number', () => {

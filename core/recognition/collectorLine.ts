@@ -161,11 +161,16 @@ const AS_DIGIT: Record<string, string> = {
 
 const asDigits = (text: string) => text.replace(/[OoDQIliSBZ]/g, letter => AS_DIGIT[letter]!);
 
+/** Hardly any set counts this far, and the leading 0 of "0141" is easily taken for an 8. */
+const RARE_THOUSANDS = DIGITS.slice(3);
+const RARE_THOUSANDS_COST = 3;
+
 /** The likeliest values of the digits at these places of the text. */
 function numberGuesses(strip: Strip, from: number, count: number, trust: number): Guess[] {
   let guesses: Guess[] = [{text: '', confidence: trust}];
   for (let at = from; at < from + count; at++) {
     const glyph = glyphAt(strip, at);
+    if (at === from && count === 4) for (const digit of RARE_THOUSANDS) glyph[digit]! += RARE_THOUSANDS_COST;
     const total = DIGITS.reduce((sum, digit) => sum + Math.exp(-glyph[digit]!), 0);
     guesses = guesses
       .flatMap(({text, confidence}) =>
@@ -184,6 +189,7 @@ export interface NumberLine {
   numbers: Guess[];
   /** Shaped like nothing else on a card, so it counts even without a set code below it. */
   isDistinct: boolean;
+  rarity?: string;
 }
 
 /** The groups are what precedes the number, and the number. `trust` allows for a lost digit. */
@@ -196,6 +202,12 @@ const NUMBER_FORMS = [
   {pattern: /^(\D{0,3}?)(\d{1,4})(?!\d)/, trust: 0.4, isDistinct: false},
 ];
 
+/** The rarity letter stands before a number of four digits, and after any other. */
+function rarityIn(text: string): string | undefined {
+  const [, before, after] = /^\W?([CURMLPT]) ?[0-2O][\dO]{3}|\d{3} ?([CURMLPT])/.exec(text) ?? [];
+  return before ?? after;
+}
+
 /** Reads the line above the set code. */
 export function parseNumberLine(strip: Strip): NumberLine | undefined {
   const text = asDigits(strip.text);
@@ -203,7 +215,7 @@ export function parseNumberLine(strip: Strip): NumberLine | undefined {
     const [, before = '', digits] = pattern.exec(text) ?? [];
     if (!digits || !/\d/.test(strip.text.slice(before.length, before.length + digits.length)))
       continue;
-    return {numbers: numberGuesses(strip, before.length, digits.length, trust), isDistinct};
+    return {numbers: numberGuesses(strip, before.length, digits.length, trust), isDistinct, rarity: rarityIn(strip.text)};
   }
   return undefined;
 }

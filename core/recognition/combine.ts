@@ -1,7 +1,10 @@
+import {uniq} from 'es-toolkit/array';
 import {nameKey} from '../cards/names';
 import {ensure} from '../shared/collections';
 import {similarityOf} from './nameIndex';
 import {type Guess, LEGIBLE, type Reading} from './reading';
+
+const CREDITS_KEPT = 3;
 
 const legible = ([best]: Guess[]) => (best && best.confidence >= LEGIBLE ? best.text : undefined);
 
@@ -25,7 +28,7 @@ export function sameCard(a: Reading, b: Reading): boolean {
  * Frames of one card share its flaws, so agreement never lifts a guess above its best frame,
  * while disagreement lowers it.
  */
-function pooled<T extends Guess>(lists: T[][]): T[] {
+export function pooled<T extends Guess>(lists: T[][]): T[] {
   const votes = new Map<string, {best: T; sum: number}>();
   for (const guess of lists.flat()) {
     const vote = ensure(votes, guess.text, () => ({best: guess, sum: 0}));
@@ -36,10 +39,10 @@ function pooled<T extends Guess>(lists: T[][]): T[] {
   return [...votes.values()]
     .map(({best, sum}) => ({...best, confidence: Math.min(best.confidence, (sum * sum) / total)}))
     .sort((a, b) => b.confidence - a.confidence)
-    .slice(0, Math.max(...lists.map(list => list.length)));
+    .slice(0, Math.max(0, ...lists.map(list => list.length)));
 }
 
-function commonest<T>(values: (T | undefined)[]): T | undefined {
+export function commonest<T>(values: (T | undefined)[]): T | undefined {
   const known = values.filter(value => value !== undefined);
   const count = (value: T) => known.filter(other => other === value).length;
   return known.sort((a, b) => count(b) - count(a))[0];
@@ -65,6 +68,9 @@ export function combineReadings(readings: readonly Reading[]): Reading {
     listMark: unanimous(readings.map(reading => reading.listMark)),
     foilMark: unanimous(readings.map(reading => reading.foilMark)),
     language: commonest(readings.map(reading => reading.language)),
+    rarity: commonest(readings.map(reading => reading.rarity)),
+    era: commonest(readings.map(reading => reading.era)),
+    credits: uniq(readings.flatMap(reading => reading.credits ?? [])).slice(-CREDITS_KEPT).join(' ') || undefined,
     year: commonest(readings.map(reading => reading.year)),
     place: latest.place,
   };

@@ -12,6 +12,8 @@ export interface Corner extends Pose {
 // Distances on a card, in card widths.
 export const TITLE_TO_TYPE_WIDTHS = 0.715;
 export const TITLE_TO_FOOTER_WIDTHS = 1.225;
+/** From the number line down to the set line. */
+export const LINE_PITCH_WIDTHS = 0.027;
 const FOOTER = {left: 0.06, length: 0.3, y: 1.325, height: 0.03};
 
 export function cornerOf(plane: CardPlane): Corner {

@@ -1,3 +1,4 @@
+import {maxBy} from 'es-toolkit/array';
 import {
   type NumberLine,
   parseCopyrightLine,
@@ -5,13 +6,15 @@ import {
   parseSetLine,
   type SetLine,
 } from './collectorLine';
-import type {Corner} from './corner';
+import {commonest, pooled} from './combine';
+import {type Corner, LINE_PITCH_WIDTHS} from './corner';
+import {findFaintLines} from './faintLines';
 import {hasFoilMark} from './foilMark';
 import {type Box, clamp, facing, moved, offsetFrom, skew, startOf, stretchOf} from './geometry';
-import {ACCURATE_HEIGHT_PX, FAST_HEIGHT_PX, type PictureOcr} from './pictureOcr';
 import type {Lexicon} from './lexicon';
 import {hasListMark} from './listMark';
-import {type Footer, type Guess, LEGIBLE, NO_FOOTER} from './reading';
+import {ACCURATE_HEIGHT_PX, FAST_HEIGHT_PX, HIGH_CONTRAST, LOW_CONTRAST, type PictureOcr} from './pictureOcr';
+import {CERTAIN, type Era, type Footer, type Guess, LEGIBLE, NO_FOOTER} from './reading';
 import type {Strip} from './strip';
 
 /** Where to look, around the corner and in card widths: first just there, then generously. */
@@ -19,9 +22,12 @@ const WINDOWS = [
   {along: 0.13, length: 0.44, height: 0.22, pixels: 256 * 128},
   {along: 0.36, length: 1.05, height: 0.56, pixels: 480 * 256},
 ];
-const LINE_PITCH_WIDTHS = 0.027;
 const TALLEST_LINE_WIDTHS = 0.07;
 const CODE_LENGTH_WIDTHS = 0.19;
+/** The rarity letter of "141/269 R" ends here. */
+const NUMBER_LENGTH_WIDTHS = 0.165;
+/** From the start of the set line to the artist's name, and to its end. */
+const ARTIST_WIDTHS = [0.15, 0.45] as const;
 /** The recogniser loses small print in longer strips. */
 const COPYRIGHT_STRIP_HEIGHTS = 13;
 
@@ -31,19 +37,89 @@ const DIGIT_STRETCH_FACTOR = 1.45;
 /** Enough to know where the code's letters are, if not which they are. */
 const PLACED_CODE = 0.3;
 
-const confidenceOf = (guesses: Guess[] | undefined) => guesses?.[0]?.confidence ?? 0;
+const confidenceOf = (guesses: Guess[]) => guesses[0]?.confidence ?? 0;
 
+/** Gathers readings of the two collector lines until they are legible. */
 class FooterReader {
+  private readonly setLines: SetLine[] = [];
+  private readonly numberLines: NumberLine[] = [];
   private year?: number;
+  private era?: Era;
+  /** The set line, where it was found by its shape. */
+  private faintSetLine?: Box;
 
   constructor(
     private readonly ocr: PictureOcr,
     private readonly lexicon: Lexicon,
     private readonly corner: Corner,
+    private readonly leastReads: number,
   ) {}
 
+  async read(): Promise<Footer> {
+    await this.readFaintLines();
+    let lines: Box[] = [];
+    for (const [at, window] of WINDOWS.entries()) {
+      if (at === 0 ? this.hasSetCode() && this.hasNumber() : this.setLines.length > 0 || this.faintSetLine) break;
+      lines = await this.linesIn(window);
+      if (this.era !== 'old') await this.readCodesAmong(lines);
+    }
+    const codes = await this.codes();
+    if (confidenceOf(codes.setCodes) >= LEGIBLE) return codes;
+    const setLine = this.setLines[0]?.box ?? this.faintSetLine;
+    if (setLine) return {...codes, era: this.era, credits: await this.artistAfter(setLine)};
+    const {year, numbers} = await this.copyrightIn(lines);
+    return {
+      ...codes,
+      numbers: codes.numbers.length > 0 ? codes.numbers : numbers,
+      year,
+      era: this.era,
+      credits: await this.creditsIn(lines),
+    };
+  }
+
+  private setCodes = () => pooled(this.setLines.map(line => line.setCodes));
+
+  private numbers = () => pooled(this.numberLines.map(line => line.numbers));
+
+  private hasSetCode = () =>
+    this.setLines.length >= this.leastReads && confidenceOf(this.setCodes()) >= LEGIBLE;
+
+  private hasNumber() {
+    const reads = this.numberLines.length;
+    return reads >= this.leastReads && confidenceOf(this.numbers()) >= (reads > 1 ? LEGIBLE : CERTAIN);
+  }
+
+  private async codes(): Promise<Footer> {
+    const setCodes = this.setCodes();
+    const numbers = this.numbers();
+    const rarity = commonest(this.numberLines.map(line => line.rarity));
+    const best = maxBy(this.setLines, line => confidenceOf(line.setCodes));
+    if (!best) return {setCodes, numbers, rarity};
+    // A misread code may have lost a letter, and then the places of the marks are not known.
+    const confidence = confidenceOf(best.setCodes);
+    return {
+      setCodes,
+      numbers,
+      rarity,
+      language: best.language,
+      listMark: confidence >= LEGIBLE ? await hasListMark(this.ocr, best) : undefined,
+      foilMark: confidence >= PLACED_CODE ? await hasFoilMark(this.ocr, best) : undefined,
+    };
+  }
+
+  private async readFaintLines() {
+    const found = await findFaintLines(this.ocr, this.corner);
+    if (!found) return;
+    this.era = found.era;
+    if (found.era) this.faintSetLine = found.set;
+    await this.readSetLine(found.set, {isDoubtful: !found.era});
+    // Without the set line to show where the lines start, the total could be taken for the number.
+    if (this.setLines.length > 0) await this.readNumberLine(found.number);
+    else if (found.era) await this.readNumberLine(found.number, {onlyDistinct: true});
+  }
+
   /** The small lines in a window, lowest first. */
-  async linesIn({along, length, height, pixels}: (typeof WINDOWS)[number]): Promise<Box[]> {
+  private async linesIn({along, length, height, pixels}: (typeof WINDOWS)[number]): Promise<Box[]> {
     const {corner} = this;
     const {cardWidth, angle, slant} = corner;
     const region = {
@@ -52,42 +128,75 @@ class FooterReader {
       length: length * cardWidth,
       height: height * cardWidth,
     };
-    return (await this.ocr.findLines(region, pixels))
-      .filter(
-        line => line.length > 1.5 * line.height && line.height < TALLEST_LINE_WIDTHS * cardWidth,
-      )
+    return (await this.ocr.findLines(region, pixels, HIGH_CONTRAST))
+      .filter(line => line.length > 1.5 * line.height && line.height < TALLEST_LINE_WIDTHS * cardWidth)
       .filter(line => Math.abs(skew(angle, line.angle)) < 0.35)
       .map(line => ({...facing(line, angle), slant}))
       .sort((a, b) => offsetFrom(corner, b).down - offsetFrom(corner, a).down);
   }
 
   /** Tries the lowest lines on the left until one is the set code or the number. */
-  async codesIn(lines: Box[]): Promise<Footer | 'old frame' | undefined> {
+  private async readCodesAmong(lines: Box[]) {
     const {corner} = this;
     const onLeft = lines.filter(
       line => offsetFrom(corner, startOf(line)).along < 0.25 * corner.cardWidth,
     );
     for (const line of onLeft.slice(0, 3)) {
       const strip = await this.ocr.read(this.codeBox(line));
-      const set = this.parseSet(strip);
-      if (set)
-        return this.codesFrom(
-          await this.settleSet(line, set),
-          await this.settleNumber(this.partnerOf(line, onLeft, -1)),
-        );
+      const set = parseSetLine(strip, this.lexicon.setCodes);
+      if (set) {
+        this.setLines.push(set);
+        await this.readSetLine(line);
+        return this.readNumberLine(this.partnerOf(line, onLeft, -1));
+      }
       this.year ??= parseCopyrightLine(strip).year;
-      if (/199\d|llus|Wiz/.test(strip.text)) return 'old frame';
+      if (/199\d|llus|lus\.|Wiz/.test(strip.text)) {
+        this.era = 'old';
+        this.faintSetLine = undefined;
+        return;
+      }
       const number = parseNumberLine(strip);
       if (!number) continue;
-      const setBelow = await this.settleSet(this.partnerOf(line, onLeft, 1));
-      if (setBelow || number.isDistinct)
-        return this.codesFrom(setBelow, await this.settleNumber(line, number));
+      await this.readSetLine(this.partnerOf(line, onLeft, 1));
+      if (this.setLines.length === 0 && !number.isDistinct) continue;
+      this.numberLines.push(number);
+      return this.readNumberLine(line);
     }
-    return undefined;
+  }
+
+  private async readSetLine(line: Box, {isDoubtful = false} = {}) {
+    for (const read of this.waysToRead(line, line.length)) {
+      if (this.hasSetCode()) return;
+      const set = parseSetLine(await read(), this.lexicon.setCodes);
+      if (set) this.setLines.push(set);
+      else if (isDoubtful && this.setLines.length === 0) return;
+    }
+  }
+
+  private async readNumberLine(line: Box, {onlyDistinct = false} = {}) {
+    const length = Math.max(line.length, NUMBER_LENGTH_WIDTHS * this.corner.cardWidth);
+    for (const read of this.waysToRead(line, length)) {
+      if (this.hasNumber()) return;
+      const number = parseNumberLine(await read());
+      if (number && (number.isDistinct || !onlyDistinct)) this.numberLines.push(number);
+    }
+  }
+
+  /** The cheapest first. Each errs differently. */
+  private waysToRead(line: Box, length: number): (() => Promise<Strip>)[] {
+    const {ocr} = this;
+    const box = this.codeBox(line);
+    const tight = stretchOf(box, 0, clamp(length + 0.6 * line.height, 3.5 * line.height, box.length));
+    const wide = stretchOf(box, -0.3 * box.height, box.length + box.height);
+    return [
+      () => ocr.read(tight, FAST_HEIGHT_PX, DIGIT_STRETCH_FACTOR),
+      () => ocr.read(box, FAST_HEIGHT_PX, undefined, LOW_CONTRAST),
+      () => ocr.read(wide, ACCURATE_HEIGHT_PX),
+    ];
   }
 
   /** The year stands near the start of the copyright line, and an old card's number at its end. */
-  async copyrightIn(lines: Box[]): Promise<Footer> {
+  private async copyrightIn(lines: Box[]): Promise<{year?: number; numbers: Guess[]}> {
     const long = lines.filter(
       line => line.length > Math.max(0.25 * this.corner.cardWidth, 7 * line.height),
     );
@@ -97,63 +206,29 @@ class FooterReader {
       const stretch = Math.min(line.length, COPYRIGHT_STRIP_HEIGHTS * line.height);
       const year = (await read(0, stretch)).year ?? this.year;
       const {numbers} = await read(line.length - 0.6 * stretch, line.length + line.height);
-      if (year || numbers.length > 0) return {setCodes: [], numbers, year};
+      if (year || numbers.length > 0) return {numbers, year};
     }
-    return {...NO_FOOTER, year: this.year};
+    return {numbers: [], year: this.year};
   }
 
-  private async codesFrom(set?: SetLine, number?: NumberLine): Promise<Footer> {
-    const numbers = number?.numbers ?? [];
-    if (!set) return {setCodes: [], numbers};
-    const footer = {setCodes: set.setCodes, numbers, language: set.language};
-    // A misread code may have lost a letter, and then the places of the marks are not known.
-    const confidence = confidenceOf(set.setCodes);
-    return {
-      ...footer,
-      listMark: confidence >= LEGIBLE ? await hasListMark(this.ocr, set) : undefined,
-      foilMark: confidence >= PLACED_CODE ? await hasFoilMark(this.ocr, set) : undefined,
-    };
+  private async artistAfter(setLine: Box): Promise<string> {
+    const [from, to] = ARTIST_WIDTHS.map(share => share * this.corner.cardWidth) as [number, number];
+    return (await this.ocr.read(stretchOf(setLine, from, to), FAST_HEIGHT_PX, 1, LOW_CONTRAST)).text;
   }
 
-  private parseSet = (strip: Strip) => parseSetLine(strip, this.lexicon.setCodes);
-
-  private settleSet = (line: Box, first?: SetLine) =>
-    this.settle(line, first, this.parseSet, set => set?.setCodes);
-
-  private settleNumber = (line: Box, first?: NumberLine) =>
-    this.settle(line, first, parseNumberLine, number => number?.numbers);
-
-  /** Reads a line quickly, and again with care unless that was plainly legible. */
-  private async settle<T>(
-    line: Box,
-    first: T,
-    parse: (strip: Strip) => T,
-    guessesOf: (parsed: T) => Guess[] | undefined,
-  ): Promise<T> {
-    const box = this.codeBox(line);
-    const tight = stretchOf(
-      box,
-      0,
-      clamp(line.length + 0.6 * line.height, 3.5 * line.height, box.length),
-    );
-    const quick = first ?? parse(await this.ocr.read(tight, FAST_HEIGHT_PX, DIGIT_STRETCH_FACTOR));
-    if (confidenceOf(guessesOf(quick)) >= LEGIBLE) return quick;
-    const careful = parse(
-      await this.ocr.read(
-        stretchOf(box, -0.3 * box.height, box.length + box.height),
-        ACCURATE_HEIGHT_PX,
-      ),
-    );
-    return confidenceOf(guessesOf(careful)) > confidenceOf(guessesOf(quick)) ? careful : quick;
+  /** Before 2015 the artist has the lowest line, or the one above the copyright. */
+  private async creditsIn(lines: Box[]): Promise<string> {
+    const texts = [];
+    for (const line of lines.filter(({length, height}) => length > 3.5 * height).slice(0, 2)) {
+      const length = Math.min(line.length + line.height, COPYRIGHT_STRIP_HEIGHTS * line.height);
+      texts.push((await this.ocr.read(stretchOf(line, -0.3 * line.height, length))).text);
+    }
+    return texts.join(' ');
   }
 
   /** The start of a line, without the artist's name. */
   private codeBox(line: Box): Box {
-    const length = clamp(
-      CODE_LENGTH_WIDTHS * this.corner.cardWidth,
-      5 * line.height,
-      8 * line.height,
-    );
+    const length = clamp(CODE_LENGTH_WIDTHS * this.corner.cardWidth, 5 * line.height, 8 * line.height);
     return stretchOf(line, -0.3 * line.height, length);
   }
 
@@ -170,21 +245,11 @@ class FooterReader {
   }
 }
 
-/** Finds and reads the small print at the foot of a card. */
-export async function readFooter(
-  ocr: PictureOcr,
-  lexicon: Lexicon,
-  corner: Corner,
-): Promise<Footer> {
-  if (!ocr.shows(moved(corner, 0.1 * corner.cardWidth, -0.2 * corner.cardWidth))) return NO_FOOTER;
-  const reader = new FooterReader(ocr, lexicon, corner);
-  let lines: Box[] = [];
-  let codes: Footer | 'old frame' | undefined;
-  for (const window of WINDOWS) {
-    lines = await reader.linesIn(window);
-    if (codes !== 'old frame') codes = (await reader.codesIn(lines)) ?? codes;
-    if (typeof codes === 'object' && codes.language) return codes;
-  }
-  const copyright = await reader.copyrightIn(lines);
-  return typeof codes === 'object' ? {...codes, year: copyright.year} : copyright;
+/**
+ * Finds and reads the small print at the foot of a card. Without a name to check the collector
+ * line against, it is read twice.
+ */
+export async function readFooter(ocr: PictureOcr, lexicon: Lexicon, corner: Corner, {hasName = true} = {}): Promise<Footer> {
+  const isInPicture = ocr.shows(moved(corner, 0.1 * corner.cardWidth, -0.2 * corner.cardWidth));
+  return isInPicture ? new FooterReader(ocr, lexicon, corner, hasName ? 1 : 2).read() : NO_FOOTER;
 }

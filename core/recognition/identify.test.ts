@@ -1,8 +1,10 @@
 import {makeCard} from '../../testing/support/makeCard';
 import {makeReading} from '../../testing/support/makeReading';
+import type {Card} from '../cards/card';
 import {CardCatalog} from '../cards/cardCatalog';
 import {combineReadings, sameCard} from './combine';
 import {identify} from './identify';
+import type {ScanContext} from './printingOdds';
 import type {Reading} from './reading';
 
 const printing = (
@@ -20,7 +22,7 @@ const catalog = new CardCatalog([
   printing('Cinder Volley', 'elder', '5', '1999-07-01'),
   printing('Cinder Volley', 'plst', 'AAA-12'),
   printing('Cinder', 'aaa', '14'),
-  printing('Harbor Sentinel', 'aaa', '13'),
+  printing('Harbor Sentinel', 'aaa', '13', '2021-04-01', {rarity: 'common'}),
   printing('Squirrel', 'taaa', '13', '2021-04-01', {layout: 'token'}),
   printing('Forest', 'aaa', '270', '2021-04-01', {type_line: 'Basic Land — Forest'}),
   printing('Forest', 'aaa', '278', '2021-04-01', {type_line: 'Basic Land — Forest'}),
@@ -89,16 +91,26 @@ describe('identify', () => {
   });
 
   test('a card in another language is known by its collector line', async () => {
-    expect(await answer(unnamed('Hafenwache', {...codes('aaa', '13'), language: 'de'}))).toBe(
-      'aaa 13',
-    );
-    expect(await answer(unnamed('Hafenwache', {...codes('aaa', '13', 0.7), language: 'de'}))).toBe(
-      'aaa 13?',
-    );
+    const german = (fields: Partial<Reading>) => unnamed('Hafenwache', {language: 'de', ...fields});
+    const rarity = 'C';
+    expect(await identify(german({...codes('aaa', '13'), rarity}), catalog)).toMatchObject({
+      card: {name: 'Harbor Sentinel'},
+      language: 'de',
+      sure: true,
+    });
+    expect(await answer(german({...codes('aaa', '13', 0.7), rarity}))).toBe('aaa 13?');
+    expect(await answer(german({...codes('aaa', '13'), rarity: 'M'}))).toBe('aaa 13?');
+    // Without the rarity letter it may be the token of that number.
+    expect(await answer(german(codes('aaa', '13')))).toBe('aaa 13?');
+    expect(await answer(german(codes('aaa', '14')))).toBe('aaa 14');
   });
 
   test('a token is not taken for the card that shares its number', async () => {
     expect(await answer(unnamed('SQUIRREL', codes('aaa', '13')))).toBe('taaa 13?');
+    const token = {...codes('aaa', '13'), rarity: 'T'};
+    expect(await answer(unnamed('SQUIRREL', token))).toBe('taaa 13');
+    expect(await answer(unnamed('Eichhorn', {...token, language: 'de'}))).toBe('taaa 13?');
+    expect(await answer(unnamed('', {...codes('aaa', '14'), rarity: 'T'}))).toBeNull();
   });
 
   test('a basic land needs a plain number, since its neighbours share its name', async () => {
@@ -115,6 +127,90 @@ describe('identify', () => {
 
   test('a legible set code wins over the set lock', async () => {
     expect(await answer(titled('Cinder Volley', codes('bbb', '140')), 'old')).toBe('bbb 140');
+  });
+});
+
+async function among(cards: Card[], reading: Reading, context: ScanContext = {}) {
+  const {card, finish, finishKnown, sure} = (await identify(reading, new CardCatalog(cards), context))!;
+  return `${card.setCode} ${card.collectorNumber}${sure ? '' : '?'} ${finish}${finishKnown ? '' : '?'}`;
+}
+
+describe('finish and promos', () => {
+  const gale = (set: string, number: string, ...finishes: string[]) =>
+    printing('Gale', set, number, '2021-04-01', {finishes});
+  const regular = gale('aaa', '60', 'nonfoil', 'foil');
+  const seen = (fields: Partial<Reading> = {}) => titled('Gale', {...codes('aaa', '60'), listMark: false, ...fields});
+
+  test('the star or dot gives the finish, unless the printing has only one', async () => {
+    expect(await among([regular], seen({foilMark: true}))).toBe('aaa 60 foil');
+    expect(await among([regular], seen({foilMark: false}))).toBe('aaa 60 plain');
+    expect(await among([regular], seen())).toBe('aaa 60 plain?');
+    expect(await among([gale('aaa', '60', 'etched')], seen())).toBe('aaa 60 etched');
+    expect(await among([gale('aaa', '60', 'nonfoil')], seen({foilMark: true}))).toBe('aaa 60 plain');
+  });
+
+  test('the letter P picks the promo', async () => {
+    const cards = [regular, gale('paaa', '60', 'foil')];
+    expect(await among(cards, seen({foilMark: true, rarity: 'P'}))).toBe('paaa 60 foil');
+    expect(await among(cards, seen({foilMark: false, rarity: 'C'}))).toBe('aaa 60 plain');
+  });
+
+  test('a foil with a stamped twin is to be checked, unless the set lock names the twin', async () => {
+    const cards = [regular, gale('paaa', '60s', 'foil')];
+    const foil = seen({foilMark: true});
+    expect(await among(cards, foil)).toBe('aaa 60? foil');
+    expect(await among(cards, {...foil, numbers: []})).toBe('aaa 60? foil');
+    expect(await among(cards, foil, {setLock: 'paaa'})).toBe('paaa 60s foil');
+  });
+
+  test('a star picks the foil twin of a printing that is never foil', async () => {
+    const cards = [gale('aaa', '60', 'nonfoil'), gale('aaa', '60★', 'foil')];
+    expect(await among(cards, seen({foilMark: true}))).toBe('aaa 60★ foil');
+  });
+
+  test('frames that disagree on the star leave the finish open', async () => {
+    const frames = (...marks: (boolean | undefined)[]) => combineReadings(marks.map(foilMark => seen({foilMark})));
+    expect(await among([regular], frames(undefined, true))).toBe('aaa 60 foil');
+    expect(await among([regular], frames(false, true))).toBe('aaa 60 plain?');
+  });
+});
+
+describe('with an illegible collector line', () => {
+  const gale = (set: string, released: string, artist: string, usd: string) =>
+    printing('Gale', set, '1', released, {artist, prices: {usd}, finishes: ['nonfoil']});
+  const cards = [
+    gale('old', '2009-07-01', 'Mara Quill', '0.10'),
+    gale('aaa', '2016-01-01', 'Mara Quill', '0.50'),
+    gale('bbb', '2019-01-01', 'Tobias Fenwick', '0.90'),
+    gale('ccc', '2024-01-01', 'Mara Quill', '1.00'),
+  ];
+  const setOf = async (fields: Partial<Reading>, context?: ScanContext) =>
+    (await among(cards, titled('Gale', fields), context)).replace(/ 1| plain/g, '');
+
+  test("the footer's shape and the artist narrow the printings down", async () => {
+    expect(await setOf({})).toBe('old?');
+    expect(await setOf({era: '2015'})).toBe('aaa?');
+    expect(await setOf({era: '2023'})).toBe('ccc?');
+    expect(await setOf({credits: 'Ilus. Tobas Fenwck'})).toMatch(/^bbb/);
+    expect(await setOf({credits: 'Wizards of the Coast'})).toBe('old?');
+  });
+
+  test('the run and the deck choose among them, and make none sure', async () => {
+    expect(await setOf({}, {runSets: ['bbb']})).toBe('bbb?');
+    expect(await setOf({}, {runSets: [...Array(20).fill('bbb'), ...Array(8).fill('ccc')]})).toBe('ccc?');
+    expect(await setOf({}, {deckPrintings: [cards[3]!.scryfallId]})).toBe('ccc?');
+    expect(await setOf(codes('aaa', '1'), {runSets: Array(30).fill('bbb')})).toBe('aaa');
+  });
+
+  test('a real card is preferred to a playtest card that is spelled like it', async () => {
+    const pun = printing('Gale Wind', 'fun', '9', '2019-01-01', {set_type: 'funny', legalities: {commander: 'not_legal'}});
+    const names = [
+      {name: 'Gale Wind', text: 'Gale Wind', confidence: 1},
+      {name: 'Galewind', text: 'Galewind', confidence: 0.05},
+    ];
+    const both = [pun, printing('Galewind', 'aaa', '2')];
+    expect(await among(both, titled('Gale Wind', {names}))).toMatch(/^aaa 2/);
+    expect(await among(both, titled('Gale Wind', {names, ...codes('fun', '9')}))).toMatch(/^fun 9/);
   });
 });
 

@@ -1,22 +1,15 @@
-import {sumBy} from 'es-toolkit/math';
+import {sum} from 'es-toolkit/math';
 import {type Card, isBasicLand} from '../cards/card';
 import type {CardSource, LookupOptions} from '../cards/cardSource';
 import {nameKey} from '../cards/names';
 import {similarityOf} from './nameIndex';
 import {type CopyTraits, copyTraitsOf} from './copyTraits';
-import {contextOdds, printingFit, printOn, type ScanContext, THE_LIST} from './printingFit';
-import type {Reading} from './reading';
+import {printingFits, printOn, rarityLetterOf, THE_LIST} from './printingFit';
+import {isOddity, printingOdds, type ScanContext} from './printingOdds';
+import {CERTAIN, type Reading} from './reading';
+import {type Match, withTwins} from './twins';
 
 export interface IdentifyOptions extends LookupOptions, ScanContext {}
-
-interface Match {
-  card: Card;
-  /** Other printings or cards that fit, likeliest first. Not every printing of the card. */
-  alternatives: Card[];
-  nameSure: boolean;
-  /** Name and printing are both certain, so hands-free mode may accept the card unasked. */
-  sure: boolean;
-}
 
 export type Identification = Match & CopyTraits;
 
@@ -24,10 +17,12 @@ const ALTERNATIVES = 5;
 const SURE_SHARE = 0.95;
 /** Below this fit, what was read contradicts the printing. */
 const LEAST_SURE_FIT = 0.015;
-/** What a set code and number need where no title vouches for them. */
-const CERTAIN = 0.93;
 const LIKELY_CODES = 0.5;
 const LIKELY_NAME = 0.3;
+/** A real card is preferred to an oddity whose name fits up to this many times better. */
+const ODDITY_HANDICAP = 100;
+/** No set has more tokens. */
+const HIGHEST_TOKEN_NUMBER = 60;
 
 const hasLikelyName = ({names}: Reading) => (names[0]?.confidence ?? 0) >= LIKELY_NAME;
 
@@ -58,11 +53,7 @@ function codesOf({setCodes, numbers, nameSure}: Reading) {
     .slice(0, nameSure ? 1 : 3);
 }
 
-async function byCodes(
-  reading: Reading,
-  source: CardSource,
-  options: IdentifyOptions,
-): Promise<Match | null> {
+async function byCodes(reading: Reading, source: CardSource, options: IdentifyOptions): Promise<Match | null> {
   const isForeign = reading.language !== undefined && reading.language !== 'en';
   let unvouched = null;
   for (const {set, number, confidence} of codesOf(reading)) {
@@ -73,81 +64,76 @@ async function byCodes(
       const sure = number.confidence >= (isBasicLand(card) ? CERTAIN : LIKELY_CODES);
       return {card, alternatives: [], nameSure: true, sure};
     }
-    const sure = isForeign && confidence >= CERTAIN;
+    // With no title to go by, the rarity letter is the only check on the number.
+    const isRarityOff = reading.rarity && ![rarityLetterOf(card), 'P'].includes(reading.rarity);
+    const sure = isForeign && confidence >= CERTAIN && !isRarityOff;
     if (confidence >= (isForeign || !hasLikelyName(reading) ? LIKELY_CODES : 0.9))
       unvouched ??= {card, alternatives: [], nameSure: sure, sure};
     if (unvouched && isForeign) break;
   }
-  const token = await tokenOf(reading, source, options);
-  const isNameWeak = isForeign || !reading.nameSure || isInCapitals(reading.title);
-  return token ?? (isNameWeak ? unvouched : null);
+  const token = reading.rarity === undefined ? await tokenOf(reading, source, options) : null;
+  if (token?.nameSure) return token;
+  if (!unvouched || (!isForeign && reading.nameSure && !isInCapitals(reading.title))) return null;
+  return token ? {...unvouched, alternatives: [token.card], nameSure: false, sure: false} : unvouched;
 }
 
 /** A token prints the code of the set that it came with; Scryfall puts a "t" before it. */
-async function tokenOf(reading: Reading, source: CardSource, options: IdentifyOptions) {
+async function tokenOf(reading: Reading, source: CardSource, options: IdentifyOptions): Promise<Match | null> {
   const [code] = codesOf(reading);
-  if (!code || reading.nameSure) return null;
+  if (!code || Number(code.number.text) > HIGHEST_TOKEN_NUMBER) return null;
   const card = await source.byNumber(`t${code.set.text}`, code.number.text, options);
-  return card && titleAgreement(reading, card) >= 0.8
-    ? {card, alternatives: [], nameSure: true, sure: false}
-    : null;
+  if (!card) return null;
+  const nameSure = titleAgreement(reading, card) >= 0.8;
+  // Tokens of one name have neighbouring numbers.
+  return {card, alternatives: [], nameSure, sure: nameSure && reading.rarity === 'T' && code.confidence >= CERTAIN};
 }
 
-/**
- * The List reprints a card with its first collector line, so text cannot tell the two apart.
- * Only a set lock, or a plain view of the border without The List's symbol, settles it.
- */
-async function withListTwin(
-  found: Match,
-  {listMark}: Reading,
-  source: CardSource,
-  options: IdentifyOptions,
-) {
-  const {setCode, collectorNumber} = found.card;
-  const isLocked = options.setLock === THE_LIST;
-  if (listMark === false || (setCode === options.setLock && !listMark)) return found;
-  const twin = await source.byNumber(
-    THE_LIST,
-    `${setCode.toUpperCase()}-${collectorNumber}`,
-    options,
-  );
-  if (!twin) return listMark ? {...found, sure: false} : found;
-  const [card, other] = listMark || isLocked ? [twin, found.card] : [found.card, twin];
-  return {...found, card, alternatives: [other], sure: found.sure && isLocked};
+/** The printings of the likeliest name. The playtest card "Waste Land" yields to Wasteland. */
+async function printingsNamed({names}: Reading, source: CardSource, options: IdentifyOptions) {
+  const [best, rival] = names;
+  const printings = await source.printings(best!.name, options);
+  const isClose = rival && rival.confidence * ODDITY_HANDICAP >= best!.confidence;
+  if (!isClose || !printings.every(isOddity)) return printings;
+  const real = await source.printings(rival.name, options);
+  return real.every(isOddity) ? printings : real;
 }
 
-/** Among printings that fit equally, the cheapest is the one that most people hold. */
-const priceOf = ({prices}: Card) => prices.usd.plain ?? prices.eur.plain ?? Number.MAX_SAFE_INTEGER;
-
-async function byName(reading: Reading, source: CardSource, options: IdentifyOptions) {
-  const [name] = reading.names;
-  if (!name || !hasLikelyName(reading)) return null;
-  const ranked = (await source.printings(name.name, options))
-    .map(card => ({card, fit: printingFit(reading, card, options.setLock)}))
-    .sort(
-      (a, b) =>
-        b.fit * contextOdds(b.card, options) - a.fit * contextOdds(a.card, options) ||
-        priceOf(a.card) - priceOf(b.card),
-    );
+async function byName(reading: Reading, source: CardSource, options: IdentifyOptions): Promise<Match | null> {
+  if (!hasLikelyName(reading)) return null;
+  const printings = await printingsNamed(reading, source, options);
+  const fits = printingFits(reading, printings, options.setLock);
+  const ranked = printings
+    .map((card, at) => ({card, fit: fits[at]!, odds: fits[at]! * printingOdds(card, options)}))
+    .sort((a, b) => b.odds - a.odds);
   const [best, ...others] = ranked;
   if (!best) return null;
   const print = printOn(best.card);
-  const isTwin = (card: Card) =>
-    card.setCode === THE_LIST &&
-    printOn(card).setCode === print.setCode &&
-    printOn(card).number === print.number;
-  const mayBeList = reading.listMark !== false && ranked.some(({card}) => isTwin(card));
+  const twins = others.map(({card}) => card).filter(card => printOn(card).setCode === print.setCode && printOn(card).number === print.number);
+  const mayBeTwin = twins.some(card => (card.setCode === THE_LIST ? reading.listMark !== false : reading.foilMark));
   const nameSure =
-    reading.nameSure || (reading.numbers[0]?.text === print.number && print.number.length > 1);
+    (reading.nameSure && nameKey(best.card.name) === nameKey(reading.names[0]!.name)) ||
+    (reading.numbers[0]?.text === print.number && print.number.length > 1);
   return {
     card: best.card,
     alternatives: others.slice(0, ALTERNATIVES).map(({card}) => card),
     nameSure,
     sure:
       nameSure &&
-      (!mayBeList || best.card.setCode === options.setLock) &&
-      best.fit >= Math.max(LEAST_SURE_FIT, SURE_SHARE * sumBy(ranked, ({fit}) => fit)),
+      (!mayBeTwin || best.card.setCode === options.setLock) &&
+      best.fit >= Math.max(LEAST_SURE_FIT, SURE_SHARE * sum(fits)),
   };
+}
+
+async function bestMatch(reading: Reading, source: CardSource, options: IdentifyOptions) {
+  if (reading.rarity === 'T') {
+    const token = await tokenOf(reading, source, options);
+    if (token && (token.nameSure || !reading.nameSure || isInCapitals(reading.title))) return token;
+    // The T may be a misreading, but only a card's own name can outweigh it.
+    const named = await byName(reading, source, options);
+    return named && {...named, sure: false};
+  }
+  const found = await byCodes(reading, source, options);
+  return found ? withTwins(found, reading, source, options) : byName(reading, source, options);
 }
 
 /**
@@ -159,9 +145,6 @@ export async function identify(
   source: CardSource,
   options: IdentifyOptions = {},
 ): Promise<Identification | null> {
-  const found = await byCodes(reading, source, options);
-  const match = await (found
-    ? withListTwin(found, reading, source, options)
-    : byName(reading, source, options));
+  const match = await bestMatch(reading, source, options);
   return match && {...match, ...copyTraitsOf(reading, match.card)};
 }

@@ -39,7 +39,8 @@ export const similarityOf = (a: string, b: string) =>
 export class NameIndex {
   private readonly names: string[] = [];
   private readonly faces: string[] = [];
-  private readonly keys: string[] = [];
+  /** `nameKey` of each name and face. Its place in this list is its id. */
+  readonly keys: string[] = [];
   private readonly holders = new Array<number[] | undefined>(TRIGRAMS).fill(undefined);
 
   constructor(names: readonly string[]) {
@@ -76,7 +77,7 @@ export class NameIndex {
       .map(id => this.matchOf(id, key.length / this.keys[id]!.length));
   }
 
-  private matchOf(id: number, similarity: number): NameMatch {
+  matchOf(id: number, similarity: number): NameMatch {
     return {name: this.names[id]!, face: this.faces[id]!, key: this.keys[id]!, similarity};
   }
 

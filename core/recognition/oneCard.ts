@@ -1,6 +1,4 @@
 import {nameKey} from '../cards/names';
-import {type CardPlane, planesIn} from './cardPlane';
-import {cornerOf} from './corner';
 import {readFooter} from './footer';
 import type {Box} from './geometry';
 import {cardRegions} from './layout';
@@ -12,9 +10,10 @@ import {
 } from './titleProposals';
 import {type PictureOcr, tilesOf} from './pictureOcr';
 import type {Lexicon} from './lexicon';
-import {type Footer, hasCodes, isBlank, NO_FOOTER, type Reading} from './reading';
+import {type Footer, hasLikelyCodes, isBlank, NO_FOOTER, type Reading} from './reading';
 import {isPlausible, readingOf, readTitle, type Title} from './title';
 import {showsTypeLine} from './typeLine';
+import {findCardPlanes, readByBlurredTitle, readByFooter} from './wholeCard';
 
 // The detector scales each region to about this many pixels.
 const OVERVIEW_AREA_PX = 288 * 384;
@@ -28,6 +27,8 @@ const QUICK_PASSES = 3;
 /** A name with less evidence is short enough to turn up in other text. */
 const LONG_NAME_EVIDENCE = 9;
 const FAIR_NAME_EVIDENCE = 3;
+/** A mana cost may be read as this many. */
+const MOST_STRAY_LETTERS = 3;
 
 /** Ever costlier ways to find a title. */
 function passesOver(ocr: PictureOcr): (() => Promise<TitleProposal[]>)[] {
@@ -108,40 +109,28 @@ class CardSearch {
     if (!best || best.layoutScore < (best.title.text.length >= 4 ? 1 : 2) * TITLE_LAYOUT_SCORE)
       return undefined;
     const footer = await this.footerOf(best);
-    return hasCodes(footer) ? readingOf(best.title, false, footer) : undefined;
+    return hasLikelyCodes(footer) ? readingOf(best.title, false, footer) : undefined;
   }
 
-  /** Glare or a finger can hide the title entirely and leave the collector line. */
-  private async footOfOutline(): Promise<Reading | undefined> {
-    const [outline] = await this.ocr.findOutlines(this.ocr.whole, 1);
-    const uprightness = (plane: CardPlane) => Math.cos(cornerOf(plane).angle);
-    const [plane] = outline
-      ? planesIn(outline).sort((a, b) => uprightness(b) - uprightness(a))
-      : [];
-    if (!plane) return undefined;
-    const corner = cornerOf(plane);
-    const footer = await readFooter(this.ocr, this.lexicon, corner);
-    const place = {...plane.at(0.1, 0.1), angle: corner.angle, cardWidth: corner.cardWidth};
-    return hasCodes(footer) ? {names: [], nameSure: false, title: '', place, ...footer} : undefined;
-  }
-
-  /** What there is to show for a search that settled nothing. */
-  async bestGuess(): Promise<Reading | null> {
+  /** A title that is probably a name, if one stands where a card has its title. */
+  async nearMiss(): Promise<Reading | undefined> {
     const {best, stray} = this;
-    if (
-      best &&
-      isPlausible(best.title) &&
-      (!stray ||
-        (best.layoutScore >= TITLE_LAYOUT_SCORE && best.title.evidence > FAIR_NAME_EVIDENCE))
-    ) {
-      return readingOf(best.title, false, await this.footerOf(best));
-    }
-    const byFooter = await this.footOfOutline();
-    if (byFooter) return byFooter;
-    if (stray) return readingOf(stray, false, NO_FOOTER);
+    if (!best || !isPlausible(best.title)) return undefined;
+    // A sentence that mentions a name has other words around it.
+    const {text, names} = best.title;
+    if (nameKey(text).length > nameKey(names[0]!.text).length + MOST_STRAY_LETTERS) return undefined;
+    const isPlaced = best.layoutScore >= TITLE_LAYOUT_SCORE;
+    if (stray && !(isPlaced && best.title.evidence > FAIR_NAME_EVIDENCE)) return undefined;
+    if (!isPlaced && !(await this.isOnCard(best))) return undefined;
+    return readingOf(best.title, false, await this.footerOf(best));
+  }
+
+  /** A title that is no name, over a footer that shows it to be a card's. */
+  unknownTitle(): Reading | undefined {
+    const {best} = this;
     return best?.title.text && best.footer && !isBlank(best.footer)
       ? readingOf(best.title, false, best.footer)
-      : null;
+      : undefined;
   }
 
   private async isOnCard(candidate: Candidate): Promise<boolean> {
@@ -159,6 +148,7 @@ class CardSearch {
       this.ocr,
       this.lexicon,
       candidate.corner(candidate.title),
+      {hasName: isPlausible(candidate.title)},
     ));
   }
 }
@@ -173,12 +163,26 @@ export async function readOneCard(
   isQuick: boolean,
 ): Promise<Reading | null> {
   const search = new CardSearch(ocr, lexicon);
-  for (const [at, pass] of passesOver(ocr)
-    .slice(0, isQuick ? QUICK_PASSES : undefined)
-    .entries()) {
-    if (at > QUICK_PASSES && search.hasSomething) break;
+  const passes = passesOver(ocr);
+  for (const pass of passes.slice(0, QUICK_PASSES)) {
     const reading = await search.tryProposals(await pass());
     if (reading) return reading;
   }
-  return search.bestGuess();
+
+  const planes = await findCardPlanes(ocr);
+  const byFooter = await readByFooter(ocr, lexicon, isQuick ? planes.slice(0, 1) : planes);
+  if (byFooter && (byFooter.nameSure || byFooter.language !== 'en')) return byFooter;
+
+  for (const [at, pass] of (isQuick ? [] : passes.slice(QUICK_PASSES)).entries()) {
+    if (at > 0 && (byFooter || search.hasSomething)) break;
+    const reading = await search.tryProposals(await pass());
+    if (reading) return reading;
+  }
+  return (
+    (await search.nearMiss()) ??
+    byFooter ??
+    (isQuick ? undefined : await readByBlurredTitle(ocr, lexicon, planes)) ??
+    search.unknownTitle() ??
+    null
+  );
 }

@@ -12,6 +12,13 @@ export type Models = Record<ModelName, Model>;
 export const FAST_HEIGHT_PX = 32;
 export const ACCURATE_HEIGHT_PX = 48;
 
+/** The standard deviation that a patch is stretched to. */
+const CONTRAST = 0.45;
+/** The recogniser reads blurred letters better when they are faint too. */
+export const LOW_CONTRAST = 0.13;
+/** Lets the detector find faint print in a region that also holds something bright. */
+export const HIGH_CONTRAST = 1;
+
 const DETECTOR_GRID_PX = 32;
 const STRIP_GRID_PX = 16;
 const LONGEST_STRIP_HEIGHTS = 24;
@@ -76,7 +83,7 @@ export class PictureOcr {
   shows = ({x, y}: Point) => x >= 0 && y >= 0 && x < this.picture.width && y < this.picture.height;
 
   /** The lines of text in a region, looked at with about `pixels` pixels. */
-  async findLines(region: Box, pixels: number): Promise<Box[]> {
+  async findLines(region: Box, pixels: number, contrast = CONTRAST): Promise<Box[]> {
     const zoom = Math.sqrt(pixels / (region.length * region.height));
     const width = onGrid(region.length * zoom, DETECTOR_GRID_PX);
     const height = onGrid(region.height * zoom, DETECTOR_GRID_PX);
@@ -85,6 +92,7 @@ export class PictureOcr {
       {...region, length: width * scale, height: height * scale},
       width,
       height,
+      contrast,
     );
     const {edges} = await this.models.detector.run({x});
     return textBoxesIn(edges!.data as Int32Array).map(box => ({
@@ -96,9 +104,9 @@ export class PictureOcr {
   }
 
   /** `widen` stretches the letters, which gives narrow ones a step each. */
-  async read(box: Box, height = FAST_HEIGHT_PX, widen = 1.2): Promise<Strip> {
+  async read(box: Box, height = FAST_HEIGHT_PX, widen = 1.2, contrast = CONTRAST): Promise<Strip> {
     const aspect = clamp((widen * box.length) / box.height, 1, LONGEST_STRIP_HEIGHTS);
-    const x = await this.sample(box, onGrid(aspect * height, STRIP_GRID_PX), height);
+    const x = await this.sample(box, onGrid(aspect * height, STRIP_GRID_PX), height, contrast);
     const {best, costs} = await this.models.recognizer.run({x});
     return decodeStrip(box, best!.data as Int32Array, costs!.data as Float32Array);
   }
@@ -124,7 +132,7 @@ export class PictureOcr {
   }
 
   /** The brightness in a box, row by row, around 0. */
-  async patch(box: Box, width: number, height: number): Promise<Float32Array> {
+  async patch(box: Box, width: number, height: number, contrast = CONTRAST): Promise<Float32Array> {
     const {picture} = this;
     const [cos, sin] = [Math.cos(box.angle), Math.sin(box.angle)];
     const [along, down] = [box.length / width, box.height / height];
@@ -133,6 +141,7 @@ export class PictureOcr {
       pixels: this.pixels,
       size: floats([picture.width, picture.height], [2, 1, 1]),
       reach: floats([Math.max(1, Math.round(down / 2))], [1]),
+      contrast: floats([contrast], [1]),
       columns: {
         data: ramp(width, box.x - 0.5, box.y - 0.5, cos * along, sin * along),
         dims: [2, 1, width],
@@ -142,7 +151,7 @@ export class PictureOcr {
     return patch!.data as Float32Array;
   }
 
-  private async sample(box: Box, width: number, height: number): Promise<Tensor> {
-    return {data: await this.patch(box, width, height), dims: [1, 1, height, width]};
+  private async sample(box: Box, width: number, height: number, contrast?: number): Promise<Tensor> {
+    return {data: await this.patch(box, width, height, contrast), dims: [1, 1, height, width]};
   }
 }

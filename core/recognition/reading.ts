@@ -30,6 +30,11 @@ export interface NameGuess extends Guess {
 
 /** A guess from this confidence up was plainly legible. */
 export const LEGIBLE = 0.8;
+/** What a set code or number needs where no title vouches for it. */
+export const CERTAIN = 0.93;
+
+/** How a card's foot is laid out: without a set code, with "141/269 R", or with "R 0141". */
+export type Era = 'old' | '2015' | '2023';
 
 /** The small print at the foot of a card. */
 export interface Footer {
@@ -39,6 +44,12 @@ export interface Footer {
   numbers: Guess[];
   /** Scryfall's code for the printed language. */
   language?: string;
+  /** The letter beside the number: C, U, R, M, L (land), S (special), P (promo) or T (token). */
+  rarity?: string;
+  /** Known only when the set code is illegible. */
+  era?: Era;
+  /** The lines that may hold the artist's name, as read. Read only when there is no legible set code. */
+  credits?: string;
   /** The last year of the copyright line. Read only when there is no set code. */
   year?: number;
   /** Whether The List's symbol stands beside the set code. Absent when that could not be seen. */
@@ -51,8 +62,12 @@ export const NO_FOOTER: Footer = {setCodes: [], numbers: []};
 
 export const hasCodes = ({setCodes, numbers}: Footer) => setCodes.length > 0 && numbers.length > 0;
 
-export const isBlank = ({setCodes, numbers, year}: Footer) =>
-  setCodes.length + numbers.length === 0 && !year;
+/** Likely enough to end the search for a better view of the card. */
+export const hasLikelyCodes = ({setCodes: [set], numbers: [number]}: Footer) =>
+  (set?.confidence ?? 0) * (number?.confidence ?? 0) >= 0.3;
+
+export const isBlank = ({setCodes, numbers, year, era}: Footer) =>
+  setCodes.length + numbers.length === 0 && !year && era !== 'old';
 
 /** What a picture says about one card. Plain JSON, so it can wait in the tray for the network. */
 export interface Reading extends Footer {

@@ -51,7 +51,7 @@ const STRAY_LETTER_COST = 3;
 const STRAY_DIGIT_COST = 0.3;
 const FIRST_DIGIT = SYMBOLS.indexOf('0');
 
-function skipCosts({costs}: Strip): number[] {
+export function skipCosts({costs}: Strip): number[] {
   const skips = [];
   for (let row = 0; row < costs.length; row += SYMBOLS.length) {
     const digits = costs.subarray(row + FIRST_DIGIT, row + SYMBOLS.length);

@@ -1,7 +1,9 @@
+import {groupBy, sortBy, uniq, uniqBy} from 'es-toolkit/array';
 import {sumBy} from 'es-toolkit/math';
+import {distance} from 'fastest-levenshtein';
 import {type Box, moved, stretchOf} from './geometry';
 import {ACCURATE_HEIGHT_PX, type PictureOcr} from './pictureOcr';
-import type {NameIndex, NameMatch} from './nameIndex';
+import type {NameIndex} from './nameIndex';
 import type {Footer, NameGuess, Reading, TitlePlace} from './reading';
 import {distanceTo, firstPhrase, spellingCosts, type Strip} from './strip';
 
@@ -24,6 +26,7 @@ const CLEAR_COST_PER_LETTER = 0.5;
 const CLEAR_COST_MARGIN = 4;
 /** Names that fit worse than this are not even offered. */
 const LEAST_EVIDENCE = -4;
+const NAMESAKE_SHARE = 0.05;
 const LETTER_PITCH_WIDTHS = 0.026;
 const TITLE_HEIGHT_WIDTHS = 0.066;
 
@@ -45,21 +48,25 @@ function placeOf(line: Box, strip: Strip): TitlePlace {
 
 /** Weighs one or more readings of the same line against the card names. */
 export function matchNames(line: Box, strips: Strip[], index: NameIndex): Title {
-  const candidates = new Map<string, NameMatch>();
-  for (const text of new Set(strips.map(strip => strip.text.replace(/[^A-Za-z]+$/, '')))) {
-    for (const match of index.nearest(text, MOST_CANDIDATES)) {
-      if (!candidates.has(match.key)) candidates.set(match.key, match);
-    }
-  }
+  const texts = uniq(strips.map(strip => strip.text.replace(/[^A-Za-z]+$/, '')));
+  const matches = texts.flatMap(text => index.nearest(text, MOST_CANDIDATES));
+  // Names such as Wasteland and "Waste Land" have one key, and the spaces that were read order them.
+  const spellings = Object.values(groupBy(matches, ({key}) => key)).map(group =>
+    sortBy(
+      uniqBy(group.filter((match, at) => at === 0 || match.face === match.name), ({name}) => name),
+      [({face}) => (group.length > 1 ? distance(face, texts[0]!) : 0)],
+    ),
+  );
   const pricers = strips.map(spellingCosts);
-  const fits = [...candidates.values()]
-    .map(match => {
+  const fits = spellings
+    .map(([first, ...namesakes]) => {
+      const match = first!;
       const costs = pricers.map(costOf => costOf(match.key));
       // A good reading is not undone by a poor one, which more often means a badly placed strip.
       const cost = (Math.min(...costs) + sumBy(costs, Number) / costs.length) / 2;
       const letters = match.key.replace(/_/g, '').length;
       const evidence = TOLERANCE_PER_LETTER * letters - CHANCE_FIT_COST - cost;
-      return {...match, cost, letters, evidence, strip: strips[costs.indexOf(Math.min(...costs))]!};
+      return {...match, namesakes, cost, letters, evidence, strip: strips[costs.indexOf(Math.min(...costs))]!};
     })
     .filter(fit => fit.evidence > LEAST_EVIDENCE)
     .sort((a, b) => a.cost - b.cost);
@@ -75,11 +82,13 @@ export function matchNames(line: Box, strips: Strip[], index: NameIndex): Title 
   const total = sumBy(fits, fit => Math.exp(best.cost - fit.cost)) + Math.exp(-best.evidence);
   return {
     ...title,
-    names: fits.map(({name, face, cost}) => ({
-      name,
-      text: face,
-      confidence: Math.exp(best.cost - cost) / total,
-    })),
+    names: fits.flatMap(fit =>
+      [fit, ...fit.namesakes].map(({name, face}, at) => ({
+        name,
+        text: face,
+        confidence: ((at === 0 ? 1 : NAMESAKE_SHARE) * Math.exp(best.cost - fit.cost)) / total,
+      })),
+    ),
     evidence: best.evidence,
     clear:
       best.evidence > 0 &&

@@ -1,4 +1,4 @@
-import type {Card, CardFace} from '@deckbuilder/core/cards/card';
+import {type Card, type CardFace, isExtra} from '@deckbuilder/core/cards/card';
 import {fromScryfall} from '@deckbuilder/core/cards/fromScryfall';
 import {seededRandom} from '@deckbuilder/core/shared/random';
 import type {ServedCard} from './cardShelf';
@@ -75,14 +75,25 @@ const strengthBox = ({power, toughness}: CardFace, fill: string) =>
 <text x="538" y="823" ${SERIF} font-weight="bold" font-size="34" text-anchor="middle">${escaped(`${power}/${toughness}`)}</text>`
     : '';
 
+/** A foil prints a star after its set code, where other cards print a dot. */
+function setLine({setCode, language, artist}: Card, isFoil: boolean) {
+  const markX = 50 + 12.7 * setCode.length;
+  const mark = isFoil
+    ? `<path d="M${markX} 845l4.3 13.1-11.2-8.1h13.8l-11.2 8.1z" stroke="#fff" stroke-width=".6"/>`
+    : `<circle cx="${markX}" cy="852" r="2.4"/>`;
+  return `<text x="${markX - 9}" y="858" text-anchor="end">${escaped(setCode.toUpperCase())}</text>${mark}
+<text x="${markX + 10}" y="858">${escaped(language.toUpperCase())}</text>
+<text x="${markX + 62}" y="858" font-size="15">${escaped(artist ?? '')}</text>`;
+}
+
 /** The card as an SVG picture in the frame used since 2015, with the collector line at its foot. */
-export function drawCard(raw: ServedCard, {back = false, isArtOnly = false} = {}): string {
+export function drawCard(raw: ServedCard, {back = false, isArtOnly = false, foil = raw.finishes?.includes('nonfoil') === false} = {}): string {
   const card = fromScryfall(raw, 0);
   const face = (back && card.faces.at(-1)) || card.faces[0];
   const {frame, panel, hue} = inkOf(card);
   const symbols = face.manaCost.match(/(?<=\{)[^}]+/g) ?? [];
   const title = raw.flavor_name ?? raw.printed_name ?? face.name;
-  const rarity = card.rarity.charAt(0).toUpperCase();
+  const rarity = isExtra(card) ? 'T' : card.rarity.charAt(0).toUpperCase();
   const seed = parseInt(card.scryfallId.slice(0, 6), 16) + Number(back);
   if (isArtOnly) {
     return `<svg xmlns="http://www.w3.org/2000/svg" width="626" height="457" viewBox="48 100 534 388">${artwork(seed, hue)}</svg>`;
@@ -100,7 +111,7 @@ ${heading(face.typeLine, 527, 28, 480)}
 ${rulesText(face.oracleText).join('')}${strengthBox(face, panel)}
 <g fill="#fff" ${SANS} font-size="17" letter-spacing="1">
 <text x="40" y="838">${rarity} ${escaped(card.collectorNumber.replace(/^\d+/, digits => digits.padStart(4, '0')))}</text>
-<text x="40" y="858">${escaped(`${card.setCode} • ${card.language}`.toUpperCase())}</text>
+${setLine(card, foil)}
 <text x="592" y="858" font-size="13" text-anchor="end">Stand-in picture</text>
 </g></svg>`;
 }

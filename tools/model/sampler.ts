@@ -1,8 +1,6 @@
 import {arithmeticOf} from './arithmetic';
 import {FLOAT, Graph, INT32, UINT8} from './graph';
 
-/** The spread of values that a patch is stretched to. */
-const CONTRAST = 0.45;
 /** Keeps the stretch from turning a blank patch's noise into strokes. In levels of 255. */
 const NOISE_FLOOR = 6;
 
@@ -12,7 +10,8 @@ const NOISE_FLOOR = 6;
  *
  * Inputs: `pixels`, the picture's bytes; `size` [2, 1, 1], its width and height; `columns`
  * [2, 1, width] and `rows` [2, height, 1], whose sum is each patch pixel's place in the picture;
- * `reach` [1], the distance between the pixels that are blended. Only the pixels under the patch
+ * `reach` [1], the distance between the pixels that are blended; `contrast` [1], the standard
+ * deviation that the patch is stretched to. Only the pixels under the patch
  * are touched, so the cost does not grow with the picture.
  */
 export function buildSampler(): Graph {
@@ -21,6 +20,7 @@ export function buildSampler(): Graph {
   const pixels = graph.input('pixels', UINT8, 1);
   const size = graph.input('size', FLOAT, 3);
   const reach = graph.input('reach', FLOAT, 1);
+  const contrast = graph.input('contrast', FLOAT, 1);
   const places = add(graph.input('columns', FLOAT, 3), graph.input('rows', FLOAT, 3));
 
   const part = (pair: string, axis: number) =>
@@ -48,6 +48,6 @@ export function buildSampler(): Graph {
 
   const centred = sub(patch, op('ReduceMean', [patch]));
   const deviation = op('Sqrt', [op('ReduceMean', [mul(centred, centred)])]);
-  graph.output('patch', FLOAT, mul(centred, div(scalar(CONTRAST), add(deviation, NOISE_FLOOR))));
+  graph.output('patch', FLOAT, mul(centred, div(contrast, add(deviation, NOISE_FLOOR))));
   return graph;
 }
