@@ -161,16 +161,16 @@ const AS_DIGIT: Record<string, string> = {
 
 const asDigits = (text: string) => text.replace(/[OoDQIliSBZ]/g, letter => AS_DIGIT[letter]!);
 
-/** Hardly any set counts this far, and the leading 0 of "0141" is easily taken for an 8. */
-const RARE_THOUSANDS = DIGITS.slice(3);
-const RARE_THOUSANDS_COST = 3;
+/** Hardly any set counts to 3,000, and the leading 0 of "0141" is easily taken for an 8. */
+const USUAL_THOUSANDS = DIGITS.slice(0, 3);
+const USUAL_THOUSANDS_BONUS = 3;
 
 /** The likeliest values of the digits at these places of the text. */
 function numberGuesses(strip: Strip, from: number, count: number, trust: number): Guess[] {
   let guesses: Guess[] = [{text: '', confidence: trust}];
   for (let at = from; at < from + count; at++) {
     const glyph = glyphAt(strip, at);
-    if (at === from && count === 4) for (const digit of RARE_THOUSANDS) glyph[digit]! += RARE_THOUSANDS_COST;
+    if (at === from && count === 4) for (const digit of USUAL_THOUSANDS) glyph[digit]! -= USUAL_THOUSANDS_BONUS;
     const total = DIGITS.reduce((sum, digit) => sum + Math.exp(-glyph[digit]!), 0);
     guesses = guesses
       .flatMap(({text, confidence}) =>
