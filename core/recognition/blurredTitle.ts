@@ -28,12 +28,19 @@ const GUESSES = 4;
 
 const lettersWide = (text: string) =>
   sumBy([...text], letter =>
-    /[ilj'., tfrI-]/.test(letter) ? 0.65 : /[mwMW]/.test(letter) ? 1.55 : /[A-Z]/.test(letter) ? 1.25 : 1,
+    /[ilj'., tfrI-]/.test(letter)
+      ? 0.65
+      : /[mwMW]/.test(letter)
+        ? 1.55
+        : /[A-Z]/.test(letter)
+          ? 1.25
+          : 1,
   );
 
 /** The letters that the model is certain of. A name has to explain these, to be more than chance. */
 function certainLetters({costs, steps}: Strip): number {
-  const rowOf = (step: number) => costs.subarray(step * SYMBOLS.length + 1, (step + 1) * SYMBOLS.length);
+  const rowOf = (step: number) =>
+    costs.subarray(step * SYMBOLS.length + 1, (step + 1) * SYMBOLS.length);
   return steps.filter(step => Math.min(...rowOf(step)) < 0.1).length;
 }
 
@@ -41,7 +48,12 @@ function certainLetters({costs, steps}: Strip): number {
  * Guesses at a title whose letters run together, from the shape of the whole line. Costs as much
  * as several ordinary cards, and is never certain.
  */
-export async function guessBlurredTitle(ocr: PictureOcr, line: Box, cardWidth: number, index: NameIndex): Promise<NameGuess[]> {
+export async function guessBlurredTitle(
+  ocr: PictureOcr,
+  line: Box,
+  cardWidth: number,
+  index: NameIndex,
+): Promise<NameGuess[]> {
   const strips = [];
   const whole = stretchOf(line, 0, line.length + 0.3 * line.height);
   for (const {height, down, widen} of CROPS) {
@@ -50,16 +62,24 @@ export async function guessBlurredTitle(ocr: PictureOcr, line: Box, cardWidth: n
   }
   if (strips.every(({text}) => !/[a-z]/i.test(text))) return [];
   const pricers = strips.map(spellingCosts);
-  const matches = strips.slice(0, 2).flatMap(strip => searchNames(strip, index, LETTER_BONUS, CANDIDATES));
+  const matches = strips
+    .slice(0, 2)
+    .flatMap(strip => searchNames(strip, index, LETTER_BONUS, CANDIDATES));
   const noName = NO_NAME_COST - LETTER_BONUS * meanBy(strips, certainLetters);
   const fits = uniqBy(matches, ({key}) => key)
     .map(({name, face, key}) => {
-      const misfit = Math.abs(Math.log(line.length / (lettersWide(face) * LETTER_WIDTHS * cardWidth)));
+      const misfit = Math.abs(
+        Math.log(line.length / (lettersWide(face) * LETTER_WIDTHS * cardWidth)),
+      );
       const cost =
-        meanBy(pricers, costOf => costOf(key)) - LETTER_BONUS * key.length + LENGTH_COST * Math.min(misfit, MOST_LENGTH_ERROR);
+        meanBy(pricers, costOf => costOf(key)) -
+        LETTER_BONUS * key.length +
+        LENGTH_COST * Math.min(misfit, MOST_LENGTH_ERROR);
       return {name, text: face, odds: Math.exp(noName - cost)};
     })
     .sort((a, b) => b.odds - a.odds);
   const total = 1 + sumBy(fits, ({odds}) => odds);
-  return fits.slice(0, GUESSES).map(({name, text, odds}) => ({name, text, confidence: odds / total}));
+  return fits
+    .slice(0, GUESSES)
+    .map(({name, text, odds}) => ({name, text, confidence: odds / total}));
 }

@@ -170,7 +170,8 @@ function numberGuesses(strip: Strip, from: number, count: number, trust: number)
   let guesses: Guess[] = [{text: '', confidence: trust}];
   for (let at = from; at < from + count; at++) {
     const glyph = glyphAt(strip, at);
-    if (at === from && count === 4) for (const digit of USUAL_THOUSANDS) glyph[digit]! -= USUAL_THOUSANDS_BONUS;
+    if (at === from && count === 4)
+      for (const digit of USUAL_THOUSANDS) glyph[digit]! -= USUAL_THOUSANDS_BONUS;
     const total = DIGITS.reduce((sum, digit) => sum + Math.exp(-glyph[digit]!), 0);
     guesses = guesses
       .flatMap(({text, confidence}) =>
@@ -215,7 +216,11 @@ export function parseNumberLine(strip: Strip): NumberLine | undefined {
     const [, before = '', digits] = pattern.exec(text) ?? [];
     if (!digits || !/\d/.test(strip.text.slice(before.length, before.length + digits.length)))
       continue;
-    return {numbers: numberGuesses(strip, before.length, digits.length, trust), isDistinct, rarity: rarityIn(strip.text)};
+    return {
+      numbers: numberGuesses(strip, before.length, digits.length, trust),
+      isDistinct,
+      rarity: rarityIn(strip.text),
+    };
   }
   return undefined;
 }

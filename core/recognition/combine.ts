@@ -70,7 +70,10 @@ export function combineReadings(readings: readonly Reading[]): Reading {
     language: commonest(readings.map(reading => reading.language)),
     rarity: commonest(readings.map(reading => reading.rarity)),
     era: commonest(readings.map(reading => reading.era)),
-    credits: uniq(readings.flatMap(reading => reading.credits ?? [])).slice(-CREDITS_KEPT).join(' ') || undefined,
+    credits:
+      uniq(readings.flatMap(reading => reading.credits ?? []))
+        .slice(-CREDITS_KEPT)
+        .join(' ') || undefined,
     year: commonest(readings.map(reading => reading.year)),
     place: latest.place,
   };

@@ -57,7 +57,10 @@ function eraOf(upper: number[], lower: number[]): Era | undefined {
  * The number line and the set line, found as two bright stripes a line apart. This works on print
  * that is too dim or soft for the text detector, but needs a corner that is nearly right.
  */
-export async function findFaintLines(ocr: PictureOcr, corner: Corner): Promise<FaintLines | undefined> {
+export async function findFaintLines(
+  ocr: PictureOcr,
+  corner: Corner,
+): Promise<FaintLines | undefined> {
   const {cardWidth, angle, slant} = corner;
   const [rowHeight, columnWidth] = [ROW_WIDTHS * cardWidth, COLUMN_WIDTHS * cardWidth];
   const placeOf = (column: number, row: number) => {
@@ -65,11 +68,17 @@ export async function findFaintLines(ocr: PictureOcr, corner: Corner): Promise<F
     const along = (column - MARGIN_COLUMNS) * columnWidth - Math.tan(slant ?? 0) * down;
     return {...moved(corner, along, down), angle, slant};
   };
-  const region = {...placeOf(COLUMNS / 2, (ROWS - 1) / 2), length: COLUMNS * columnWidth, height: ROWS * rowHeight};
+  const region = {
+    ...placeOf(COLUMNS / 2, (ROWS - 1) / 2),
+    length: COLUMNS * columnWidth,
+    height: ROWS * rowHeight,
+  };
   const patch = await ocr.patch(region, COLUMNS, ROWS);
   const ridges = ridgesIn(patch);
   const cellsOf = (row: number) => [...ridges.subarray(row * COLUMNS, (row + 1) * COLUMNS)];
-  const strengths = range(ROWS).map(row => sum(cellsOf(row).slice(0, 2 * MARGIN_COLUMNS + LINE_COLUMNS)));
+  const strengths = range(ROWS).map(row =>
+    sum(cellsOf(row).slice(0, 2 * MARGIN_COLUMNS + LINE_COLUMNS)),
+  );
   const pairs = range(GAP_ROWS, ROWS - PITCH_ROWS - GAP_ROWS - 1).flatMap(top =>
     [-1, 0, 1].map(slack => [top, top + PITCH_ROWS + slack] as const),
   );
@@ -80,7 +89,10 @@ export async function findFaintLines(ocr: PictureOcr, corner: Corner): Promise<F
   const ink = upper.map((level, at) => Math.sqrt(level * lower[at]!));
   const ahead = range(2 * MARGIN_COLUMNS).map(at => sum(ink.slice(at, at + 4)));
   const least = 0.35 * Math.max(...ahead);
-  const start = ahead.findIndex((level, at) => level >= least && ink[at]! >= least / 6 && sum(ink.slice(at + 4, at + 8)) >= least / 2);
+  const start = ahead.findIndex(
+    (level, at) =>
+      level >= least && ink[at]! >= least / 6 && sum(ink.slice(at + 4, at + 8)) >= least / 2,
+  );
   if (start < 0 || mean(ink.slice(start, start + LINE_COLUMNS)) < LEAST_INK) return undefined;
   const pitch = (rows[1] - rows[0]) * rowHeight;
   const lineAt = (row: number) => ({
@@ -88,5 +100,9 @@ export async function findFaintLines(ocr: PictureOcr, corner: Corner): Promise<F
     length: LINE_COLUMNS * columnWidth,
     height: 1.1 * pitch,
   });
-  return {number: lineAt(rows[0]), set: lineAt(rows[1]), era: eraOf(upper.slice(start), lower.slice(start))};
+  return {
+    number: lineAt(rows[0]),
+    set: lineAt(rows[1]),
+    era: eraOf(upper.slice(start), lower.slice(start)),
+  };
 }

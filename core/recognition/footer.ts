@@ -13,7 +13,13 @@ import {hasFoilMark} from './foilMark';
 import {type Box, clamp, facing, moved, offsetFrom, skew, startOf, stretchOf} from './geometry';
 import type {Lexicon} from './lexicon';
 import {hasListMark} from './listMark';
-import {ACCURATE_HEIGHT_PX, FAST_HEIGHT_PX, HIGH_CONTRAST, LOW_CONTRAST, type PictureOcr} from './pictureOcr';
+import {
+  ACCURATE_HEIGHT_PX,
+  FAST_HEIGHT_PX,
+  HIGH_CONTRAST,
+  LOW_CONTRAST,
+  type PictureOcr,
+} from './pictureOcr';
 import {CERTAIN, type Era, type Footer, type Guess, LEGIBLE, NO_FOOTER} from './reading';
 import type {Strip} from './strip';
 
@@ -37,6 +43,9 @@ const DIGIT_STRETCH_FACTOR = 1.45;
 /** Enough to know where the code's letters are, if not which they are. */
 const PLACED_CODE = 0.3;
 
+/** Each has several printings with neighbouring numbers. */
+const BASIC_LAND = /^(Snow-Covered )?(Plains|Island|Swamp|Mountain|Forest|Wastes)$/;
+
 const confidenceOf = (guesses: Guess[]) => guesses[0]?.confidence ?? 0;
 
 /** Gathers readings of the two collector lines until they are legible. */
@@ -52,14 +61,19 @@ class FooterReader {
     private readonly ocr: PictureOcr,
     private readonly lexicon: Lexicon,
     private readonly corner: Corner,
-    private readonly leastReads: number,
+    private readonly isVouched: boolean,
   ) {}
 
   async read(): Promise<Footer> {
     await this.readFaintLines();
     let lines: Box[] = [];
     for (const [at, window] of WINDOWS.entries()) {
-      if (at === 0 ? this.hasSetCode() && this.hasNumber() : this.setLines.length > 0 || this.faintSetLine) break;
+      if (
+        at === 0
+          ? this.hasSetCode() && this.hasNumber()
+          : this.setLines.length > 0 || this.faintSetLine
+      )
+        break;
       lines = await this.linesIn(window);
       if (this.era !== 'old') await this.readCodesAmong(lines);
     }
@@ -81,13 +95,15 @@ class FooterReader {
 
   private numbers = () => pooled(this.numberLines.map(line => line.numbers));
 
-  private hasSetCode = () =>
-    this.setLines.length >= this.leastReads && confidenceOf(this.setCodes()) >= LEGIBLE;
-
-  private hasNumber() {
-    const reads = this.numberLines.length;
-    return reads >= this.leastReads && confidenceOf(this.numbers()) >= (reads > 1 ? LEGIBLE : CERTAIN);
+  private isSettled(guesses: Guess[], reads: number) {
+    return this.isVouched
+      ? confidenceOf(guesses) >= LEGIBLE
+      : reads > 1 && confidenceOf(guesses) >= CERTAIN;
   }
+
+  private hasSetCode = () => this.isSettled(this.setCodes(), this.setLines.length);
+
+  private hasNumber = () => this.isSettled(this.numbers(), this.numberLines.length);
 
   private async codes(): Promise<Footer> {
     const setCodes = this.setCodes();
@@ -129,7 +145,9 @@ class FooterReader {
       height: height * cardWidth,
     };
     return (await this.ocr.findLines(region, pixels, HIGH_CONTRAST))
-      .filter(line => line.length > 1.5 * line.height && line.height < TALLEST_LINE_WIDTHS * cardWidth)
+      .filter(
+        line => line.length > 1.5 * line.height && line.height < TALLEST_LINE_WIDTHS * cardWidth,
+      )
       .filter(line => Math.abs(skew(angle, line.angle)) < 0.35)
       .map(line => ({...facing(line, angle), slant}))
       .sort((a, b) => offsetFrom(corner, b).down - offsetFrom(corner, a).down);
@@ -186,7 +204,11 @@ class FooterReader {
   private waysToRead(line: Box, length: number): (() => Promise<Strip>)[] {
     const {ocr} = this;
     const box = this.codeBox(line);
-    const tight = stretchOf(box, 0, clamp(length + 0.6 * line.height, 3.5 * line.height, box.length));
+    const tight = stretchOf(
+      box,
+      0,
+      clamp(length + 0.6 * line.height, 3.5 * line.height, box.length),
+    );
     const wide = stretchOf(box, -0.3 * box.height, box.length + box.height);
     return [
       () => ocr.read(tight, FAST_HEIGHT_PX, DIGIT_STRETCH_FACTOR),
@@ -212,8 +234,12 @@ class FooterReader {
   }
 
   private async artistAfter(setLine: Box): Promise<string> {
-    const [from, to] = ARTIST_WIDTHS.map(share => share * this.corner.cardWidth) as [number, number];
-    return (await this.ocr.read(stretchOf(setLine, from, to), FAST_HEIGHT_PX, 1, LOW_CONTRAST)).text;
+    const [from, to] = ARTIST_WIDTHS.map(share => share * this.corner.cardWidth) as [
+      number,
+      number,
+    ];
+    return (await this.ocr.read(stretchOf(setLine, from, to), FAST_HEIGHT_PX, 1, LOW_CONTRAST))
+      .text;
   }
 
   /** Before 2015 the artist has the lowest line, or the one above the copyright. */
@@ -228,7 +254,11 @@ class FooterReader {
 
   /** The start of a line, without the artist's name. */
   private codeBox(line: Box): Box {
-    const length = clamp(CODE_LENGTH_WIDTHS * this.corner.cardWidth, 5 * line.height, 8 * line.height);
+    const length = clamp(
+      CODE_LENGTH_WIDTHS * this.corner.cardWidth,
+      5 * line.height,
+      8 * line.height,
+    );
     return stretchOf(line, -0.3 * line.height, length);
   }
 
@@ -246,10 +276,16 @@ class FooterReader {
 }
 
 /**
- * Finds and reads the small print at the foot of a card. Without a name to check the collector
- * line against, it is read twice.
+ * Finds and reads the small print at the foot of a card. Where no `name` vouches for the number,
+ * the lines are read at least twice and until they are certain.
  */
-export async function readFooter(ocr: PictureOcr, lexicon: Lexicon, corner: Corner, {hasName = true} = {}): Promise<Footer> {
+export async function readFooter(
+  ocr: PictureOcr,
+  lexicon: Lexicon,
+  corner: Corner,
+  name?: string,
+): Promise<Footer> {
+  const isVouched = name !== undefined && !BASIC_LAND.test(name);
   const isInPicture = ocr.shows(moved(corner, 0.1 * corner.cardWidth, -0.2 * corner.cardWidth));
-  return isInPicture ? new FooterReader(ocr, lexicon, corner, hasName ? 1 : 2).read() : NO_FOOTER;
+  return isInPicture ? new FooterReader(ocr, lexicon, corner, isVouched).read() : NO_FOOTER;
 }

@@ -131,7 +131,11 @@ describe('identify', () => {
 });
 
 async function among(cards: Card[], reading: Reading, context: ScanContext = {}) {
-  const {card, finish, finishKnown, sure} = (await identify(reading, new CardCatalog(cards), context))!;
+  const {card, finish, finishKnown, sure} = (await identify(
+    reading,
+    new CardCatalog(cards),
+    context,
+  ))!;
   return `${card.setCode} ${card.collectorNumber}${sure ? '' : '?'} ${finish}${finishKnown ? '' : '?'}`;
 }
 
@@ -139,14 +143,17 @@ describe('finish and promos', () => {
   const gale = (set: string, number: string, ...finishes: string[]) =>
     printing('Gale', set, number, '2021-04-01', {finishes});
   const regular = gale('aaa', '60', 'nonfoil', 'foil');
-  const seen = (fields: Partial<Reading> = {}) => titled('Gale', {...codes('aaa', '60'), listMark: false, ...fields});
+  const seen = (fields: Partial<Reading> = {}) =>
+    titled('Gale', {...codes('aaa', '60'), listMark: false, ...fields});
 
   test('the star or dot gives the finish, unless the printing has only one', async () => {
     expect(await among([regular], seen({foilMark: true}))).toBe('aaa 60 foil');
     expect(await among([regular], seen({foilMark: false}))).toBe('aaa 60 plain');
     expect(await among([regular], seen())).toBe('aaa 60 plain?');
     expect(await among([gale('aaa', '60', 'etched')], seen())).toBe('aaa 60 etched');
-    expect(await among([gale('aaa', '60', 'nonfoil')], seen({foilMark: true}))).toBe('aaa 60 plain');
+    expect(await among([gale('aaa', '60', 'nonfoil')], seen({foilMark: true}))).toBe(
+      'aaa 60 plain',
+    );
   });
 
   test('the letter P picks the promo', async () => {
@@ -169,7 +176,8 @@ describe('finish and promos', () => {
   });
 
   test('frames that disagree on the star leave the finish open', async () => {
-    const frames = (...marks: (boolean | undefined)[]) => combineReadings(marks.map(foilMark => seen({foilMark})));
+    const frames = (...marks: (boolean | undefined)[]) =>
+      combineReadings(marks.map(foilMark => seen({foilMark})));
     expect(await among([regular], frames(undefined, true))).toBe('aaa 60 foil');
     expect(await among([regular], frames(false, true))).toBe('aaa 60 plain?');
   });
@@ -197,13 +205,18 @@ describe('with an illegible collector line', () => {
 
   test('the run and the deck choose among them, and make none sure', async () => {
     expect(await setOf({}, {runSets: ['bbb']})).toBe('bbb?');
-    expect(await setOf({}, {runSets: [...Array(20).fill('bbb'), ...Array(8).fill('ccc')]})).toBe('ccc?');
+    expect(await setOf({}, {runSets: [...Array(20).fill('bbb'), ...Array(8).fill('ccc')]})).toBe(
+      'ccc?',
+    );
     expect(await setOf({}, {deckPrintings: [cards[3]!.scryfallId]})).toBe('ccc?');
     expect(await setOf(codes('aaa', '1'), {runSets: Array(30).fill('bbb')})).toBe('aaa');
   });
 
   test('a real card is preferred to a playtest card that is spelled like it', async () => {
-    const pun = printing('Gale Wind', 'fun', '9', '2019-01-01', {set_type: 'funny', legalities: {commander: 'not_legal'}});
+    const pun = printing('Gale Wind', 'fun', '9', '2019-01-01', {
+      set_type: 'funny',
+      legalities: {commander: 'not_legal'},
+    });
     const names = [
       {name: 'Gale Wind', text: 'Gale Wind', confidence: 1},
       {name: 'Galewind', text: 'Galewind', confidence: 0.05},

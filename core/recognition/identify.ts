@@ -53,7 +53,11 @@ function codesOf({setCodes, numbers, nameSure}: Reading) {
     .slice(0, nameSure ? 1 : 3);
 }
 
-async function byCodes(reading: Reading, source: CardSource, options: IdentifyOptions): Promise<Match | null> {
+async function byCodes(
+  reading: Reading,
+  source: CardSource,
+  options: IdentifyOptions,
+): Promise<Match | null> {
   const isForeign = reading.language !== undefined && reading.language !== 'en';
   let unvouched = null;
   for (const {set, number, confidence} of codesOf(reading)) {
@@ -74,18 +78,29 @@ async function byCodes(reading: Reading, source: CardSource, options: IdentifyOp
   const token = reading.rarity === undefined ? await tokenOf(reading, source, options) : null;
   if (token?.nameSure) return token;
   if (!unvouched || (!isForeign && reading.nameSure && !isInCapitals(reading.title))) return null;
-  return token ? {...unvouched, alternatives: [token.card], nameSure: false, sure: false} : unvouched;
+  return token
+    ? {...unvouched, alternatives: [token.card], nameSure: false, sure: false}
+    : unvouched;
 }
 
 /** A token prints the code of the set that it came with; Scryfall puts a "t" before it. */
-async function tokenOf(reading: Reading, source: CardSource, options: IdentifyOptions): Promise<Match | null> {
+async function tokenOf(
+  reading: Reading,
+  source: CardSource,
+  options: IdentifyOptions,
+): Promise<Match | null> {
   const [code] = codesOf(reading);
   if (!code || Number(code.number.text) > HIGHEST_TOKEN_NUMBER) return null;
   const card = await source.byNumber(`t${code.set.text}`, code.number.text, options);
   if (!card) return null;
   const nameSure = titleAgreement(reading, card) >= 0.8;
   // Tokens of one name have neighbouring numbers.
-  return {card, alternatives: [], nameSure, sure: nameSure && reading.rarity === 'T' && code.confidence >= CERTAIN};
+  return {
+    card,
+    alternatives: [],
+    nameSure,
+    sure: nameSure && reading.rarity === 'T' && code.confidence >= CERTAIN,
+  };
 }
 
 /** The printings of the likeliest name. The playtest card "Waste Land" yields to Wasteland. */
@@ -98,7 +113,11 @@ async function printingsNamed({names}: Reading, source: CardSource, options: Ide
   return real.every(isOddity) ? printings : real;
 }
 
-async function byName(reading: Reading, source: CardSource, options: IdentifyOptions): Promise<Match | null> {
+async function byName(
+  reading: Reading,
+  source: CardSource,
+  options: IdentifyOptions,
+): Promise<Match | null> {
   if (!hasLikelyName(reading)) return null;
   const printings = await printingsNamed(reading, source, options);
   const fits = printingFits(reading, printings, options.setLock);
@@ -108,8 +127,14 @@ async function byName(reading: Reading, source: CardSource, options: IdentifyOpt
   const [best, ...others] = ranked;
   if (!best) return null;
   const print = printOn(best.card);
-  const twins = others.map(({card}) => card).filter(card => printOn(card).setCode === print.setCode && printOn(card).number === print.number);
-  const mayBeTwin = twins.some(card => (card.setCode === THE_LIST ? reading.listMark !== false : reading.foilMark));
+  const twins = others
+    .map(({card}) => card)
+    .filter(
+      card => printOn(card).setCode === print.setCode && printOn(card).number === print.number,
+    );
+  const mayBeTwin = twins.some(card =>
+    card.setCode === THE_LIST ? reading.listMark !== false : reading.foilMark,
+  );
   const nameSure =
     (reading.nameSure && nameKey(best.card.name) === nameKey(reading.names[0]!.name)) ||
     (reading.numbers[0]?.text === print.number && print.number.length > 1);

@@ -16,12 +16,18 @@ interface Prefix {
  * letters. A beam search spells all names at once, letter by letter. `letterBonus` offsets the
  * model's habit of seeing nothing where it is unsure, which would favour the shortest names.
  */
-export function searchNames(strip: Strip, index: NameIndex, letterBonus: number, limit: number): NameMatch[] {
+export function searchNames(
+  strip: Strip,
+  index: NameIndex,
+  letterBonus: number,
+  limit: number,
+): NameMatch[] {
   const {costs} = strip;
   const {keys} = index;
   const skips = skipCosts(strip);
   const steps = skips.length;
-  const columnOf = (symbol: number) => Float32Array.from(skips, (_, step) => costs[step * SYMBOLS.length + symbol]!);
+  const columnOf = (symbol: number) =>
+    Float32Array.from(skips, (_, step) => costs[step * SYMBOLS.length + symbol]!);
   const columns = [...SYMBOLS].map((_, symbol) => columnOf(symbol));
   const blanks = columns[0]!;
 
@@ -55,14 +61,26 @@ export function searchNames(strip: Strip, index: NameIndex, letterBonus: number,
       for (const id of prefix.ids) {
         const key = keys[id]!;
         if (key.length > length) (byLetter[SYMBOLS.indexOf(key[length]!)] ??= []).push(id);
-        else whole.push({id, cost: Math.min(...prefix.costs.map((cost, step) => cost + ending[step]!)) - letterBonus * length});
+        else
+          whole.push({
+            id,
+            cost:
+              Math.min(...prefix.costs.map((cost, step) => cost + ending[step]!)) -
+              letterBonus * length,
+          });
       }
       for (let symbol = 1; symbol < byLetter.length; symbol++) {
         const ids = byLetter[symbol];
         if (ids) longer.push({ids, ...extended(prefix.costs, columns[symbol]!)});
       }
     }
-    beam = longer.filter(({hope}) => hope < Infinity).sort((a, b) => a.hope - b.hope).slice(0, BEAM_WIDTH);
+    beam = longer
+      .filter(({hope}) => hope < Infinity)
+      .sort((a, b) => a.hope - b.hope)
+      .slice(0, BEAM_WIDTH);
   }
-  return whole.sort((a, b) => a.cost - b.cost).slice(0, limit).map(({id}) => index.matchOf(id, 0));
+  return whole
+    .sort((a, b) => a.cost - b.cost)
+    .slice(0, limit)
+    .map(({id}) => index.matchOf(id, 0));
 }

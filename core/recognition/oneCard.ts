@@ -118,7 +118,8 @@ class CardSearch {
     if (!best || !isPlausible(best.title)) return undefined;
     // A sentence that mentions a name has other words around it.
     const {text, names} = best.title;
-    if (nameKey(text).length > nameKey(names[0]!.text).length + MOST_STRAY_LETTERS) return undefined;
+    if (nameKey(text).length > nameKey(names[0]!.text).length + MOST_STRAY_LETTERS)
+      return undefined;
     const isPlaced = best.layoutScore >= TITLE_LAYOUT_SCORE;
     if (stray && !(isPlaced && best.title.evidence > FAIR_NAME_EVIDENCE)) return undefined;
     if (!isPlaced && !(await this.isOnCard(best))) return undefined;
@@ -148,7 +149,7 @@ class CardSearch {
       this.ocr,
       this.lexicon,
       candidate.corner(candidate.title),
-      {hasName: isPlausible(candidate.title)},
+      isPlausible(candidate.title) ? candidate.title.names[0]!.name : undefined,
     ));
   }
 }

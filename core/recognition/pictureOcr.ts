@@ -151,7 +151,12 @@ export class PictureOcr {
     return patch!.data as Float32Array;
   }
 
-  private async sample(box: Box, width: number, height: number, contrast?: number): Promise<Tensor> {
+  private async sample(
+    box: Box,
+    width: number,
+    height: number,
+    contrast?: number,
+  ): Promise<Tensor> {
     return {data: await this.patch(box, width, height, contrast), dims: [1, 1, height, width]};
   }
 }

@@ -104,9 +104,17 @@ function fitOf(reading: Reading, card: Card, setLock?: string): number {
   const look =
     card.setCode === THE_LIST
       ? listChance(reading) * 0.1 ** Number(reading.year !== undefined)
-      : (print.borrowed && reading.rarity !== 'P' ? 0.015 : 1) * yearSupport(reading.year, card) * eraSupport(reading.era, card);
+      : (print.borrowed && reading.rarity !== 'P' ? 0.015 : 1) *
+        yearSupport(reading.year, card) *
+        eraSupport(reading.era, card);
   const isFinishOff = reading.foilMark && !comesInFoil(card);
-  return codes * look * raritySupport(reading.rarity, card) * (isFinishOff ? 0.1 : 1) * (card.setCode === setLock ? 200 : 1);
+  return (
+    codes *
+    look *
+    raritySupport(reading.rarity, card) *
+    (isFinishOff ? 0.1 : 1) *
+    (card.setCode === setLock ? 200 : 1)
+  );
 }
 
 /** For each printing of a card, the relative likelihood that the reading was made from it. */

@@ -38,7 +38,8 @@ const DECK_ODDS = 30;
 
 /** A playtest card, an Alchemy card or the like, whose name may be a pun on a real card's. */
 export const isOddity = (card: Card) =>
-  card.legality === 'notLegal' && ['funny', 'memorabilia', 'alchemy', 'promo'].includes(card.setType ?? '');
+  card.legality === 'notLegal' &&
+  ['funny', 'memorabilia', 'alchemy', 'promo'].includes(card.setType ?? '');
 
 /**
  * How likely a printing is to be in the player's hand, before the picture is looked at. The odds
@@ -48,7 +49,9 @@ export function printingOdds(card: Card, {runSets = [], deckPrintings = []}: Sca
   const {usd, eur} = card.prices;
   const cents = usd.plain ?? eur.plain ?? usd.foil ?? UNPRICED_CENTS;
   const recent = runSets.slice(-RUN_CARDS).reverse();
-  const run = sumBy([...recent.entries()], ([age, set]) => (set === card.setCode ? RUN_FADING ** age : 0));
+  const run = sumBy([...recent.entries()], ([age, set]) =>
+    set === card.setCode ? RUN_FADING ** age : 0,
+  );
   return (
     ((SET_TYPE_ODDS[card.setType ?? ''] ?? 1) / (cents + BULK_CENTS)) *
     (1 + RUN_ODDS * run) *

@@ -53,7 +53,10 @@ export function matchNames(line: Box, strips: Strip[], index: NameIndex): Title 
   // Names such as Wasteland and "Waste Land" have one key, and the spaces that were read order them.
   const spellings = Object.values(groupBy(matches, ({key}) => key)).map(group =>
     sortBy(
-      uniqBy(group.filter((match, at) => at === 0 || match.face === match.name), ({name}) => name),
+      uniqBy(
+        group.filter((match, at) => at === 0 || match.face === match.name),
+        ({name}) => name,
+      ),
       [({face}) => (group.length > 1 ? distance(face, texts[0]!) : 0)],
     ),
   );
@@ -66,7 +69,14 @@ export function matchNames(line: Box, strips: Strip[], index: NameIndex): Title 
       const cost = (Math.min(...costs) + sumBy(costs, Number) / costs.length) / 2;
       const letters = match.key.replace(/_/g, '').length;
       const evidence = TOLERANCE_PER_LETTER * letters - CHANCE_FIT_COST - cost;
-      return {...match, namesakes, cost, letters, evidence, strip: strips[costs.indexOf(Math.min(...costs))]!};
+      return {
+        ...match,
+        namesakes,
+        cost,
+        letters,
+        evidence,
+        strip: strips[costs.indexOf(Math.min(...costs))]!,
+      };
     })
     .filter(fit => fit.evidence > LEAST_EVIDENCE)
     .sort((a, b) => a.cost - b.cost);

@@ -18,7 +18,9 @@ export interface Match {
 type Options = LookupOptions & ScanContext;
 
 function preferring(found: Match, card: Card, twins: Card[], sure: boolean): Match {
-  const alternatives = [found.card, ...twins, ...found.alternatives].filter(other => other !== card);
+  const alternatives = [found.card, ...twins, ...found.alternatives].filter(
+    other => other !== card,
+  );
   return {...found, card, alternatives, sure: found.sure && sure};
 }
 
@@ -26,11 +28,20 @@ function preferring(found: Match, card: Card, twins: Card[], sure: boolean): Mat
  * The List reprints a card with its first collector line, so text cannot tell the two apart.
  * Only a set lock, or a plain view of the border without The List's symbol, settles it.
  */
-async function withListTwin(found: Match, {listMark}: Reading, source: CardSource, options: Options) {
+async function withListTwin(
+  found: Match,
+  {listMark}: Reading,
+  source: CardSource,
+  options: Options,
+) {
   const {setCode, collectorNumber} = found.card;
   const isLocked = options.setLock === THE_LIST;
   if (listMark === false || (setCode === options.setLock && !listMark)) return found;
-  const twin = await source.byNumber(THE_LIST, `${setCode.toUpperCase()}-${collectorNumber}`, options);
+  const twin = await source.byNumber(
+    THE_LIST,
+    `${setCode.toUpperCase()}-${collectorNumber}`,
+    options,
+  );
   if (!twin) return listMark ? {...found, sure: false} : found;
   return preferring(found, listMark || isLocked ? twin : found.card, [twin], isLocked);
 }
@@ -40,12 +51,20 @@ async function withListTwin(found: Match, {listMark}: Reading, source: CardSourc
  * that. A prerelease (77s) or promo pack (77p) card differs only by a stamp on the picture, and a
  * special foil (77★) by its shine, so a foil with such a twin is left for the player to check.
  */
-async function withPromoTwins(found: Match, {rarity, foilMark}: Reading, source: CardSource, options: Options) {
+async function withPromoTwins(
+  found: Match,
+  {rarity, foilMark}: Reading,
+  source: CardSource,
+  options: Options,
+) {
   if (!foilMark && rarity !== 'P') return found;
   const {setCode, collectorNumber, oracleId} = found.card;
   const answers = await source.lookUp(
     [
-      ...['', 's', 'p'].map(suffix => ({setCode: `p${setCode}`, collectorNumber: collectorNumber + suffix})),
+      ...['', 's', 'p'].map(suffix => ({
+        setCode: `p${setCode}`,
+        collectorNumber: collectorNumber + suffix,
+      })),
       {setCode, collectorNumber: `${collectorNumber}★`},
     ],
     options,
@@ -59,7 +78,12 @@ async function withPromoTwins(found: Match, {rarity, foilMark}: Reading, source:
 }
 
 /** Weighs a printing that was found by its collector line against its twins. */
-export async function withTwins(found: Match, reading: Reading, source: CardSource, options: Options) {
+export async function withTwins(
+  found: Match,
+  reading: Reading,
+  source: CardSource,
+  options: Options,
+) {
   const match = await withPromoTwins(found, reading, source, options);
   return match.card === found.card ? withListTwin(match, reading, source, options) : match;
 }

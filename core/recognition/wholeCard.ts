@@ -22,7 +22,8 @@ const MOST_BLURRED_CONFIDENCE = 0.75;
 const frameOf = (plane: CardPlane, margin = 0) =>
   plane.box(-margin, 1 + margin, CARD_ASPECT / 2, CARD_ASPECT + 2 * margin);
 
-const titleLineOn = async (ocr: PictureOcr, plane: CardPlane) => titleLineIn(ocr, await findTitleBar(ocr, plane));
+const titleLineOn = async (ocr: PictureOcr, plane: CardPlane) =>
+  titleLineIn(ocr, await findTitleBar(ocr, plane));
 
 function placeOn(plane: CardPlane): TitlePlace {
   const {angle, cardWidth} = cornerOf(plane);
@@ -47,15 +48,20 @@ export async function findCardPlanes(ocr: PictureOcr): Promise<CardPlane[]> {
     corners.some(corner => [-4, 4].every(by => ocr.shows(moved({...corner, angle: 0}, by, by))));
   const planes = portraitPlanes(outlines.find(isInside) ?? outlines[0]);
   const [plane] = planes;
-  if (!plane || frameOf(plane).length > SMALL_CARD_SHARE * Math.min(whole.length, whole.height)) return planes;
+  if (!plane || frameOf(plane).length > SMALL_CARD_SHARE * Math.min(whole.length, whole.height))
+    return planes;
   const [closer] = await ocr.findOutlines({...frameOf(plane, 0.2), slant: 0}, 1);
   return closer ? portraitPlanes(closer) : planes;
 }
 
 /** Glare or a finger can hide the title, and another language matches no name. */
-export async function readByFooter(ocr: PictureOcr, lexicon: Lexicon, planes: CardPlane[]): Promise<Reading | undefined> {
+export async function readByFooter(
+  ocr: PictureOcr,
+  lexicon: Lexicon,
+  planes: CardPlane[],
+): Promise<Reading | undefined> {
   for (const plane of planes) {
-    const footer = await readFooter(ocr, lexicon, cornerOf(plane), {hasName: false});
+    const footer = await readFooter(ocr, lexicon, cornerOf(plane));
     if (!hasLikelyCodes(footer)) continue;
     const title = await readTitle(ocr, await titleLineOn(ocr, plane), lexicon.names, true);
     return {...readingOf(title, title.clear, footer), place: placeOn(plane)};
@@ -64,7 +70,11 @@ export async function readByFooter(ocr: PictureOcr, lexicon: Lexicon, planes: Ca
 }
 
 /** A small or soft card, whose title is known by where it stands and not by its letters. */
-export async function readByBlurredTitle(ocr: PictureOcr, lexicon: Lexicon, planes: CardPlane[]): Promise<Reading | undefined> {
+export async function readByBlurredTitle(
+  ocr: PictureOcr,
+  lexicon: Lexicon,
+  planes: CardPlane[],
+): Promise<Reading | undefined> {
   const guesses = [];
   for (const plane of planes) {
     const line = await titleLineOn(ocr, plane);
@@ -75,10 +85,13 @@ export async function readByBlurredTitle(ocr: PictureOcr, lexicon: Lexicon, plan
   const best = maxBy(guesses, ({confidence}) => confidence);
   if (!best || best.confidence < LEAST_BLURRED_CONFIDENCE) return undefined;
   return {
-    names: best.names.map(name => ({...name, confidence: MOST_BLURRED_CONFIDENCE * name.confidence})),
+    names: best.names.map(name => ({
+      ...name,
+      confidence: MOST_BLURRED_CONFIDENCE * name.confidence,
+    })),
     nameSure: false,
     title: best.names[0]!.text,
     place: placeOn(best.plane),
-    ...(await readFooter(ocr, lexicon, cornerOf(best.plane))),
+    ...(await readFooter(ocr, lexicon, cornerOf(best.plane), best.names[0]!.name)),
   };
 }

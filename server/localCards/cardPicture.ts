@@ -87,7 +87,10 @@ function setLine({setCode, language, artist}: Card, isFoil: boolean) {
 }
 
 /** The card as an SVG picture in the frame used since 2015, with the collector line at its foot. */
-export function drawCard(raw: ServedCard, {back = false, isArtOnly = false, foil = raw.finishes?.includes('nonfoil') === false} = {}): string {
+export function drawCard(
+  raw: ServedCard,
+  {back = false, isArtOnly = false, foil = raw.finishes?.includes('nonfoil') === false} = {},
+): string {
   const card = fromScryfall(raw, 0);
   const face = (back && card.faces.at(-1)) || card.faces[0];
   const {frame, panel, hue} = inkOf(card);

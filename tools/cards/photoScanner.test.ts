@@ -22,7 +22,11 @@ const listed = makeRawCard(scholar.name, {
   set: 'plst',
   collector_number: `${scholar.set.toUpperCase()}-${scholar.collector_number}`,
 });
-const token = makeRawCard('Squirrel', {set: `t${sentinel.set}`, collector_number: sentinel.collector_number, layout: 'token'});
+const token = makeRawCard('Squirrel', {
+  set: `t${sentinel.set}`,
+  collector_number: sentinel.collector_number,
+  layout: 'token',
+});
 // Real cards are named like keywords and types, and like the start of other names.
 const decoys = ['Vigilance', 'Trample', 'Human Soldier', 'Harbor'].map(name => makeRawCard(name));
 const catalog = new CardCatalog(
@@ -103,7 +107,10 @@ test('a hidden title does not turn a keyword into a sure card', async () => {
 test('the star makes a foil and the dot does not, in a sharp photo and a soft one', async () => {
   const finishes = [];
   for (const foil of [true, false]) {
-    const photo = await onTable(Buffer.from(drawCard({...volley, lang: 'de', printed_name: 'Aschensalve'}, {foil})), 12);
+    const photo = await onTable(
+      Buffer.from(drawCard({...volley, lang: 'de', printed_name: 'Aschensalve'}, {foil})),
+      12,
+    );
     for (const version of [photo, await sharp(photo).linear(0.5, 10).blur(1.2).toBuffer()]) {
       const [card] = await (await scanner)(await decodePhoto(version));
       finishes.push(`${card?.finish} ${card?.language}`);
@@ -123,13 +130,16 @@ test('a card in another language is read upside down', async () => {
 });
 
 test('a title whose letters run together is guessed, and is not sure', async () => {
-  const soft = await sharp(await onTable(volley, 30)).blur(3.8).toBuffer();
+  const soft = await sharp(await onTable(volley, 30))
+    .blur(3.8)
+    .toBuffer();
   const [card] = await (await scanner)(await decodePhoto(await sharp(soft).resize(420).toBuffer()));
   assert.deepEqual([card?.name, card?.sure], [volley.name, false]);
 });
 
 test('rules text gives no card when the title and the collector line are hidden', async () => {
-  const covers = '<rect x="26" y="26" width="578" height="80" fill="#fff"/><rect y="818" width="630" height="50" fill="#111"/>';
+  const covers =
+    '<rect x="26" y="26" width="578" height="80" fill="#fff"/><rect y="818" width="630" height="50" fill="#111"/>';
   for (const oracle_text of ['Trample', 'When Harbor Sentinel', 'Cinder Volley']) {
     assert.deepEqual(await scan(await onTable(drawnOver({...scholar, oracle_text}, covers))), []);
   }
