@@ -91,12 +91,17 @@ export function useScanner(target: AddTarget, isCovered: boolean) {
     isCameraLent: photo.stage === 'camera',
     state: photo.stage === 'reading' ? 'photo' : liveState,
     isBlurred: isBlurred && !isPaused,
-    saveTray: () => saving.saveTray(unread.count),
     closeOffer: () => turnDown(OFFER_AGAIN_MS),
     scanAgain: () => turnDown(0),
 
     async accept(scan: Scan) {
       if (await (isBulk ? saving.addToTray([scan]) : saving.saveOne(scan))) dismiss();
+    },
+
+    async saveTray() {
+      // Cards that were shown before Done, and still wait for the reader, belong to this run.
+      if (isBulk && handsFree) await watcher.finish();
+      return saving.saveTray(unread.count);
     },
 
     async undoLastSaved() {
