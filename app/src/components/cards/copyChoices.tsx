@@ -1,7 +1,9 @@
 import {type Card, type Finish, FINISHES} from '@deckbuilder/core/cards/card';
 import {type Condition, CONDITIONS} from '@deckbuilder/core/collection/entry';
+import {LANGUAGES} from '@deckbuilder/core/formats/vocabulary';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@/components/shared/AppText';
+import {Chip, ChipRow} from '@/components/shared/Chip';
 import {Column, Row} from '@/components/shared/Layout';
 import {Segments} from '@/components/shared/Segments';
 
@@ -36,5 +38,24 @@ export function FinishChoice({card, value, onChange}: Props) {
       labelOf={finish => t(`cards.finishes.${finish}`)}
       onChange={onChange}
     />
+  );
+}
+
+/** Those in which whole sets have been printed. */
+const COMMON_LANGUAGES = ['en', 'de', 'fr', 'it', 'es', 'pt', 'ja', 'ko', 'ru', 'zhs', 'zht'];
+
+export const languageName = (code: string) => LANGUAGES[code]?.[0] ?? code.toUpperCase();
+
+export function LanguageChoice({value, onChange}: {value: string; onChange(code: string): void}) {
+  const {t} = useTranslation();
+  return (
+    <Column gap={0} role="group" aria-label={t('scanner.confirm.language')}>
+      <AppText variant="label">{t('scanner.confirm.language')}</AppText>
+      <ChipRow>
+        {[...new Set([...COMMON_LANGUAGES, value])].map(code => (
+          <Chip key={code} label={languageName(code)} selected={code === value} onPress={() => onChange(code)} />
+        ))}
+      </ChipRow>
+    </Column>
   );
 }

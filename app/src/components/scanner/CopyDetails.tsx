@@ -1,20 +1,13 @@
-import {LANGUAGES} from '@deckbuilder/core/formats/vocabulary';
 import type {AddTarget} from '@deckbuilder/core/tray/target';
 import {languageOf, type Scan} from '@deckbuilder/core/tray/trayRow';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConditionChoice} from '@/components/cards/copyChoices';
+import {ConditionChoice, LanguageChoice, languageName} from '@/components/cards/copyChoices';
 import {LocationField} from '@/components/cards/LocationField';
 import {detailText} from '@/components/cards/printingText';
 import {AppText} from '@/components/shared/AppText';
 import {Button} from '@/components/shared/Button';
-import {Chip, ChipRow} from '@/components/shared/Chip';
 import {Column, Row} from '@/components/shared/Layout';
-
-/** Those in which whole sets have been printed. */
-const COMMON_LANGUAGES = ['en', 'de', 'fr', 'it', 'es', 'pt', 'ja', 'ko', 'ru', 'zhs', 'zht'];
-
-const languageName = (code: string) => LANGUAGES[code]?.[0] ?? code.toUpperCase();
 
 interface Props {
   target: AddTarget;
@@ -49,19 +42,7 @@ export function CopyDetails({target, scan, onChange}: Props) {
   return (
     <>
       <ConditionChoice value={scan.condition} onChange={condition => onChange({condition})} />
-      <Column gap={0} role="group" aria-label={t('scanner.confirm.language')}>
-        <AppText variant="label">{t('scanner.confirm.language')}</AppText>
-        <ChipRow>
-          {[...new Set([...COMMON_LANGUAGES, language])].map(code => (
-            <Chip
-              key={code}
-              label={languageName(code)}
-              selected={code === language}
-              onPress={() => onChange({language: code})}
-            />
-          ))}
-        </ChipRow>
-      </Column>
+      <LanguageChoice value={language} onChange={code => onChange({language: code})} />
       {hasLocation && (
         <LocationField value={scan.location} onChange={location => onChange({location})} />
       )}
