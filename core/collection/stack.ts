@@ -1,6 +1,6 @@
 import {sumBy} from 'es-toolkit/math';
 import {pick} from 'es-toolkit/object';
-import {ensure} from '../shared/collections';
+import {ensure, groupBy} from '../shared/collections';
 import type {Change, LocalStore} from '../store/localStore';
 import {type CollectionEntry, LATER_LABELS, stackKey, type Traits} from './entry';
 
@@ -43,6 +43,9 @@ function stackOf(entries: CollectionEntry[]): Stack {
   };
   return LATER_LABELS.length === 0 ? stack : {...stack, ...pick(oldest, LATER_LABELS)};
 }
+
+export const stacksOf = (entries: readonly CollectionEntry[]) =>
+  Array.from(groupBy(entries, stackKey).values(), stackOf);
 
 /** The collection as stacks. A change to the store rebuilds only the stacks that it touches. */
 export class StackIndex {

@@ -1,13 +1,17 @@
+import {sumBy} from 'es-toolkit/math';
 import {keepCard} from '../cards/cardCache';
-import {refOf} from '../cards/cardRef';
+import {refKey, refOf} from '../cards/cardRef';
 import {nearestFinish} from '../cards/money';
 import type {Copies} from '../collection/edits';
 import {DEFAULT_TRAITS, MAX_QUANTITY} from '../collection/entry';
-import type {Stack} from '../collection/stack';
+import {type Stack, type StackIndex, stacksOf} from '../collection/stack';
 import {newId} from '../shared/record';
 import {Refusal} from '../shared/refusal';
 import type {Draft, StoreReader, Transaction} from '../store/transaction';
+import {planGiving, tiedTo, tieToOwnedCopies} from './giving';
 import {
+  type Cash,
+  isBlank,
   isOpen,
   itemKey,
   MAX_PARTNER_LENGTH,
@@ -52,11 +56,10 @@ export const putTrade = (tx: Transaction, trade: Omit<Draft<'trades'>, 'currency
 export const startTrade = (tx: Transaction, items: TradeItem[] = [], id = newId()) =>
   putTrade(tx, {id, partnerLabel: '', status: 'draft', items, createdAt: tx.now});
 
-/** Drops a draft that was opened and left without a card or a name. */
+/** Drops a draft that was opened and left with nothing in it. */
 export function dropIfBlank(tx: Transaction, tradeId: string) {
   const trade = tx.get('trades', tradeId);
-  if (trade?.status === 'draft' && trade.items.length === 0 && !trade.partnerLabel)
-    tx.remove('trades', tradeId);
+  if (trade && isBlank(trade)) tx.remove('trades', tradeId);
 }
 
 /** The partner has not seen the change, so a shared trade becomes a draft again. */
@@ -89,32 +92,55 @@ export function addToTrade(
   additions: readonly Copies[],
 ) {
   for (const {card} of additions) if ('fetchedAt' in card) keepCard(tx, card);
+  const added = additions.map(copies => itemOf(side, copies));
+  if (side === 'get') return changeItems(tx, tradeId, items => [...items, ...added]);
+  const printings = new Set(added.map(refKey));
+  const owned = stacksOf(
+    tx.storedRows('entries').filter(entry => entry.quantity > 0 && printings.has(refKey(entry))),
+  );
   return changeItems(tx, tradeId, items => [
     ...items,
-    ...additions.map(copies => itemOf(side, copies)),
+    ...tieToOwnedCopies(tx, added, items, owned),
   ]);
 }
 
-/** Sets how many of a stack's copies the user gives. */
-export function offerStack(tx: Transaction, tradeId: string, stack: Stack, quantity: number) {
-  const item = {...itemOf('give', {...stack, card: refOf(stack), quantity}), stackId: stack.id};
-  return changeItems(tx, tradeId, items => [
-    ...items.filter(({stackId}) => stackId !== stack.id),
-    item,
-  ]);
+/** Sets how many of a stack's copies the user gives, whichever lines gave them until now. */
+export function offerStack(
+  tx: Transaction,
+  tradeId: string,
+  stacks: StackIndex,
+  stack: Stack,
+  quantity: number,
+) {
+  return changeItems(tx, tradeId, items => {
+    const draws = planGiving(tx, items, stacks.all()).draws.filter(
+      draw => draw.stack.id === stack.id,
+    );
+    let wanted = quantity;
+    const kept = items.map(item => {
+      const drawn = sumBy(draws, draw => (draw.item === item ? draw.count : 0));
+      const left = Math.min(drawn, wanted);
+      wanted -= left;
+      return {...item, qty: item.qty - drawn + left};
+    });
+    return [...kept, {...tiedTo(stack), side: 'give', qty: wanted, unitValue: null}];
+  });
 }
 
-/** A quantity of 0 removes the line. */
+/** A quantity of 0 removes the line. Regrading it leaves it tied to the same copies. */
 export function changeItem(
   tx: Transaction,
   tradeId: string,
   item: TradeItem,
-  change: Pick<Partial<TradeItem>, 'qty' | 'finish' | 'condition'>,
+  change: Partial<Omit<TradeItem, 'side' | 'unitValue'>>,
 ) {
   return changeItems(tx, tradeId, items =>
     items.map(line => (itemKey(line) === itemKey(item) ? {...line, ...change} : line)),
   );
 }
+
+export const setCash = (tx: Transaction, tradeId: string, cash: Cash | undefined) =>
+  putTrade(tx, {...requireOpenTrade(tx, tradeId), status: 'draft', cash});
 
 export const namePartner = (tx: Transaction, tradeId: string, label: string) =>
   putTrade(tx, {

@@ -5,13 +5,14 @@ import {type CardRef, refOf} from '../cards/cardRef';
 import {Refusal} from '../shared/refusal';
 import type {Transaction} from '../store/transaction';
 import {putTrade, startTrade} from './edits';
-import {isOpen, type TradeItem} from './trade';
+import {type Cash, isOpen, type TradeItem} from './trade';
 import {tradeValue} from './value';
 
 /** A received trade, valued at the receiver's own prices. */
 export interface Proposal {
   items: TradeItem[];
   cards: Card[];
+  cash?: Cash;
 }
 
 export const printingOf = ({setCode, collectorNumber}: CardRef) => ({setCode, collectorNumber});
@@ -39,9 +40,9 @@ export function proposalOf(
 }
 
 /** Stores a received trade. If it is here already and still open, it takes the partner's new lines. */
-export function acceptProposal(tx: Transaction, {items, cards}: Proposal, tradeId?: string) {
+export function acceptProposal(tx: Transaction, {items, cards, cash}: Proposal, tradeId?: string) {
   const known = tradeId ? tx.get('trades', tradeId) : undefined;
   if (known && !isOpen(known)) throw new Refusal('tradeKnown', 'You already have this trade.');
   for (const card of cards) keepCard(tx, card);
-  return known ? putTrade(tx, {...known, status: 'draft', items}) : startTrade(tx, items, tradeId);
+  return putTrade(tx, {...(known ?? startTrade(tx, [], tradeId)), status: 'draft', items, cash});
 }

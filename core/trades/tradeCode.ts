@@ -7,7 +7,15 @@ import {damagedCode, readCode, writeCode} from '../shared/appCode';
 import {digestOf} from '../shared/digest';
 import {hashOf} from '../store/bucketTable';
 import {tradeTooLarge} from './edits';
-import {MAX_TRADE_LINES, SIDES, type TradeItem, tradeItemSchema} from './trade';
+import {
+  type Cash,
+  cashSchema,
+  MAX_TRADE_LINES,
+  type Side,
+  SIDES,
+  type TradeItem,
+  tradeItemSchema,
+} from './trade';
 
 /** Makes a QR code of version 17 at most. Denser ones often fail from a hand-held camera. */
 const PAGE_LENGTH = 900;
@@ -22,7 +30,7 @@ const KINDS = SIDES.flatMap(side =>
 
 /** Ids are left out: they would not fit, and a set and number say as much. */
 const FIELDS = ['name', 'setCode', 'collectorNumber', 'qty', 'language', 'kind'] as const;
-/** Since format 2, a last column holds the trade's id. */
+/** Since format 2, a last column holds the trade's id and any cash. */
 const columnsSchema = z
   .array(z.array(z.unknown()))
   .min(FIELDS.length)
@@ -43,7 +51,7 @@ const checksumOf = (packed: string) => Math.abs(hashOf(packed)).toString(36).toU
  */
 export function tradeCodes(
   items: readonly TradeItem[],
-  {withNames, tradeId = ''}: {withNames: boolean; tradeId?: string},
+  {withNames, tradeId = '', cash}: {withNames: boolean; tradeId?: string; cash?: Cash},
 ): string[] {
   const rows = items.map(item => ({
     ...item,
@@ -54,7 +62,10 @@ export function tradeCodes(
     ),
   }));
   // Columns compress better than rows.
-  const columns = [...FIELDS.map(field => rows.map(row => row[field])), [tradeId]];
+  const columns = [
+    ...FIELDS.map(field => rows.map(row => row[field])),
+    cash ? [tradeId, cash] : [tradeId],
+  ];
   const packed = base32nopad.encode(deflateSync(strToU8(JSON.stringify(columns)), {level: 9}));
   const checksum = checksumOf(packed);
   const count = Math.ceil(packed.length / PAGE_LENGTH);
@@ -91,6 +102,8 @@ function unpack(packed: string) {
   }
 }
 
+const opposite = (side: Side): Side => (side === 'give' ? 'get' : 'give');
+
 /** The whole trade as its receiver sees it: sides swapped, and cards not yet looked up. */
 export function receivedItems({checksum, parts}: Pages): TradeItem[] {
   const packed = Object.values(parts).join('');
@@ -109,8 +122,16 @@ export function receivedItems({checksum, parts}: Pages): TradeItem[] {
       unitValue: null,
     });
     if (!item) throw damagedCode();
-    return {...item, side: item.side === 'give' ? 'get' : 'give'};
+    return {...item, side: opposite(item.side)};
   });
+}
+
+export function receivedCash({parts}: Pages): Cash | undefined {
+  const [, written] = unpack(Object.values(parts).join(''))[FIELDS.length] ?? [];
+  if (written === undefined) return undefined;
+  const {data: cash} = cashSchema.safeParse(written);
+  if (!cash) throw damagedCode();
+  return {...cash, side: opposite(cash.side)};
 }
 
 /**

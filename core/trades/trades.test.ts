@@ -1,13 +1,17 @@
 import {sampleCard} from '@deckbuilder/server/localCards/sample/sampleCards';
 import {MemoryDisk} from '../../testing/support/memoryDisk';
+import {refKey} from '../cards/cardRef';
 import {currencySlot} from '../cards/money';
 import {addCopies} from '../collection/edits';
 import {StackIndex} from '../collection/stack';
 import {openRecords} from '../records/tables';
+import {repointRows} from '../upkeep/cardRows';
 import {completeTrade} from './complete';
-import {addToTrade, changeItem, markTrade, offerStack, startTrade} from './edits';
+import {addToTrade, changeItem, markTrade, offerStack, setCash, startTrade} from './edits';
+import {planGiving} from './giving';
 import {acceptProposal, proposalOf} from './proposal';
 import {tradeSchema} from './trade';
+import {receivedCash, tradeCodes, withPage} from './tradeCode';
 import {atCurrentPrices, fairnessOf, tradeValue} from './value';
 
 const sentinel = sampleCard('Harbor Sentinel');
@@ -46,7 +50,7 @@ test.each([
     {side: 'give', qty: 1, unitValue: give},
     {side: 'get', qty: 1, unitValue: get},
   ];
-  expect(fairnessOf(items)).toEqual({give, get, verdict, unpriced: 0});
+  expect(fairnessOf({items})).toEqual({give, get, verdict, unpriced: 0});
 });
 
 test('condition scales the value', () => {
@@ -66,7 +70,7 @@ test('a missing price is not borrowed from another currency, and leaves the verd
   await run(tx => tx.write(currencySlot, 'eur'));
   const {items} = await add('get', sampleCard('Etched Reliquary'), {quantity: 2});
   expect(items[0].unitValue).toBeNull();
-  expect(fairnessOf(items)).toMatchObject({get: 0, unpriced: 2});
+  expect(fairnessOf({items})).toMatchObject({get: 0, unpriced: 2});
 });
 
 test('equal lines merge, and an edit makes a shared trade a draft again', async () => {
@@ -104,7 +108,8 @@ test('short stock fails the whole trade and names the card; proxies and other co
     own(sentinel, {condition: 'HP'}),
   ]);
   await add('give', scholar);
-  await add('give', sentinel, {quantity: 2});
+  const {items} = await add('give', sentinel);
+  await run(tx => changeItem(tx, id, items[1], {qty: 2}));
   await add('get', sampleCard('Plains'));
   const before = new Map(disk.values);
   await expect(complete()).rejects.toMatchObject({
@@ -118,15 +123,9 @@ test('copies leave the stack that was picked, and otherwise the binder before th
   for (const location of ['Deck', 'Red', 'Blue'])
     await own(sentinel, {location, tradeable: location !== 'Deck'});
   await own(sentinel, {location: 'Blue', tradeable: true});
+  const red = stacks.all().find(({location}) => location === 'Red');
+  await run(tx => offerStack(tx, id, stacks, red, 1));
   await add('give', sentinel);
-  await run(tx =>
-    offerStack(
-      tx,
-      id,
-      stacks.all().find(({location}) => location === 'Red'),
-      1,
-    ),
-  );
   await complete();
   expect(owned()).toEqual(['1 Harbor Sentinel Blue', '1 Harbor Sentinel Deck']);
 });
@@ -151,5 +150,57 @@ test("a proposal takes the receiver's prices and the printing's true name", asyn
   expect(trade.items).toMatchObject([
     {name: scholar.name, unitValue: 1050},
     {scryfallId: null, unitValue: null},
+  ]);
+});
+
+test('a card added by search is the owned copy, and stays that one copy when regraded', async () => {
+  await own(sentinel, {condition: 'LP', language: 'ja'});
+  const {items} = await add('give', sentinel);
+  expect(items).toMatchObject([{condition: 'LP', language: 'ja', unitValue: 900}]);
+
+  await run(tx => changeItem(tx, id, items[0], {condition: 'MP'}));
+  const offered = await run(tx => offerStack(tx, id, stacks, stacks.all()[0], 1));
+  expect(offered.items).toMatchObject([{qty: 1, condition: 'MP', unitValue: 750}]);
+  const twice = await add('give', sentinel);
+  expect([...planGiving(store, twice.items, stacks.all()).short.values()]).toEqual([1]);
+
+  await run(tx => changeItem(tx, id, twice.items[1], {qty: 0}));
+  await complete();
+  expect(owned()).toEqual([]);
+});
+
+test('a received line never takes a copy in another language unseen', async () => {
+  await own(sentinel, {language: 'ja'});
+  const [line] = (await add('get', sentinel)).items;
+  await run(tx => acceptProposal(tx, {items: [{...line, side: 'give'}], cards: []}, id));
+  await expect(complete()).rejects.toMatchObject({code: 'stockShort'});
+});
+
+test('cash evens a trade in its own currency, and reaches the partner on the other side', async () => {
+  await add('get', sentinel);
+  const cash = {side: 'give', cents: 1000, currency: 'usd'};
+  const trade = await run(tx => setCash(tx, id, cash));
+  expect(fairnessOf(trade)).toMatchObject({give: 1000, get: 1000, verdict: 'fair'});
+  expect(fairnessOf({...trade, currency: 'eur'}).give).toBe(0);
+  const [code] = tradeCodes(trade.items, {withNames: false, cash});
+  expect(receivedCash(withPage(undefined, code))).toEqual({...cash, side: 'get'});
+});
+
+test('a trade completed before its cards were known gets its values and costs when they are', async () => {
+  const unknown = {scryfallId: null, name: scholar.name, setCode: 'x', collectorNumber: '1'};
+  await add('get', unknown, {condition: 'HP'});
+  await add('get', sentinel);
+  await complete();
+  await run(tx => repointRows(tx, store, new Map([[refKey(unknown), scholar]])));
+  expect(store.get('trades', id).items).toMatchObject([
+    {scryfallId: scholar.scryfallId, unitValue: 525},
+    {unitValue: 1000},
+  ]);
+  const costs = store
+    .list('entries')
+    .map(entry => [entry.scryfallId, entry.cost, entry.costCurrency]);
+  expect(costs).toEqual([
+    [scholar.scryfallId, 525, 'usd'],
+    [sentinel.scryfallId, 1000, 'usd'],
   ]);
 });

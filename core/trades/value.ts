@@ -2,9 +2,9 @@ import {sumBy} from 'es-toolkit/math';
 import type {Card, Currency} from '../cards/card';
 import {cardFor} from '../cards/cardCache';
 import {currencySlot, priceOf} from '../cards/money';
-import type {Condition, Traits} from '../collection/entry';
+import type {Condition, Purchase, Traits} from '../collection/entry';
 import type {StoreReader} from '../store/transaction';
-import type {Side, Trade, TradeItem} from './trade';
+import type {Side, Trade} from './trade';
 
 const CONDITION_PERCENT: Record<Condition, number> = {NM: 100, LP: 90, MP: 75, HP: 50, DMG: 30};
 const FAIR_PERCENT = 10;
@@ -47,9 +47,20 @@ function verdictOf(give: number, get: number): Verdict {
   return gap <= larger * SLIGHTLY_UNEVEN_PERCENT ? 'slightlyUneven' : 'uneven';
 }
 
-export function fairnessOf(items: readonly TradeItem[]): Fairness {
+/** A card that is got in a trade cost what it was counted as. */
+export const costOf = (unitValue: number | null, currency: Currency): Purchase =>
+  unitValue === null ? {} : {cost: unitValue, costCurrency: currency};
+
+/** Cash counts only in the currency that the cards are valued in. */
+export function fairnessOf({
+  items,
+  cash,
+  currency,
+}: Pick<Trade, 'items' | 'cash' | 'currency'>): Fairness {
+  const counted = cash?.currency === currency ? cash : undefined;
   const sum = (side: Side) =>
-    sumBy(items, item => (item.side === side ? item.qty * (item.unitValue ?? 0) : 0));
+    sumBy(items, item => (item.side === side ? item.qty * (item.unitValue ?? 0) : 0)) +
+    (counted?.side === side ? counted.cents : 0);
   const [give, get] = [sum('give'), sum('get')];
   const unpriced = sumBy(items, item => (item.unitValue === null ? item.qty : 0));
   return {give, get, verdict: verdictOf(give, get), unpriced};

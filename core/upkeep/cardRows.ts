@@ -6,7 +6,7 @@ import {changeRows} from '../decks/edits';
 import type {LocalStore} from '../store/localStore';
 import type {Tables} from '../store/tables';
 import type {Transaction} from '../store/transaction';
-import {isOpen} from '../trades/trade';
+import {valueLateCards} from '../trades/lateCards';
 
 /** The small tables come first, so that a new device has their cards soon. */
 export const TABLES_WITH_CARDS = ['decks', 'trades', 'entries'] as const;
@@ -35,16 +35,12 @@ export function dropUnusedCards(tx: Transaction, store: LocalStore) {
   for (const id of store.all('cards').keys()) if (!used.has(id)) tx.remove('cards', id);
 }
 
-/** A past trade is a record, so only a row that still lacks its name is looked up. */
-export const refsIn = (record: RecordWithCards) =>
-  'items' in record && !isOpen(record) ? record.items.filter(item => !item.name) : rowsIn(record);
-
 /** Each card that the user's records name, by `refKey`. */
 export function namedCards(store: LocalStore): Map<string, CardRef> {
   const refs = new Map<string, CardRef>();
   for (const table of TABLES_WITH_CARDS) {
     for (const record of store.all(table).values()) {
-      for (const ref of refsIn(record)) refs.set(refKey(ref), ref);
+      for (const ref of rowsIn(record)) refs.set(refKey(ref), ref);
     }
   }
   return refs;
@@ -64,15 +60,16 @@ export function repointRows(tx: Transaction, store: LocalStore, found: Map<strin
 
   for (const card of found.values()) keepCard(tx, card);
   tx.asUpkeep(() => {
+    for (const trade of store.all('trades').values()) {
+      if (!trade.items.some(isFound)) continue;
+      const valued = valueLateCards(tx, trade, ref => found.get(refKey(ref)));
+      tx.put('trades', {...valued, items: valued.items.map(repointed)});
+    }
     for (const entry of store.all('entries').values()) {
-      if (isFound(entry)) tx.put('entries', repointed(entry));
+      if (isFound(entry)) tx.put('entries', repointed(tx.get('entries', entry.id) ?? entry));
     }
     for (const deck of store.all('decks').values()) {
       if (deck.cards.some(isFound)) changeRows(tx, deck.id, rows => rows.map(repointed));
-    }
-    for (const trade of store.all('trades').values()) {
-      if (refsIn(trade).some(isFound))
-        tx.put('trades', {...trade, items: trade.items.map(repointed)});
     }
   });
 }

@@ -12,7 +12,7 @@ import {hashOf} from '../store/bucketTable';
 import type {Changes, LocalStore} from '../store/localStore';
 import {resolveKeptScans} from '../tray/keptScans';
 import type {CardLoader} from './cardLoader';
-import {dropUnusedCards, namedCards, refsIn, repointRows, TABLES_WITH_CARDS} from './cardRows';
+import {dropUnusedCards, namedCards, repointRows, rowsIn, TABLES_WITH_CARDS} from './cardRows';
 
 /** Each save redraws the lists, so several batches are saved together. */
 const CARDS_PER_SAVE = 4 * CARDS_PER_BATCH;
@@ -25,7 +25,7 @@ export const needsUpkeep = (store: LocalStore, changes: Changes) =>
   TABLES_WITH_CARDS.some(table =>
     changes[table]?.some(
       ({after}) =>
-        after && refsIn(after).some(ref => !cardFor(store, ref) && !wasMissingLately(store, ref)),
+        after && rowsIn(after).some(ref => !cardFor(store, ref) && !wasMissingLately(store, ref)),
     ),
   );
 

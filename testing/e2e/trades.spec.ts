@@ -72,6 +72,7 @@ test('acceptance 11: a fair trade is shared by QR code and arrives with its side
   await startReceiving(partner);
   await expect(lines(partner, 'give')).toHaveText([/Tidewater Scholar.*\$10\.50/]);
   await expect(lines(partner, 'get')).toHaveText([/Harbor Sentinel.*\$10\.00/]);
+  await expect(partner.getByText('Fetching')).toHaveCount(0);
   await checkScreen(partner, 'proposal');
   await tap(partner, 'Accept');
   await expect(partner.getByLabel('Trading with')).toBeVisible();
@@ -89,8 +90,12 @@ test('a trade that is short of stock names the card; put right, it completes off
   card,
 }) => {
   const [sentinel, trinket] = [card('Harbor Sentinel'), card('Forgotten Trinket')];
-  await seed(page, tx => addCopies(tx, [{card: sentinel, quantity: 1, condition: 'LP'}]));
   await openTradeOf(page, [sentinel, trinket]);
+  await seed(page, tx =>
+    addCopies(tx, [{card: sentinel, quantity: 1, condition: 'LP', language: 'ja'}]),
+  );
+  await openTab(page, 'Trades');
+  await page.getByRole('button', {name: /Draft/}).click();
   await page.context().setOffline(true);
   await expect(
     page.getByText('2 cards have no price and count as 0, so this verdict is incomplete.'),
@@ -104,15 +109,24 @@ test('a trade that is short of stock names the card; put right, it completes off
   await expect(page.getByText('You give 1 × Harbor Sentinel (NM) but own 0')).toBeVisible();
 
   await lines(page, 'give').click();
-  await page.getByRole('radio', {name: 'LP'}).click();
+  await page.getByRole('checkbox', {name: /LP · JA/}).click();
   await checkScreen(page, 'trade-item');
   await tap(page, 'Save');
   await expect(page.getByTestId('give-sum')).toContainText('$9.00');
+  await expect(lines(page, 'give')).toContainText('LP · JA');
+  await tap(page, 'Add cash');
+  await checkScreen(page, 'trade-cash');
+  await tap(page, 'Save');
+  await expect(page.getByTestId('get-sum')).toContainText('$9.00');
   await complete();
   await expect(page.getByText(/^Completed on/)).toBeVisible();
   expect((await savedStore(page)).list('entries')).toMatchObject([
     {name: trinket.name, quantity: 2},
   ]);
+  await expect(page.getByText('I also get $9.00 in cash')).toBeVisible();
+  await tap(page, 'Share QR');
+  await expect(page.getByRole('img', {name: 'QR code of this trade'})).toBeVisible();
+  await tap(page, 'Done');
   await page.getByLabel(/back/i).last().click();
   await checkScreen(page, 'trades');
 });
@@ -192,6 +206,10 @@ test('a card is scanned straight into a trade, and a cancelled trade changes no 
     await drawShot({pictures: [{picture: await cardPng(sampleRaw('Gilded Phoenix'))}]}),
   );
   await openTab(page, 'Trades');
+  await tap(page, 'Add a trade');
+  await tap(page, 'Cancel');
+  await expect(page.getByText('No trades yet')).toBeVisible();
+  await expect.poll(async () => (await savedStore(page)).list('trades')).toEqual([]);
   await tap(page, 'Add a trade');
   await tap(page, 'Add cards I get');
   await checkScreen(page, 'trade-source');

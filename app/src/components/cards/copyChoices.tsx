@@ -53,7 +53,12 @@ export function LanguageChoice({value, onChange}: {value: string; onChange(code:
       <AppText variant="label">{t('scanner.confirm.language')}</AppText>
       <ChipRow>
         {[...new Set([...COMMON_LANGUAGES, value])].map(code => (
-          <Chip key={code} label={languageName(code)} selected={code === value} onPress={() => onChange(code)} />
+          <Chip
+            key={code}
+            label={languageName(code)}
+            selected={code === value}
+            onPress={() => onChange(code)}
+          />
         ))}
       </ChipRow>
     </Column>

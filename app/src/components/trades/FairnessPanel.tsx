@@ -1,5 +1,6 @@
 import type {Currency} from '@deckbuilder/core/cards/card';
 import type {Fairness, Verdict} from '@deckbuilder/core/trades/value';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@/components/shared/AppText';
@@ -17,7 +18,13 @@ export const VERDICT_TONES: Record<Verdict, Tone | undefined> = {
   uneven: 'danger',
 };
 
-export function FairnessPanel({fairness, currency}: {fairness: Fairness; currency: Currency}) {
+interface Props {
+  fairness: Fairness;
+  currency: Currency;
+  children: ReactNode;
+}
+
+export function FairnessPanel({fairness, currency, children}: Props) {
   const {t} = useTranslation();
   const styles = useLook();
   const {give, get, verdict, unpriced} = fairness;
@@ -43,6 +50,7 @@ export function FairnessPanel({fairness, currency}: {fairness: Fairness; currenc
         <View style={styles.middle} />
       </Row>
       {unpriced > 0 && <Notice tone="warning" text={t('trades.unpriced', {count: unpriced})} />}
+      {children}
     </Panel>
   );
 }

@@ -1,6 +1,8 @@
-import {completeTrade, planGiving} from '@deckbuilder/core/trades/complete';
+import {completeTrade} from '@deckbuilder/core/trades/complete';
 import {markTrade, namePartner} from '@deckbuilder/core/trades/edits';
+import {planGiving} from '@deckbuilder/core/trades/giving';
 import {
+  isBlank,
   MAX_PARTNER_LENGTH,
   type Side,
   type Trade,
@@ -17,6 +19,7 @@ import {useConfirm} from '@/context/confirm';
 import {useServices} from '@/context/services';
 import {useSave, useStacks} from '@/hooks/useStore';
 import {useValuedTrade} from '@/hooks/useValuedTrade';
+import {CashSheet} from './CashSheet';
 import {TradeColumns} from './TradeColumns';
 import {TradeItemSheet} from './TradeItemSheet';
 import {TradeSourceSheet} from './TradeSourceSheet';
@@ -24,13 +27,14 @@ import {TradeSourceSheet} from './TradeSourceSheet';
 /** A trade that can still be changed, shared, completed or cancelled. */
 export function OpenTrade({stored}: {stored: Trade}) {
   const {t} = useTranslation();
-  const {navigate} = useNavigation();
-  const {stacks} = useServices();
+  const {navigate, goBack} = useNavigation();
+  const {store, stacks} = useServices();
   const save = useSave();
   const confirm = useConfirm();
   const trade = useValuedTrade(stored);
   const {id: tradeId, items} = trade;
-  const {short} = planGiving(items, useStacks());
+  const plan = planGiving(store, items, useStacks());
+  const [isEditingCash, setEditingCash] = useState(false);
   const [addingTo, setAddingTo] = useState<Side>();
   const [opened, setOpened] = useState<TradeItem>();
   const [partner, setPartner] = useState(trade.partnerLabel);
@@ -55,8 +59,14 @@ export function OpenTrade({stored}: {stored: Trade}) {
     if (agreed) await save(tx => completeTrade(tx, stacks, tradeId), {done: t('trades.completed')});
   }
 
+  // Leaving the page drops a blank trade.
   const cancel = () =>
-    save(tx => markTrade(tx, tradeId, 'cancelled'), {done: t('trades.cancelled'), undoable: true});
+    isBlank(trade)
+      ? goBack()
+      : save(tx => markTrade(tx, tradeId, 'cancelled'), {
+          done: t('trades.cancelled'),
+          undoable: true,
+        });
   const footer = (
     <>
       <Button kind="plain" tone="danger" label={t('common.cancel')} onPress={cancel} />
@@ -72,7 +82,12 @@ export function OpenTrade({stored}: {stored: Trade}) {
   );
   return (
     <Page scroll={false} footer={footer}>
-      <TradeColumns trade={trade} short={short} onAdd={setAddingTo} onOpen={setOpened}>
+      <TradeColumns
+        trade={trade}
+        plan={plan}
+        onCash={() => setEditingCash(true)}
+        onAdd={setAddingTo}
+        onOpen={setOpened}>
         <Field
           label={t('trades.partner')}
           placeholder={t('trades.partnerHint')}
@@ -88,6 +103,7 @@ export function OpenTrade({stored}: {stored: Trade}) {
           onClose={() => setAddingTo(undefined)}
         />
       )}
+      {isEditingCash && <CashSheet trade={trade} onClose={() => setEditingCash(false)} />}
       {opened && (
         <TradeItemSheet tradeId={tradeId} item={opened} onClose={() => setOpened(undefined)} />
       )}

@@ -1,6 +1,6 @@
-import {planGiving} from '@deckbuilder/core/trades/complete';
+import {planGiving} from '@deckbuilder/core/trades/giving';
 import {acceptProposal, printingOf, proposalOf} from '@deckbuilder/core/trades/proposal';
-import {isOpen, type Trade, type TradeItem} from '@deckbuilder/core/trades/trade';
+import {type Cash, isOpen, type Trade, type TradeItem} from '@deckbuilder/core/trades/trade';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,14 +17,15 @@ interface Props {
   /** The id that the trade gets, and has if it was scanned before. */
   tradeId: string;
   received: TradeItem[];
+  cash?: Cash;
   onAccepted(trade: Trade): void;
   onDiscard(): void;
 }
 
 /** A scanned trade. Nothing is saved until the user accepts it, which works offline too. */
-export function ProposalView({tradeId, received, onAccepted, onDiscard}: Props) {
+export function ProposalView({tradeId, received, cash, onAccepted, onDiscard}: Props) {
   const {t} = useTranslation();
-  const {cards} = useServices();
+  const {store, cards} = useServices();
   const {currency} = useMoney();
   const save = useSave();
   const saved = useRows('cards');
@@ -43,9 +44,9 @@ export function ProposalView({tradeId, received, onAccepted, onDiscard}: Props) 
       ),
     [received, saved, fetched.data, currency],
   );
-  const {short} = planGiving(proposal.items, useStacks());
+  const plan = planGiving(store, proposal.items, useStacks());
   const accept = useMutation({
-    mutationFn: () => save(tx => acceptProposal(tx, proposal, tradeId)),
+    mutationFn: () => save(tx => acceptProposal(tx, {...proposal, cash}, tradeId)),
     onSuccess: receipt => receipt && onAccepted(receipt.result),
   });
 
@@ -66,7 +67,10 @@ export function ProposalView({tradeId, received, onAccepted, onDiscard}: Props) 
   );
   return (
     <Page scroll={false} footer={footer}>
-      <TradeColumns trade={{items: proposal.items, currency}} short={short}>
+      <TradeColumns
+        trade={{items: proposal.items, cash, currency}}
+        unsavedCards={proposal.cards}
+        plan={plan}>
         {known && accept.isIdle ? (
           <Notice
             tone="warning"

@@ -1,3 +1,5 @@
+import type {Card} from '@deckbuilder/core/cards/card';
+import type {GivingPlan} from '@deckbuilder/core/trades/giving';
 import {type Side, SIDES, type Trade, type TradeItem} from '@deckbuilder/core/trades/trade';
 import {fairnessOf} from '@deckbuilder/core/trades/value';
 import type {ReactNode} from 'react';
@@ -8,32 +10,38 @@ import {IconButton} from '@/components/shared/IconButton';
 import {Column, Row} from '@/components/shared/Layout';
 import {moneyText} from '@/hooks/useMoney';
 import {usePalette} from '@/theme/look';
+import {CashLine} from './CashLine';
 import {FairnessPanel} from './FairnessPanel';
 import {TradeLine} from './TradeLine';
 
 interface Props {
-  trade: Pick<Trade, 'items' | 'currency'>;
+  trade: Pick<Trade, 'items' | 'cash' | 'currency'>;
+  /** The cards of a trade that is not saved yet. */
+  unsavedCards?: Card[];
   /** Shown above the fairness bar. */
   children?: ReactNode;
-  /** How many copies of a line the collection lacks. */
-  short?: Map<TradeItem, number>;
-  /** Without these two, the trade is read-only. */
+  plan?: GivingPlan;
+  /** Without these three, the trade is read-only. */
   onAdd?(side: Side): void;
   onOpen?(item: TradeItem): void;
+  onCash?(): void;
 }
 
 /** The fairness bar over "I give" and "I get", side by side. */
-export function TradeColumns({trade: {items, currency}, children, short, onAdd, onOpen}: Props) {
+export function TradeColumns({trade, unsavedCards, children, plan, onAdd, onOpen, onCash}: Props) {
+  const {items, currency} = trade;
   const {t} = useTranslation();
   const {accent} = usePalette();
-  const fairness = fairnessOf(items);
+  const fairness = fairnessOf(trade);
   const columns = SIDES.map(side => items.filter(item => item.side === side));
   const length = Math.max(...columns.map(column => column.length));
 
   const header = (
     <Column gap={12}>
       {children}
-      <FairnessPanel fairness={fairness} currency={currency} />
+      <FairnessPanel fairness={fairness} currency={currency}>
+        <CashLine trade={trade} onEdit={onCash} />
+      </FairnessPanel>
       <Row>
         {SIDES.map(side => (
           <Row key={side} grow gap={0}>
@@ -79,7 +87,8 @@ export function TradeColumns({trade: {items, currency}, children, short, onAdd, 
                 <TradeLine
                   item={item}
                   currency={currency}
-                  missing={short?.get(item)}
+                  unsavedCard={unsavedCards?.find(card => card.scryfallId === item.scryfallId)}
+                  plan={plan}
                   onPress={onOpen && (() => onOpen(item))}
                 />
               )}

@@ -1,21 +1,25 @@
 import {nameOf} from '@deckbuilder/core/cards/cardRef';
 import {MAX_QUANTITY} from '@deckbuilder/core/collection/entry';
+import {placeOf} from '@deckbuilder/core/collection/place';
 import {changeItem} from '@deckbuilder/core/trades/edits';
+import {tiedTo} from '@deckbuilder/core/trades/giving';
 import type {TradeItem} from '@deckbuilder/core/trades/trade';
 import {tradeValue} from '@deckbuilder/core/trades/value';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Amount} from '@/components/cards/Amount';
 import {CardPicture} from '@/components/cards/CardPicture';
-import {ConditionChoice, FinishChoice} from '@/components/cards/copyChoices';
-import {detailText, printingText} from '@/components/cards/printingText';
+import {ConditionChoice, FinishChoice, LanguageChoice} from '@/components/cards/copyChoices';
+import {detailText, languageText, printingText} from '@/components/cards/printingText';
 import {AppText} from '@/components/shared/AppText';
 import {Button} from '@/components/shared/Button';
+import {Chip, ChipRow} from '@/components/shared/Chip';
 import {Column, Row} from '@/components/shared/Layout';
 import {Sheet} from '@/components/shared/Sheet';
 import {Stepper} from '@/components/shared/Stepper';
+import {useServices} from '@/context/services';
 import {useMoney} from '@/hooks/useMoney';
-import {useRow, useSave} from '@/hooks/useStore';
+import {useRow, useSave, useStacks} from '@/hooks/useStore';
 
 export function TradeItemSheet({
   tradeId,
@@ -29,8 +33,12 @@ export function TradeItemSheet({
   const {t} = useTranslation();
   const save = useSave();
   const {currency} = useMoney();
-  const card = useRow('cards', item.scryfallId);
-  const [edit, setEdit] = useState({qty: item.qty, finish: item.finish, condition: item.condition});
+  const {store} = useServices();
+  const [edit, setEdit] = useState(item);
+  const card = useRow('cards', edit.scryfallId);
+  const copies = useStacks().filter(
+    stack => item.side === 'give' && stack.name === item.name && !stack.proxy,
+  );
 
   async function apply(qty: number, done?: string) {
     const change = {...edit, qty};
@@ -43,7 +51,7 @@ export function TradeItemSheet({
         <CardPicture card={card} width={96} />
         <Column grow>
           <AppText variant="small" tone="muted">
-            {detailText(card?.setName, printingText(item))}
+            {detailText(card?.setName, printingText(edit))}
           </AppText>
           <Amount variant="figure" cents={tradeValue(card, edit, currency)} />
           <Stepper
@@ -63,6 +71,28 @@ export function TradeItemSheet({
         value={edit.condition}
         onChange={condition => setEdit({...edit, condition})}
       />
+      <LanguageChoice value={edit.language} onChange={language => setEdit({...edit, language})} />
+      {copies.length > 0 && (
+        <Column gap={0} role="group" aria-label={t('trades.whichCopy')}>
+          <AppText variant="label">{t('trades.whichCopy')}</AppText>
+          <ChipRow>
+            {copies.map(stack => (
+              <Chip
+                key={stack.id}
+                label={detailText(
+                  printingText(stack),
+                  stack.condition,
+                  stack.finish !== 'plain' && t(`cards.finishes.${stack.finish}`),
+                  languageText(stack),
+                  placeOf(store, stack),
+                )}
+                selected={stack.entries.some(({id}) => id === edit.stackId)}
+                onPress={() => setEdit({...edit, ...tiedTo(stack)})}
+              />
+            ))}
+          </ChipRow>
+        </Column>
+      )}
       <Row gap={12}>
         <Button
           grow

@@ -13,8 +13,9 @@ import {VERDICT_TONES} from './FairnessPanel';
 
 export function TradeSummary({trade, onPress}: {trade: Trade; onPress(): void}) {
   const {t} = useTranslation();
-  const {items, currency, partnerLabel: name, status} = useValuedTrade(trade);
-  const {give, get, verdict, unpriced} = fairnessOf(items);
+  const valued = useValuedTrade(trade);
+  const {currency, partnerLabel: name, status} = valued;
+  const {give, get, verdict, unpriced} = fairnessOf(valued);
   return (
     <Panel flush>
       <ListRow

@@ -20,6 +20,19 @@ export const trades = {
   noItems: 'Add cards to both sides to see how fair the trade is.',
   sources: {binder: 'From my binder', scan: 'Scan cards', search: 'Search'},
   owned: 'You own {{count, number}}',
+  fromDeck: 'Leaves your deck {{name}}',
+  whichCopy: 'Which of your copies',
+  cash: {
+    add: 'Add cash',
+    title: 'Cash',
+    give: 'I also give {{amount}} in cash',
+    get: 'I also get {{amount}} in cash',
+    side: 'Who pays',
+    amount: 'Amount in {{currency}}',
+    error: 'Type an amount such as 5 or 2.50.',
+    otherCurrency:
+      'The cash is in another currency than your prices, so the verdict leaves it out.',
+  },
   remove: 'Remove',
   removed: 'Removed {{name}}',
   share: 'Share QR',
@@ -70,7 +83,7 @@ export const trades = {
     tradeClosed: 'This trade has already been completed or cancelled.',
     tradeTooLarge: 'That is too large: a trade holds at most {{limit, number}} lines.',
     stockShort:
-      'You give {{needed}} × {{name}} ({{condition}}) but own {{owned}} in that printing, finish and condition. Nothing was changed.',
+      'You give {{needed}} × {{name}} ({{condition}}) but own {{owned}} in that printing, finish, condition and language. Tap the line to choose a copy.',
     foreignCode: 'That code was not made by this app.',
     damagedCode: 'That code is damaged. Ask for it to be shown again.',
     newerCode: 'That code is from a newer version of the app. Update the app to read it.',

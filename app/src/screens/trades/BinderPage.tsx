@@ -3,7 +3,9 @@ import {changeStack} from '@deckbuilder/core/collection/edits';
 import {filterHoldings, NO_FILTER} from '@deckbuilder/core/collection/filter';
 import {type Holding, holdingsOf} from '@deckbuilder/core/collection/holdings';
 import {naturalOrder, sortHoldings} from '@deckbuilder/core/collection/order';
+import {placeOf} from '@deckbuilder/core/collection/place';
 import {offerStack} from '@deckbuilder/core/trades/edits';
+import {planGiving} from '@deckbuilder/core/trades/giving';
 import {tradeValue} from '@deckbuilder/core/trades/value';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -29,16 +31,24 @@ import {usePalette} from '@/theme/look';
 
 const SCOPES = ['tradeable', 'all'] as const;
 
-function OfferedCount({holding: {stack}, tradeId}: {holding: Holding; tradeId: string}) {
+function OfferedCount({
+  holding: {stack},
+  tradeId,
+  count,
+}: {
+  holding: Holding;
+  tradeId: string;
+  count: number;
+}) {
+  const {stacks} = useServices();
   const save = useSave();
-  const offered = useRow('trades', tradeId)?.items.find(item => item.stackId === stack.id);
   return (
     <Stepper
       label={nameOf(stack)}
-      value={offered?.qty ?? 0}
+      value={count}
       min={0}
       max={stack.quantity}
-      onChange={quantity => save(tx => offerStack(tx, tradeId, stack, quantity))}
+      onChange={quantity => save(tx => offerStack(tx, tradeId, stacks, stack, quantity))}
     />
   );
 }
@@ -65,6 +75,8 @@ export function BinderPage({route, navigation}: PageProps<'Binder'>) {
   const {store} = useServices();
   const {currency} = useMoney();
   const stacks = useStacks();
+  const items = useRow('trades', tradeId)?.items;
+  const {taken} = useMemo(() => planGiving(store, items ?? [], stacks), [store, items, stacks]);
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('tradeable');
   const [text, setText] = useState('');
   const holdings = useMemo(() => {
@@ -83,11 +95,11 @@ export function BinderPage({route, navigation}: PageProps<'Binder'>) {
           printingText(stack),
           stack.condition,
           languageText(stack),
-          stack.location,
+          placeOf(store, stack),
         )}
         controls={
           tradeId ? (
-            <OfferedCount holding={holding} tradeId={tradeId} />
+            <OfferedCount holding={holding} tradeId={tradeId} count={taken.get(stack) ?? 0} />
           ) : (
             <TradeableMark holding={holding} />
           )
@@ -135,6 +147,7 @@ export function BinderPage({route, navigation}: PageProps<'Binder'>) {
       </Column>
       <FlatList
         data={filterHoldings(holdings, NO_FILTER, text)}
+        extraData={taken}
         keyExtractor={({stack}) => stack.id}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

@@ -1,7 +1,8 @@
-import type {TradeItem} from '@deckbuilder/core/trades/trade';
+import type {Cash, TradeItem} from '@deckbuilder/core/trades/trade';
 import {
   type Pages,
   pagesRead,
+  receivedCash,
   receivedItems,
   receivedTradeId,
   withPage,
@@ -16,14 +17,19 @@ import {showError} from '@/services/toast';
 export function ReceivePage({navigation}: PageProps<'ReceiveTrade'>) {
   const {t} = useTranslation();
   const [pages, setPages] = useState<Pages>();
-  const [received, setReceived] = useState<{id: string; items: TradeItem[]}>();
+  const [received, setReceived] = useState<{id: string; items: TradeItem[]; cash?: Cash}>();
 
   function read(text: string) {
     try {
       const next = withPage(pages, text);
       const isWhole = pagesRead(next) === next.count;
       setPages(isWhole ? undefined : next);
-      if (isWhole) setReceived({items: receivedItems(next), id: receivedTradeId(next)});
+      if (isWhole)
+        setReceived({
+          items: receivedItems(next),
+          cash: receivedCash(next),
+          id: receivedTradeId(next),
+        });
     } catch (error) {
       showError(error);
     }
@@ -34,6 +40,7 @@ export function ReceivePage({navigation}: PageProps<'ReceiveTrade'>) {
       <ProposalView
         tradeId={received.id}
         received={received.items}
+        cash={received.cash}
         onAccepted={({id}) => navigation.replace('Trade', {tradeId: id})}
         onDiscard={() => setReceived(undefined)}
       />

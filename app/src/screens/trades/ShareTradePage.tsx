@@ -16,16 +16,16 @@ import type {PageProps} from '@/navigation/pages';
 export function ShareTradePage({route, navigation}: PageProps<'ShareTrade'>) {
   const {t} = useTranslation();
   const {tradeId} = route.params;
-  const items = useRow('trades', tradeId)?.items;
+  const {items, cash} = useRow('trades', tradeId) ?? {};
   const [wantsNames, setWantsNames] = useState(false);
   const [turns, setTurns] = useState(0);
   const [named, bare] = useMemo(
     () =>
       [
-        tradeCodes(items ?? [], {withNames: true, tradeId}),
-        tradeCodes(items ?? [], {withNames: false, tradeId}),
+        tradeCodes(items ?? [], {withNames: true, tradeId, cash}),
+        tradeCodes(items ?? [], {withNames: false, tradeId, cash}),
       ] as const,
-    [items, tradeId],
+    [items, tradeId, cash],
   );
   const areNamesFree = named.length === bare.length;
   const codes = wantsNames || areNamesFree ? named : bare;

@@ -2,6 +2,7 @@ import {deleteTrade, dropIfBlank} from '@deckbuilder/core/trades/edits';
 import {isOpen} from '@deckbuilder/core/trades/trade';
 import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Button} from '@/components/shared/Button';
 import {IconButton} from '@/components/shared/IconButton';
 import {Notice} from '@/components/shared/Notice';
 import {Page} from '@/components/shared/Page';
@@ -45,7 +46,19 @@ export function TradePage({route, navigation}: PageProps<'Trade'>) {
     date: dateText(trade.completedAt ?? trade.updatedAt),
   };
   return (
-    <Page scroll={false}>
+    <Page
+      scroll={false}
+      footer={
+        trade.status === 'completed' && (
+          <Button
+            grow
+            kind="outlined"
+            icon="qrcode"
+            label={t('trades.share')}
+            onPress={() => navigation.navigate('ShareTrade', {tradeId})}
+          />
+        )
+      }>
       <TradeColumns trade={trade}>
         <Notice
           tone={trade.status === 'completed' ? 'money' : 'accent'}

@@ -1,5 +1,5 @@
 import {startTrade} from '@deckbuilder/core/trades/edits';
-import {isOpen} from '@deckbuilder/core/trades/trade';
+import {isBlank, isOpen} from '@deckbuilder/core/trades/trade';
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,9 +19,9 @@ export function TradesPage() {
   const trades = useRows('trades');
   const openFirst = useMemo(
     () =>
-      [...trades].sort(
-        (a, b) => Number(isOpen(b)) - Number(isOpen(a)) || b.createdAt - a.createdAt,
-      ),
+      trades
+        .filter(trade => !isBlank(trade))
+        .sort((a, b) => Number(isOpen(b)) - Number(isOpen(a)) || b.createdAt - a.createdAt),
     [trades],
   );
 
@@ -66,7 +66,7 @@ export function TradesPage() {
       renderItem={item => (
         <TradeSummary trade={item} onPress={() => navigate('Trade', {tradeId: item.id})} />
       )}>
-      {trades.length > 0 && <FloatingButton icon="plus" label={t('trades.add')} onPress={add} />}
+      {openFirst.length > 0 && <FloatingButton icon="plus" label={t('trades.add')} onPress={add} />}
     </ListPage>
   );
 }
