@@ -38,7 +38,7 @@ export async function readingsOn(
     const {names, nameSure} = namesOf(title, [expected, seenWhole]);
     let footer = NO_FOOTER;
     if (blanksLeft > 0 && table.showsFooter(title.place)) {
-      footer = await readFooter(ocr, lexicon, table.cornerOf(title));
+      footer = await readFooter(ocr, lexicon, table.cornerOf(title), names[0]?.name);
       blanksLeft = isBlank(footer) ? blanksLeft - 1 : Infinity;
     }
     if (names.length > 0 || hasCodes(footer))
