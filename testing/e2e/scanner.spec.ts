@@ -83,7 +83,7 @@ test('the text model is fetched only once the scanner opens, and a failed start 
   showToCamera,
 }) => {
   const fetched: string[] = [];
-  await page.context().route(/\.(onnx|wasm)$/, route => {
+  await page.context().route(/(\.onnx|ort-.*\.wasm)$/, route => {
     fetched.push(route.request().url());
     return route.abort();
   });
