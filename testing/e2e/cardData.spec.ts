@@ -1,7 +1,9 @@
 import {refOf} from '@deckbuilder/core/cards/cardRef';
 import {addCopies} from '@deckbuilder/core/collection/edits';
+import {button} from './support/controls';
 import {savedStore, seed} from './support/deviceStore';
 import {expect, openTab, test} from './support/fixtures';
+import {checkScreen} from './support/looks';
 
 test('the page says that its cards are a sample', async ({page}) => {
   await expect(page.getByText('Demo: invented sample cards')).toBeVisible();
@@ -31,5 +33,19 @@ test('a search during a lockout says why it waits, and then answers', async ({pa
   scryfall.lockOut(8);
   await page.getByLabel('Card name or search').fill('meridian');
   await expect(page.getByText('Scryfall asked the app to slow down')).toBeVisible();
-  await expect(page.getByRole('button', {name: /Meridian Ring.*Artifact/})).toBeVisible();
+  const result = page.getByRole('button', {name: /Meridian Ring.*Artifact/});
+  await expect(result).toBeVisible();
+
+  scryfall.lockOut(60);
+  await result.click();
+  await expect(page.getByRole('dialog').getByText('Scryfall asked the app to slow')).toBeVisible();
+});
+
+test('an import during a lockout says why it waits', async ({page, scryfall}) => {
+  await button(page, 'Import from another app').click();
+  await page.getByRole('textbox').fill('2 Meridian Ring');
+  scryfall.lockOut(60);
+  await button(page, 'Preview').click();
+  await expect(page.getByText('Scryfall asked the app to slow down')).toBeVisible();
+  await checkScreen(page, 'import-paused');
 });

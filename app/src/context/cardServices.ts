@@ -6,7 +6,7 @@ import {createBackend} from '@deckbuilder/core/api/backend';
 import type {CardsConfig} from '@deckbuilder/core/api/config';
 import {ensure} from '@deckbuilder/core/shared/collections';
 import {catalogueDatabase} from '@/database/catalogueDatabase';
-import {catalogDatabase} from '@/database/openDatabase';
+import {scryfallListsDatabase} from '@/database/openDatabase';
 import {CLIENT_NAME} from '@/services/clientName';
 import type {SignedIn} from './services';
 
@@ -28,7 +28,7 @@ export function cardServicesFor({config, backend}: SignedIn) {
     const scryfall = new ScryfallGateway({
       baseUrl,
       userAgent: CLIENT_NAME,
-      cache: catalogDatabase(kind),
+      cache: scryfallListsDatabase(kind),
     });
     return {catalogue, cards: new CatalogueFirst(catalogue, scryfall)};
   });

@@ -32,4 +32,4 @@ export async function listAccounts(): Promise<string[]> {
 }
 
 /** Scryfall's name and set lists, which hold nothing of any user's. */
-export const catalogDatabase = (source: string) => createAsyncStorage(`catalog-${source}`);
+export const scryfallListsDatabase = (source: string) => createAsyncStorage(`catalog-${source}`);

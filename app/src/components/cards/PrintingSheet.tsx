@@ -22,8 +22,6 @@ interface Props {
   /** Shown first and chosen, so that one tap confirms it before the others have loaded. */
   preselected?: Card;
   initialFinish?: Finish;
-  /** False where no finish is kept, as in a deck. */
-  withFinish?: boolean;
   confirmLabel: string;
   /** More controls, above the confirm button. */
   children?: ReactNode;
@@ -38,7 +36,6 @@ export function PrintingSheet({
   name,
   preselected,
   initialFinish = 'plain',
-  withFinish = true,
   confirmLabel,
   children,
   onConfirm,
@@ -95,7 +92,7 @@ export function PrintingSheet({
           action={{label: t('common.retry'), onPress: () => void loaded.refetch()}}
         />
       )}
-      {withFinish && <FinishChoice card={chosen} value={finish} onChange={setWantedFinish} />}
+      <FinishChoice card={chosen} value={finish} onChange={setWantedFinish} />
       {children}
       <Button
         tone="money"
