@@ -6,7 +6,7 @@ import {groupBy} from '@deckbuilder/core/shared/collections';
 import {and, eq, gte, notInArray, sql} from 'drizzle-orm';
 import {chunk, uniqBy} from 'es-toolkit/array';
 import type {Database} from '../db/database';
-import {priceBlocks, priceDays} from './schema';
+import {bytesOf, priceBlocks, priceDays} from './schema';
 
 export const DAY_MS = 86_400_000;
 /** Each day is kept for this long, then one a week, and after that one a month. */
@@ -114,7 +114,7 @@ export async function readPrices(
   for (const [block, wanted] of days[0] ? groupBy(asked, ({id}) => blockOf(id)) : []) {
     const places = new Map((await idsIn(db, source, block)).map((id, place) => [id, place]));
     const rows = await db
-      .select({day: priceDays.day, cents: priceDays.cents})
+      .select({day: priceDays.day, cents: bytesOf(priceDays.cents)})
       .from(priceDays)
       .where(
         and(

@@ -10,7 +10,7 @@ import {buildEdition, type PartStore} from './edition';
 import type {CardFeed} from './feed';
 import {inventedHistory} from './inventedHistory';
 import {dayOf, recordPrices} from './priceHistory';
-import {catalogueParts, catalogues} from './schema';
+import {bytesOf, catalogueParts, catalogues} from './schema';
 
 /** A little under a day, so that a device always finds prices that are less than 24 hours old. */
 const REBUILD_AFTER_MS = 23 * 3_600_000;
@@ -38,7 +38,7 @@ export class CataloguePublisher {
   readonly parts: PartStore = {
     get: async id => {
       const where = and(eq(catalogueParts.source, this.source), eq(catalogueParts.id, id));
-      return (await this.context.db.select().from(catalogueParts).where(where))[0]?.gzipped;
+      return (await this.context.db.select({gzipped: bytesOf(catalogueParts.gzipped)}).from(catalogueParts).where(where))[0]?.gzipped;
     },
     set: async (id, gzipped) =>
       this.context.db
