@@ -18,6 +18,12 @@ import {OBSCURITY} from './tables';
 /** Each batch is parsed in one go, which must not hold up a frame for long. */
 const IDENTIFIERS_PER_QUERY = 500;
 
+/** SQLite works through these while the JavaScript thread draws. */
+const QUERIES_AT_ONCE = 10;
+
+const ROW_IDS = `select json_group_array(id) from (
+  select details.id from json_each(?) cross join details on scryfallId = value order by 1)`;
+
 type Answer = [
   printings: PrintingRow[],
   texts: [id: number, oracleId: string, text: ReturnType<typeof packText>][],
@@ -135,11 +141,13 @@ export class CatalogueReader implements CardSource {
   async byIds(ids: string[], {signal, onProgress}: BatchOptions = {}): Promise<Map<string, Card>> {
     const pacer = new Pacer(signal);
     const cards = new Map<string, Card>();
-    const chosen = 'select details.id from json_each(?) cross join details on scryfallId = value';
-    for (const [at, batch] of chunk(ids, IDENTIFIERS_PER_QUERY).entries()) {
-      onProgress?.(at * IDENTIFIERS_PER_QUERY, ids.length);
-      for (const card of (await this.select(chosen, [batch])).values())
-        cards.set(card.scryfallId, card);
+    // In the file's own order, each page is read once, and each card's text is sent once.
+    const rowIds = await readJson<number[]>(this.database, ROW_IDS, [JSON.stringify(ids)]);
+    for (const batches of chunk(chunk(rowIds, IDENTIFIERS_PER_QUERY), QUERIES_AT_ONCE)) {
+      onProgress?.(cards.size, rowIds.length);
+      for (const found of await Promise.all(batches.map(batch => this.byRowIds(batch)))) {
+        for (const card of found) cards.set(card.scryfallId, card);
+      }
       await pacer.rest();
     }
     return cards;
