@@ -1,3 +1,4 @@
+import {Session} from 'node:inspector/promises';
 import {CardPool} from '@deckbuilder/core/ai/engine/cardPool';
 import {Refusal} from '@deckbuilder/core/shared/refusal';
 import type {FastifyInstance} from 'fastify';
@@ -5,6 +6,15 @@ import {readEdition} from '../catalogue/edition';
 import type {CataloguePublisher} from '../catalogue/publisher';
 import {describeError} from '../http/apiError';
 import {addPlayable} from './poolFile';
+
+const MANY_PRINTINGS = 10_000;
+
+/** Reading every card leaves hundreds of megabytes of garbage, which an idle V8 never collects. */
+async function releaseMemory() {
+  const session = new Session();
+  session.connect();
+  await session.post('HeapProfiler.collectGarbage').finally(() => session.disconnect());
+}
 
 /**
  * Gives the engine the catalogue's cards. They are read at the start and after each new edition,
@@ -24,6 +34,7 @@ export function cataloguePool(app: FastifyInstance, publisher: CataloguePublishe
       addPlayable(pool, cards);
     }
     held = {pool, fetchedAt: manifest.fetchedAt};
+    if (manifest.printings > MANY_PRINTINGS) await releaseMemory();
   }
 
   const warn = (error: unknown) =>
