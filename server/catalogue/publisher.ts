@@ -38,7 +38,12 @@ export class CataloguePublisher {
   readonly parts: PartStore = {
     get: async id => {
       const where = and(eq(catalogueParts.source, this.source), eq(catalogueParts.id, id));
-      return (await this.context.db.select({gzipped: bytesOf(catalogueParts.gzipped)}).from(catalogueParts).where(where))[0]?.gzipped;
+      return (
+        await this.context.db
+          .select({gzipped: bytesOf(catalogueParts.gzipped)})
+          .from(catalogueParts)
+          .where(where)
+      )[0]?.gzipped;
     },
     set: async (id, gzipped) =>
       this.context.db

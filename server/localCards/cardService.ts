@@ -155,7 +155,10 @@ export class LocalCardService {
       const raw = this.shelf.raw(request.params.id ?? '');
       if (!raw) throw notFound('No such picture.');
       reply.type('image/svg+xml').header('Cache-Control', 'max-age=86400');
-      return drawCard(raw, {back: request.params.side === 'back', isArtOnly: request.params.size === 'art_crop'});
+      return drawCard(raw, {
+        back: request.params.side === 'back',
+        isArtOnly: request.params.size === 'art_crop',
+      });
     });
     app.all('/*', async () => {
       throw notFound('The requested object or REST method was not found.');

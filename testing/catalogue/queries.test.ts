@@ -6,7 +6,7 @@ import {searchCatalogue} from '@deckbuilder/core/catalogue/searchCatalogue';
 import {SAMPLE_CARDS} from '@deckbuilder/server/localCards/sample/sampleCards';
 import fc from 'fast-check';
 import {catalogueOf} from '../../tools/cards/nodeDatabase';
-import {SEARCH_CARDS, SEARCHES} from './searchCards';
+import {SEARCH_CARDS, SEARCHES} from './searchExamples';
 
 const sample = SAMPLE_CARDS.map(raw => fromScryfall(raw, 1));
 let small, large;

@@ -14,7 +14,10 @@ test('find answers each query on a line, and fails on a term that it does not kn
   const queries = ['meridain ring', 'otag:ramp', '-t:instant set:old usd>10'];
   const command = ['tools/run.mjs', 'tools/cards/main.ts', 'find', '--cards', file, ...queries];
   const {stdout, stderr, status} = spawnSync(process.execPath, command, {encoding: 'utf8'});
-  const lines = stdout.trim().split('\n').map(line => JSON.parse(line).names);
+  const lines = stdout
+    .trim()
+    .split('\n')
+    .map(line => JSON.parse(line).names);
   assert.deepEqual(lines, [['Meridian Ring'], [], ['Meridian Ring']]);
   assert.match(stderr, /otag:ramp/);
   assert.equal(status, 1);

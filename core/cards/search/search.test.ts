@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {SEARCH_CARDS, SEARCHES} from '../../../testing/catalogue/searchCards';
+import {SEARCH_CARDS, SEARCHES} from '../../../testing/catalogue/searchExamples';
 import {makeCard} from '../../../testing/support/makeCard';
 import {isExtra} from '../card';
 import {COMPARISONS} from './condition';

@@ -45,7 +45,10 @@ export async function signIn(page: Page) {
 /** Does what starts the catalogue's download, and waits until it is installed. */
 export async function downloading(page: Page, start: () => Promise<unknown>) {
   await Promise.all([page.waitForResponse('**/catalogue/parts/*'), start()]);
-  await expect(page.getByRole('progressbar', {name: /offline/i, includeHidden: true})).toHaveCount(0, {timeout: 0});
+  await expect(page.getByRole('progressbar', {name: /offline/i, includeHidden: true})).toHaveCount(
+    0,
+    {timeout: 0},
+  );
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
