@@ -6,7 +6,7 @@ import type {LocalStore} from '../store/localStore';
 import type {TableRules} from '../store/tables';
 import type {Transaction} from '../store/transaction';
 import {changedSince} from '../store/undo';
-import type {CollectionEntry, Traits} from './entry';
+import {type CollectionEntry, NO_PURCHASE, type Purchase, PURCHASE_FIELDS, type Traits} from './entry';
 import {addFlow, balanceOf, changeEntry, moveBetween, undoLots} from './ledger';
 
 const MAX_CHANGES = 100;
@@ -21,7 +21,8 @@ export type Step =
   | {did: 'take'; count: number}
   | {did: 'move'; count: number; to: string}
   | {did: 'recount'; from: number; to: number; wasUndone?: boolean}
-  | {did: 'label'; from: Partial<Traits>; to: Partial<Traits>};
+  | {did: 'label'; from: Partial<Traits>; to: Partial<Traits>}
+  | {did: 'purchase'; from: Purchase; to: Purchase};
 
 /** One action on the collection, as the History page lists it. */
 export interface PastChange {
@@ -29,7 +30,7 @@ export interface PastChange {
   at: number;
   /** Orders the changes, whatever the clock does. */
   position: number;
-  kind: 'add' | 'take' | 'move' | 'recount' | 'label' | 'restore' | 'putBack';
+  kind: 'add' | 'take' | 'move' | 'recount' | 'label' | 'purchase' | 'restore' | 'putBack';
   /** The first card that it touched. */
   name: string;
   hasOtherCards: boolean;
@@ -114,6 +115,10 @@ function undoStep(tx: Transaction, entry: CollectionEntry, step: Step): boolean 
     case 'recount':
       if (entry.recount !== step.to || balanceOf(entry) < step.to - step.from) return false;
       changeEntry(tx, id, {recount: step.from, ...(step.wasUndone && {undone: true})});
+      return true;
+    case 'purchase':
+      if (PURCHASE_FIELDS.some(field => entry[field] !== step.to[field])) return false;
+      changeEntry(tx, id, {...NO_PURCHASE, ...step.from});
       return true;
     case 'label': {
       const fields = Object.keys(step.to) as (keyof Traits)[];

@@ -3,6 +3,7 @@ import type {Draft, RecordReader, Transaction} from '../store/transaction';
 import {
   type CollectionEntry,
   type Ledger,
+  NO_PURCHASE,
   type Purchase,
   purchaseOf,
   stackKey,
@@ -121,7 +122,7 @@ export function splitEntry(
     const found = tx.stored('entries', id);
     if (found && (found.undone || balanceOf(found) < 0 || id === from.id)) continue;
     if (!found) tx.put('entries', {...wanted, id, quantity: 0, addedAt: from.addedAt});
-    else if (found.quantity === 0) changeEntry(tx, id, wanted);
+    else if (found.quantity === 0) changeEntry(tx, id, {...NO_PURCHASE, ...wanted});
     else if (partKey(found) !== key) continue;
     moveBetween(tx, from.id, id, by, count);
     return id;

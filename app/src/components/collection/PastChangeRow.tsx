@@ -15,6 +15,7 @@ const ICONS: Record<PastChange['kind'], GlyphName> = {
   putBack: 'archive-arrow-down-outline',
   recount: 'counter',
   label: 'pencil-outline',
+  purchase: 'cash',
   restore: 'backup-restore',
 };
 

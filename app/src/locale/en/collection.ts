@@ -101,6 +101,7 @@ export const collection = {
       putBack: 'Put back {{cards}} from a deck',
       recount: 'Counted {{name}} as {{quantity, number}}',
       label: 'Edited {{cards}}',
+      purchase: 'Changed the cost or date of {{cards}}',
       restore: 'Restored a backup',
     },
     undoLabel: 'Undo: {{title}}',
