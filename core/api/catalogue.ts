@@ -33,6 +33,8 @@ export const manifestSchema = z.object({
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 
+/** The server keeps each day's prices for this long, and after that one day of each week. */
+export const DAILY_FOR_DAYS = 35;
 export const PRINTINGS_PER_HISTORY = 10_000;
 
 /** The body of `POST /prices/history`. */
