@@ -69,9 +69,18 @@ export interface IdChange {
   newId?: string;
 }
 
+export interface Ruling {
+  text: string;
+  /** YYYY-MM-DD. */
+  day: string;
+  source: 'wotc' | 'scryfall';
+}
+
 /** Everything that the app asks about cards, whoever answers. */
 export interface CardService extends CardSource, CardFinder {
   migrations(options?: LookupOptions): Promise<IdChange[]>;
+  /** They are the same for every printing. Once fetched, they are kept for offline use. */
+  rulings(card: Card, options?: LookupOptions): Promise<Ruling[]>;
   /** While a rate limit holds every request, the time at which they will go on. */
   pausedUntil(): number | null;
   /** Calls `listener` when a pause begins or ends, until the returned function is called. */

@@ -47,7 +47,10 @@ export class SavedList<T> {
   private write({fetchedAt, items}: Saved<T>) {
     const itemsPerPart = Math.ceil((items.length * PART_LENGTH) / JSON.stringify(items).length);
     const parts = Object.fromEntries(
-      chunk(items, itemsPerPart).map((part, at) => [`${this.key}/${at}`, JSON.stringify(part)]),
+      chunk(items, itemsPerPart || 1).map((part, at) => [
+        `${this.key}/${at}`,
+        JSON.stringify(part),
+      ]),
     );
     const head = JSON.stringify({fetchedAt, partKeys: Object.keys(parts)});
     return this.disk.setMany({...parts, [this.key]: head});

@@ -22,6 +22,7 @@ import type {
   FuzzyAnswer,
   IdChange,
   LookupOptions,
+  Ruling,
 } from './cardSource';
 import {fromScryfall, type RawCard} from './fromScryfall';
 import {foldText} from './names';
@@ -29,7 +30,15 @@ import {RequestQueue} from './requestQueue';
 import {SavedList} from './savedList';
 import {badSearch, scryfallQuery} from './search/tokens';
 import {isMiss, type Miss, ScryfallHttp, type ScryfallRequest} from './scryfallHttp';
-import {idChangeOf, type RawList, type RawMigration, type RawSet, setOf} from './scryfallLists';
+import {
+  idChangeOf,
+  type RawList,
+  type RawMigration,
+  type RawRuling,
+  type RawSet,
+  rulingOf,
+  setOf,
+} from './scryfallLists';
 
 const SLOW_PATHS = ['/cards/search', '/cards/named', '/cards/collection'];
 const REMEMBERED_CARDS = 5_000;
@@ -42,7 +51,7 @@ export interface GatewaySettings {
   baseUrl: string;
   /** Left out in a browser, which sends its own. */
   userAgent?: string;
-  /** Holds the lists of names and sets between launches. */
+  /** Holds the lists of names, sets and rulings between launches. */
   cache: KeyValue;
 }
 
@@ -61,6 +70,7 @@ export class ScryfallGateway implements CardService {
   private readonly http: ScryfallHttp;
   private readonly savedNames: SavedList<string>;
   private readonly savedSets: SavedList<CardSet>;
+  private readonly savedRulings: (card: Card) => SavedList<Ruling>;
   private readonly memory = new LRUCache<string, Remembered>({
     maxSize: REMEMBERED_CARDS,
     sizeCalculation: ({answer}) => (answer as Partial<CardPage> | null)?.cards?.length || 1,
@@ -74,6 +84,10 @@ export class ScryfallGateway implements CardService {
     this.savedSets = new SavedList(cache, `sets@${baseUrl}`, async options =>
       (await this.wholeList<RawSet>('/sets', options)).map(setOf),
     );
+    this.savedRulings = ({oracleId, scryfallId}) =>
+      new SavedList(cache, `rulings/${oracleId || scryfallId}@${baseUrl}`, async options =>
+        (await this.wholeList<RawRuling>(`/cards/${scryfallId}/rulings`, options)).map(rulingOf),
+      );
   }
 
   /** While a 429 holds every request, the time at which they will go on. */
@@ -88,6 +102,10 @@ export class ScryfallGateway implements CardService {
 
   sets(options?: LookupOptions) {
     return this.savedSets.get(options);
+  }
+
+  rulings(card: Card, options?: LookupOptions) {
+    return this.savedRulings(card).get(options);
   }
 
   async migrations(options?: LookupOptions): Promise<IdChange[]> {

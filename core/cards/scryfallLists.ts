@@ -1,4 +1,4 @@
-import type {CardSet, IdChange} from './cardSource';
+import type {CardSet, IdChange, Ruling} from './cardSource';
 
 export interface RawList<T> {
   object: 'list' | 'catalog';
@@ -22,6 +22,18 @@ export interface RawMigration {
   old_scryfall_id: string;
   new_scryfall_id?: string | null;
 }
+
+export interface RawRuling {
+  source: Ruling['source'];
+  published_at: string;
+  comment: string;
+}
+
+export const rulingOf = (raw: RawRuling): Ruling => ({
+  text: raw.comment,
+  day: raw.published_at,
+  source: raw.source,
+});
 
 export const setOf = (raw: RawSet): CardSet => ({
   code: raw.code,

@@ -41,6 +41,10 @@ export class CatalogueFirst implements CardService {
     return this.scryfall.migrations(options);
   }
 
+  rulings(card: Card, options?: LookupOptions) {
+    return this.scryfall.rulings(card, options);
+  }
+
   async onDevice(): Promise<CardSource | undefined> {
     const read = async <T>(ask: (reader: CatalogueReader) => Promise<T>) => {
       const answer = await this.catalogue.read(ask);

@@ -14,7 +14,8 @@ async function stackOf(...additions) {
   let now = Date.parse('2025-05-05T12:00');
   const store = await openRecords(disk, () => now++);
   const stacks = new StackIndex(store);
-  for (const copies of additions) await store.transact(tx => addCopies(tx, [{card: spark, ...copies}]));
+  for (const copies of additions)
+    await store.transact(tx => addCopies(tx, [{card: spark, ...copies}]));
   const listed = (index = stacks) =>
     acquisitionsOf(index.all()[0])
       .map(each => [each.quantity, each.cost, each.costCurrency, each.acquired].join(' ').trim())
@@ -28,7 +29,11 @@ async function stackOf(...additions) {
 }
 
 test('copies with one cost and date are one acquisition, and are edited together', async () => {
-  const {listed, edit, undo} = await stackOf({quantity: 1}, {quantity: 2, ...BOUGHT}, {quantity: 3});
+  const {listed, edit, undo} = await stackOf(
+    {quantity: 1},
+    {quantity: 2, ...BOUGHT},
+    {quantity: 3},
+  );
   expect(listed()).toEqual(['2 150 usd 2024-03-01', '4']);
   const receipt = await edit(undefined, 4, {cost: 0, costCurrency: 'eur'});
   expect(listed()).toEqual(['2 150 usd 2024-03-01', '4 0 eur']);

@@ -27,7 +27,12 @@ export function acquisitionsOf(stack: Stack): Acquisition[] {
 }
 
 /** Gives `count` of an acquisition's copies a cost and a date. What `purchase` lacks is cleared. */
-export function setPurchase(tx: Transaction, copies: Acquisition, count: number, purchase: Purchase) {
+export function setPurchase(
+  tx: Transaction,
+  copies: Acquisition,
+  count: number,
+  purchase: Purchase,
+) {
   const to = purchaseOf(purchase.cost === undefined ? {acquired: purchase.acquired} : purchase);
   if (isEqual(to, purchaseOf(copies))) return;
   drawCopies(tx, copies, count, (entry, changed) => {

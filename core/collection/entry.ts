@@ -57,7 +57,11 @@ const purchaseSchema = z.object({
 export type Purchase = z.infer<typeof purchaseSchema>;
 export const PURCHASE_FIELDS = purchaseSchema.keyof().options;
 /** Spread before a purchase, it clears whatever that lacks. */
-export const NO_PURCHASE: Purchase = {cost: undefined, costCurrency: undefined, acquired: undefined};
+export const NO_PURCHASE: Purchase = {
+  cost: undefined,
+  costCurrency: undefined,
+  acquired: undefined,
+};
 
 const countSchema = z.number().int().nonnegative();
 

@@ -6,7 +6,13 @@ import type {LocalStore} from '../store/localStore';
 import type {TableRules} from '../store/tables';
 import type {Transaction} from '../store/transaction';
 import {changedSince} from '../store/undo';
-import {type CollectionEntry, NO_PURCHASE, type Purchase, PURCHASE_FIELDS, type Traits} from './entry';
+import {
+  type CollectionEntry,
+  NO_PURCHASE,
+  type Purchase,
+  PURCHASE_FIELDS,
+  type Traits,
+} from './entry';
 import {addFlow, balanceOf, changeEntry, moveBetween, undoLots} from './ledger';
 
 const MAX_CHANGES = 100;

@@ -12,7 +12,9 @@ const LONGEST_WEEK_DAYS = 10;
 
 /** The days on which one of the printings that were asked for had a price. */
 export const priceSeries = ({days, cents}: PriceHistory, printing: number): Point[] =>
-  days.map((day, at) => ({day, cents: cents[at]?.[printing] ?? 0})).filter(point => point.cents > 0);
+  days
+    .map((day, at) => ({day, cents: cents[at]?.[printing] ?? 0}))
+    .filter(point => point.cents > 0);
 
 /** The points of the last `span` days, counted back from the latest. */
 export function lastDays<P extends Point>(points: readonly P[], span: number): P[] {

@@ -60,7 +60,11 @@ export function stockOf(entries: readonly CollectionEntry[]): Stock {
     stock.movements.push({printing, copies: quantity + gone, day});
     if (gone === 0) return;
     const leftAt = Math.max(ledger?.outAt ?? 0, stampOf(entry, 'recount'));
-    stock.movements.push({printing, copies: -gone, day: Math.max(day, Math.floor(leftAt / DAY_MS))});
+    stock.movements.push({
+      printing,
+      copies: -gone,
+      day: Math.max(day, Math.floor(leftAt / DAY_MS)),
+    });
   });
   return stock;
 }

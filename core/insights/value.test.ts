@@ -15,7 +15,10 @@ import {causesOf, unchanging, valueSeries} from './valueSeries';
 const START = Date.parse('2026-03-01T12:00Z');
 const day = number => dayOf(START + number * DAY_MS);
 const [spark, ring] = [makeCard('Spark'), makeCard('Ring')];
-const historyOf = rows => ({days: Object.keys(rows).map(Number).map(day), cents: Object.values(rows)});
+const historyOf = rows => ({
+  days: Object.keys(rows).map(Number).map(day),
+  cents: Object.values(rows),
+});
 
 async function collection() {
   let now = START;
@@ -83,9 +86,13 @@ describe('the value over time', () => {
     const lots = fc.array(
       fc.record({printing: fc.nat(2), copies: fc.nat(5), from: fc.nat(9), stay: fc.nat(12)}),
     );
-    const rows = fc.dictionary(fc.nat(9).map(String), fc.array(fc.nat(4), {minLength: 3, maxLength: 3}), {
-      minKeys: 2,
-    });
+    const rows = fc.dictionary(
+      fc.nat(9).map(String),
+      fc.array(fc.nat(4), {minLength: 3, maxLength: 3}),
+      {
+        minKeys: 2,
+      },
+    );
     const property = fc.property(lots, rows, (bought, priced) => {
       const numbers = Object.keys(priced).map(Number);
       const heldOn = number =>
@@ -107,7 +114,9 @@ describe('the value over time', () => {
         const [now, before = now] = [history.cents[at], history.cents[at - 1]];
         const kept = i => Math.min(held[at][i], held[at - 1]?.[i] ?? 0);
         expect(point.cents).toBe(sum(i => held[at][i] * now[i]));
-        expect(point.prices).toBeCloseTo(sum(i => now[i] && before[i] && kept(i) * (now[i] - before[i])));
+        expect(point.prices).toBeCloseTo(
+          sum(i => now[i] && before[i] && kept(i) * (now[i] - before[i])),
+        );
       });
     });
     fc.assert(property, {seed: 1, numRuns: 300});
@@ -138,7 +147,17 @@ describe('movers', () => {
 });
 
 test('a missed or unpriced day is a gap, and the weeks between old prices are not', () => {
-  const recorded = {0: [5], 7: [5], 28: [5], 38: [5], 45: [5], 98: [5], 99: [0], 100: [5], 101: [5]};
+  const recorded = {
+    0: [5],
+    7: [5],
+    28: [5],
+    38: [5],
+    45: [5],
+    98: [5],
+    99: [0],
+    100: [5],
+    101: [5],
+  };
   const points = priceSeries(historyOf(recorded), 0);
   expect(gapsIn(points).map(at => points[at].day)).toEqual([7, 45, 98].map(day));
   expect(lastDays(points, 3).map(point => point.day)).toEqual([98, 100, 101].map(day));

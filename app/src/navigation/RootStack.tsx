@@ -16,6 +16,7 @@ import {powerPages} from '@/screens/power/routes';
 import {scannerPages} from '@/screens/scanner/routes';
 import {accountPages} from '@/screens/settings/routes';
 import {tradePages} from '@/screens/trades/routes';
+import {valuePages} from '@/screens/value/routes';
 import {appearanceSlot} from '@/theme/appearance';
 import {SchemeContext} from '@/theme/look';
 import {PALETTES, type Scheme} from '@/theme/palette';
@@ -35,6 +36,7 @@ const PAGES = Object.entries({
   ...powerPages,
   ...scannerPages,
   ...tradePages,
+  ...valuePages,
 }) as [keyof Routes, PageEntry<keyof Routes>][];
 
 const systemFont = (fontWeight: '400' | '600' | '700') => ({fontFamily: 'System', fontWeight});

@@ -14,6 +14,7 @@ import type {PowerRoutes} from '@/screens/power/routes';
 import type {ScannerRoutes} from '@/screens/scanner/routes';
 import type {AccountRoutes} from '@/screens/settings/routes';
 import type {TradeRoutes} from '@/screens/trades/routes';
+import type {ValueRoutes} from '@/screens/value/routes';
 
 export type TabRoutes = Record<'Collection' | 'Decks' | 'Trades' | 'Play' | 'Settings', undefined>;
 
@@ -25,7 +26,8 @@ export type Routes = {Home: NavigatorScreenParams<TabRoutes> | undefined} & Acco
   PlayRoutes &
   PowerRoutes &
   ScannerRoutes &
-  TradeRoutes;
+  TradeRoutes &
+  ValueRoutes;
 
 export type PageProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 

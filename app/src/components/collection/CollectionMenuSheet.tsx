@@ -10,6 +10,8 @@ export function CollectionMenuSheet({onSelect, onClose}: {onSelect(): void; onCl
     ['checkbox-multiple-marked-outline', 'collection.select.start', onSelect],
     ['archive-outline', 'collection.locations.title', () => navigation.navigate('Locations')],
     ['book-open-page-variant-outline', 'collection.sets.title', () => navigation.navigate('Sets')],
+    ['chart-line', 'value.title', () => navigation.navigate('Value')],
+    ['cash-multiple', 'value.lookup', () => navigation.navigate('Lookup')],
     ['crown-outline', 'collection.valuable.title', () => navigation.navigate('Valuable')],
     ['history', 'collection.history.title', () => navigation.navigate('History')],
     ['tray-arrow-down', 'collection.importFile', () => navigation.navigate('Import', {})],

@@ -1,11 +1,8 @@
-import {typedCents} from '@deckbuilder/core/ai/request';
 import {FINISHES} from '@deckbuilder/core/cards/card';
-import {entrySchema} from '@deckbuilder/core/collection/entry';
 import {priceSignalSlot} from '@deckbuilder/core/tray/scanSettings';
 import type {AddTarget} from '@deckbuilder/core/tray/target';
 import type {Tray} from '@deckbuilder/core/tray/tray';
 import type {RunSettings} from '@deckbuilder/core/tray/trayRow';
-import {lightFormat} from 'date-fns/lightFormat';
 import {t} from 'i18next';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
@@ -22,6 +19,7 @@ import {useRun} from '@/hooks/scanner/useRun';
 import {useTrayContents} from '@/hooks/scanner/useTray';
 import {useMoney} from '@/hooks/useMoney';
 import {useSlot} from '@/hooks/useStore';
+import {useAmount, useDay} from '@/hooks/useTypedFields';
 import {showError} from '@/services/toast';
 import {SetLockField} from './SetLockField';
 
@@ -33,27 +31,6 @@ interface Props {
 
 export const finishText = (finish: RunSettings['finish']) =>
   finish === 'auto' ? t('scanner.run.auto') : t(`cards.finishes.${finish}`);
-
-/** An optional amount that is being typed. `cents` is null for none, and undefined for nonsense. */
-function useAmount(initialCents: number | null | undefined) {
-  const [value, onChangeText] = useState(
-    typeof initialCents === 'number' ? (initialCents / 100).toFixed(2) : '',
-  );
-  const cents = value.trim() ? typedCents(value) : null;
-  const error = cents === undefined ? t('scanner.run.wrongAmount') : undefined;
-  return {cents, input: {value, onChangeText, error, inputMode: 'decimal'} as const};
-}
-
-/** The same for a day. */
-function useDay(initial = '') {
-  const [value, onChangeText] = useState(initial);
-  const {data: day, success} = entrySchema.shape.acquired.safeParse(value.trim() || undefined);
-  const error = success ? undefined : t('scanner.run.wrongDay');
-  return {
-    day,
-    input: {value, onChangeText, error, placeholder: lightFormat(Date.now(), 'yyyy-MM-dd')},
-  };
-}
 
 /** What is set once for a run. Leaving the sheet in any way keeps the changes that are valid. */
 export function RunSheet({target, tray, onClose}: Props) {

@@ -1,5 +1,6 @@
 import {account} from './account';
 import {ai} from './ai';
+import {cardPage} from './cardPage';
 import {cards} from './cards';
 import {collection} from './collection';
 import {common} from './common';
@@ -11,10 +12,12 @@ import {play} from './play';
 import {power} from './power';
 import {scanner} from './scanner';
 import {trades} from './trades';
+import {value} from './value';
 
 const areas = {
   account,
   ai,
+  cardPage,
   cards,
   collection,
   common,
@@ -26,6 +29,7 @@ const areas = {
   power,
   scanner,
   trades,
+  value,
 };
 
 const refusals: typeof common.refusals = Object.assign(

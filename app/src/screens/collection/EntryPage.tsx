@@ -1,16 +1,17 @@
+import {cardFor} from '@deckbuilder/core/cards/cardCache';
 import {nameOf, refOf} from '@deckbuilder/core/cards/cardRef';
 import {isMissingCard} from '@deckbuilder/core/cards/missingCards';
 import {editStack, removeStack} from '@deckbuilder/core/collection/edits';
 import {copyPrice} from '@deckbuilder/core/collection/holdings';
 import type {Stack} from '@deckbuilder/core/collection/stack';
-import {useNavigation} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {CardTabs} from '@/components/cardPage/CardTabs';
 import {Amount} from '@/components/cards/Amount';
 import {PrintingSheet} from '@/components/cards/PrintingSheet';
 import {detailText, printingText} from '@/components/cards/printingText';
 import {EntryFields} from '@/components/collection/EntryFields';
-import {EntryHeading} from '@/components/collection/EntryHeading';
 import {FindCardSheet} from '@/components/collection/FindCardSheet';
 import {SplitSheet} from '@/components/collection/SplitSheet';
 import {AppText} from '@/components/shared/AppText';
@@ -20,6 +21,7 @@ import {Notice} from '@/components/shared/Notice';
 import {Page} from '@/components/shared/Page';
 import {Panel} from '@/components/shared/Panel';
 import {EmptyState} from '@/components/shared/States';
+import {PurchasesPanel} from '@/components/value/PurchasesPanel';
 import {useConfirm} from '@/context/confirm';
 import {useServices} from '@/context/services';
 import {useEntryForm} from '@/hooks/useEntryForm';
@@ -40,7 +42,7 @@ function EntryEditor({stack}: {stack: Stack}) {
   const allowLeaving = useLeaveGuard(form.isChanged);
   const [sheet, setSheet] = useState<OpenSheet>();
   const [isSaving, setSaving] = useState(false);
-  const choosePrinting = useCallback((name: string) => setSheet({kind: 'printing', name}), []);
+  const choosePrinting = (name: string) => setSheet({kind: 'printing', name});
   const closeSheet = () => setSheet(undefined);
   const {values, card, quantity} = form;
   const {store} = useServices();
@@ -84,26 +86,11 @@ function EntryEditor({stack}: {stack: Stack}) {
       <Button grow label={t('common.save')} busy={isSaving} disabled={!quantity} onPress={submit} />
     </>
   );
-  return (
-    <Page footer={footer}>
-      {card ? (
-        <EntryHeading card={card} finish={values.finish} onChangePrinting={choosePrinting} />
-      ) : (
-        <Panel title={detailText(stack.name, printingText(stack))}>
-          <Notice
-            tone="warning"
-            text={t(isWithdrawn ? 'collection.entry.notFound' : 'collection.entry.unresolved')}
-          />
-          <Button
-            kind="outlined"
-            icon="magnify"
-            label={t('collection.entry.findCard')}
-            onPress={() => setSheet({kind: 'find'})}
-          />
-        </Panel>
-      )}
+  const fields = (
+    <>
       {card && isWithdrawn && <Notice tone="warning" text={t('collection.entry.withdrawn')} />}
       <EntryFields form={form} />
+      <PurchasesPanel stack={stack} card={cardFor(store, stack)} />
       {stack.quantity > 1 && (
         <Button
           kind="outlined"
@@ -120,6 +107,37 @@ function EntryEditor({stack}: {stack: Stack}) {
         label={t('common.delete')}
         onPress={remove}
       />
+    </>
+  );
+  return (
+    <Page footer={footer}>
+      {card ? (
+        <CardTabs
+          card={card}
+          finish={values.finish}
+          initialTab="edit"
+          entry={{stackId: stack.id, form: fields, onChangePrinting: choosePrinting}}
+          onViewPrinting={other =>
+            navigation.dispatch(
+              StackActions.push('Card', {name: other.name, card: other, finish: values.finish}),
+            )
+          }
+        />
+      ) : (
+        <Panel title={detailText(stack.name, printingText(stack))}>
+          <Notice
+            tone="warning"
+            text={t(isWithdrawn ? 'collection.entry.notFound' : 'collection.entry.unresolved')}
+          />
+          <Button
+            kind="outlined"
+            icon="magnify"
+            label={t('collection.entry.findCard')}
+            onPress={() => setSheet({kind: 'find'})}
+          />
+        </Panel>
+      )}
+      {!card && fields}
 
       {sheet?.kind === 'split' && <SplitSheet stack={stack} onClose={closeSheet} />}
       {sheet?.kind === 'find' && (

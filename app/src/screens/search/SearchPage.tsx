@@ -1,6 +1,6 @@
 import {type Card, typeLineOf} from '@deckbuilder/core/cards/card';
 import {nearestFinish, priceOf} from '@deckbuilder/core/cards/money';
-import {useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {AddCardSheet} from '@/components/cards/AddCardSheet';
@@ -14,22 +14,22 @@ import {useMoney} from '@/hooks/useMoney';
 import type {Routes} from '@/navigation/pages';
 import {NameSuggestions} from './NameSuggestions';
 
-interface Props {
-  route: {params: Routes['Search']};
-  /** Adds the card that is picked. */
-  AddSheet?: typeof AddCardSheet;
+interface SearchProps {
+  initialText?: string;
+  /** A suggested name comes without a card. */
+  onPick(name: string, card?: Card): void;
+  children?: ReactNode;
 }
 
-export function SearchPage({route, AddSheet = AddCardSheet}: Props) {
-  const {target} = route.params;
+/** A page that searches every card. */
+export function CardSearch({initialText = '', onPick, children}: SearchProps) {
   const {t} = useTranslation();
   const {currency} = useMoney();
-  const [text, setText] = useState(route.params.text ?? '');
-  const [opened, setOpened] = useState<{name: string; card?: Card}>();
+  const [text, setText] = useState(initialText);
 
   function open(name: string, card?: Card) {
     Keyboard.dismiss();
-    setOpened({name, card});
+    onPick(name, card);
   }
 
   return (
@@ -56,6 +56,26 @@ export function SearchPage({route, AddSheet = AddCardSheet}: Props) {
           </CardLine>
         )}
       />
+      {children}
+    </Page>
+  );
+}
+
+interface Props {
+  route: {params: Routes['Search']};
+  /** Adds the card that is picked. */
+  AddSheet?: typeof AddCardSheet;
+}
+
+export function SearchPage({
+  route: {
+    params: {target, text},
+  },
+  AddSheet = AddCardSheet,
+}: Props) {
+  const [opened, setOpened] = useState<{name: string; card?: Card}>();
+  return (
+    <CardSearch initialText={text} onPick={(name, card) => setOpened({name, card})}>
       {opened && (
         <AddSheet
           target={target}
@@ -64,7 +84,7 @@ export function SearchPage({route, AddSheet = AddCardSheet}: Props) {
           onClose={() => setOpened(undefined)}
         />
       )}
-    </Page>
+    </CardSearch>
   );
 }
 

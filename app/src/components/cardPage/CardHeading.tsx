@@ -1,11 +1,12 @@
 import {type Card, type Finish, FINISHES, typeLineOf} from '@deckbuilder/core/cards/card';
 import {priceOf} from '@deckbuilder/core/cards/money';
-import {memo, useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Amount} from '@/components/cards/Amount';
 import {CardPicture} from '@/components/cards/CardPicture';
 import {GameChangerBadge} from '@/components/cards/cardTags';
+import {ManaCost} from '@/components/cards/ManaPips';
 import {detailText, printingText} from '@/components/cards/printingText';
 import {AppText} from '@/components/shared/AppText';
 import {Button} from '@/components/shared/Button';
@@ -18,11 +19,13 @@ import {defineLook} from '@/theme/look';
 interface Props {
   card: Card;
   finish: Finish;
-  onChangePrinting(name: string): void;
+  onChangePrinting?(name: string): void;
+  /** Shown under the picture. */
+  children: ReactNode;
 }
 
-/** The picture, the printing and its prices. The price of the entry's finish is marked. */
-export const EntryHeading = memo(({card, finish, onChangePrinting}: Props) => {
+/** The picture, the printing and its prices. The price of `finish` is marked. */
+export function CardHeading({card, finish, onChangePrinting, children}: Props) {
   const {t} = useTranslation();
   const styles = useLook();
   const {currency} = useMoney();
@@ -47,17 +50,20 @@ export const EntryHeading = memo(({card, finish, onChangePrinting}: Props) => {
         </Touchable>
         <Column gap={4} style={styles.words}>
           <AppText variant="heading">{card.name}</AppText>
+          <ManaCost card={card} />
           <AppText variant="small" tone="muted">
             {typeLineOf(card)}
           </AppText>
           <AppText variant="small">{detailText(card.setName, printingText(card))}</AppText>
           <GameChangerBadge card={card} />
-          <Button
-            kind="plain"
-            style={styles.link}
-            label={t('collection.entry.changePrinting')}
-            onPress={() => onChangePrinting(card.name)}
-          />
+          {onChangePrinting && (
+            <Button
+              kind="plain"
+              style={styles.link}
+              label={t('collection.entry.changePrinting')}
+              onPress={() => onChangePrinting(card.name)}
+            />
+          )}
           {card.backImageUrl ? (
             <Button
               kind="plain"
@@ -68,6 +74,7 @@ export const EntryHeading = memo(({card, finish, onChangePrinting}: Props) => {
           ) : null}
         </Column>
       </Row>
+      {children}
       <Row wrap>
         {priced.map(each => (
           <View key={each} accessible style={[styles.price, each === finish && styles.used]}>
@@ -81,7 +88,7 @@ export const EntryHeading = memo(({card, finish, onChangePrinting}: Props) => {
       </AppText>
     </Panel>
   );
-});
+}
 
 const useLook = defineLook(palette => ({
   top: {alignItems: 'flex-start', justifyContent: 'center'},
