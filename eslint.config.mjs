@@ -11,7 +11,8 @@ const CORE_LAYERS = [
   ['catalogue', 'recognition', 'collection', 'deckRules'],
   ['tracking', 'scoring', 'trades', 'play'],
   ['decks'],
-  ['formats', 'ai', 'tray', 'insights'],
+  ['formats', 'ai', 'tray'],
+  ['insights'],
   ['records', 'upkeep'],
 ];
 

@@ -4,6 +4,7 @@ import {priceOf} from '../cards/money';
 import {foldText} from '../cards/names';
 import type {StoreReader} from '../store/transaction';
 import type {Traits} from './entry';
+import {deckHolding} from './place';
 import type {Stack} from './stack';
 
 /** A stack with its card and price, ready to be searched, sorted and summed. */
@@ -14,7 +15,13 @@ export interface Holding {
   names: string;
   /** Cents for one copy. Null is "no price". */
   unitPrice: number | null;
+  currency: Currency;
+  /** The built deck that the copies are in. They are free if there is none. */
+  deckName: string | undefined;
 }
+
+/** Where to find the copies: in their deck, or else at their location, which may be empty. */
+export const placeName = ({deckName, stack}: Holding) => deckName ?? stack.location;
 
 /** What one copy adds to the collection's value. A proxy adds nothing. */
 export const copyPrice = (
@@ -33,7 +40,8 @@ export function holdingsOf(
     const names = foldText(
       card?.otherNames ? `${stack.name} ${card.otherNames.join(' ')}` : stack.name,
     );
-    return {stack, card, names, unitPrice: copyPrice(card, stack, currency)};
+    const unitPrice = copyPrice(card, stack, currency);
+    return {stack, card, names, unitPrice, currency, deckName: deckHolding(reader, stack)?.name};
   });
 }
 

@@ -107,3 +107,6 @@ export function withoutRepeats(rows: readonly PlannedRow[]): PlannedRow[] {
 /** Away from any deck, only a file whose cards stand in a deck's sections is taken for a deck. */
 export const usualDestination = ({rows}: ImportPlan, fileName: string): Reading['kind'] =>
   fileName && rows.some(row => row.section !== 'main') ? 'deck' : 'collection';
+
+/** Such a row goes to the collection only if the user says so. */
+export const mayNotBeOwned = (row: PlannedRow) => row.isWished || row.section === 'maybe';

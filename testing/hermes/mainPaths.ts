@@ -5,7 +5,6 @@ import {CardCatalog} from '@deckbuilder/core/cards/cardCatalog';
 import {fromScryfall, type RawCard} from '@deckbuilder/core/cards/fromScryfall';
 import {ScryfallGateway} from '@deckbuilder/core/cards/scryfallGateway';
 import {addCopies} from '@deckbuilder/core/collection/edits';
-import {filterHoldings, NO_FILTER} from '@deckbuilder/core/collection/filter';
 import {holdingsOf, tallyOf} from '@deckbuilder/core/collection/holdings';
 import {locationsOf} from '@deckbuilder/core/collection/locations';
 import {naturalOrder, sortHoldings} from '@deckbuilder/core/collection/order';
@@ -21,6 +20,7 @@ import {decodeText} from '@deckbuilder/core/formats/decodeText';
 import {EXPORT_FORMATS, exportCollection} from '@deckbuilder/core/formats/exportCards';
 import {planImport} from '@deckbuilder/core/formats/importPlan';
 import {readCards} from '@deckbuilder/core/formats/readCards';
+import {searchHoldings} from '@deckbuilder/core/insights/collectionSearch';
 import {readScoreCode, scoreCode} from '@deckbuilder/core/play/pod';
 import {NameIndex} from '@deckbuilder/core/recognition/nameIndex';
 import {openRecords, TABLES} from '@deckbuilder/core/records/tables';
@@ -62,7 +62,7 @@ const PATHS = {
     const holdings = holdingsIn(await emptyStore(disk));
     return {
       ...tallyOf(holdings),
-      found: filterHoldings(holdings, NO_FILTER, 'jotun').map(({stack}) => stack.name),
+      found: searchHoldings(holdings, 'jotun').map(({stack}) => stack.name),
       locations: locationsOf(holdings.map(({stack}) => stack)),
       sets: setProgressOf(holdings, await catalog.sets()).map(({code}) => code),
     };

@@ -79,16 +79,21 @@ export async function readTextFile(path: string) {
   return decodeText(await readFile(path));
 }
 
+/** What importing a file would bring. A file without one readable row is an error. */
+export async function planFile(path: string, options: {cards: string}) {
+  const reading = await readCards(await readTextFile(userPath(path)));
+  const plan = await planImport(reading, await catalogFor(options));
+  if (plan.rows.length === 0) {
+    const [first] = plan.problems;
+    throw new Error(
+      `No row of ${path} could be read. Line ${first?.line}: ${describe(plan.problems.slice(0, 1))}`,
+    );
+  }
+  return plan;
+}
+
 export const readVerb = defineVerb('read', 'Reads a collection or deck file as an import would.')
   .argument('<export>', 'a file from this app or another')
   .action(async (path: string, options: {cards: string}) => {
-    const reading = await readCards(await readTextFile(userPath(path)));
-    const plan = await planImport(reading, await catalogFor(options));
-    if (plan.rows.length === 0) {
-      const [first] = plan.problems;
-      throw new Error(
-        `No row of ${path} could be read. Line ${first?.line}: ${describe(plan.problems.slice(0, 1))}`,
-      );
-    }
-    stacksOf(plan).forEach(printLine);
+    stacksOf(await planFile(path, options)).forEach(printLine);
   });

@@ -17,11 +17,11 @@ import {readCards} from '@deckbuilder/core/formats/readCards';
 import {restoreBackup} from '@deckbuilder/core/formats/restore';
 import {openRecords} from '@deckbuilder/core/records/tables';
 import {groupBy} from '@deckbuilder/core/shared/collections';
-import type {KeyValue} from '@deckbuilder/core/store/keyValue';
 import type {LocalStore} from '@deckbuilder/core/store/localStore';
 import {SyncClient} from '@deckbuilder/core/sync/syncClient';
 import {sumBy} from 'es-toolkit/math';
 import {z} from 'zod';
+import {blankDisk} from './blankDisk';
 import type {ReplayServer} from './replayServer';
 
 const STEP_MS = 1_000;
@@ -59,15 +59,6 @@ interface Device {
   store: LocalStore;
   stacks: StackIndex;
   client: SyncClient;
-}
-
-function blankDisk(): KeyValue {
-  const values: Record<string, string> = {};
-  return {
-    getAllKeys: async () => Object.keys(values),
-    getMany: async keys => Object.fromEntries(keys.map(key => [key, values[key] ?? null])),
-    setMany: async entries => void Object.assign(values, entries),
-  };
 }
 
 /** Does what the steps of one story say, through the rules that the screens call. */

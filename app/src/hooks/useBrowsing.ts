@@ -2,9 +2,11 @@ import {filterHoldings, NO_FILTER} from '@deckbuilder/core/collection/filter';
 import {type Holding, tallyOf} from '@deckbuilder/core/collection/holdings';
 import {followRenames} from '@deckbuilder/core/collection/locations';
 import {naturalOrder, type SortKey, sortHoldings} from '@deckbuilder/core/collection/order';
+import {searchHoldings} from '@deckbuilder/core/insights/collectionSearch';
 import {defineSlot} from '@deckbuilder/core/store/tables';
-import {useDeferredValue, useEffect, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useEffect, useMemo, useState} from 'react';
 import {useServices} from '@/context/services';
+import {useSearch} from './useSearch';
 import {useSlot} from './useStore';
 
 const viewSlot = defineSlot('collectionView', {order: naturalOrder('added'), isGrid: false});
@@ -32,9 +34,10 @@ export function useBrowsing(holdings: readonly Holding[]) {
   const listView = useDeferredValue(view);
 
   const sorted = useMemo(() => sortHoldings(holdings, listView.order), [holdings, listView.order]);
-  const shown = useMemo(
-    () => filterHoldings(sorted, listFilter, listText),
-    [sorted, listFilter, listText],
+  const filtered = useMemo(() => filterHoldings(sorted, listFilter), [sorted, listFilter]);
+  const {found: shown, problem} = useSearch(
+    useCallback((query: string) => searchHoldings(filtered, query), [filtered]),
+    listText,
   );
   const tally = useMemo(() => tallyOf(shown), [shown]);
   /** Changes when the list should go back to its top. */
@@ -42,6 +45,7 @@ export function useBrowsing(holdings: readonly Holding[]) {
 
   return {
     shown,
+    problem,
     tally,
     listKey,
     text,

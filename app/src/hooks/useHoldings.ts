@@ -4,6 +4,8 @@ import {useCallback, useSyncExternalStore} from 'react';
 import {useServices} from '@/context/services';
 import {useMoney} from './useMoney';
 
+const SOURCES = ['entries', 'cards', 'decks'] as const;
+
 /** The last answer for each store, shared by the pages that show the collection. */
 const latest = new WeakMap<object, {stamp: string; holdings: readonly Holding[]}>();
 
@@ -20,7 +22,7 @@ export function useHoldings(): readonly Holding[] {
     [store, navigation],
   );
   return useSyncExternalStore(subscribe, () => {
-    const stamp = `${currency} ${store.versionOf('entries')} ${store.versionOf('cards')}`;
+    const stamp = `${currency} ${SOURCES.map(table => store.versionOf(table))}`;
     const known = latest.get(store);
     if (known && (known.stamp === stamp || !navigation.isFocused())) return known.holdings;
     const holdings = holdingsOf(stacks.all(), store, currency);

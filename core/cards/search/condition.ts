@@ -1,5 +1,5 @@
 import type {Card} from '../card';
-import {type Field, FIELDS, type Value} from './fields';
+import {type Field, FIELDS, traitTest, type Value} from './fields';
 import type {Operator} from './tokens';
 
 /**
@@ -63,6 +63,8 @@ export function matcherOf<Item = void>(condition: Condition<Item>): Matcher<Item
   const read: (card: Card) => Value = FIELDS[condition.field];
   if (condition.kind === 'contains') {
     const {text} = condition;
+    const hasTrait = traitTest(condition.field, text);
+    if (hasTrait) return card => !!card && hasTrait(card);
     return card => !!card && ((read(card) as string | null)?.includes(text) ?? false);
   }
   if (condition.kind === 'oneOf') {

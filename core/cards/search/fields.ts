@@ -121,3 +121,9 @@ export const FIELDS = {
 } satisfies Record<string, Read>;
 
 export type Field = keyof typeof FIELDS;
+
+/** The test of the one trait that `text` lists, which spares working out all of a card's traits. */
+export function traitTest(field: Field, text: string) {
+  if (field === 'cardTraits') return CARD_TRAITS[text.slice(1, -1)];
+  return field === 'printingTraits' ? PRINTING_TRAITS[text.slice(1, -1)] : undefined;
+}

@@ -1,5 +1,4 @@
 import {filterCount} from '@deckbuilder/core/collection/filter';
-import {SORT_KEYS} from '@deckbuilder/core/collection/order';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '@/components/shared/IconButton';
 import {Column, Row} from '@/components/shared/Layout';
@@ -22,8 +21,8 @@ export function BrowsingBar({browsing, onFilter}: {browsing: Browsing; onFilter(
         <TallyText tally={browsing.tally} />
         <Segments
           label={t('collection.sort.title')}
-          options={SORT_KEYS}
-          value={order.key}
+          options={['name', 'price', 'added'] as const}
+          value={order.key as 'name' | 'price' | 'added'}
           labelOf={key => t(`collection.sort.${key}`) + (key === order.key ? arrow : '')}
           onChange={browsing.sortBy}
         />

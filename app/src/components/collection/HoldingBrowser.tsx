@@ -63,7 +63,7 @@ export function HoldingBrowser({holdings, selection, notice, children}: Props) {
         <EmptyState
           icon="magnify-close"
           title={t('collection.noMatchTitle')}
-          hint={t('collection.noMatchHint')}>
+          hint={browsing.problem ?? t('collection.noMatchHint')}>
           <Button kind="outlined" label={t('collection.filters.clear')} onPress={clearSearch} />
         </EmptyState>
       )}

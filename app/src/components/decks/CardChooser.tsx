@@ -1,10 +1,6 @@
 import type {Card} from '@deckbuilder/core/cards/card';
-import {
-  narrowCards,
-  ownedCards,
-  type Scope,
-  searchQuery,
-} from '@deckbuilder/core/decks/cardChoices';
+import {type Scope, searchQuery} from '@deckbuilder/core/decks/cardChoices';
+import {ownedCardSearch} from '@deckbuilder/core/insights/ownedCardSearch';
 import {type ReactElement, type ReactNode, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
@@ -14,7 +10,9 @@ import {SearchField} from '@/components/shared/SearchField';
 import {Segments} from '@/components/shared/Segments';
 import {EmptyState} from '@/components/shared/States';
 import {useServices} from '@/context/services';
+import {useMoney} from '@/hooks/useMoney';
 import {useOnline} from '@/hooks/useOnline';
+import {useSearch} from '@/hooks/useSearch';
 import {useStacks} from '@/hooks/useStore';
 
 const SOURCES = ['all', 'owned'] as const;
@@ -29,12 +27,15 @@ function OwnedResults({scope, text, renderCard}: ListProps & {text: string}) {
   const {t} = useTranslation();
   const {store} = useServices();
   const stacks = useStacks();
-  const typed = useDeferredValue(text);
-  const owned = useMemo(() => ownedCards(store, stacks), [store, stacks]);
-  const shown = useMemo(() => narrowCards(owned, scope, typed), [owned, scope, typed]);
+  const {currency} = useMoney();
+  const search = useMemo(
+    () => ownedCardSearch(store, stacks, currency, scope),
+    [store, stacks, currency, scope],
+  );
+  const {found, problem} = useSearch(search, useDeferredValue(text));
   return (
     <FlatList
-      data={shown}
+      data={found}
       keyExtractor={card => card.scryfallId}
       renderItem={({item}) => renderCard(item)}
       windowSize={7}
@@ -45,7 +46,7 @@ function OwnedResults({scope, text, renderCard}: ListProps & {text: string}) {
         <EmptyState
           icon="magnify-close"
           title={t('decks.add.noneOwnedTitle')}
-          hint={t('decks.add.noneOwnedHint')}
+          hint={problem ?? t('decks.add.noneOwnedHint')}
         />
       }
     />

@@ -15,7 +15,7 @@ import {
 } from '@deckbuilder/core/formats/importComparison';
 import {
   type ImportPlan,
-  type PlannedRow,
+  mayNotBeOwned,
   usualDestination,
   withoutRepeats,
 } from '@deckbuilder/core/formats/importPlan';
@@ -29,8 +29,6 @@ import {useRow, useRows} from '@/hooks/useStore';
 import type {FormatRoutes} from './routes';
 
 export type ImportChoices = ReturnType<typeof useImportChoices>;
-
-const mayNotBeOwned = (row: PlannedRow) => row.isWished || row.section === 'maybe';
 
 /** Where a plan's cards go, which of them go there, and the transaction that takes them. */
 export function useImportChoices(

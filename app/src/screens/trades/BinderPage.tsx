@@ -1,13 +1,13 @@
 import {nameOf} from '@deckbuilder/core/cards/cardRef';
 import {changeStack} from '@deckbuilder/core/collection/edits';
-import {filterHoldings, NO_FILTER} from '@deckbuilder/core/collection/filter';
 import {type Holding, holdingsOf} from '@deckbuilder/core/collection/holdings';
 import {naturalOrder, sortHoldings} from '@deckbuilder/core/collection/order';
 import {placeOf} from '@deckbuilder/core/collection/place';
+import {searchHoldings} from '@deckbuilder/core/insights/collectionSearch';
 import {offerStack} from '@deckbuilder/core/trades/edits';
 import {planGiving} from '@deckbuilder/core/trades/giving';
 import {tradeValue} from '@deckbuilder/core/trades/value';
-import {useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {Amount} from '@/components/cards/Amount';
@@ -25,6 +25,7 @@ import {Stepper} from '@/components/shared/Stepper';
 import {Tag} from '@/components/shared/Tag';
 import {useServices} from '@/context/services';
 import {useMoney} from '@/hooks/useMoney';
+import {useSearch} from '@/hooks/useSearch';
 import {useRow, useSave, useStacks} from '@/hooks/useStore';
 import type {PageProps} from '@/navigation/pages';
 import {usePalette} from '@/theme/look';
@@ -83,6 +84,10 @@ export function BinderPage({route, navigation}: PageProps<'Binder'>) {
     const listed = stacks.filter(stack => !stack.proxy && (scope === 'all' || stack.tradeable));
     return sortHoldings(holdingsOf(listed, store, currency), naturalOrder('name'));
   }, [stacks, scope, store, currency]);
+  const {found, problem} = useSearch(
+    useCallback((query: string) => searchHoldings(holdings, query), [holdings]),
+    useDeferredValue(text),
+  );
 
   function line(holding: Holding) {
     const {stack, card} = holding;
@@ -126,7 +131,7 @@ export function BinderPage({route, navigation}: PageProps<'Binder'>) {
       <EmptyState
         icon="magnify"
         title={t('trades.binder.noneTitle')}
-        hint={t('trades.binder.noneHint')}
+        hint={problem ?? t('trades.binder.noneHint')}
       />
     );
   return (
@@ -146,7 +151,7 @@ export function BinderPage({route, navigation}: PageProps<'Binder'>) {
         <SearchField label={t('trades.binder.search')} value={text} onChangeText={setText} />
       </Column>
       <FlatList
-        data={filterHoldings(holdings, NO_FILTER, text)}
+        data={found}
         extraData={taken}
         keyExtractor={({stack}) => stack.id}
         keyboardShouldPersistTaps="handled"
