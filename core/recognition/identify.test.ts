@@ -203,6 +203,11 @@ describe('with an illegible collector line', () => {
     expect(await setOf({credits: 'Wizards of the Coast'})).toBe('old?');
   });
 
+  test('a printing that is always foil is not guessed for being cheap', async () => {
+    const foil = printing('Gale', 'ddd', '1', '2016-01-01', {finishes: ['foil'], prices: {usd_foil: '0.05'}});
+    expect(await among([foil, cards[2]!], titled('Gale'))).toBe('bbb 1? plain');
+  });
+
   test('the run and the deck choose among them, and make none sure', async () => {
     expect(await setOf({}, {runSets: ['bbb']})).toBe('bbb?');
     expect(await setOf({}, {runSets: [...Array(20).fill('bbb'), ...Array(8).fill('ccc')]})).toBe(

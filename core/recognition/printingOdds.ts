@@ -1,5 +1,6 @@
 import {sumBy} from 'es-toolkit/math';
 import type {Card} from '../cards/card';
+import {nearestFinish} from '../cards/money';
 
 /** What is known about a card apart from its picture. */
 export interface ScanContext {
@@ -13,7 +14,7 @@ export interface ScanContext {
 
 /** How many copies a kind of set puts into players' hands, against a set sold in boosters. */
 const SET_TYPE_ODDS: Record<string, number> = {
-  commander: 0.7,
+  masters: 0.7,
   duel_deck: 0.7,
   draft_innovation: 0.7,
   planechase: 0.4,
@@ -25,6 +26,8 @@ const SET_TYPE_ODDS: Record<string, number> = {
   from_the_vault: 0.1,
   memorabilia: 0.02,
 };
+/** Most cards are not foil, and a wrong guess at one would show in the price. */
+const FOIL_ONLY_ODDS = 0.1;
 /** A printing without a price is taken to cost this much. */
 const UNPRICED_CENTS = 5000;
 /** Below this, a price says nothing about how scarce a printing is. */
@@ -54,6 +57,7 @@ export function printingOdds(card: Card, {runSets = [], deckPrintings = []}: Sca
   );
   return (
     ((SET_TYPE_ODDS[card.setType ?? ''] ?? 1) / (cents + BULK_CENTS)) *
+    (nearestFinish(card, 'plain') === 'plain' ? 1 : FOIL_ONLY_ODDS) *
     (1 + RUN_ODDS * run) *
     (deckPrintings.includes(card.scryfallId) ? DECK_ODDS : 1)
   );
