@@ -23,11 +23,9 @@ import {
 import {CERTAIN, type Era, type Footer, type Guess, LEGIBLE, NO_FOOTER} from './reading';
 import type {Strip} from './strip';
 
-/** Where to look, around the corner and in card widths: first just there, then generously. */
-const WINDOWS = [
-  {along: 0.13, length: 0.44, height: 0.22, pixels: 256 * 128},
-  {along: 0.36, length: 1.05, height: 0.56, pixels: 480 * 256},
-];
+// Where the detector looks, around the corner and in card widths: first just there, then generously.
+const NEAR_WINDOW = {along: 0.13, length: 0.44, height: 0.22, pixels: 256 * 128};
+const WIDE_WINDOW = {along: 0.36, length: 1.05, height: 0.56, pixels: 480 * 256};
 const TALLEST_LINE_WIDTHS = 0.07;
 const CODE_LENGTH_WIDTHS = 0.19;
 /** The rarity letter of "141/269 R" ends here. */
@@ -66,20 +64,14 @@ class FooterReader {
 
   async read(): Promise<Footer> {
     await this.readFaintLines();
-    let lines: Box[] = [];
-    for (const [at, window] of WINDOWS.entries()) {
-      if (
-        at === 0
-          ? this.hasSetCode() && this.hasNumber()
-          : this.setLines.length > 0 || this.faintSetLine
-      )
-        break;
-      lines = await this.linesIn(window);
-      if (this.era !== 'old') await this.readCodesAmong(lines);
-    }
+    if (!this.hasSetCode() || !this.hasNumber())
+      await this.readCodesAmong(await this.linesIn(NEAR_WINDOW));
+    const lines = this.setLine ? [] : await this.linesIn(WIDE_WINDOW);
+    if (this.era !== 'old') await this.readCodesAmong(lines);
+
     const codes = await this.codes();
     if (confidenceOf(codes.setCodes) >= LEGIBLE) return codes;
-    const setLine = this.setLines[0]?.box ?? this.faintSetLine;
+    const {setLine} = this;
     if (setLine) return {...codes, era: this.era, credits: await this.artistAfter(setLine)};
     const {year, numbers} = await this.copyrightIn(lines);
     return {
@@ -89,6 +81,10 @@ class FooterReader {
       era: this.era,
       credits: await this.creditsIn(lines),
     };
+  }
+
+  private get setLine() {
+    return this.setLines[0]?.box ?? this.faintSetLine;
   }
 
   private setCodes = () => pooled(this.setLines.map(line => line.setCodes));
@@ -135,7 +131,7 @@ class FooterReader {
   }
 
   /** The small lines in a window, lowest first. */
-  private async linesIn({along, length, height, pixels}: (typeof WINDOWS)[number]): Promise<Box[]> {
+  private async linesIn({along, length, height, pixels}: typeof NEAR_WINDOW): Promise<Box[]> {
     const {corner} = this;
     const {cardWidth, angle, slant} = corner;
     const region = {

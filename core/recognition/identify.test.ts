@@ -204,7 +204,10 @@ describe('with an illegible collector line', () => {
   });
 
   test('a printing that is always foil is not guessed for being cheap', async () => {
-    const foil = printing('Gale', 'ddd', '1', '2016-01-01', {finishes: ['foil'], prices: {usd_foil: '0.05'}});
+    const foil = printing('Gale', 'ddd', '1', '2016-01-01', {
+      finishes: ['foil'],
+      prices: {usd_foil: '0.05'},
+    });
     expect(await among([foil, cards[2]!], titled('Gale'))).toBe('bbb 1? plain');
   });
 

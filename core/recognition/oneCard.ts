@@ -65,7 +65,7 @@ const scoreOf = ({title, layoutScore}: Candidate) =>
 const isNamed = ({title, layoutScore}: Candidate) =>
   title.clear && (layoutScore >= TITLE_LAYOUT_SCORE || title.evidence > LONG_NAME_EVIDENCE);
 
-class CardSearch {
+class TitleSearch {
   /** The likeliest title so far that is not certainly a name. */
   private best?: Candidate;
   /** A name with no card around it, such as the keyword "Flash" or the speaker of a flavour text. */
@@ -163,7 +163,7 @@ export async function readOneCard(
   lexicon: Lexicon,
   isQuick: boolean,
 ): Promise<Reading | null> {
-  const search = new CardSearch(ocr, lexicon);
+  const search = new TitleSearch(ocr, lexicon);
   const passes = passesOver(ocr);
   for (const pass of passes.slice(0, QUICK_PASSES)) {
     const reading = await search.tryProposals(await pass());
