@@ -1,7 +1,7 @@
 import {sumBy} from 'es-toolkit/math';
 import type {Card} from '../cards/card';
 import {keepCard} from '../cards/cardCache';
-import type {CardRef} from '../cards/cardRef';
+import {type CardRef, refKey} from '../cards/cardRef';
 import {ensure, groupBy} from '../shared/collections';
 import {newId} from '../shared/record';
 import {Refusal} from '../shared/refusal';
@@ -20,7 +20,7 @@ import {
 } from './entry';
 import {describeChange, noteStep} from './history';
 import {changeEntry, partOf, recountEntry, requireEntry, splitEntry, takeFrom} from './ledger';
-import {noteStackmates} from './shortfalls';
+import {noteStackmates, recountKey} from './shortfalls';
 import type {Stack} from './stack';
 
 export interface Copies extends Partial<Labels>, Purchase {
@@ -134,12 +134,12 @@ export function recount(tx: Transaction, entry: CollectionEntry, quantity: numbe
 
 const emptiedByTransaction = new WeakMap<Transaction, Map<string, CollectionEntry[]>>();
 
-/** By stack. It is worked out once in a transaction, which may recount many stacks. */
+/** By card. It is worked out once in a transaction, which may recount many stacks. */
 const emptiedEntries = (tx: Transaction) =>
   ensure(emptiedByTransaction, tx, () =>
     groupBy(
       tx.storedRows('entries').filter(entry => entry.quantity === 0 && !entry.undone),
-      stackKey,
+      refKey,
     ),
   );
 
@@ -149,7 +149,12 @@ const emptiedEntries = (tx: Transaction) =>
  */
 function recountStack(tx: Transaction, stack: Stack, quantity: number) {
   const entries = currentEntries(tx, stack);
-  for (const {id} of emptiedEntries(tx).get(stackKey(stack)) ?? []) {
+  // An entry that an earlier recount emptied has missed any label that the stack has had since.
+  const earlier = new Set(entries.map(recountKey).filter(Boolean));
+  const emptied = (emptiedEntries(tx).get(refKey(stack)) ?? []).filter(
+    entry => stackKey(entry) === stackKey(stack) || earlier.has(recountKey(entry)),
+  );
+  for (const {id} of emptied) {
     changeEntry(tx, id, {recount: requireEntry(tx, id).recount ?? 0}, ['recount']);
   }
   let difference = quantity - sumBy(entries, entry => entry.quantity);

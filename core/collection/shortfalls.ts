@@ -1,5 +1,6 @@
 import {once} from 'es-toolkit/function';
 import {sumBy} from 'es-toolkit/math';
+import {refKey} from '../cards/cardRef';
 import {groupBy} from '../shared/collections';
 import {deviceIdOf} from '../store/deviceId';
 import {firstVersionAt, stampOf} from '../store/fields';
@@ -53,9 +54,14 @@ const takenFrom = (entry: Entry) =>
     destinationOf(entry.id, key) ? 0 : copiesOut,
   );
 
+/** Equal for the entries that one recount was last to stamp. */
+export const recountKey = (entry: Entry) =>
+  entry.recount === undefined ? '' : `${refKey(entry)} ${stampOf(entry, 'recount')}`;
+
 /** Finds other copies to stand for those that two devices both took from one entry. */
 class Cover {
   private readonly stacks = once(() => groupBy(this.tx.storedRows('entries'), stackKey));
+  private readonly recounts = once(() => groupBy(this.tx.storedRows('entries'), recountKey));
 
   constructor(
     private readonly tx: Transaction,
@@ -64,7 +70,8 @@ class Cover {
 
   /**
    * First the rest of the entry's stack, then the copies that were moved from it meanwhile, then
-   * the stacks that those joined and were taken from. What is still short was never there.
+   * the stacks that those joined and were taken from, then whatever was recounted with it. What is
+   * still short was never there.
    */
   make(id: string, shortfall: number) {
     const moved = this.followed(this.movesOutOf(id), id);
@@ -81,6 +88,25 @@ class Cover {
         [wanted, taken] = [wanted - count, taken - count];
       }
     }
+    for (const source of wanted > 0 ? this.recountedWith(id) : []) {
+      wanted -= this.draw(source, id, wanted, []);
+    }
+  }
+
+  /**
+   * If one of the two devices had not seen the entry's recount, the other copies that it counted,
+   * wherever they are now. A recount says how many there are, but not which entries hold them.
+   */
+  private recountedWith(id: string): string[] {
+    const {ours, theirs} = this.merges.get(id) ?? {};
+    const entry = requireEntry(this.tx, id);
+    if (!ours || !theirs || recountKey(ours) === recountKey(theirs)) return [];
+    const counted = (this.recounts().get(recountKey(entry)) ?? []).map(other => other.id);
+    const later = withDestinations(this.tx, counted)
+      .filter(other => firstVersionAt(other) >= stampOf(entry, 'recount'))
+      .map(other => other.id);
+    const unseen = counted.flatMap(other => this.movesOutOf(other));
+    return [...counted.filter(other => other !== id), ...this.followed([...unseen, ...later], id)];
   }
 
   private held = (id: string) => this.tx.get('entries', id)?.quantity ?? 0;

@@ -68,6 +68,10 @@ const STORIES = [
   [`${FOUR}; a take 4; b edit location=Crate`, ''],
   ['a add 1 Binder; b add 2 binder', '3 Binder'],
 
+  // A recount that empties one entry of a stack still speaks for the whole stack.
+  ['a add 1; a add 3; sync; a count 3; b count 6; a edit condition=LP; a count 5', '5 LP'],
+  ['a add 1; a add 3; sync; b move 3 Box; b edit notes=x; b take 1; a count 3', '2 Box'],
+
   [`${FOUR}; a move 1 Box; b move 1 Box`, '2, 2 Box'],
   [`${FOUR}; a move 1 Box; b move 1 Crate`, '2, 1 Box, 1 Crate'],
   [`${FOUR}; a move 3 Box; b move 3 Crate`, '1 Box, 3 Crate'],
