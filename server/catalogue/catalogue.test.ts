@@ -3,6 +3,7 @@ import {after, before, test} from 'node:test';
 import {createBackend} from '@deckbuilder/core/api/backend';
 import {catalogueGateway, fetchPriceHistory} from '@deckbuilder/core/catalogue/catalogueGateway';
 import {DeviceCatalogue} from '@deckbuilder/core/catalogue/deviceCatalogue';
+import {DAY_MS, dayOf} from '@deckbuilder/core/shared/days';
 import {range} from 'es-toolkit/math';
 import {startStandIn} from '../../testing/scryfall/standIn';
 import {makeRawCard} from '../../testing/support/makeCard';
@@ -11,7 +12,7 @@ import {until} from '../../testing/support/until';
 import {nodeDatabase} from '../../tools/cards/nodeDatabase';
 import {CardShelf} from '../localCards/cardShelf';
 import {SAMPLE_CARDS, sampleRaw} from '../localCards/sample/sampleCards';
-import {DAY_MS, dayOf, thinned} from './priceHistory';
+import {thinned} from './priceHistory';
 
 const ring = sampleRaw('Meridian Ring');
 const newcomer = makeRawCard('Newcomer', {

@@ -1,5 +1,6 @@
+import {DAY_MS, dayOf, daysBetween} from '@deckbuilder/core/shared/days';
 import {range} from 'es-toolkit/math';
-import {DAY_MS, dayOf, type PricedDay, thinned} from './priceHistory';
+import {type PricedDay, thinned} from './priceHistory';
 
 const DAYS = 365;
 
@@ -7,7 +8,7 @@ const DAYS = 365;
 export function inventedHistory(now: number): PricedDay[] {
   const days = range(DAYS, 0, -1).map(age => dayOf(now - age * DAY_MS));
   return thinned(days, dayOf(now)).map(day => {
-    const age = (Date.parse(dayOf(now)) - Date.parse(day)) / DAY_MS;
+    const age = daysBetween(day, dayOf(now));
     return {
       day,
       factor({scryfallId}) {

@@ -1,29 +1,26 @@
 import {promisify} from 'node:util';
 import {deflateRaw, inflateRaw} from 'node:zlib';
-import type {HistoryRequest, PriceHistory} from '@deckbuilder/core/api/catalogue';
+import {DAILY_FOR_DAYS, type HistoryRequest, type PriceHistory} from '@deckbuilder/core/api/catalogue';
 import {type Card, CURRENCIES, FINISHES} from '@deckbuilder/core/cards/card';
 import {groupBy} from '@deckbuilder/core/shared/collections';
+import {daysBetween} from '@deckbuilder/core/shared/days';
 import {and, eq, gte, notInArray, sql} from 'drizzle-orm';
 import {chunk, uniqBy} from 'es-toolkit/array';
 import type {Database} from '../db/database';
 import {bytesOf, priceBlocks, priceDays} from './schema';
 
-export const DAY_MS = 86_400_000;
-/** Each day is kept for this long, then one a week, and after that one a month. */
-const DAILY_FOR_DAYS = 35;
+/** After this, one day of each month is kept. */
 const WEEKLY_FOR_DAYS = 400;
 const CENTS_BYTES = 4;
 const MAX_CENTS = 2 ** 32 - 1;
 const ROWS_PER_INSERT = 200;
-
-export const dayOf = (time: number) => new Date(time).toISOString().slice(0, 10);
 
 const blockOf = (scryfallId: string) => parseInt(scryfallId.charAt(0), 16) || 0;
 
 /** Of `days`, oldest first, those that are kept. The first of each week or month stands for it. */
 export function thinned(days: string[], today: string): string[] {
   return uniqBy(days, day => {
-    const age = (Date.parse(today) - Date.parse(day)) / DAY_MS;
+    const age = daysBetween(day, today);
     if (age <= DAILY_FOR_DAYS) return day;
     const month = day.slice(0, 7);
     // Weeks are counted within the month, so that a month's first day survives both steps.

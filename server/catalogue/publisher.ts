@@ -1,6 +1,7 @@
 import type {Manifest} from '@deckbuilder/core/api/catalogue';
 import type {CardsConfig} from '@deckbuilder/core/api/config';
 import {CATALOGUE_FORMAT} from '@deckbuilder/core/catalogue/tables';
+import {dayOf} from '@deckbuilder/core/shared/days';
 import {and, eq, notInArray, sql} from 'drizzle-orm';
 import type {FastifyInstance} from 'fastify';
 import {createNanoEvents} from 'nanoevents';
@@ -9,7 +10,7 @@ import {describeError} from '../http/apiError';
 import {buildEdition, type PartStore} from './edition';
 import type {CardFeed} from './feed';
 import {inventedHistory} from './inventedHistory';
-import {dayOf, recordPrices} from './priceHistory';
+import {recordPrices} from './priceHistory';
 import {bytesOf, catalogueParts, catalogues} from './schema';
 
 /** A little under a day, so that a device always finds prices that are less than 24 hours old. */

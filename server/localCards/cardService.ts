@@ -1,7 +1,7 @@
 import {Readable} from 'node:stream';
 import type {Card} from '@deckbuilder/core/cards/card';
 import {usualFirst} from '@deckbuilder/core/cards/cardCatalog';
-import type {RawMigration} from '@deckbuilder/core/cards/scryfallLists';
+import type {RawMigration, RawRuling} from '@deckbuilder/core/cards/scryfallLists';
 import {Refusal} from '@deckbuilder/core/shared/refusal';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import type {CardFeed} from '../catalogue/feed';
@@ -22,6 +22,8 @@ const catalogOf = (data: string[]) => ({object: 'catalog', total_values: data.le
 export class LocalCardService {
   /** What `/migrations` lists, newest first. */
   migrations: RawMigration[] = [];
+  /** By oracle id. A card file has none. */
+  readonly rulings = new Map<string, RawRuling[]>();
   /** What `/bulk-data` says of its file. */
   updatedAt = new Date();
 
@@ -119,6 +121,16 @@ export class LocalCardService {
     );
     cardRoute('/cards/mtgo/:id', ({id = ''}) => this.shelf.catalog.find({mtgoId: Number(id)}));
     cardRoute('/cards/:id', ({id = ''}) => this.shelf.catalog.find({scryfallId: id}));
+    app.get('/cards/:id/rulings', async ({params: {id = ''}}: Request) => {
+      const card = this.shelf.catalog.find({scryfallId: id});
+      if (!card) throw notFound('No card found with the given ID.');
+      const data = (this.rulings.get(card.oracleId) ?? []).map(ruling => ({
+        object: 'ruling',
+        oracle_id: card.oracleId,
+        ...ruling,
+      }));
+      return {object: 'list', has_more: false, data};
+    });
     cardRoute('/cards/:set/:number', ({set = '', number = ''}) =>
       this.shelf.catalog.find({setCode: set, collectorNumber: number}),
     );

@@ -1,4 +1,5 @@
 import {addCopies} from '@deckbuilder/core/collection/edits';
+import {startDeck} from '@deckbuilder/core/decks/edits';
 import {DAY_MS, dayOf} from '@deckbuilder/core/shared/days';
 import {recordPrices} from '@deckbuilder/server/catalogue/priceHistory';
 import {priceDays} from '@deckbuilder/server/catalogue/schema';
@@ -13,6 +14,7 @@ const daysAgo = (age: number) => dayOf(Date.now() - age * DAY_MS);
 const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({visible: true});
 const choose = (page: Page, group: string, name: string) =>
   page.getByRole('radiogroup', {name: group}).getByRole('radio', {name, exact: true}).click();
+const goBack = (page: Page) => page.getByRole('link', {name: 'back'}).click();
 
 async function openFromMenu(page: Page, name: string) {
   await button(page, 'More').click();
@@ -20,10 +22,7 @@ async function openFromMenu(page: Page, name: string) {
 }
 
 /** Replaces the server's history. For each age in days, it gives cards' prices as shares of today's. */
-async function recordHistory(
-  {app, scryfall}: Product,
-  ages: Record<number, Record<string, number>>,
-) {
+async function recordHistory({app, scryfall}: Product, ages: Record<number, Record<string, number>>) {
   const days = Object.entries(ages).map(([age, shares]) => ({
     day: daysAgo(Number(age)),
     factor: ({name}: {name: string}) => shares[name] ?? 1,
@@ -77,6 +76,7 @@ test('the value chart tells prices from new cards, and movers lead to their char
   await recordHistory(product, {
     9: {'Harbor Sentinel': 0.5, 'Meridian Ring': 2},
     8: {'Harbor Sentinel': 0.625, 'Meridian Ring': 2},
+    5: {'Harbor Sentinel': 0.75},
     3: {'Harbor Sentinel': 0.875},
     2: {'Harbor Sentinel': 0.625},
     1: {'Harbor Sentinel': 0.75, 'Meridian Ring': 1.5},
@@ -121,4 +121,75 @@ test('the value chart tells prices from new cards, and movers lead to their char
   await page.getByRole('radio', {name: /\$15\.00/}).click();
   await expect(shown(page, 'chart-reading')).toContainText(/\$15\.00.*−\$15\.00/);
   await checkScreen(page, 'card-prices');
+});
+
+test('a card’s page names its decks one tap from the search, and edits its language', async ({
+  page,
+  card,
+}) => {
+  const ring = card('Meridian Ring', 'smp');
+  await seed(page, tx => {
+    const {id} = startDeck(tx, {name: 'Elves'});
+    addCopies(tx, [
+      {card: ring, quantity: 3, location: 'Red binder', cost: 100, costCurrency: 'usd'},
+      {card: card('Meridian Ring', 'old'), quantity: 1, heldBy: id, language: 'ja'},
+    ]);
+  });
+  await page.getByRole('searchbox').fill('meridian');
+  await page.getByRole('button', {name: /^Meridian Ring.*Red binder/}).click();
+  await expect(shown(page, 'whereabouts')).toHaveText(
+    'You own 4 copiesIn decks: Elves ×1Stored: Red binder ×3',
+  );
+  await checkScreen(page, 'card-entry');
+  await page.getByRole('checkbox', {name: 'German'}).click();
+  await choose(page, 'Show', 'Rules');
+  await button(page, 'Save').click();
+
+  await page.getByRole('button', {name: /^Meridian Ring.*Red binder/}).click();
+  await choose(page, 'Show', 'Copies');
+  await expect(button(page, /^Red binder ×3/)).toContainText('German');
+  await expect(shown(page, 'gain')).toContainText('+$3.00');
+  await shown(page, 'gain').scrollIntoViewIfNeeded();
+  await checkScreen(page, 'card-copies');
+  await button(page, /^In Elves ×1/).click();
+  await expect(page.getByRole('checkbox', {name: 'Japanese'})).toBeChecked();
+  await goBack(page);
+  await button(page, /^Elves Holds 1/).click();
+  await expect(page.getByRole('heading', {name: 'Elves'})).toBeVisible();
+});
+
+test('any card opens from the price lookup, with symbols and rulings that are kept', async ({
+  page,
+  card,
+  scryfall,
+}) => {
+  scryfall.rulings.set(card('Vault of Embers').oracleId, [
+    {source: 'wotc', published_at: '2021-06-18', comment: 'It cannot pay {W/U}, {2/B}, {R/P} or {G/U/P}.'},
+  ]);
+  await seed(page, tx => addCopies(tx, [{card: card('Harbor Sentinel'), quantity: 1}]));
+  await openFromMenu(page, 'Price lookup');
+  await page.getByLabel('Card name or search').fill('vault of emb');
+  await page.getByRole('button', {name: /Vault of Embers.*Artifact/}).click();
+  await expect(shown(page, 'whereabouts')).toHaveText('You do not own this card.');
+  for (const name of ['tap', 'colourless', 'white or blue', 'Phyrexian red', 'Mana cost 0 generic'])
+    await expect(page.getByRole('img', {name, exact: true}).first()).toBeVisible();
+  await expect(page.getByText('{T}')).toBeHidden();
+  expect(await page.evaluate(async () => (await document.fonts.load('12px Mana')).length)).toBe(1);
+  for (const text of [/^Legal$/, /^A Game Changer/, /^Salt \d\.\d\d of 4/])
+    await expect(page.getByText(text)).toBeVisible();
+  await page.getByText('Wizards of the Coast').scrollIntoViewIfNeeded();
+  await checkScreen(page, 'card-rules');
+  await tap(page, 'Add to collection');
+  await page.getByRole('dialog').getByRole('button', {name: 'Add to collection'}).click();
+  await expect(shown(page, 'whereabouts')).toHaveText('You own 1 copy');
+
+  await page.reload();
+  scryfall.fault = 'drop';
+  await page.getByRole('button', {name: /^Vault of Embers/}).click();
+  await choose(page, 'Show', 'Rules');
+  await expect(page.getByText('Wizards of the Coast · Jun 18, 2021')).toBeVisible();
+  await goBack(page);
+  await page.getByRole('button', {name: /^Harbor Sentinel/}).click();
+  await choose(page, 'Show', 'Rules');
+  await expect(page.getByText('Rulings need a connection')).toBeVisible();
 });

@@ -187,3 +187,19 @@ test("the API and the picture host refuse a library's default agent", async () =
   const statusFor = async agent => (await fetch(imageUrl, {headers: {'User-Agent': agent}})).status;
   assert.deepEqual([await statusFor('okhttp/4.12.0'), await statusFor('Tests/1')], [400, 200]);
 });
+
+test('rulings are fetched once for all printings, and kept for offline use even if none', async () => {
+  const cache = new MemoryDisk();
+  const [first, second] = await gateway.printings('Much Reprinted');
+  const [plain] = await gateway.printings('Derived');
+  const ruling = {source: 'wotc', published_at: '2021-06-18', comment: 'Pay {2} first.'};
+  service.standIn.rulings.set(first.oracleId, [ruling]);
+  const expected = [{source: 'wotc', day: '2021-06-18', text: 'Pay {2} first.'}];
+  assert.deepEqual(await connect({cache}).rulings(first), expected);
+  assert.deepEqual(await connect({cache}).rulings(plain), []);
+
+  service.standIn.fault = 'drop';
+  assert.deepEqual(await connect({cache}).rulings(second), expected);
+  assert.deepEqual(await connect({cache}).rulings(plain), []);
+  await assert.rejects(connect().rulings(first), {code: 'offline'});
+});

@@ -6,7 +6,8 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Amount} from '@/components/cards/Amount';
-import {detailText, languageText, printingText} from '@/components/cards/printingText';
+import {languageName} from '@/components/cards/copyChoices';
+import {detailText, printingText} from '@/components/cards/printingText';
 import {AppText} from '@/components/shared/AppText';
 import {Button} from '@/components/shared/Button';
 import {ListRow} from '@/components/shared/ListRow';
@@ -72,7 +73,7 @@ export function CopiesList({copies: {stacks, places, listedIn}, open}: Props) {
                   printingText(stack),
                   stack.finish !== 'plain' && t(`cards.finishes.${stack.finish}`),
                   stack.condition,
-                  languageText(stack),
+                  languageName(stack.language),
                   stack.proxy && t('collection.proxy'),
                   isOpen && t('cardPage.thisEntry'),
                 )}

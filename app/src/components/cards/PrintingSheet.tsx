@@ -1,7 +1,6 @@
 import type {Card, Finish} from '@deckbuilder/core/cards/card';
 import {nearestFinish} from '@deckbuilder/core/cards/money';
 import {filterPrintings} from '@deckbuilder/core/cards/search/printingFilter';
-import {useQuery} from '@tanstack/react-query';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@/components/shared/AppText';
@@ -10,7 +9,7 @@ import {Row} from '@/components/shared/Layout';
 import {Notice} from '@/components/shared/Notice';
 import {SearchField} from '@/components/shared/SearchField';
 import {Sheet} from '@/components/shared/Sheet';
-import {useServices} from '@/context/services';
+import {usePrintings} from '@/hooks/usePrintings';
 import {describeError} from '@/locale/describeError';
 import {CardLoading, PauseNotice} from './CardLoading';
 import {GameChangerBadge} from './cardTags';
@@ -42,11 +41,7 @@ export function PrintingSheet({
   onClose,
 }: Props) {
   const {t} = useTranslation();
-  const {cards} = useServices();
-  const loaded = useQuery({
-    queryKey: ['printings', name],
-    queryFn: ({signal}) => cards.printings(name, {signal}),
-  });
+  const loaded = usePrintings(name);
   const [picked, setPicked] = useState<Card>();
   const [wantedFinish, setWantedFinish] = useState(initialFinish);
   const [text, setText] = useState('');

@@ -1,7 +1,7 @@
 import {MAX_NOTES_LENGTH, MAX_QUANTITY} from '@deckbuilder/core/collection/entry';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {ConditionChoice, FinishChoice} from '@/components/cards/copyChoices';
+import {ConditionChoice, FinishChoice, LanguageChoice} from '@/components/cards/copyChoices';
 import {LocationField} from '@/components/cards/LocationField';
 import {AppText} from '@/components/shared/AppText';
 import {Field} from '@/components/shared/Field';
@@ -64,6 +64,7 @@ export function EntryFields({form: {values, card, quantity, change}}: {form: Ent
         value={values.proxy}
         onChange={proxy => change({proxy})}
       />
+      <LanguageChoice value={values.language} onChange={language => change({language})} />
       <Field
         multiline
         label={t('collection.entry.notes')}

@@ -56,7 +56,7 @@ const Line = memo(({points, width}: Props & {width: number}) => {
       maxValue={100}
       noOfSections={4}
       initialSpacing={INSET}
-      endSpacing={0}
+      endSpacing={INSET}
       yAxisLabelWidth={0}
       yAxisThickness={0}
       xAxisLabelsHeight={0}
