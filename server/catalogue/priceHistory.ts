@@ -1,6 +1,10 @@
 import {promisify} from 'node:util';
 import {deflateRaw, inflateRaw} from 'node:zlib';
-import {DAILY_FOR_DAYS, type HistoryRequest, type PriceHistory} from '@deckbuilder/core/api/catalogue';
+import {
+  DAILY_FOR_DAYS,
+  type HistoryRequest,
+  type PriceHistory,
+} from '@deckbuilder/core/api/catalogue';
 import {type Card, CURRENCIES, FINISHES} from '@deckbuilder/core/cards/card';
 import {groupBy} from '@deckbuilder/core/shared/collections';
 import {daysBetween} from '@deckbuilder/core/shared/days';

@@ -22,7 +22,10 @@ async function openFromMenu(page: Page, name: string) {
 }
 
 /** Replaces the server's history. For each age in days, it gives cards' prices as shares of today's. */
-async function recordHistory({app, scryfall}: Product, ages: Record<number, Record<string, number>>) {
+async function recordHistory(
+  {app, scryfall}: Product,
+  ages: Record<number, Record<string, number>>,
+) {
   const days = Object.entries(ages).map(([age, shares]) => ({
     day: daysAgo(Number(age)),
     factor: ({name}: {name: string}) => shares[name] ?? 1,
@@ -164,7 +167,11 @@ test('any card opens from the price lookup, with symbols and rulings that are ke
   scryfall,
 }) => {
   scryfall.rulings.set(card('Vault of Embers').oracleId, [
-    {source: 'wotc', published_at: '2021-06-18', comment: 'It cannot pay {W/U}, {2/B}, {R/P} or {G/U/P}.'},
+    {
+      source: 'wotc',
+      published_at: '2021-06-18',
+      comment: 'It cannot pay {W/U}, {2/B}, {R/P} or {G/U/P}.',
+    },
   ]);
   await seed(page, tx => addCopies(tx, [{card: card('Harbor Sentinel'), quantity: 1}]));
   await openFromMenu(page, 'Price lookup');

@@ -36,6 +36,10 @@ export function SymbolText({text, tone}: {text: string; tone?: 'muted'}) {
 const styles = StyleSheet.create({
   text: {lineHeight: 21},
   reminder: {fontStyle: 'italic'},
-  // A phone stands a view on the baseline, and a browser aligns the text in it.
-  symbol: {paddingHorizontal: 1, transform: [{translateY: Platform.OS === 'web' ? -1 : 2}]},
+  // A phone stands a view on the baseline, and a browser can centre it in the line.
+  symbol: {
+    paddingHorizontal: 1,
+    verticalAlign: 'middle',
+    transform: [{translateY: Platform.OS === 'web' ? -1 : 2}],
+  },
 });
