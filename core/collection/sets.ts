@@ -1,4 +1,5 @@
 import type {CardSet} from '../cards/cardSource';
+import {foldText} from '../cards/names';
 import {groupBy} from '../shared/collections';
 import {type Holding, type Tally, tallyOf} from './holdings';
 
@@ -13,6 +14,18 @@ export interface SetProgress extends Tally {
 
 export const ownedNumbers = (holdings: readonly Holding[]) =>
   new Set(holdings.filter(({stack}) => !stack.proxy).map(({stack}) => stack.collectorNumber));
+
+/** In whole per cent. Only a complete set is 100, and only an untouched one is 0. */
+export const completionOf = (owned: number, size: number) =>
+  Math.min(100, Math.max(Math.min(owned, 1), Math.floor((100 * owned) / size)));
+
+/** Keeps the sets that have each typed word in their name or code. */
+export function findSets(sets: readonly SetProgress[], text: string): SetProgress[] {
+  const words = foldText(text).split(/\s+/);
+  return sets.filter(({name, code}) =>
+    words.every(word => `${foldText(name)} ${code}`.includes(word)),
+  );
+}
 
 const shareOf = ({owned, size}: SetProgress) => (size ? owned / size : 0);
 

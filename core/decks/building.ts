@@ -28,7 +28,7 @@ export const copiesHeldBy = (stacks: readonly Stack[], deckId: string) =>
 
 /** Puts copies in a deck, from a location or from another deck. They keep their location. */
 export function pullCopies(tx: Transaction, deck: Deck, portions: readonly Portion[]) {
-  describeChange(tx, {kind: 'move', location: deck.name});
+  if (portions.length > 0) describeChange(tx, {kind: 'move', location: deck.name});
   // The deck is the mover, so two devices that tick off one line pull its copies once.
   for (const {stack, count} of portions)
     changeSome(tx, stack, count, {heldBy: deck.id}, `deck:${deck.id}`);
@@ -36,7 +36,7 @@ export function pullCopies(tx: Transaction, deck: Deck, portions: readonly Porti
 
 /** Sends copies from their deck back to their location. */
 export function putBack(tx: Transaction, portions: readonly Portion[]) {
-  describeChange(tx, {kind: 'putBack'});
+  if (portions.length > 0) describeChange(tx, {kind: 'putBack'});
   for (const {stack, count} of portions)
     changeSome(tx, stack, count, {heldBy: ''}, `back:${stack.heldBy}`);
 }

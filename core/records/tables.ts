@@ -3,6 +3,7 @@ import {CARD_RULES} from '../cards/cardCache';
 import {ENTRY_RULES} from '../collection/conflicts';
 import {entrySchema} from '../collection/entry';
 import {HISTORY_RULES} from '../collection/history';
+import {WISH_RULES, wishSchema} from '../collection/wishes';
 import {DECK_RULES, deckSchema} from '../deckRules/deck';
 import {IMPORT_RULES, pastImportSchema} from '../formats/collectionImport';
 import {gameSchema} from '../play/game';
@@ -19,6 +20,7 @@ export const TABLES: TableSet = {
   synced: {
     entries: entrySchema,
     imports: pastImportSchema,
+    wishes: wishSchema,
     decks: deckSchema,
     trades: tradeSchema,
     games: gameSchema,
@@ -38,6 +40,7 @@ export const TABLES: TableSet = {
   rules: {
     trades: TRADE_RULES,
     entries: ENTRY_RULES,
+    wishes: WISH_RULES,
     decks: DECK_RULES,
     imports: IMPORT_RULES,
     history: HISTORY_RULES,

@@ -9,8 +9,11 @@ import type {Side} from '../trades/trade';
 /** Where scanned or searched cards go. */
 export type AddTarget =
   | {kind: 'collection'}
-  | {kind: 'deck'; deckId: string; section?: Section}
+  /** An audit's cards stay in their tray, to be compared with the deck's list. */
+  | {kind: 'deck'; deckId: string; section?: Section; isAudit?: boolean}
   | {kind: 'trade'; tradeId: string; side: Side};
+
+export const isAudit = (target: AddTarget) => target.kind === 'deck' && target.isAudit === true;
 
 export function addToTarget(tx: Transaction, target: AddTarget, additions: readonly Copies[]) {
   switch (target.kind) {
@@ -37,7 +40,7 @@ export function trayIdOf(target: AddTarget): string {
     case 'collection':
       return target.kind;
     case 'deck':
-      return `deck/${target.deckId}/${target.section ?? 'main'}`;
+      return `deck/${target.deckId}/${target.isAudit ? 'audit' : (target.section ?? 'main')}`;
     case 'trade':
       return `trade/${target.tradeId}/${target.side}`;
   }
@@ -47,4 +50,10 @@ export function trayIdOf(target: AddTarget): string {
 export function expectedPrintings(store: LocalStore, target: AddTarget): string[] {
   const deck = 'deckId' in target ? store.get('decks', target.deckId) : undefined;
   return deck?.cards.flatMap(({scryfallId}) => scryfallId ?? []) ?? [];
+}
+
+/** The names that a photo of a deck is likely to show, when the deck is being audited. */
+export function expectedNames(store: LocalStore, target: AddTarget): string[] {
+  const deck = target.kind === 'deck' && target.isAudit && store.get('decks', target.deckId);
+  return deck ? deck.cards.flatMap(row => (row.section === 'maybe' ? [] : row.name)) : [];
 }

@@ -9,7 +9,7 @@ import type {Transaction} from '../store/transaction';
 import {valueLateCards} from '../trades/lateCards';
 
 /** The small tables come first, so that a new device has their cards soon. */
-export const TABLES_WITH_CARDS = ['decks', 'trades', 'entries'] as const;
+export const TABLES_WITH_CARDS = ['decks', 'trades', 'wishes', 'entries'] as const;
 
 type RecordWithCards = Tables[(typeof TABLES_WITH_CARDS)[number]];
 
@@ -67,6 +67,9 @@ export function repointRows(tx: Transaction, store: LocalStore, found: Map<strin
     }
     for (const entry of store.all('entries').values()) {
       if (isFound(entry)) tx.put('entries', repointed(tx.get('entries', entry.id) ?? entry));
+    }
+    for (const wish of store.all('wishes').values()) {
+      if (isFound(wish)) tx.put('wishes', repointed(wish));
     }
     for (const deck of store.all('decks').values()) {
       if (deck.cards.some(isFound)) changeRows(tx, deck.id, rows => rows.map(repointed));

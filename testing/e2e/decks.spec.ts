@@ -119,7 +119,7 @@ test('cards show where they are kept and what is free, and owned ones are added 
   });
   await expect(page.getByText('1 not owned: $10.00')).toBeVisible();
   await button(page, /^Meridian Ring Own 3 · 2 free · Red binder/).click();
-  await expect(page.getByText('Also in Other')).toBeVisible();
+  await expect(page.getByText('Also listed in Other')).toBeVisible();
   await checkScreen(page, 'deck-card');
   await button(page, 'Change printing').click();
   await button(page, 'Use this printing').click();
@@ -158,7 +158,7 @@ test('a short colour is named, and basic lands mend it', async ({page, card}) =>
   await expect(page.getByText('Too incomplete to judge')).toBeHidden();
   await checkScreen(page, 'deck-power');
   await button(page, /^Interaction/).click();
-  await expect(page.getByRole('dialog')).toContainText(/\+\d\.\d\d/);
+  await expect(page.getByRole('dialog')).toContainText(/Counters spells\d+%/);
 });
 
 test('a deck is renamed, duplicated and deleted, and typed text is not lost unasked', async ({

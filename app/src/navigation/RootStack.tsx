@@ -8,6 +8,7 @@ import {ConfirmHost} from '@/components/shared/ConfirmHost';
 import {BackgroundWork} from '@/context/BackgroundWork';
 import {useSlot} from '@/hooks/useStore';
 import {aiPages} from '@/screens/ai/routes';
+import {buildingPages} from '@/screens/building/routes';
 import {collectionPages} from '@/screens/collection/routes';
 import {deckPages} from '@/screens/decks/routes';
 import {formatPages} from '@/screens/formats/routes';
@@ -17,6 +18,7 @@ import {scannerPages} from '@/screens/scanner/routes';
 import {accountPages} from '@/screens/settings/routes';
 import {tradePages} from '@/screens/trades/routes';
 import {valuePages} from '@/screens/value/routes';
+import {wishlistPages} from '@/screens/wishlist/routes';
 import {appearanceSlot} from '@/theme/appearance';
 import {SchemeContext} from '@/theme/look';
 import {PALETTES, type Scheme} from '@/theme/palette';
@@ -29,6 +31,7 @@ const Stack = createNativeStackNavigator<Routes>();
 const PAGES = Object.entries({
   ...accountPages,
   ...aiPages,
+  ...buildingPages,
   ...collectionPages,
   ...deckPages,
   ...formatPages,
@@ -37,6 +40,7 @@ const PAGES = Object.entries({
   ...scannerPages,
   ...tradePages,
   ...valuePages,
+  ...wishlistPages,
 }) as [keyof Routes, PageEntry<keyof Routes>][];
 
 const systemFont = (fontWeight: '400' | '600' | '700') => ({fontFamily: 'System', fontWeight});

@@ -6,6 +6,7 @@ import type {
 import type {ParseKeys} from 'i18next';
 import type {ComponentType} from 'react';
 import type {AiRoutes} from '@/screens/ai/routes';
+import type {BuildingRoutes} from '@/screens/building/routes';
 import type {CollectionRoutes} from '@/screens/collection/routes';
 import type {DeckRoutes} from '@/screens/decks/routes';
 import type {FormatRoutes} from '@/screens/formats/routes';
@@ -15,11 +16,13 @@ import type {ScannerRoutes} from '@/screens/scanner/routes';
 import type {AccountRoutes} from '@/screens/settings/routes';
 import type {TradeRoutes} from '@/screens/trades/routes';
 import type {ValueRoutes} from '@/screens/value/routes';
+import type {WishlistRoutes} from '@/screens/wishlist/routes';
 
 export type TabRoutes = Record<'Collection' | 'Decks' | 'Trades' | 'Play' | 'Settings', undefined>;
 
 export type Routes = {Home: NavigatorScreenParams<TabRoutes> | undefined} & AccountRoutes &
   AiRoutes &
+  BuildingRoutes &
   CollectionRoutes &
   DeckRoutes &
   FormatRoutes &
@@ -27,7 +30,8 @@ export type Routes = {Home: NavigatorScreenParams<TabRoutes> | undefined} & Acco
   PowerRoutes &
   ScannerRoutes &
   TradeRoutes &
-  ValueRoutes;
+  ValueRoutes &
+  WishlistRoutes;
 
 export type PageProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 

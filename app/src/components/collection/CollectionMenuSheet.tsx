@@ -12,6 +12,7 @@ export function CollectionMenuSheet({onSelect, onClose}: {onSelect(): void; onCl
     ['book-open-page-variant-outline', 'collection.sets.title', () => navigation.navigate('Sets')],
     ['chart-line', 'value.title', () => navigation.navigate('Value')],
     ['cash-multiple', 'value.lookup', () => navigation.navigate('Lookup')],
+    ['heart-outline', 'wishlist.title', () => navigation.navigate('Wishlist')],
     ['crown-outline', 'collection.valuable.title', () => navigation.navigate('Valuable')],
     ['history', 'collection.history.title', () => navigation.navigate('History')],
     ['tray-arrow-down', 'collection.importFile', () => navigation.navigate('Import', {})],

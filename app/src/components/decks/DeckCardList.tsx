@@ -9,6 +9,7 @@ import {chunk} from 'es-toolkit/array';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {BuildStatus} from '@/components/building/BuildStatus';
 import {DeckNewsNotice} from '@/components/power/DeckNewsNotice';
 import {AppText} from '@/components/shared/AppText';
 import {Button} from '@/components/shared/Button';
@@ -113,7 +114,8 @@ export function DeckCardList({survey}: {survey: DeckSurvey}) {
                 tone={sizeTone(survey.size, warnings.length)}
               />
               <WarningList warnings={warnings} />
-              {played.length > 0 && <DeckCost played={played} />}
+              {played.length > 0 && <DeckCost deckId={deck.id} played={played} />}
+              <BuildStatus deck={deck} />
             </Panel>
             {survey.curve.average !== null && <CurvePanel curve={survey.curve} />}
             {survey.curve.average !== null && <RolesPanel counts={survey.roleCounts} />}

@@ -1,6 +1,6 @@
 import type {DeckItem} from '@deckbuilder/core/deckRules/deck';
 import {billOf, missingFrom} from '@deckbuilder/core/decks/ownership';
-import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Amount} from '@/components/cards/Amount';
@@ -10,54 +10,34 @@ import {Column} from '@/components/shared/Layout';
 import {Touchable} from '@/components/shared/Touchable';
 import {useMoney} from '@/hooks/useMoney';
 import {useStacks} from '@/hooks/useStore';
-import {CardListSheet} from './CardListSheet';
 
 /** What the deck is worth, and what its missing cards would cost. Tapping lists those. */
-export function DeckCost({played}: {played: DeckItem[]}) {
+export function DeckCost({deckId, played}: {deckId: string; played: DeckItem[]}) {
   const {t} = useTranslation();
   const {currency, money} = useMoney();
-  const [isOpen, setOpen] = useState(false);
+  const navigation = useNavigation();
   const missing = missingFrom(played, useStacks());
   const [value, toBuy] = [billOf(played, currency), billOf(missing, currency)];
-  const listed = () =>
-    missing
-      .map(item => ({item, bill: billOf([item], currency)}))
-      .sort((a, b) => b.bill.cents - a.bill.cents)
-      .map(({item: {row, card}, bill}) => ({
-        card,
-        name: row.name,
-        qty: row.qty,
-        aside: <Amount cents={bill.unpriced > 0 ? null : bill.cents} />,
-      }));
   return (
-    <>
-      <Touchable onPress={() => setOpen(true)} style={styles.row}>
-        <Column gap={0}>
-          <AppText variant="overline">{t('decks.summary.value')}</AppText>
-          <Amount variant="strong" cents={value.cents} />
-        </Column>
-        <Column grow gap={0}>
-          <AppText variant="small" style={styles.end}>
-            {toBuy.copies > 0
-              ? t('decks.summary.missing', {count: toBuy.copies, cost: money(toBuy.cents)})
-              : t('decks.summary.allOwned')}
+    <Touchable onPress={() => navigation.navigate('DeckMissing', {deckId})} style={styles.row}>
+      <Column gap={0}>
+        <AppText variant="overline">{t('decks.summary.value')}</AppText>
+        <Amount variant="strong" cents={value.cents} />
+      </Column>
+      <Column grow gap={0}>
+        <AppText variant="small" style={styles.end}>
+          {toBuy.copies > 0
+            ? t('decks.summary.missing', {count: toBuy.copies, cost: money(toBuy.cents)})
+            : t('decks.summary.allOwned')}
+        </AppText>
+        {value.unpriced > 0 && (
+          <AppText variant="caption" style={styles.end}>
+            {t('decks.summary.unpriced', {count: value.unpriced})}
           </AppText>
-          {value.unpriced > 0 && (
-            <AppText variant="caption" style={styles.end}>
-              {t('decks.summary.unpriced', {count: value.unpriced})}
-            </AppText>
-          )}
-        </Column>
-        <Glyph name="chevron-right" />
-      </Touchable>
-      {isOpen && (
-        <CardListSheet
-          title={t('decks.summary.missingTitle')}
-          cards={listed()}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
+        )}
+      </Column>
+      <Glyph name="chevron-right" />
+    </Touchable>
   );
 }
 

@@ -44,6 +44,16 @@ export function DeckMenuSheet({deck: {id: deckId, name}, navigation, onClose}: P
     ['pencil', t('decks.details.title'), () => navigation.navigate('DeckForm', {deckId})],
     ['content-paste', t('decks.details.import'), () => navigation.navigate('Import', {deckId})],
     ['export-variant', t('decks.menu.export'), () => navigation.navigate('Export', {deckId})],
+    [
+      'format-list-checks',
+      t('building.pullList.title'),
+      () => navigation.navigate('PullList', {deckId}),
+    ],
+    [
+      'clipboard-check-outline',
+      t('building.audit.open'),
+      () => navigation.navigate('DeckAudit', {deckId}),
+    ],
     ['creation', t('decks.menu.analyse'), () => navigation.navigate('AiAnalysis', {deckId})],
     ['package-variant', t('decks.menu.package'), () => navigation.navigate('AiPackage', {deckId})],
     ['content-copy', t('decks.menu.duplicate'), duplicate],

@@ -3,6 +3,7 @@ import {summaryOf} from '@deckbuilder/core/decks/summary';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {BuiltTag} from '@/components/building/BuildStatus';
 import {Amount} from '@/components/cards/Amount';
 import {CardPicture} from '@/components/cards/CardPicture';
 import {ManaPips} from '@/components/cards/ManaPips';
@@ -48,6 +49,7 @@ export const DeckTile = memo(({deck}: {deck: Deck}) => {
         </Row>
         <Row wrap gap={4}>
           <Tag tone={sizeTone(size, faults)} label={`${size}/${COMMANDER_DECK_CARDS}`} />
+          <BuiltTag deckId={deck.id} />
           {faults > 0 && <Tag tone="danger" label={t('decks.list.warnings', {count: faults})} />}
           <Tag
             label={t('decks.list.bracket', {

@@ -1,4 +1,4 @@
-import type {AddTarget} from '@deckbuilder/core/tray/target';
+import {type AddTarget, isAudit} from '@deckbuilder/core/tray/target';
 import type {Tray} from '@deckbuilder/core/tray/tray';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@/components/shared/AppText';
@@ -30,7 +30,7 @@ export function ScanHeader({target, tray, onClose}: Props) {
       <IconButton icon="close" color={text} label={t('common.close')} onPress={onClose} />
       <Column grow gap={0}>
         <AppText role="heading" variant="strong" numberOfLines={1}>
-          {t(`scanner.targets.${target.kind}`)}
+          {t(isAudit(target) ? 'building.audit.scanTitle' : `scanner.targets.${target.kind}`)}
         </AppText>
         {place !== undefined && (
           <AppText variant="caption" numberOfLines={1}>

@@ -12,6 +12,7 @@ import {CardLine} from '@/components/cards/CardLine';
 import {GameChangerBadge} from '@/components/cards/cardTags';
 import {detailText, languageText, printingText} from '@/components/cards/printingText';
 import {Tag} from '@/components/shared/Tag';
+import {WishTag} from '@/components/wishlist/WishTag';
 import {useIsValuable} from '@/hooks/scanner/usePriceSignal';
 import {useMoney} from '@/hooks/useMoney';
 
@@ -49,6 +50,7 @@ export function ScanLine({scan, children, ...rest}: Props) {
       )}
       {isValuable(scan) && <Tag tone="money" label={t('scanner.valuable')} />}
       <GameChangerBadge card={card} />
+      {card && <WishTag card={card} />}
       {children}
     </CardLine>
   );

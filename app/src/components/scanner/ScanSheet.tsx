@@ -8,6 +8,7 @@ import {Button} from '@/components/shared/Button';
 import {Row} from '@/components/shared/Layout';
 import {Notice} from '@/components/shared/Notice';
 import {Tag} from '@/components/shared/Tag';
+import {WishTag} from '@/components/wishlist/WishTag';
 import {useIdentification} from '@/hooks/scanner/useIdentification';
 import {CopyDetails} from './CopyDetails';
 import {OwnedTag} from './OwnedTag';
@@ -71,8 +72,9 @@ export function ScanSheet({target, scan, confirmLabel, onConfirm, onScanAgain, o
           onChange={changes => setDetails({...details, ...changes})}
         />
         <Row wrap>
-          <Row grow>
+          <Row grow wrap>
             <OwnedTag name={choice.name} />
+            {choice.card && <WishTag card={choice.card} />}
             {scan.reading.foilMark && <Tag tone="warning" label={t('scanner.confirm.star')} />}
           </Row>
           {again}

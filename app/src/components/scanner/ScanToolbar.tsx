@@ -13,12 +13,14 @@ import {defineLook, usePalette} from '@/theme/look';
 import {finishText} from './RunSheet';
 
 interface Props {
+  /** False where only bulk mode makes sense. */
+  hasModes: boolean;
   onSettings(): void;
   onPhoto(): void;
   onSearch(): void;
 }
 
-export function ScanToolbar({onSettings, onPhoto, onSearch}: Props) {
+export function ScanToolbar({hasModes, onSettings, onPhoto, onSearch}: Props) {
   const {t} = useTranslation();
   const styles = useLook();
   const {text} = usePalette();
@@ -27,13 +29,15 @@ export function ScanToolbar({onSettings, onPhoto, onSearch}: Props) {
   const summary = detailText(setLock.toUpperCase(), condition, finishText(finish), location);
   return (
     <Row gap={4} style={styles.bar}>
-      <Segments
-        label={t('scanner.mode')}
-        options={SCAN_MODES}
-        value={mode}
-        labelOf={option => t(`scanner.modes.${option}`)}
-        onChange={setMode}
-      />
+      {hasModes && (
+        <Segments
+          label={t('scanner.mode')}
+          options={SCAN_MODES}
+          value={mode}
+          labelOf={option => t(`scanner.modes.${option}`)}
+          onChange={setMode}
+        />
+      )}
       <Touchable
         aria-label={t('scanner.run.button', {summary})}
         onPress={onSettings}

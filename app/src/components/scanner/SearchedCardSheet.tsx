@@ -1,5 +1,4 @@
 import type {Card, Finish} from '@deckbuilder/core/cards/card';
-import {scanModeSlot} from '@deckbuilder/core/tray/scanSettings';
 import {readingOfName, type Scan, scanOf} from '@deckbuilder/core/tray/trayRow';
 import {type ComponentProps, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,10 +7,9 @@ import {PrintingSheet} from '@/components/cards/PrintingSheet';
 import {AppText} from '@/components/shared/AppText';
 import {Column, Row} from '@/components/shared/Layout';
 import {Stepper} from '@/components/shared/Stepper';
-import {useRun} from '@/hooks/scanner/useRun';
+import {useIsBulk, useRun} from '@/hooks/scanner/useRun';
 import {useScanSaving} from '@/hooks/scanner/useScanSaving';
 import {useTray} from '@/hooks/scanner/useTray';
-import {useSlot} from '@/hooks/useStore';
 import {CopyDetails} from './CopyDetails';
 
 /** A card that was searched for from the scanner goes the way of a scanned one. */
@@ -22,7 +20,7 @@ export function SearchedCardSheet({
   onClose,
 }: ComponentProps<typeof AddCardSheet>) {
   const {t} = useTranslation();
-  const isBulk = useSlot(scanModeSlot)[0] === 'bulk';
+  const isBulk = useIsBulk(target);
   const [run] = useRun();
   const saving = useScanSaving(target, useTray(target));
   const [scan, setScan] = useState(() => scanOf(readingOfName(name), run));

@@ -12,6 +12,7 @@ import {AppText} from '@/components/shared/AppText';
 import {Column, Row} from '@/components/shared/Layout';
 import {Tag} from '@/components/shared/Tag';
 import {Touchable} from '@/components/shared/Touchable';
+import {WishTag} from '@/components/wishlist/WishTag';
 import {useServices} from '@/context/services';
 import {moneyText} from '@/hooks/useMoney';
 import {useRow} from '@/hooks/useStore';
@@ -77,6 +78,7 @@ export function TradeLine({item, unsavedCard, currency, plan, onPress}: Props) {
       </Row>
       <Row wrap gap={4}>
         {!unsavedCard && <LookupTag row={item} />}
+        {item.side === 'get' && <WishTag card={item} />}
         {plan && <GivingNotes item={item} plan={plan} />}
       </Row>
     </Frame>

@@ -1,11 +1,12 @@
 import type {Reading} from '@deckbuilder/core/recognition/reading';
 import {newId} from '@deckbuilder/core/shared/record';
 import {notYetInTray} from '@deckbuilder/core/tray/photoCards';
-import {handsFreeSlot, scanModeSlot} from '@deckbuilder/core/tray/scanSettings';
-import type {AddTarget} from '@deckbuilder/core/tray/target';
+import {handsFreeSlot} from '@deckbuilder/core/tray/scanSettings';
+import {type AddTarget, expectedNames} from '@deckbuilder/core/tray/target';
 import {type Scan, scanOf} from '@deckbuilder/core/tray/trayRow';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useServices} from '@/context/services';
 import {useSlot} from '@/hooks/useStore';
 import type {PhotoSource} from '@/services/camera/cameraTypes';
 import {showError, showToast} from '@/services/toast';
@@ -13,7 +14,7 @@ import {useCardReader} from './useCardReader';
 import {useCardWatcher} from './useCardWatcher';
 import {usePhotoScan} from './usePhotoScan';
 import {usePriceSignal} from './usePriceSignal';
-import {useRun} from './useRun';
+import {useIsBulk, useRun} from './useRun';
 import {useScanSaving} from './useScanSaving';
 import {useTray} from './useTray';
 
@@ -23,7 +24,8 @@ const OFFER_AGAIN_MS = 2_000;
 /** Routes each card that is read: to the user for confirming, or straight into the tray. */
 export function useScanner(target: AddTarget, isCovered: boolean) {
   const {t} = useTranslation();
-  const isBulk = useSlot(scanModeSlot)[0] === 'bulk';
+  const isBulk = useIsBulk(target);
+  const {store} = useServices();
   const [handsFree] = useSlot(handsFreeSlot);
   const [run] = useRun();
   const [isPaused, setPaused] = useState(false);
@@ -113,7 +115,7 @@ export function useScanner(target: AddTarget, isCovered: boolean) {
       tray.undo().then(([row]) => row && watcher.takeBack(row.reading, OFFER_AGAIN_MS), showError),
 
     async scanPhoto(source: PhotoSource) {
-      const readings = await photo.scan(source, isBulk);
+      const readings = await photo.scan(source, isBulk, {expected: expectedNames(store, target)});
       if (!isBulk) offer(readings.map(reading => scanOf(reading, run)));
       else if (readings.length > 0) await addPhotoCards(readings, source);
     },

@@ -115,7 +115,7 @@ export const collection = {
   },
   sets: {
     title: 'Sets',
-    progress: '{{owned, number}} of {{size, number}} · {{share, number(style: percent)}}',
+    progress: '{{owned, number}} of {{size, number}} · {{percent}}%',
     owned: '{{owned, number}} different',
     completion: 'Completion of {{name}}',
     show: 'Show',

@@ -142,7 +142,7 @@ export const decks = {
     duplicated: 'Duplicated. This is the copy.',
     delete: 'Delete deck',
     deleteTitle: 'Delete {{name}}?',
-    deleteMessage: 'The cards in your collection are not affected.',
+    deleteMessage: 'Its cards stay in your collection, and go back to their locations.',
     deleted: 'Deleted {{name}}',
   },
   figures: {
@@ -163,7 +163,6 @@ export const decks = {
     unpriced_other: '{{count}} cards have no price',
     missing_one: '{{count}} not owned: {{cost}}',
     missing_other: '{{count}} not owned: {{cost}}',
-    missingTitle: 'Cards you do not own',
     allOwned: 'You own every card',
     legal: 'Follows the Commander rules',
     moreWarnings: 'Show all {{count}} warnings',
@@ -220,7 +219,7 @@ export const decks = {
     free: '{{count, number}} free',
     noPlace: 'No location',
     place: '{{location}} × {{quantity}}',
-    usedIn: 'Also in {{decks}}',
+    usedIn: 'Also listed in {{decks}}',
   },
   flags: {
     identity: 'Off-colour',

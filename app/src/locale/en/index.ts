@@ -1,5 +1,6 @@
 import {account} from './account';
 import {ai} from './ai';
+import {building} from './building';
 import {cardPage} from './cardPage';
 import {cards} from './cards';
 import {collection} from './collection';
@@ -13,10 +14,12 @@ import {power} from './power';
 import {scanner} from './scanner';
 import {trades} from './trades';
 import {value} from './value';
+import {wishlist} from './wishlist';
 
 const areas = {
   account,
   ai,
+  building,
   cardPage,
   cards,
   collection,
@@ -30,6 +33,7 @@ const areas = {
   scanner,
   trades,
   value,
+  wishlist,
 };
 
 const refusals: typeof common.refusals = Object.assign(

@@ -1,7 +1,9 @@
 import {placeKey} from '@deckbuilder/core/collection/entry';
 import {locationTallies, renameLocation} from '@deckbuilder/core/collection/locations';
+import {deckHolding} from '@deckbuilder/core/collection/place';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {BuiltDecksPanel} from '@/components/building/BuiltDecksPanel';
 import {Amount} from '@/components/cards/Amount';
 import {MoveSheet} from '@/components/collection/MoveSheet';
 import {IconButton} from '@/components/shared/IconButton';
@@ -17,10 +19,13 @@ import type {PageProps} from '@/navigation/pages';
 
 export function LocationsPage({navigation}: PageProps<'Locations'>) {
   const {t} = useTranslation();
-  const {stacks} = useServices();
+  const {store, stacks} = useServices();
   const save = useSave();
   const holdings = useHoldings();
-  const tallies = useMemo(() => locationTallies(holdings), [holdings]);
+  const tallies = useMemo(
+    () => locationTallies(holdings.filter(({stack}) => !deckHolding(store, stack))),
+    [holdings, store],
+  );
   const [renaming, setRenaming] = useState<string>();
   const nameOf = (location: string) => location || t('collection.noLocation');
   const merges = (to: string) =>
@@ -36,12 +41,17 @@ export function LocationsPage({navigation}: PageProps<'Locations'>) {
     <ListPage
       items={tallies}
       keyOf={({location}) => `at ${location}`}
+      header={<BuiltDecksPanel holdings={holdings} />}
       empty={
-        <EmptyState
-          icon="archive-outline"
-          title={t('collection.emptyTitle')}
-          hint={t('collection.locations.emptyHint')}
-        />
+        holdings.length > 0 ? (
+          <></>
+        ) : (
+          <EmptyState
+            icon="archive-outline"
+            title={t('collection.emptyTitle')}
+            hint={t('collection.locations.emptyHint')}
+          />
+        )
       }
       renderItem={({location, cards, cents}) => (
         <Panel flush>

@@ -7,6 +7,7 @@ import {AddCardSheet} from '@/components/cards/AddCardSheet';
 import {SearchStatus} from '@/components/cards/CardResults';
 import {CardTile, GRID_COLUMNS, GRID_GUTTER} from '@/components/collection/CardTile';
 import {AppText} from '@/components/shared/AppText';
+import {Button} from '@/components/shared/Button';
 import {Page} from '@/components/shared/Page';
 import {Segments} from '@/components/shared/Segments';
 import {Tag} from '@/components/shared/Tag';
@@ -18,7 +19,7 @@ import type {PageProps} from '@/navigation/pages';
 const VIEWS = ['all', 'owned', 'missing'] as const;
 
 /** Every card of one set, owned or missing. Tapping one adds it. */
-export function SetPage({route}: PageProps<'Set'>) {
+export function SetPage({route, navigation}: PageProps<'Set'>) {
   const {code, name} = route.params;
   const {t} = useTranslation();
   const holdings = useHoldings();
@@ -32,8 +33,16 @@ export function SetPage({route}: PageProps<'Set'>) {
   useHeader({title: name});
 
   const isOwned = (card: Card) => owned.has(card.collectorNumber);
+  const footer = (
+    <Button
+      grow
+      icon="cart-outline"
+      label={t('wishlist.missing.open')}
+      onPress={() => navigation.navigate('SetMissing', {code, name})}
+    />
+  );
   return (
-    <Page scroll={false}>
+    <Page scroll={false} footer={footer}>
       <Segments
         label={t('collection.sets.show')}
         options={VIEWS}

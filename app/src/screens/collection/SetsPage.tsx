@@ -1,14 +1,16 @@
-import {setProgressOf} from '@deckbuilder/core/collection/sets';
+import {completionOf, findSets, setProgressOf} from '@deckbuilder/core/collection/sets';
 import {useQuery} from '@tanstack/react-query';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Amount} from '@/components/cards/Amount';
 import {detailText} from '@/components/cards/printingText';
+import {Column} from '@/components/shared/Layout';
 import {ListPage} from '@/components/shared/ListPage';
 import {ListRow} from '@/components/shared/ListRow';
 import {Notice} from '@/components/shared/Notice';
 import {Panel} from '@/components/shared/Panel';
 import {ProgressBar} from '@/components/shared/ProgressBar';
+import {SearchField} from '@/components/shared/SearchField';
 import {EmptyState} from '@/components/shared/States';
 import {useServices} from '@/context/services';
 import {useHoldings} from '@/hooks/useHoldings';
@@ -21,24 +23,30 @@ export function SetsPage({navigation}: PageProps<'Sets'>) {
   const holdings = useHoldings();
   const sets = useQuery({queryKey: ['sets'], queryFn: () => cards.sets()});
   const progress = useMemo(() => setProgressOf(holdings, sets.data), [holdings, sets.data]);
+  const [text, setText] = useState('');
   return (
     <ListPage
-      items={progress}
+      items={findSets(progress, text)}
       keyOf={set => set.code}
       header={
-        sets.isError && (
-          <Notice
-            tone="warning"
-            text={describeError(sets.error)}
-            action={{label: t('common.retry'), onPress: () => void sets.refetch()}}
-          />
-        )
+        <Column>
+          {progress.length > 0 && (
+            <SearchField label={t('wishlist.sets.search')} value={text} onChangeText={setText} />
+          )}
+          {sets.isError && (
+            <Notice
+              tone="warning"
+              text={describeError(sets.error)}
+              action={{label: t('common.retry'), onPress: () => void sets.refetch()}}
+            />
+          )}
+        </Column>
       }
       empty={
         <EmptyState
           icon="book-open-page-variant-outline"
-          title={t('collection.emptyTitle')}
-          hint={t('collection.emptyHint')}
+          title={t(progress.length > 0 ? 'wishlist.sets.noneTitle' : 'collection.emptyTitle')}
+          hint={t(progress.length > 0 ? 'wishlist.sets.noneHint' : 'collection.emptyHint')}
         />
       }
       renderItem={({code, name, owned, size, cents}) => (
@@ -48,7 +56,7 @@ export function SetsPage({navigation}: PageProps<'Sets'>) {
             subtitle={detailText(
               code.toUpperCase(),
               size
-                ? t('collection.sets.progress', {owned, size, share: owned / size})
+                ? t('collection.sets.progress', {owned, size, percent: completionOf(owned, size)})
                 : t('collection.sets.owned', {owned}),
             )}
             trailing={<Amount cents={cents} />}
@@ -56,7 +64,7 @@ export function SetsPage({navigation}: PageProps<'Sets'>) {
             {size ? (
               <ProgressBar
                 label={t('collection.sets.completion', {name})}
-                share={owned / size}
+                share={completionOf(owned, size) / 100}
                 tone={owned >= size ? 'money' : 'accent'}
               />
             ) : null}

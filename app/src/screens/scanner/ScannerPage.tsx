@@ -1,4 +1,5 @@
 import {CARD_SHAPE} from '@deckbuilder/core/tracking/guide';
+import {isAudit} from '@deckbuilder/core/tray/target';
 import type {Scan, TrayRow} from '@deckbuilder/core/tray/trayRow';
 import {useFocusEffect, useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
@@ -91,6 +92,7 @@ function Scanner({route, navigation}: PageProps<'Scanner'>) {
       <View style={[styles.dock, {paddingBottom: bottom}]}>
         {!isReviewing && (
           <ScanToolbar
+            hasModes={!isAudit(target)}
             onSettings={() => setSheet('settings')}
             onPhoto={() => setSheet('photo')}
             onSearch={search}
@@ -104,7 +106,9 @@ function Scanner({route, navigation}: PageProps<'Scanner'>) {
             onOpenRow={setOpened}
             onReview={() => setReviewing(!isReviewing)}
             onUndo={scanner.undoInTray}
-            onDone={async () => (await scanner.saveTray()) && navigation.goBack()}
+            onDone={async () =>
+              (isAudit(target) || (await scanner.saveTray())) && navigation.goBack()
+            }
           />
         ) : (
           <LastSaved scan={scanner.lastSaved} onUndo={scanner.undoLastSaved} />
