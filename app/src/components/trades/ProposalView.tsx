@@ -35,14 +35,16 @@ export function ProposalView({tradeId, received, cash, onAccepted, onDiscard}: P
     queryKey: ['proposal', printings],
     queryFn: ({signal}) => cards.lookUp(printings, {signal}),
   });
+  // One card that needs Scryfall must not keep the catalogue's answers from the rest.
+  const onDevice = useQuery({
+    queryKey: ['proposalOnDevice', printings],
+    queryFn: async () => (await cards.onDevice?.())?.lookUp(printings) ?? [],
+  });
+  const found = fetched.data ?? onDevice.data;
   const proposal = useMemo(
     () =>
-      proposalOf(
-        received,
-        [...saved, ...(fetched.data ?? []).filter(card => card !== null)],
-        currency,
-      ),
-    [received, saved, fetched.data, currency],
+      proposalOf(received, [...saved, ...(found ?? []).filter(card => card !== null)], currency),
+    [received, saved, found, currency],
   );
   const plan = planGiving(store, proposal.items, useStacks());
   const accept = useMutation({
