@@ -3,6 +3,8 @@ import {placeOf} from '@deckbuilder/core/collection/place';
 import {StackIndex} from '@deckbuilder/core/collection/stack';
 import {sampleRaw} from '@deckbuilder/server/localCards/sample/sampleCards';
 import type {Page} from '@playwright/test';
+import {drawShot} from '../support/cameraClip';
+import {cardPng} from '../support/cardPhoto';
 import {cardScene} from '../support/cardScene';
 import {button, doubleTap, tap} from './support/controls';
 import {openDeck, seedDeck} from './support/decks';
@@ -83,9 +85,10 @@ test('a deck is built from its pull list, follows an edit, and is taken apart', 
   ]);
 });
 
-test('a photo of a deck shows what is missing and extra, and one tap updates the list', async ({
+test('a deck is checked from a photo and card by card, and one tap updates its list', async ({
   page,
   card,
+  showToCamera,
 }) => {
   const there = ['Harbor Sentinel', 'Mossback Colossus', 'Tollkeeper Study'];
   const photo = await cardScene(
@@ -112,6 +115,14 @@ test('a photo of a deck shows what is missing and extra, and one tap updates the
   await expect(page.getByRole('group', {name: 'Extra 1'})).toBeVisible();
   await expect(page.getByText('In Wizards')).toBeVisible();
   await checkScreen(page, 'deck-audit');
+
+  const picture = await cardPng(sampleRaw('Tidewater Scholar'));
+  await showToCamera(page, await drawShot({pictures: [{picture, degrees: 2}]}));
+  await button(page, 'Scan more').click();
+  await button(page, 'Add to tray').click({timeout: 60_000});
+  await expect(trayTotal(page)).toContainText('4 · ');
+  await tap(page, 'Done');
+  await expect(page.getByRole('group', {name: 'Missing 0'})).toBeVisible();
   await button(page, 'Update the list').click();
   await expect(page.getByText('The deck matches its list')).toBeVisible();
   await button(page, 'Finish').click();
@@ -119,6 +130,6 @@ test('a photo of a deck shows what is missing and extra, and one tap updates the
 
   const store = await savedStore(page);
   const deck = store.list('decks').find(({name}) => name === 'Test deck');
-  expect(deck?.cards.map(row => row.name)).toEqual(there);
+  expect(deck?.cards.map(row => row.name).sort()).toEqual([...there, scholar.name].sort());
   expect([store.list('tray').length, store.list('entries').length]).toEqual([0, 1]);
 });

@@ -1,20 +1,23 @@
 import {type DeckItem, rowKey} from '@deckbuilder/core/deckRules/deck';
 import {billOf} from '@deckbuilder/core/decks/ownership';
 import {atCheapest} from '@deckbuilder/core/insights/missing';
+import {useNavigation} from '@react-navigation/native';
 import {uniq} from 'es-toolkit/array';
-import {type ReactNode, useState} from 'react';
+import {type ReactNode, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Amount} from '@/components/cards/Amount';
 import {CardLine} from '@/components/cards/CardLine';
 import {countedName} from '@/components/cards/countedName';
 import {detailText, printingText} from '@/components/cards/printingText';
 import {Button} from '@/components/shared/Button';
+import {IconButton} from '@/components/shared/IconButton';
 import {ListPage} from '@/components/shared/ListPage';
 import {Notice} from '@/components/shared/Notice';
 import {Panel} from '@/components/shared/Panel';
 import {ProgressBar} from '@/components/shared/ProgressBar';
 import {EmptyState} from '@/components/shared/States';
 import {Toggle} from '@/components/shared/Toggle';
+import {useHeader} from '@/hooks/useHeader';
 import {useMoney} from '@/hooks/useMoney';
 import {useManyPrintings} from '@/hooks/useManyPrintings';
 import {useAddWishes} from '@/hooks/useWishes';
@@ -36,6 +39,12 @@ export function MissingList({title, missing, isAnyPrinting, children}: Props) {
   const {t} = useTranslation();
   const {currency} = useMoney();
   const addWishes = useAddWishes();
+  const navigation = useNavigation();
+  const buttons = useMemo(
+    () => <IconButton icon="heart" label={t('wishlist.open')} onPress={() => navigation.navigate('Wishlist')} />,
+    [navigation, t],
+  );
+  useHeader({buttons});
   const [isCheapest, setCheapest] = useState(false);
   const {query, share} = useManyPrintings(uniq(missing.map(({row}) => row.name)), isCheapest);
   const isPricing = isCheapest && !query.data;

@@ -1,5 +1,6 @@
 export const wishlist = {
   title: 'Wishlist',
+  open: 'Open the wishlist',
   tag: 'On wishlist',
   tagWithTarget: 'On wishlist · {{target}}',
   add: 'Add to wishlist',
