@@ -10,7 +10,7 @@ import {readCards} from '../formats/readCards';
 import {openRecords} from '../records/tables';
 import {undoChanges} from '../store/undo';
 import {copiesHeldBy, pullCopies, putBack, takeApart} from './building';
-import {changeDetails, copyDeck, deleteDeck, startDeck, swapInDeck} from './edits';
+import {changeDetails, copyDeck, discardDeck, startDeck, swapInDeck} from './edits';
 import {byLocation, pullListOf} from './pullList';
 
 const ring = makeCard('Ring');
@@ -87,7 +87,7 @@ test('a built deck is where its copies are, and taking it apart sends them back'
 test('deleting a built deck sends its copies back, and Undo builds it again', async () => {
   await build();
   const built = places();
-  const {changes} = await store.transact(tx => deleteDeck(tx, deckId));
+  const {changes} = await store.transact(tx => discardDeck(tx, deckId));
   expect(places()).toEqual(LOOSE);
   await run(tx => undoChanges(tx, changes));
   expect(places()).toEqual(built);

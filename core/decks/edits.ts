@@ -277,7 +277,7 @@ function withCommander(
   ].filter(row => row.qty > 0);
 }
 
-export function deleteDeck(tx: Transaction, deckId: string) {
+export function discardDeck(tx: Transaction, deckId: string) {
   takeApart(tx, deckId);
   tx.remove('decks', deckId);
 }

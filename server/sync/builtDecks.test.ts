@@ -4,7 +4,7 @@ import {addCopies, changeStack, splitStack, takeCopies} from '@deckbuilder/core/
 import {deckHolding} from '@deckbuilder/core/collection/place';
 import {StackIndex} from '@deckbuilder/core/collection/stack';
 import {pullCopies, putBack, takeApart} from '@deckbuilder/core/decks/building';
-import {deleteDeck, startDeck} from '@deckbuilder/core/decks/edits';
+import {discardDeck, startDeck} from '@deckbuilder/core/decks/edits';
 import {pullListOf} from '@deckbuilder/core/decks/pullList';
 import {seededRandom} from '@deckbuilder/core/shared/random';
 import {sumBy} from 'es-toolkit/math';
@@ -36,7 +36,7 @@ const take =
 const rename = (tx, {stacks}) =>
   stacks.all().forEach(stack => changeStack(tx, stack, {location: 'Crate'}));
 const apart = (tx, {store}) => takeApart(tx, deckNamed(store, 'Three').id);
-const remove = (tx, {store}) => deleteDeck(tx, deckNamed(store, 'Three').id);
+const remove = (tx, {store}) => discardDeck(tx, deckNamed(store, 'Three').id);
 
 function placesOn({store, stacks}) {
   const totals = {};
@@ -117,6 +117,10 @@ test('no order of pulling, putting back and moving on two devices changes the to
     }
     for (const device of [a, b, a, b]) await device.client.sync();
     assert.deepEqual(placesOn(a), placesOn(b), `seed ${seed}`);
-    assert.equal(sumBy(a.stacks.all(), stack => stack.quantity), 6, `seed ${seed}`);
+    assert.equal(
+      sumBy(a.stacks.all(), stack => stack.quantity),
+      6,
+      `seed ${seed}`,
+    );
   }
 });

@@ -4,7 +4,7 @@ import {MAX_PAGE_CHANGES, SYNC_FORMAT} from '@deckbuilder/core/api/sync';
 import {refKey} from '@deckbuilder/core/cards/cardRef';
 import {editStack, removeStack} from '@deckbuilder/core/collection/edits';
 import {StackIndex} from '@deckbuilder/core/collection/stack';
-import {addToDeck, deleteDeck, startDeck} from '@deckbuilder/core/decks/edits';
+import {addToDeck, discardDeck, startDeck} from '@deckbuilder/core/decks/edits';
 import {openRecords, TABLES} from '@deckbuilder/core/records/tables';
 import {LocalStore} from '@deckbuilder/core/store/localStore';
 import {SyncClient} from '@deckbuilder/core/sync/syncClient';
@@ -225,7 +225,7 @@ test('a full account refuses more, and takes deletions to make room', async () =
     ['The account is full (4 MB).'],
   );
   const stored = decks.find(({id}) => !a.client.refused[0].id.endsWith(id));
-  await a.store.transact(tx => deleteDeck(tx, stored.id));
+  await a.store.transact(tx => discardDeck(tx, stored.id));
   await sync(a);
   a.client.retryRefused();
   await sync(a);
@@ -327,7 +327,7 @@ test('of a deleted deck and an edit to it, the later stands', async () => {
     b.store.transact(tx => addToDeck(tx, id, [{card: makeCard('Opt'), qty: 1, section: 'main'}]));
   await addTo(decks[0]);
   wait(1);
-  await a.store.transact(tx => decks.forEach(({id}) => deleteDeck(tx, id)));
+  await a.store.transact(tx => decks.forEach(({id}) => discardDeck(tx, id)));
   wait(1);
   await addTo(decks[1]);
   await sync(a, b, a);

@@ -25,7 +25,9 @@ test("a deck's missing cards are priced and wished for, and the scanner points o
   showToCamera,
 }) => {
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
-  await openDeck(page, [[card('Meridian Ring', 'old')], [card('Harbor Sentinel')]], tx => addCopies(tx, [{card: card('Cinder Volley'), quantity: 1}]));
+  await openDeck(page, [[card('Meridian Ring', 'old')], [card('Harbor Sentinel')]], tx =>
+    addCopies(tx, [{card: card('Cinder Volley'), quantity: 1}]),
+  );
   await button(page, /2 not owned: \$25\.00/).click();
   await page.getByRole('switch', {name: 'Cheapest printings'}).click();
   await expect(bill(page)).toHaveText('$12.002 cards');
@@ -66,7 +68,10 @@ test("a deck's missing cards are priced and wished for, and the scanner points o
   await expect(button(page, /Any printing/)).toHaveCount(1);
 });
 
-test('sets are searched, and a set gives its missing printings', async ({page, card}) => {
+test('sets are searched, a set gives its missing printings, and a wish is made and changed', async ({
+  page,
+  card,
+}) => {
   await seed(page, tx =>
     addCopies(tx, [
       {card: card('Meridian Ring', 'old'), quantity: 1},
@@ -88,4 +93,18 @@ test('sets are searched, and a set gives its missing printings', async ({page, c
   expect(wishes).toHaveLength(size - 1);
   expect(wishes.filter(wish => wish.isAnyPrinting || wish.setCode !== 'old')).toEqual([]);
   expect(wishes.map(wish => wish.name)).not.toContain('Meridian Ring');
+
+  await button(page, 'Open the wishlist').click();
+  await button(page, 'Wish for a card').click();
+  await page.getByLabel('Card name or search').fill('Harbor Sentinel');
+  await button(page, /^Harbor Sentinel.*\$10\.00/).click();
+  await tap(page, 'Add to wishlist');
+  await expect(page.getByText('Added 1 card to the wishlist')).toBeVisible();
+  await page.getByRole('link', {name: 'back'}).last().click();
+  await button(page, /^Harbor Sentinel/).click();
+  await button(page, 'Change printing').click();
+  await page.getByRole('radio', {name: 'Foil', exact: true}).click();
+  await button(page, 'Use this printing').click();
+  await button(page, 'Save').click();
+  await expect(button(page, /^Harbor Sentinel.*Foil.*\$20\.00/)).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import type {Deck} from '@deckbuilder/core/deckRules/deck';
-import {copyDeck, deleteDeck} from '@deckbuilder/core/decks/edits';
+import {copyDeck, discardDeck} from '@deckbuilder/core/decks/edits';
 import {useTranslation} from 'react-i18next';
 import type {GlyphName} from '@/components/shared/Glyph';
 import {ListRow} from '@/components/shared/ListRow';
@@ -34,7 +34,7 @@ export function DeckMenuSheet({deck: {id: deckId, name}, navigation, onClose}: P
     if (!(await confirm({...question, confirmLabel: t('common.delete'), destructive: true})))
       return;
     navigation.goBack();
-    await save(tx => deleteDeck(tx, deckId), {
+    await save(tx => discardDeck(tx, deckId), {
       done: t('decks.menu.deleted', {name}),
       undoable: true,
     });

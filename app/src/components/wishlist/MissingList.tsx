@@ -41,7 +41,13 @@ export function MissingList({title, missing, isAnyPrinting, children}: Props) {
   const addWishes = useAddWishes();
   const navigation = useNavigation();
   const buttons = useMemo(
-    () => <IconButton icon="heart" label={t('wishlist.open')} onPress={() => navigation.navigate('Wishlist')} />,
+    () => (
+      <IconButton
+        icon="heart"
+        label={t('wishlist.open')}
+        onPress={() => navigation.navigate('Wishlist')}
+      />
+    ),
     [navigation, t],
   );
   useHeader({buttons});

@@ -1,46 +1,28 @@
-import {type Card, typeLineOf} from '@deckbuilder/core/cards/card';
-import {deckPriceOf} from '@deckbuilder/core/decks/ownership';
+import type {Card, Finish} from '@deckbuilder/core/cards/card';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Amount} from '@/components/cards/Amount';
-import {CardLine} from '@/components/cards/CardLine';
-import {CardResults} from '@/components/cards/CardResults';
-import {Page} from '@/components/shared/Page';
-import {SearchField} from '@/components/shared/SearchField';
-import {WishTag} from '@/components/wishlist/WishTag';
-import {useMoney} from '@/hooks/useMoney';
+import {PrintingSheet} from '@/components/cards/PrintingSheet';
 import {useAddWishes} from '@/hooks/useWishes';
+import {CardSearch} from '@/screens/search/SearchPage';
 
-/** Tapping a card that is found wishes for it. */
+/** Finds a card to wish for, and the printing that gives its price. */
 export function WishSearchPage() {
   const {t} = useTranslation();
-  const {currency} = useMoney();
   const addWishes = useAddWishes();
-  const [text, setText] = useState('');
-  const renderCard = (card: Card) => (
-    <CardLine
-      card={card}
-      name={card.name}
-      detail={typeLineOf(card)}
-      aside={<Amount cents={deckPriceOf(card, currency)} />}
-      onPress={() => addWishes([{card}])}>
-      <WishTag card={card} />
-    </CardLine>
-  );
+  const [picked, setPicked] = useState<{name: string; card?: Card}>();
+  const close = () => setPicked(undefined);
+  const wish = async (card: Card, finish: Finish) => (await addWishes([{card, finish}])) && close();
   return (
-    <Page scroll={false}>
-      <View style={styles.top}>
-        <SearchField
-          autoFocus
-          label={t('cards.search.field')}
-          value={text}
-          onChangeText={setText}
+    <CardSearch onPick={(name, card) => setPicked({name, card})}>
+      {picked && (
+        <PrintingSheet
+          name={picked.name}
+          preselected={picked.card?.digital ? undefined : picked.card}
+          confirmLabel={t('wishlist.add')}
+          onConfirm={wish}
+          onClose={close}
         />
-      </View>
-      <CardResults query={text} renderCard={renderCard} />
-    </Page>
+      )}
+    </CardSearch>
   );
 }
-
-const styles = StyleSheet.create({top: {paddingHorizontal: 16, paddingVertical: 12}});
