@@ -108,3 +108,15 @@ test('sets are searched, a set gives its missing printings, and a wish is made a
   await button(page, 'Save').click();
   await expect(button(page, /^Harbor Sentinel.*Foil.*\$20\.00/)).toBeVisible();
 });
+
+test("a card's page adds it to the wishlist, and takes it off", async ({page, card}) => {
+  await seed(page, tx => addCopies(tx, [{card: card('Cinder Volley'), quantity: 1}]));
+  await openFromMenu(page, 'Price lookup');
+  await page.getByLabel('Card name or search').fill('Harbor Sentinel');
+  await button(page, /^Harbor Sentinel.*\$10\.00/).click();
+  await button(page, 'Add to wishlist').click();
+  await button(page, 'On your wishlist').click();
+  await button(page, 'Remove').click();
+  await expect(button(page, 'Add to wishlist')).toBeVisible();
+  expect((await savedStore(page)).list('wishes')).toEqual([]);
+});

@@ -8,6 +8,7 @@ import {CardLoading} from '@/components/cards/CardLoading';
 import {Button} from '@/components/shared/Button';
 import {Page} from '@/components/shared/Page';
 import {EmptyState, ErrorState} from '@/components/shared/States';
+import {WishButton} from '@/components/wishlist/WishButton';
 import {usePrintings} from '@/hooks/usePrintings';
 import type {PageProps} from '@/navigation/pages';
 
@@ -48,6 +49,7 @@ export function CardPage({route: {params}, navigation}: PageProps<'Card'>) {
         initialTab={params.finish ? 'prices' : 'rules'}
         onViewPrinting={other => navigation.setParams({card: other})}
       />
+      <WishButton card={card} />
       {isAdding && (
         <AddCardSheet
           target={{kind: 'collection'}}
