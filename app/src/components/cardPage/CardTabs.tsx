@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {Segments} from '@/components/shared/Segments';
 import {useCardCopies} from '@/hooks/useCardCopies';
 import {CardHeading} from './CardHeading';
-import {CardPrices} from './CardPrices';
-import {CardRules} from './CardRules';
+import {PricesTab} from './PricesTab';
+import {RulesTab} from './RulesTab';
 import {CopiesList} from './CopiesList';
 import {Whereabouts} from './Whereabouts';
 
@@ -40,9 +40,9 @@ export function CardTabs({card, finish, initialTab, entry, onViewPrinting}: Prop
         onChange={setTab}
       />
       {tab === 'edit' && entry?.form}
-      {tab === 'rules' && <CardRules card={card} />}
+      {tab === 'rules' && <RulesTab card={card} />}
       {tab === 'prices' && (
-        <CardPrices
+        <PricesTab
           card={card}
           finish={finish}
           onChoosePrinting={other => other.scryfallId !== card.scryfallId && onViewPrinting(other)}

@@ -22,7 +22,7 @@ interface SearchProps {
 }
 
 /** A page that searches every card. */
-export function CardSearch({initialText = '', onPick, children}: SearchProps) {
+export function AllCardsSearch({initialText = '', onPick, children}: SearchProps) {
   const {t} = useTranslation();
   const {currency} = useMoney();
   const [text, setText] = useState(initialText);
@@ -75,7 +75,7 @@ export function SearchPage({
 }: Props) {
   const [opened, setOpened] = useState<{name: string; card?: Card}>();
   return (
-    <CardSearch initialText={text} onPick={(name, card) => setOpened({name, card})}>
+    <AllCardsSearch initialText={text} onPick={(name, card) => setOpened({name, card})}>
       {opened && (
         <AddSheet
           target={target}
@@ -84,7 +84,7 @@ export function SearchPage({
           onClose={() => setOpened(undefined)}
         />
       )}
-    </CardSearch>
+    </AllCardsSearch>
   );
 }
 

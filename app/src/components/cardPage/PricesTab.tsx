@@ -38,7 +38,7 @@ function PriceChart({card, finish: initial}: Pick<Props, 'card' | 'finish'>) {
 }
 
 /** A printing's past prices, and the card's other printings. */
-export function CardPrices({card, finish, onChoosePrinting}: Props) {
+export function PricesTab({card, finish, onChoosePrinting}: Props) {
   const {t} = useTranslation();
   const printings = usePrintings(card.name);
   return (

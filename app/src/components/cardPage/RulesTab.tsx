@@ -110,7 +110,7 @@ function Rulings({card}: {card: Card}) {
   );
 }
 
-export function CardRules({card}: {card: Card}) {
+export function RulesTab({card}: {card: Card}) {
   return (
     <>
       <Faces card={card} />
