@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PrintingSheet} from '@/components/cards/PrintingSheet';
 import {useAddWishes} from '@/hooks/useWishes';
-import {CardSearch} from '@/screens/search/SearchPage';
+import {AllCardsSearch} from '@/screens/search/SearchPage';
 
 /** Finds a card to wish for, and the printing that gives its price. */
 export function WishSearchPage() {
@@ -13,7 +13,7 @@ export function WishSearchPage() {
   const close = () => setPicked(undefined);
   const wish = async (card: Card, finish: Finish) => (await addWishes([{card, finish}])) && close();
   return (
-    <CardSearch onPick={(name, card) => setPicked({name, card})}>
+    <AllCardsSearch onPick={(name, card) => setPicked({name, card})}>
       {picked && (
         <PrintingSheet
           name={picked.name}
@@ -23,6 +23,6 @@ export function WishSearchPage() {
           onClose={close}
         />
       )}
-    </CardSearch>
+    </AllCardsSearch>
   );
 }
