@@ -1,9 +1,10 @@
+import {uniqBy} from 'es-toolkit/array';
 import type {Card, Currency} from '../cards/card';
 import {cardFor} from '../cards/cardCache';
 import {priceOf} from '../cards/money';
 import {foldText} from '../cards/names';
 import type {StoreReader} from '../store/transaction';
-import type {Traits} from './entry';
+import {placeKey, type Traits} from './entry';
 import {deckHolding} from './place';
 import type {Stack} from './stack';
 
@@ -22,6 +23,12 @@ export interface Holding {
 
 /** Where to find the copies: in their deck, or else at their location, which may be empty. */
 export const placeName = ({deckName, stack}: Holding) => deckName ?? stack.location;
+
+/** Each place once, by name. "No location" comes last. */
+export const placesOf = (holdings: readonly Holding[]) =>
+  uniqBy([...new Set(holdings.map(placeName))], placeKey).sort(
+    (a, b) => Number(!a) - Number(!b) || a.localeCompare(b),
+  );
 
 /** What one copy adds to the collection's value. A proxy adds nothing. */
 export const copyPrice = (

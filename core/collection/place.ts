@@ -23,3 +23,12 @@ export function writtenLocation(reader: StoreReader, copies: Placed): string {
   const from = copies.location && ` (from ${copies.location})`;
   return `${DECK_PREFIX}${deck.name}${from}`.slice(0, MAX_LOCATION_LENGTH).trim();
 }
+
+/** At most `length` characters. Most are kept from the end, which says which box or page. */
+export function shortPlace(place: string, length: number): string {
+  if (place.length <= length) return place;
+  const letters = [...place];
+  const head = Math.floor(length / 4);
+  const tail = letters.slice(head + 1 - length).join('');
+  return `${letters.slice(0, head).join('').trim()}…${tail.trim()}`;
+}

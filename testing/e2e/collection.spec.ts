@@ -52,7 +52,8 @@ test('acceptance 4: a foil entry counts at its foil price, also after a restart'
 test('search, filters and sorting change the list and its total', async ({page, card}) => {
   await seedShelf(page, card);
   await expect(total(page)).toHaveText('$18.107 cards · 2 unpriced');
-  await page.getByRole('radio', {name: 'Price'}).click();
+  await button(page, /^Sort and layout/).click();
+  await button(page, 'Price').click();
   await expect(rows(page)).toContainText(['$10.00', '$4.50', '$1.20', 'No price']);
   await checkScreen(page, 'collection-list');
 
@@ -66,6 +67,7 @@ test('search, filters and sorting change the list and its total', async ({page, 
 
   await page.getByRole('searchbox').fill('nothing like it');
   await button(page, 'Clear filters').click();
+  await button(page, /^Sort and layout/).click();
   await button(page, 'Show as grid').click();
   await expect(rows(page)).toHaveCount(4);
   await checkScreen(page, 'collection-grid');

@@ -75,6 +75,14 @@ export const MANA_FILLS: Record<Color | 'C', string> = {
   G: '#9CC7A4',
   C: '#E5E5E5',
 };
+export const RARITY_FILLS = {
+  common: '#E0E0E0',
+  uncommon: '#A7C0CD',
+  rare: '#FFC107',
+  mythic: '#FF8A65',
+  special: '#CE93D8',
+  bonus: '#CE93D8',
+};
 export const MULTICOLOR_FILL = '#E3C565';
 /** The mana curve's bars, from 0 to 7+. Each shows against a surface in both schemes. */
 export const CURVE_FILLS = [

@@ -1,31 +1,58 @@
 import {filterCount} from '@deckbuilder/core/collection/filter';
+import type {Holding} from '@deckbuilder/core/collection/holdings';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AppText} from '@/components/shared/AppText';
 import {IconButton} from '@/components/shared/IconButton';
 import {Column, Row} from '@/components/shared/Layout';
 import {SearchField} from '@/components/shared/SearchField';
-import {Segments} from '@/components/shared/Segments';
+import {Touchable} from '@/components/shared/Touchable';
+import {GainText} from '@/components/value/GainText';
 import type {Browsing} from '@/hooks/useBrowsing';
 import {defineLook, usePalette} from '@/theme/look';
+import {FilterSheet} from './FilterSheet';
+import {SavedSearchesSheet} from './SavedSearchesSheet';
+import {SortSheet} from './SortSheet';
 import {TallyText} from './TallyText';
 
-export function BrowsingBar({browsing, onFilter}: {browsing: Browsing; onFilter(): void}) {
+interface Props {
+  holdings: readonly Holding[];
+  browsing: Browsing;
+  /** The page's main button. */
+  action?: ReactNode;
+}
+
+export function BrowsingBar({holdings, browsing, action}: Props) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const styles = useLook();
   const {accent} = usePalette();
-  const {order, isGrid} = browsing;
+  const [sheet, setSheet] = useState<'filter' | 'sort' | 'saved'>();
+  const forSheet = {browsing, onClose: () => setSheet(undefined)};
   const filters = filterCount(browsing.filter);
-  const arrow = order.descending ? ' ↓' : ' ↑';
   return (
     <Column style={styles.bar}>
-      <Row wrap>
-        <TallyText tally={browsing.tally} />
-        <Segments
-          label={t('collection.sort.title')}
-          options={['name', 'price', 'added'] as const}
-          value={order.key as 'name' | 'price' | 'added'}
-          labelOf={key => t(`collection.sort.${key}`) + (key === order.key ? arrow : '')}
-          onChange={browsing.sortBy}
+      <Row wrap gap={4}>
+        <Touchable
+          accessibilityHint={t('browsing.showValue')}
+          style={styles.totals}
+          onPress={() => navigation.navigate('Value')}>
+          <Row>
+            <TallyText tally={browsing.tally} />
+          </Row>
+          {browsing.gains.map(gain => (
+            <AppText key={gain.currency} variant="caption">
+              {t('browsing.gain')} <GainText gain={gain} variant="caption" />
+            </AppText>
+          ))}
+        </Touchable>
+        <IconButton
+          icon={browsing.order.descending ? 'sort-descending' : 'sort-ascending'}
+          label={t('browsing.sort.button', {key: t(`browsing.sort.keys.${browsing.order.key}`)})}
+          onPress={() => setSheet('sort')}
         />
+        {action}
       </Row>
       <Row gap={0} style={styles.tools}>
         <Column grow>
@@ -43,14 +70,17 @@ export function BrowsingBar({browsing, onFilter}: {browsing: Browsing; onFilter(
               ? t('collection.filters.active', {count: filters})
               : t('collection.filters.title')
           }
-          onPress={onFilter}
+          onPress={() => setSheet('filter')}
         />
         <IconButton
-          icon={isGrid ? 'view-list-outline' : 'view-grid-outline'}
-          label={t(isGrid ? 'collection.showList' : 'collection.showGrid')}
-          onPress={browsing.toggleGrid}
+          icon="bookmark-outline"
+          label={t('browsing.saved.title')}
+          onPress={() => setSheet('saved')}
         />
       </Row>
+      {sheet === 'filter' && <FilterSheet holdings={holdings} {...forSheet} />}
+      {sheet === 'sort' && <SortSheet {...forSheet} />}
+      {sheet === 'saved' && <SavedSearchesSheet {...forSheet} />}
     </Column>
   );
 }
@@ -64,5 +94,6 @@ const useLook = defineLook(palette => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
+  totals: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
   tools: {marginRight: -8},
 }));

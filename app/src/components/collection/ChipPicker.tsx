@@ -9,7 +9,7 @@ interface Props<T> {
   title: string;
   options: readonly {value: T; label: string; leading?: ReactNode}[];
   chosen: readonly T[];
-  /** Labels the search field that a long list gets. */
+  /** Labels the search field that a long list gets. Without it, every choice is shown. */
   findLabel?: string;
   onChange(chosen: T[]): void;
 }
@@ -17,7 +17,7 @@ interface Props<T> {
 const MOST_CHIPS = 6;
 
 /** Any number of choices. A long list shows its first few, the chosen ones and a search field. */
-export function ChipPicker<T extends string>({
+export function ChipPicker<T extends string | number>({
   title,
   options,
   chosen,
@@ -28,7 +28,7 @@ export function ChipPicker<T extends string>({
   const wanted = foldText(text.trim());
   const offered = options
     .filter(({value, label}) => !wanted || foldText(`${label} ${value}`).includes(wanted))
-    .slice(0, MOST_CHIPS);
+    .slice(0, findLabel ? MOST_CHIPS : undefined);
   return (
     <Column gap={4}>
       <AppText variant="overline">{title}</AppText>

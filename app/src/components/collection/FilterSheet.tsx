@@ -1,16 +1,30 @@
 import {COLORS} from '@deckbuilder/core/cards/card';
-import {FOIL_CHOICES, type HoldingFilter, NO_FILTER} from '@deckbuilder/core/collection/filter';
-import type {Holding} from '@deckbuilder/core/collection/holdings';
-import {locationTallies} from '@deckbuilder/core/collection/locations';
+import {CONDITIONS} from '@deckbuilder/core/collection/entry';
+import {
+  FOIL_CHOICES,
+  type HoldingFilter,
+  NO_FILTER,
+  RARITY_CHOICES,
+  TOP_MANA_VALUE,
+  TYPE_CHOICES,
+} from '@deckbuilder/core/collection/filter';
+import {type Holding, placesOf} from '@deckbuilder/core/collection/holdings';
 import {setProgressOf} from '@deckbuilder/core/collection/sets';
-import {memo, useMemo} from 'react';
+import {LANGUAGES} from '@deckbuilder/core/formats/vocabulary';
+import {range} from 'es-toolkit/math';
+import {memo, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {ManaPips} from '@/components/cards/ManaPips';
 import {Button} from '@/components/shared/Button';
-import {Row} from '@/components/shared/Layout';
+import {Field} from '@/components/shared/Field';
+import {Column, Row} from '@/components/shared/Layout';
 import {Segments} from '@/components/shared/Segments';
 import {Sheet} from '@/components/shared/Sheet';
+import {Toggle} from '@/components/shared/Toggle';
 import type {Browsing} from '@/hooks/useBrowsing';
+import {useMoney} from '@/hooks/useMoney';
+import {useAmount} from '@/hooks/useTypedFields';
 import {ChipPicker} from './ChipPicker';
 
 interface Props {
@@ -19,16 +33,35 @@ interface Props {
   onClose(): void;
 }
 
-type ChoicesProps = Pick<Props, 'holdings'> & Pick<Browsing, 'filter' | 'setFilter'>;
+type FilterProps = Pick<Browsing, 'filter' | 'setFilter'>;
 
-const FilterChoices = memo(({holdings, filter, setFilter}: ChoicesProps) => {
+function PriceBound({bound, filter, setFilter}: FilterProps & {bound: 'minCents' | 'maxCents'}) {
   const {t} = useTranslation();
-  const change = (part: Partial<HoldingFilter>) => setFilter({...filter, ...part});
-  const sets = useMemo(
-    () => setProgressOf(holdings).map(({code, name}) => ({value: code, label: name})),
+  const currency = useMoney().currency.toUpperCase();
+  const {cents = null, input} = useAmount(filter[bound]);
+  useEffect(
+    () => setFilter(old => (old[bound] === cents ? old : {...old, [bound]: cents})),
+    [bound, cents, setFilter],
+  );
+  return (
+    <Column grow>
+      <Field label={t(`browsing.filters.${bound}`, {currency})} {...input} />
+    </Column>
+  );
+}
+
+const FilterChoices = memo(({holdings, ...props}: Pick<Props, 'holdings'> & FilterProps) => {
+  const {t} = useTranslation();
+  const {filter, setFilter} = props;
+  const change = (part: Partial<HoldingFilter>) => setFilter(old => ({...old, ...part}));
+  const owned = useMemo(
+    () => ({
+      sets: setProgressOf(holdings).map(({code, name}) => ({value: code, label: name})),
+      places: placesOf(holdings),
+      languages: [...new Set(holdings.map(({stack}) => stack.language))].sort(),
+    }),
     [holdings],
   );
-  const places = useMemo(() => locationTallies(holdings), [holdings]);
   return (
     <>
       <Segments
@@ -37,6 +70,11 @@ const FilterChoices = memo(({holdings, filter, setFilter}: ChoicesProps) => {
         value={filter.foil}
         labelOf={choice => t(`collection.filters.foil.${choice}`)}
         onChange={foil => change({foil})}
+      />
+      <Toggle
+        label={t('browsing.filters.inNoDeck')}
+        value={filter.inNoDeck}
+        onChange={inNoDeck => change({inNoDeck})}
       />
       <ChipPicker
         title={t('collection.filters.colour')}
@@ -49,19 +87,53 @@ const FilterChoices = memo(({holdings, filter, setFilter}: ChoicesProps) => {
         onChange={colors => change({colors})}
       />
       <ChipPicker
+        title={t('browsing.filters.type')}
+        options={TYPE_CHOICES.map(value => ({value, label: t(`browsing.filters.types.${value}`)}))}
+        chosen={filter.types}
+        onChange={types => change({types})}
+      />
+      <ChipPicker
+        title={t('browsing.filters.manaValue')}
+        options={range(TOP_MANA_VALUE + 1).map(value => ({
+          value,
+          label: value < TOP_MANA_VALUE ? `${value}` : `${value}+`,
+        }))}
+        chosen={filter.manaValues}
+        onChange={manaValues => change({manaValues})}
+      />
+      <ChipPicker
+        title={t('browsing.filters.rarity')}
+        options={RARITY_CHOICES.map(value => ({value, label: t(`browsing.rarities.${value}`)}))}
+        chosen={filter.rarities}
+        onChange={rarities => change({rarities})}
+      />
+      <Row gap={12} style={styles.prices}>
+        <PriceBound bound="minCents" {...props} />
+        <PriceBound bound="maxCents" {...props} />
+      </Row>
+      <ChipPicker
+        title={t('browsing.filters.condition')}
+        options={CONDITIONS.map(value => ({value, label: value}))}
+        chosen={filter.conditions}
+        onChange={conditions => change({conditions})}
+      />
+      <ChipPicker
+        title={t('browsing.filters.language')}
+        options={owned.languages.map(value => ({value, label: LANGUAGES[value]?.[0] ?? value}))}
+        chosen={filter.languages}
+        onChange={languages => change({languages})}
+      />
+      <ChipPicker
         title={t('cards.location')}
         findLabel={t('collection.filters.findLocation')}
-        options={places.map(({location}) => ({
-          value: location,
-          label: location || t('collection.noLocation'),
-        }))}
+        options={owned.places.map(value => ({value, label: value || t('collection.noLocation')}))}
         chosen={filter.locations}
         onChange={locations => change({locations})}
       />
       <ChipPicker
         title={t('collection.filters.set')}
         findLabel={t('collection.filters.findSet')}
-        options={sets}
+        options={owned.sets}
         chosen={filter.setCodes}
         onChange={setCodes => change({setCodes})}
       />
@@ -69,20 +141,24 @@ const FilterChoices = memo(({holdings, filter, setFilter}: ChoicesProps) => {
   );
 });
 
+/** Its buttons come first, since the choices are longer than a screen. */
 export function FilterSheet({holdings, browsing: {filter, setFilter, tally}, onClose}: Props) {
   const {t} = useTranslation();
+  // Clearing starts the choices afresh, with what was typed in them.
+  const [clearings, setClearings] = useState(0);
+  function clear() {
+    setFilter(NO_FILTER);
+    setClearings(clearings + 1);
+  }
   return (
     <Sheet title={t('collection.filters.title')} onClose={onClose}>
-      <FilterChoices holdings={holdings} filter={filter} setFilter={setFilter} />
       <Row gap={12}>
-        <Button
-          grow
-          kind="outlined"
-          label={t('collection.filters.clear')}
-          onPress={() => setFilter(NO_FILTER)}
-        />
+        <Button grow kind="outlined" label={t('collection.filters.clear')} onPress={clear} />
         <Button grow label={t('collection.filters.show', {count: tally.cards})} onPress={onClose} />
       </Row>
+      <FilterChoices key={clearings} holdings={holdings} filter={filter} setFilter={setFilter} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({prices: {alignItems: 'flex-start'}});

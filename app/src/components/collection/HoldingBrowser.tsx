@@ -1,15 +1,14 @@
 import {NO_FILTER} from '@deckbuilder/core/collection/filter';
 import type {Holding} from '@deckbuilder/core/collection/holdings';
 import {useNavigation} from '@react-navigation/native';
-import {type ReactNode, useCallback, useState} from 'react';
+import {type ReactNode, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/shared/Button';
 import {Page} from '@/components/shared/Page';
 import {EmptyState} from '@/components/shared/States';
-import {useBrowsing} from '@/hooks/useBrowsing';
+import {type Browsing, useBrowsing} from '@/hooks/useBrowsing';
 import type {Selection} from '@/hooks/useSelection';
 import {BrowsingBar} from './BrowsingBar';
-import {FilterSheet} from './FilterSheet';
 import {HoldingList} from './HoldingList';
 import {SelectionBar} from './SelectionBar';
 
@@ -18,59 +17,59 @@ interface Props {
   selection: Selection;
   /** Shown above the search field. */
   notice?: ReactNode;
-  /** Floats over the list while nothing is being selected. */
-  children?: ReactNode;
+  /** The page's main button, shown while nothing is being selected. */
+  action?: ReactNode;
+  /** The page's own sheets, which may act on what is shown. */
+  children?(browsing: Browsing): ReactNode;
 }
 
 /** A page of holdings to search, filter, sort, open and select. */
-export function HoldingBrowser({holdings, selection, notice, children}: Props) {
+export function HoldingBrowser({holdings, selection, notice, action, children}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const browsing = useBrowsing(holdings);
-  const [isFiltering, setFiltering] = useState(false);
   const open = useCallback(
     (entryId: string) => navigation.navigate('Entry', {entryId}),
     [navigation],
   );
   const {ids} = selection;
+  const {shown, problem} = browsing;
 
-  function clearSearch() {
-    browsing.setText('');
-    browsing.setFilter(NO_FILTER);
-  }
-
+  // A selected row that the search has since hidden is left alone.
   const footer = ids && (
     <SelectionBar
-      chosen={holdings.map(({stack}) => stack).filter(({id}) => ids.has(id))}
-      onSelectAll={() => selection.add(browsing.shown.map(({stack}) => stack.id))}
+      chosen={shown.map(({stack}) => stack).filter(({id}) => ids.has(id))}
+      onSelectAll={() => selection.add(shown.map(({stack}) => stack.id))}
       onStop={selection.stop}
     />
   );
   return (
     <Page scroll={false} footer={footer}>
       {notice}
-      <BrowsingBar browsing={browsing} onFilter={() => setFiltering(true)} />
-      {browsing.shown.length > 0 ? (
+      <BrowsingBar holdings={holdings} browsing={browsing} action={!ids && action} />
+      {shown.length > 0 ? (
         <HoldingList
-          holdings={browsing.shown}
+          holdings={shown}
           isGrid={browsing.isGrid}
           listKey={browsing.listKey}
           selection={ids}
           onPress={ids ? selection.toggle : open}
           onLongPress={selection.toggle}
+          onStep={ids ? undefined : browsing.step}
         />
       ) : (
         <EmptyState
           icon="magnify-close"
-          title={t('collection.noMatchTitle')}
-          hint={browsing.problem ?? t('collection.noMatchHint')}>
-          <Button kind="outlined" label={t('collection.filters.clear')} onPress={clearSearch} />
+          title={t(problem ? 'browsing.unreadableTitle' : 'collection.noMatchTitle')}
+          hint={problem ? `${problem} ${t('browsing.examples')}` : t('collection.noMatchHint')}>
+          <Button
+            kind="outlined"
+            label={t('collection.filters.clear')}
+            onPress={() => browsing.setQuery({text: '', filter: NO_FILTER})}
+          />
         </EmptyState>
       )}
-      {!ids && children}
-      {isFiltering && (
-        <FilterSheet holdings={holdings} browsing={browsing} onClose={() => setFiltering(false)} />
-      )}
+      {children?.(browsing)}
     </Page>
   );
 }

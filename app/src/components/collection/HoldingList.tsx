@@ -1,12 +1,11 @@
 import type {Holding} from '@deckbuilder/core/collection/holdings';
 import {memo, useEffect, useMemo, useRef} from 'react';
 import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
-import {FLOATING_CLEARANCE} from '@/components/shared/FloatingButton';
 import {GRID_COLUMNS, GRID_GUTTER, useTileSize} from './CardTile';
-import {HoldingLine, type HoldingProps} from './HoldingLine';
+import {HoldingLine, type HoldingLineProps} from './HoldingLine';
 import {HoldingTile} from './HoldingTile';
 
-interface Props extends Pick<HoldingProps, 'onPress' | 'onLongPress'> {
+interface Props extends Pick<HoldingLineProps, 'onPress' | 'onLongPress' | 'onStep'> {
   holdings: readonly Holding[];
   isGrid: boolean;
   /** The list goes back to its top when this changes. */
@@ -15,6 +14,10 @@ interface Props extends Pick<HoldingProps, 'onPress' | 'onLongPress'> {
 }
 
 const LINE_GAP = 6;
+/** The width that margins, the picture and the stepper leave no place for. */
+const BESIDE_PLACE = 214;
+/** With an allowance for wrapping at words. */
+const CHARACTER_WIDTH = 7.5;
 
 /** Rows have a known height, so that a list of any length scrolls without measuring. */
 export const HoldingList = memo(({holdings, isGrid, listKey, selection, ...presses}: Props) => {
@@ -23,13 +26,15 @@ export const HoldingList = memo(({holdings, isGrid, listKey, selection, ...press
   const tileHeight = useTileSize().height;
   const height = isGrid
     ? tileHeight
-    : Math.ceil(Math.max(74, 16 + 58 * screen.fontScale)) + LINE_GAP;
+    : Math.ceil(Math.max(90, 18 + 72 * screen.fontScale)) + LINE_GAP;
+  const placeLength = Math.floor(
+ (2 * (screen.width - BESIDE_PLACE)) / (CHARACTER_WIDTH * screen.fontScale));
   const lineStyle = useMemo(() => [styles.line, {height: height - LINE_GAP}], [height]);
   useEffect(() => list.current?.scrollToOffset({offset: 0, animated: false}), [listKey]);
 
   function renderItem({item}: {item: Holding}) {
     const props = {holding: item, selected: selection?.has(item.stack.id), ...presses};
-    return isGrid ? <HoldingTile {...props} /> : <HoldingLine {...props} style={lineStyle} />;
+    return isGrid ? <HoldingTile {...props} /> : <HoldingLine {...props} style={lineStyle} placeLength={placeLength} />;
   }
 
   return (
@@ -53,7 +58,7 @@ export const HoldingList = memo(({holdings, isGrid, listKey, selection, ...press
 });
 
 const styles = StyleSheet.create({
-  list: {paddingBottom: FLOATING_CLEARANCE},
+  list: {paddingBottom: 8},
   grid: {paddingHorizontal: GRID_GUTTER},
   line: {marginHorizontal: 16, marginBottom: LINE_GAP},
 });

@@ -1,6 +1,7 @@
 import {changeStack, removeStack} from '@deckbuilder/core/collection/edits';
 import type {Stack} from '@deckbuilder/core/collection/stack';
 import type {Transaction} from '@deckbuilder/core/store/transaction';
+import {useNavigation} from '@react-navigation/native';
 import {sumBy} from 'es-toolkit/math';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,6 +23,7 @@ interface Props {
 /** What can be done to many stacks at once. Each action is one transaction, and can be undone. */
 export function SelectionBar({chosen, onSelectAll, onStop}: Props) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const save = useSave();
   const confirm = useConfirm();
   const [isMoving, setMoving] = useState(false);
@@ -65,6 +67,12 @@ export function SelectionBar({chosen, onSelectAll, onStop}: Props) {
             {t('collection.select.chosen', {count})}
           </AppText>
         </Column>
+        <IconButton
+          icon="tray-arrow-up"
+          label={t('browsing.exportChosen')}
+          disabled={count === 0}
+          onPress={() => navigation.navigate('Export', {stackIds: chosen.map(({id}) => id)})}
+        />
         <Button kind="plain" label={t('collection.select.all')} onPress={onSelectAll} />
       </Row>
       <Row wrap>
@@ -84,7 +92,7 @@ export function SelectionBar({chosen, onSelectAll, onStop}: Props) {
           }
           onMove={location =>
             applyToAll(
-              (tx, stack) => changeStack(tx, stack, {location}),
+              (tx, stack) => changeStack(tx, stack, {location, heldBy: ''}),
               t(location ? 'collection.select.moved' : 'collection.select.unplaced', {cards}),
             )
           }

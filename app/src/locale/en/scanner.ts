@@ -68,7 +68,7 @@ export const scanner = {
     wrongDay: 'Type year, month and day, as in 2026-03-31.',
     wrongAmount: 'Type an amount, such as 5 or 2.50.',
     setLock: 'Set lock',
-    setLockHint: 'Settles cards that print no set code. A legible code of another set still wins.',
+    setLockHint: 'Older cards show no set code, so they count as this set. A card that shows another set’s code keeps its own.',
     setField: 'Set name or code',
     unlock: 'Unlock',
     noSet: 'No set matches.',

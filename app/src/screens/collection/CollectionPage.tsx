@@ -8,7 +8,6 @@ import {HoldingBrowser} from '@/components/collection/HoldingBrowser';
 import {TallyText} from '@/components/collection/TallyText';
 import {TrayNotice} from '@/components/scanner/TrayNotice';
 import {Button} from '@/components/shared/Button';
-import {FloatingButton} from '@/components/shared/FloatingButton';
 import {IconButton} from '@/components/shared/IconButton';
 import {Row} from '@/components/shared/Layout';
 import {Page} from '@/components/shared/Page';
@@ -35,6 +34,11 @@ export function CollectionPage() {
     () =>
       !isEmpty && (
         <Row gap={0}>
+          <IconButton
+            icon="cash-multiple"
+            label={t('value.lookup')}
+            onPress={() => navigation.navigate('Lookup')}
+          />
           <IconButton
             icon="plus"
             label={t('collection.addByName')}
@@ -96,10 +100,11 @@ export function CollectionPage() {
     <HoldingBrowser
       holdings={holdings}
       selection={selection}
-      notice={<TrayNotice {...TO_COLLECTION} inset />}>
-      <FloatingButton icon="camera" label={t('collection.scan')} onPress={scan} />
-      {isMenuOpen && (
+      notice={<TrayNotice {...TO_COLLECTION} inset />}
+      action={<Button icon="camera" label={t('collection.scan')} onPress={scan} />}>
+      {({shown, isNarrowed}) => isMenuOpen && (
         <CollectionMenuSheet
+          shown={isNarrowed ? shown : undefined}
           onSelect={() => selection.add([])}
           onClose={() => setMenuOpen(false)}
         />

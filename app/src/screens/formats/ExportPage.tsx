@@ -11,7 +11,7 @@ import {
 } from '@deckbuilder/core/formats/exportCards';
 import {useQuery} from '@tanstack/react-query';
 import {sumBy} from 'es-toolkit/math';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet} from 'react-native';
 import {detailText} from '@/components/cards/printingText';
@@ -34,11 +34,15 @@ const SAMPLE_LINES = 12;
 const NAMED_CARDS = 3;
 
 export function ExportPage({route}: PageProps<'Export'>) {
-  const {deckId} = route.params;
+  const {deckId, stackIds} = route.params;
   const {t} = useTranslation();
   const {store} = useServices();
   const deck = useRow('decks', deckId);
-  const stacks = useStacks();
+  const all = useStacks();
+  const stacks = useMemo(() => {
+    const wanted = new Set(stackIds);
+    return stackIds ? all.filter(({id}) => wanted.has(id)) : all;
+  }, [all, stackIds]);
   const [format, setFormat] = useState<ExportFormat>('csv');
   const cardOf = (ref: CardRef) => cardFor(store, ref);
   const {
@@ -46,7 +50,7 @@ export function ExportPage({route}: PageProps<'Export'>) {
     error,
     refetch,
   } = useQuery({
-    queryKey: ['export', deckId, format, useVersion('entries', 'decks')],
+    queryKey: ['export', route.key, deckId, format, useVersion('entries', 'decks')],
     queryFn: () =>
       deck
         ? exportDeck(deck, format, cardOf)
@@ -101,7 +105,7 @@ export function ExportPage({route}: PageProps<'Export'>) {
   return (
     <Page footer={footer}>
       <Panel>
-        <AppText variant="heading">{deck?.name ?? t('formats.export.collection')}</AppText>
+        <AppText variant="heading">{deck?.name ?? t(stackIds ? 'browsing.partOfCollection' : 'formats.export.collection')}</AppText>
         <AppText variant="small" tone="muted">
           {detailText(
             t('cards.count', {count: count - inMaybe}),

@@ -6,7 +6,8 @@ import {ImportPage} from './ImportPage';
 
 export type FormatRoutes = {
   Import: {deckId?: string; newDeck?: NewDeck};
-  Export: {deckId?: string};
+  /** A deck, some of the collection's stacks, or else all of them. */
+  Export: {deckId?: string; stackIds?: string[]};
   Backup: undefined;
 };
 
