@@ -34,7 +34,7 @@ async function killWhileWriting(page: Page, table: string, act: () => Promise<vo
 }
 
 async function editQuantity(page: Page, quantity: string) {
-  await page.getByRole('button', {name: /Harbor Sentinel/}).click();
+  await page.getByRole('button', {name: /Harbor Sentinel.*×/}).click();
   await page.getByRole('textbox', {name: 'Quantity'}).fill(quantity);
 }
 
