@@ -35,15 +35,17 @@ export function stackGain({stack, card}: Priced, currency: Currency): number | n
 
 export function gainOf(holdings: readonly Priced[], currency: Currency): Gain {
   let [copies, cost, cents] = [0, 0, 0];
-  for (const {stack, card} of holdings) {
-    for (const entry of stack.entries) {
+  // It runs at each keystroke, and without a JIT an iterator for each stack costs more than the sums.
+  holdings.forEach(({stack: {entries}, card}) => {
+    for (let at = 0; at < entries.length; at++) {
+      const entry = entries[at] as CollectionEntry;
       const each = copyGain(entry, card, currency);
       if (each === null) continue;
       copies += entry.quantity;
       cost += (entry.cost as number) * entry.quantity;
       cents += each * entry.quantity;
     }
-  }
+  });
   return {currency, copies, cost, worth: cost + cents, cents};
 }
 

@@ -61,10 +61,10 @@ export interface Tally {
 
 export function tallyOf(holdings: readonly Holding[]): Tally {
   const tally = {cards: 0, cents: 0, unpriced: 0};
-  for (const {stack, unitPrice} of holdings) {
+  holdings.forEach(({stack, unitPrice}) => {
     tally.cards += stack.quantity;
     if (unitPrice === null) tally.unpriced += stack.quantity;
     else tally.cents += unitPrice * stack.quantity;
-  }
+  });
   return tally;
 }

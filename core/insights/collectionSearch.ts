@@ -6,6 +6,7 @@ import {parseSearch, type Search} from '../cards/search/parseSearch';
 import {searchItems} from '../cards/search/searchItems';
 import {copyPrice, type Holding} from '../collection/holdings';
 import {sortByValues} from '../collection/order';
+import {Pacer, SHORT_SLICE_MS} from '../shared/pace';
 import {Refusal} from '../shared/refusal';
 import {COPY_TERMS} from './copyTerms';
 
@@ -48,6 +49,14 @@ export function searchHoldings(holdings: readonly Holding[], text: string): read
   if (holdings.some(({card}) => !card)) search.condition = orAsStored(search.condition);
   const found = searchItems(holdings, search, ({card}) => card);
   return order ? sortByValues(found, order.fields.map(valueOf), order.descending) : found;
+}
+
+const REMEMBERED_FIELDS = ['titles', 'types', 'rules'] as const;
+
+/** Works out the cards' searchable text between frames, so that the first keystroke need not. */
+export async function prepareSearch(holdings: readonly Holding[]) {
+  const pacer = new Pacer(undefined, SHORT_SLICE_MS);
+  for (const field of REMEMBERED_FIELDS) await pacer.map(holdings, valueOf(field));
 }
 
 /** The distinct names among a search's results. Those that are, or begin with, its words come first. */

@@ -1,5 +1,6 @@
 import {filterCount} from '@deckbuilder/core/collection/filter';
 import type {Holding} from '@deckbuilder/core/collection/holdings';
+import {prepareSearch} from '@deckbuilder/core/insights/collectionSearch';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -60,6 +61,7 @@ export function BrowsingBar({holdings, browsing, action}: Props) {
             label={t('collection.searchField')}
             value={browsing.text}
             onChangeText={browsing.setText}
+            onFocus={() => prepareSearch(holdings)}
           />
         </Column>
         <IconButton
