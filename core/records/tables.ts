@@ -3,6 +3,7 @@ import {CARD_RULES} from '../cards/cardCache';
 import {ENTRY_RULES} from '../collection/conflicts';
 import {entrySchema} from '../collection/entry';
 import {HISTORY_RULES} from '../collection/history';
+import {savedSearchSchema} from '../collection/savedSearches';
 import {WISH_RULES, wishSchema} from '../collection/wishes';
 import {DECK_RULES, deckSchema} from '../deckRules/deck';
 import {IMPORT_RULES, pastImportSchema} from '../formats/collectionImport';
@@ -21,6 +22,7 @@ export const TABLES: TableSet = {
     entries: entrySchema,
     imports: pastImportSchema,
     wishes: wishSchema,
+    searches: savedSearchSchema,
     decks: deckSchema,
     trades: tradeSchema,
     games: gameSchema,

@@ -1,11 +1,21 @@
+import {type Holding, tallyOf} from '@deckbuilder/core/collection/holdings';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '@/components/shared/ListRow';
 import {Sheet} from '@/components/shared/Sheet';
 
-export function CollectionMenuSheet({onSelect, onClose}: {onSelect(): void; onClose(): void}) {
+interface Props {
+  /** Given while a search or filter hides some of the collection. */
+  shown?: readonly Holding[];
+  onSelect(): void;
+  onClose(): void;
+}
+
+export function CollectionMenuSheet({shown, onSelect, onClose}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const stackIds = shown?.map(({stack}) => stack.id);
+  const count = tallyOf(shown ?? []).cards;
   const items = [
     ['checkbox-multiple-marked-outline', 'collection.select.start', onSelect],
     ['archive-outline', 'collection.locations.title', () => navigation.navigate('Locations')],
@@ -16,7 +26,7 @@ export function CollectionMenuSheet({onSelect, onClose}: {onSelect(): void; onCl
     ['crown-outline', 'collection.valuable.title', () => navigation.navigate('Valuable')],
     ['history', 'collection.history.title', () => navigation.navigate('History')],
     ['tray-arrow-down', 'collection.importFile', () => navigation.navigate('Import', {})],
-    ['tray-arrow-up', 'collection.export', () => navigation.navigate('Export', {})],
+    ['tray-arrow-up', shown ? 'browsing.exportShown' : 'collection.export', () => navigation.navigate('Export', {stackIds})],
   ] as const;
   return (
     <Sheet flush title={t('common.tabs.Collection')} onClose={onClose}>
@@ -24,7 +34,7 @@ export function CollectionMenuSheet({onSelect, onClose}: {onSelect(): void; onCl
         <ListRow
           key={title}
           icon={icon}
-          title={t(title)}
+          title={t(title, {count})}
           onPress={() => {
             onClose();
             act();

@@ -17,12 +17,6 @@ export const collection = {
   proxy: 'Proxy',
   forTrade: 'For trade',
   noLocation: 'No location',
-  sort: {
-    title: 'Sort by',
-    name: 'Name',
-    price: 'Price',
-    added: 'Date',
-  },
   filters: {
     title: 'Filters',
     active: 'Filters, {{count}} in use',

@@ -1,5 +1,6 @@
 import {account} from './account';
 import {ai} from './ai';
+import {browsing} from './browsing';
 import {building} from './building';
 import {cardPage} from './cardPage';
 import {cards} from './cards';
@@ -19,6 +20,7 @@ import {wishlist} from './wishlist';
 const areas = {
   account,
   ai,
+  browsing,
   building,
   cardPage,
   cards,
