@@ -28,6 +28,7 @@ export function CollectionPage() {
   const [isMenuOpen, setMenuOpen] = useState(false);
   const isEmpty = holdings.length === 0;
   const changeCount = useRows('history').length + useRows('imports').length;
+  const hasWishes = useRows('wishes').length > 0;
   const scan = () => navigation.navigate('Scanner', TO_COLLECTION);
 
   const buttons = useMemo(
@@ -84,6 +85,18 @@ export function CollectionPage() {
               label={t('collection.importFile')}
               onPress={() => navigation.navigate('Import', {})}
             />
+            <Button
+              kind="plain"
+              label={t('value.lookup')}
+              onPress={() => navigation.navigate('Lookup')}
+            />
+            {hasWishes && (
+              <Button
+                kind="plain"
+                label={t('wishlist.title')}
+                onPress={() => navigation.navigate('Wishlist')}
+              />
+            )}
             {changeCount > 0 && (
               <Button
                 kind="plain"
