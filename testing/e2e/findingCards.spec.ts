@@ -35,7 +35,11 @@ test('terms and filters narrow the list, its gain and its export, and are saved 
 }) => {
   await seedShelf(page, card);
   await expect(page.getByText(/^Gain \+\$4\.10/)).toBeVisible();
-  await expect(rows(page).filter({hasText: 'DE'}).filter({hasText: /….*box 4, row 12/})).toHaveCount(1);
+  await expect(
+    rows(page)
+      .filter({hasText: 'DE'})
+      .filter({hasText: /….*box 4, row 12/}),
+  ).toHaveCount(1);
   await checkScreen(page, 'finding-rows');
 
   await search(page, 't:creature');
@@ -71,7 +75,10 @@ test('terms and filters narrow the list, its gain and its export, and are saved 
   await expect(total(other)).toHaveText('$3.603 cards');
 });
 
-test('a row is stepped where it stands, and bulk actions spare hidden rows', async ({page, card}) => {
+test('a row is stepped where it stands, and bulk actions spare hidden rows', async ({
+  page,
+  card,
+}) => {
   await seedShelf(page, card);
   await expect(rows(page).last()).toContainText('Harbor Sentinel');
   await button(page, 'More: Forgotten Trinket').click();
@@ -81,7 +88,10 @@ test('a row is stepped where it stands, and bulk actions spare hidden rows', asy
   await expect(rows(page).nth(2)).toHaveText(/Forgotten Trinket.*×3/);
 
   await button(page, 'More: Harbor Sentinel').click();
-  await expect(rows(page).filter({hasText: 'Harbor Sentinel'})).toHaveText([/Box/, /In Harbour watch/]);
+  await expect(rows(page).filter({hasText: 'Harbor Sentinel'})).toHaveText([
+    /Box/,
+    /In Harbour watch/,
+  ]);
 
   await button(page, /^Sort and layout/).click();
   await checkScreen(page, 'finding-sort');
@@ -97,6 +107,8 @@ test('a row is stepped where it stands, and bulk actions spare hidden rows', asy
   await page.getByRole('textbox', {name: 'Location'}).fill('Shelf');
   await page.getByRole('dialog').getByRole('button', {name: 'Move'}).click();
   await expect(rows(page)).toHaveText([/×2.*Shelf/]);
-  const moved = (await savedStore(page)).list('entries').filter(entry => entry.location === 'Shelf');
+  const moved = (await savedStore(page))
+    .list('entries')
+    .filter(entry => entry.location === 'Shelf');
   expect(moved.map(entry => entry.name)).toEqual(['Harbor Sentinel', 'Harbor Sentinel']);
 });

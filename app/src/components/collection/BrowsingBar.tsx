@@ -49,7 +49,7 @@ export function BrowsingBar({holdings, browsing, action}: Props) {
           ))}
         </Touchable>
         <IconButton
-          icon={browsing.order.descending ? 'sort-descending' : 'sort-ascending'}
+          icon="sort"
           label={t('browsing.sort.button', {key: t(`browsing.sort.keys.${browsing.order.key}`)})}
           onPress={() => setSheet('sort')}
         />
@@ -96,6 +96,7 @@ const useLook = defineLook(palette => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
-  totals: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
+  // High enough for a gain, so that the search field stays still while one comes and goes.
+  totals: {flexGrow: 1, flexShrink: 1, flexBasis: 150, minHeight: 62, justifyContent: 'center'},
   tools: {marginRight: -8},
 }));

@@ -26,7 +26,11 @@ export function CollectionMenuSheet({shown, onSelect, onClose}: Props) {
     ['crown-outline', 'collection.valuable.title', () => navigation.navigate('Valuable')],
     ['history', 'collection.history.title', () => navigation.navigate('History')],
     ['tray-arrow-down', 'collection.importFile', () => navigation.navigate('Import', {})],
-    ['tray-arrow-up', shown ? 'browsing.exportShown' : 'collection.export', () => navigation.navigate('Export', {stackIds})],
+    [
+      'tray-arrow-up',
+      shown ? 'browsing.exportShown' : 'collection.export',
+      () => navigation.navigate('Export', {stackIds}),
+    ],
   ] as const;
   return (
     <Sheet flush title={t('common.tabs.Collection')} onClose={onClose}>

@@ -42,7 +42,15 @@ const isSame = <T extends object>(a: T, b: T) =>
   (Object.keys(b) as (keyof T)[]).every(key => a[key] === b[key]);
 
 export const HoldingLine = memo(
-  ({holding, selected, style, placeLength = 40, onPress, onLongPress, onStep}: HoldingLineProps) => {
+  ({
+    holding,
+    selected,
+    style,
+    placeLength = 40,
+    onPress,
+    onLongPress,
+    onStep,
+  }: HoldingLineProps) => {
     const styles = useLook();
     const {stack, card, unitPrice, currency, deckName} = holding;
     const name = nameOf(stack);

@@ -28,13 +28,18 @@ export const HoldingList = memo(({holdings, isGrid, listKey, selection, ...press
     ? tileHeight
     : Math.ceil(Math.max(90, 18 + 72 * screen.fontScale)) + LINE_GAP;
   const placeLength = Math.floor(
- (2 * (screen.width - BESIDE_PLACE)) / (CHARACTER_WIDTH * screen.fontScale));
+    (2 * (screen.width - BESIDE_PLACE)) / (CHARACTER_WIDTH * screen.fontScale),
+  );
   const lineStyle = useMemo(() => [styles.line, {height: height - LINE_GAP}], [height]);
   useEffect(() => list.current?.scrollToOffset({offset: 0, animated: false}), [listKey]);
 
   function renderItem({item}: {item: Holding}) {
     const props = {holding: item, selected: selection?.has(item.stack.id), ...presses};
-    return isGrid ? <HoldingTile {...props} /> : <HoldingLine {...props} style={lineStyle} placeLength={placeLength} />;
+    return isGrid ? (
+      <HoldingTile {...props} />
+    ) : (
+      <HoldingLine {...props} style={lineStyle} placeLength={placeLength} />
+    );
   }
 
   return (

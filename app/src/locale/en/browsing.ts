@@ -13,7 +13,8 @@ export const browsing = {
   gain: 'Gain',
   showValue: 'Opens the chart of your collection’s value',
   unreadableTitle: 'Check your search',
-  examples: 'Try t:creature c:g mv<3, usd>5, lang:de, cond:lp, loc:binder, qty>3, is:foil or is:free.',
+  examples:
+    'Try t:creature c:g mv<3, usd>5, lang:de, cond:lp, loc:binder, qty>3, is:foil or is:free.',
   exportShown_one: 'Export the {{count, number}} card shown',
   exportShown_other: 'Export the {{count, number}} cards shown',
   exportChosen: 'Export the selected cards',

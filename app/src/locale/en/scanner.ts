@@ -68,7 +68,8 @@ export const scanner = {
     wrongDay: 'Type year, month and day, as in 2026-03-31.',
     wrongAmount: 'Type an amount, such as 5 or 2.50.',
     setLock: 'Set lock',
-    setLockHint: 'Older cards show no set code, so they count as this set. A card that shows another set’s code keeps its own.',
+    setLockHint:
+      'Older cards show no set code, so they count as this set. A card that shows another set’s code keeps its own.',
     setField: 'Set name or code',
     unlock: 'Unlock',
     noSet: 'No set matches.',

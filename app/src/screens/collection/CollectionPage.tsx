@@ -115,13 +115,15 @@ export function CollectionPage() {
       selection={selection}
       notice={<TrayNotice {...TO_COLLECTION} inset />}
       action={<Button icon="camera" label={t('collection.scan')} onPress={scan} />}>
-      {({shown, isNarrowed}) => isMenuOpen && (
-        <CollectionMenuSheet
-          shown={isNarrowed ? shown : undefined}
-          onSelect={() => selection.add([])}
-          onClose={() => setMenuOpen(false)}
-        />
-      )}
+      {({shown, isNarrowed}) =>
+        isMenuOpen && (
+          <CollectionMenuSheet
+            shown={isNarrowed ? shown : undefined}
+            onSelect={() => selection.add([])}
+            onClose={() => setMenuOpen(false)}
+          />
+        )
+      }
     </HoldingBrowser>
   );
 }

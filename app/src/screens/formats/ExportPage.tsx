@@ -105,7 +105,9 @@ export function ExportPage({route}: PageProps<'Export'>) {
   return (
     <Page footer={footer}>
       <Panel>
-        <AppText variant="heading">{deck?.name ?? t(stackIds ? 'browsing.partOfCollection' : 'formats.export.collection')}</AppText>
+        <AppText variant="heading">
+          {deck?.name ?? t(stackIds ? 'browsing.partOfCollection' : 'formats.export.collection')}
+        </AppText>
         <AppText variant="small" tone="muted">
           {detailText(
             t('cards.count', {count: count - inMaybe}),

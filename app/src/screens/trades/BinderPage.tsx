@@ -3,7 +3,7 @@ import {changeStack} from '@deckbuilder/core/collection/edits';
 import {type Holding, holdingsOf} from '@deckbuilder/core/collection/holdings';
 import {naturalOrder, sortHoldings} from '@deckbuilder/core/collection/order';
 import {placeOf} from '@deckbuilder/core/collection/place';
-import {searchHoldings} from '@deckbuilder/core/insights/collectionSearch';
+import {prepareSearch, searchHoldings} from '@deckbuilder/core/insights/collectionSearch';
 import {offerStack} from '@deckbuilder/core/trades/edits';
 import {planGiving} from '@deckbuilder/core/trades/giving';
 import {tradeValue} from '@deckbuilder/core/trades/value';
@@ -148,7 +148,12 @@ export function BinderPage({route, navigation}: PageProps<'Binder'>) {
           labelOf={option => t(`trades.binder.scopes.${option}`)}
           onChange={setScope}
         />
-        <SearchField label={t('trades.binder.search')} value={text} onChangeText={setText} />
+        <SearchField
+          label={t('trades.binder.search')}
+          value={text}
+          onChangeText={setText}
+          onFocus={() => prepareSearch(holdings)}
+        />
       </Column>
       <FlatList
         data={found}
