@@ -9,8 +9,6 @@ module.exports = {
     {
       displayName: 'core',
       roots: ['core'],
-      // Jest's globals are slow to reach, which pixel loops feel.
-      sandboxInjectedGlobals: ['Math'],
       testRegex: '\\.test\\.ts$',
       transform,
       transformIgnorePatterns: ['node_modules/(?!(nanoevents|@exodus)/)'],
@@ -33,7 +31,7 @@ module.exports = {
       ],
       transform,
       transformIgnorePatterns: [
-        'node_modules/(?!((jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@d11|standard-navigation|nanoid|nanoevents|axios|@exodus)/)',
+        'node_modules/(?!((jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@d11|gifted-charts-core|standard-navigation|nanoid|nanoevents|axios|@exodus)/)',
       ],
     },
   ],
