@@ -118,7 +118,7 @@ export default [
             {
               target: 'app/src/{screens,components,hooks}/**',
               from: 'core/cards/scryfallGateway.ts',
-              message: 'Ask the CardService from useServices().',
+              message: 'Ask the CardProvider from useServices().',
             },
           ],
         },

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {CURRENCIES, type Currency} from '../cards/card';
-import {toCents} from '../cards/money';
+import {typedCents} from '../cards/money';
 import {
   type Deck,
   MAX_DECK_COPIES,
@@ -89,16 +89,6 @@ export const intentFor = (bracket: number): Deck['intent'] =>
 /** For sentences that the server writes, which knows no locale. */
 export const amountText = (cents: number, currency: Currency) =>
   `${(cents / 100).toFixed(2)} ${currency.toUpperCase()}`;
-
-/** Whole units, plain or in groups of three, then up to two decimals after another separator. */
-const AMOUNT =
-  /^[$€]? ?(\d+|[1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*(?!\2\d))(?:[.,](\d{1,2}))? ?[$€]?$/;
-
-/** An amount as people type it: "50", "$49.99", "49,99" or "1,000". Undefined for anything less clear. */
-export function typedCents(text: string): number | undefined {
-  const [, whole, , decimals = '0'] = AMOUNT.exec(text.trim()) ?? [];
-  return whole ? toCents(`${whole.replace(/\D/g, '')}.${decimals}`) : undefined;
-}
 
 export function budgetFrom(text: string, currency: Currency): Budget | undefined {
   const cents = typedCents(text);

@@ -77,7 +77,7 @@ export interface Ruling {
 }
 
 /** Everything that the app asks about cards, whoever answers. */
-export interface CardService extends CardSource, CardFinder {
+export interface CardProvider extends CardSource, CardFinder {
   migrations(options?: LookupOptions): Promise<IdChange[]>;
   /** They are the same for every printing. Once fetched, they are kept for offline use. */
   rulings(card: Card, options?: LookupOptions): Promise<Ruling[]>;

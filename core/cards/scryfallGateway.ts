@@ -17,7 +17,7 @@ import type {
   BatchOptions,
   CardIdentifier,
   CardPage,
-  CardService,
+  CardProvider,
   CardSet,
   FuzzyAnswer,
   IdChange,
@@ -28,7 +28,6 @@ import {fromScryfall, type RawCard} from './fromScryfall';
 import {foldText} from './names';
 import {RequestQueue} from './requestQueue';
 import {SavedList} from './savedList';
-import {badSearch, scryfallQuery} from './search/tokens';
 import {isMiss, type Miss, ScryfallHttp, type ScryfallRequest} from './scryfallHttp';
 import {
   idChangeOf,
@@ -39,6 +38,7 @@ import {
   rulingOf,
   setOf,
 } from './scryfallLists';
+import {badSearch, scryfallQuery} from './search/tokens';
 
 const SLOW_PATHS = ['/cards/search', '/cards/named', '/cards/collection'];
 const REMEMBERED_CARDS = 5_000;
@@ -65,7 +65,7 @@ const tierOf = ({path}: ScryfallRequest) => (SLOW_PATHS.includes(path) ? 'slow' 
 const cardOf = (reply: RawCard | Miss) => ('id' in reply ? fromScryfall(reply, Date.now()) : null);
 
 /** Scryfall's API. Failures are refusals: `offline`, `rateLimited`, `badSearch` or `cardService`. */
-export class ScryfallGateway implements CardService {
+export class ScryfallGateway implements CardProvider {
   private readonly queue = new RequestQueue();
   private readonly http: ScryfallHttp;
   private readonly savedNames: SavedList<string>;

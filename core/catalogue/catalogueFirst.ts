@@ -4,7 +4,7 @@ import type {
   BatchOptions,
   CardIdentifier,
   CardPage,
-  CardService,
+  CardProvider,
   CardSource,
   FuzzyAnswer,
   LookupOptions,
@@ -27,10 +27,10 @@ const ifOffline =
     isUnreachable(error) ? answer : Promise.reject(error);
 
 /** Answers from the device's catalogue, and asks Scryfall for whatever that lacks. */
-export class CatalogueFirst implements CardService {
+export class CatalogueFirst implements CardProvider {
   constructor(
     private readonly catalogue: DeviceCatalogue,
-    private readonly scryfall: CardService,
+    private readonly scryfall: CardProvider,
   ) {}
 
   readonly pausedUntil = () => this.scryfall.pausedUntil();

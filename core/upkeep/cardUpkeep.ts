@@ -4,7 +4,7 @@ import {CARDS_PER_BATCH} from '../cards/batchLookup';
 import type {Card} from '../cards/card';
 import {cardFor, isFresh} from '../cards/cardCache';
 import {type CardRef, refKey} from '../cards/cardRef';
-import type {CardService, LookupOptions} from '../cards/cardSource';
+import type {CardProvider, LookupOptions} from '../cards/cardSource';
 import {flagMissing, wasMissingLately} from '../cards/missingCards';
 import {frontName, nameKey} from '../cards/names';
 import {resolveRefs} from '../cards/resolveRefs';
@@ -47,7 +47,7 @@ const inBucketOrder = (refs: CardRef[]) =>
 class Upkeep {
   constructor(
     private readonly store: LocalStore,
-    private readonly source: CardService,
+    private readonly source: CardProvider,
     private readonly options: LookupOptions,
     private readonly report?: Report,
     private readonly loader?: CardLoader,
@@ -159,7 +159,7 @@ class Upkeep {
  */
 export const keepCardsCurrent = (
   store: LocalStore,
-  source: CardService,
+  source: CardProvider,
   signal?: AbortSignal,
   report?: Report,
   loader?: CardLoader,

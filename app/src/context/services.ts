@@ -1,5 +1,5 @@
 import type {ServerConfig} from '@deckbuilder/core/api/config';
-import type {CardService} from '@deckbuilder/core/cards/cardSource';
+import type {CardProvider} from '@deckbuilder/core/cards/cardSource';
 import type {DeviceCatalogue} from '@deckbuilder/core/catalogue/deviceCatalogue';
 import type {StackIndex} from '@deckbuilder/core/collection/stack';
 import type {LocalStore} from '@deckbuilder/core/store/localStore';
@@ -20,7 +20,7 @@ export interface SignedIn {
 export interface Services extends SignedIn {
   store: LocalStore;
   stacks: StackIndex;
-  cards: CardService;
+  cards: CardProvider;
   catalogue: DeviceCatalogue;
   cardLoader: CardLoader;
 }

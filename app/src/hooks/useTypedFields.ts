@@ -1,4 +1,4 @@
-import {typedCents} from '@deckbuilder/core/ai/request';
+import {typedCents} from '@deckbuilder/core/cards/money';
 import {entrySchema} from '@deckbuilder/core/collection/entry';
 import {lightFormat} from 'date-fns/lightFormat';
 import {t} from 'i18next';

@@ -1,4 +1,4 @@
-import {typedCents} from '@deckbuilder/core/ai/request';
+import {typedCents} from '@deckbuilder/core/cards/money';
 import {setCash} from '@deckbuilder/core/trades/edits';
 import {type Cash, cashSchema, type Side, SIDES, type Trade} from '@deckbuilder/core/trades/trade';
 import {fairnessOf} from '@deckbuilder/core/trades/value';

@@ -1,5 +1,5 @@
 import type {Card} from '@deckbuilder/core/cards/card';
-import {priceOf} from '@deckbuilder/core/cards/money';
+import {priceOf, typedCents} from '@deckbuilder/core/cards/money';
 import {MAX_QUANTITY} from '@deckbuilder/core/collection/entry';
 import {
   changeWish,
@@ -7,7 +7,6 @@ import {
   type Wish,
   type WishChange,
 } from '@deckbuilder/core/collection/wishes';
-import {typedCents} from '@deckbuilder/core/ai/request';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PrintingSheet} from '@/components/cards/PrintingSheet';
