@@ -3,7 +3,7 @@ import {makeCard} from '../../testing/support/makeCard';
 import {MemoryDisk} from '../../testing/support/memoryDisk';
 import {openRecords} from '../records/tables';
 import {addCopies, splitStack} from './edits';
-import {gainOf, gainsOf, stackGain} from './gain';
+import {gainsOf, stackGain} from './gain';
 import {holdingsOf} from './holdings';
 import {StackIndex} from './stack';
 
@@ -54,7 +54,7 @@ test('the gain is each copy’s price less its cost, wherever the copies are mov
     const {store, stacks, holdings} = await collectionOf(...bought);
     await store.transact(tx => splitStack(tx, stacks.all()[0], moved, 'Box'));
     const gain = bought.reduce((sum, {quantity, cost}) => sum + quantity * (120 - cost), 0);
-    expect(gainOf(holdings(), 'usd').cents).toBe(gain);
+    expect(gainsOf(holdings(), 'usd').find(each => each.currency === 'usd')?.cents ?? 0).toBe(gain);
   });
   return fc.assert(property, {seed: 1, numRuns: 30});
 });

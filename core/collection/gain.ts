@@ -33,24 +33,31 @@ export function stackGain({stack, card}: Priced, currency: Currency): number | n
   return total;
 }
 
-export function gainOf(holdings: readonly Priced[], currency: Currency): Gain {
-  let [copies, cost, cents] = [0, 0, 0];
-  // It runs at each keystroke, and without a JIT an iterator for each stack costs more than the sums.
+/** In one pass and without iterators, since it runs at each keystroke and phones have no JIT. */
+function gainsByCurrency(holdings: readonly Priced[]): Record<Currency, Gain> {
+  const none = (currency: Currency): Gain => ({currency, copies: 0, cost: 0, worth: 0, cents: 0});
+  const gains = {usd: none('usd'), eur: none('eur')};
   holdings.forEach(({stack: {entries}, card}) => {
     for (let at = 0; at < entries.length; at++) {
       const entry = entries[at] as CollectionEntry;
-      const each = copyGain(entry, card, currency);
+      const {costCurrency, quantity, cost = 0} = entry;
+      if (costCurrency !== 'usd' && costCurrency !== 'eur') continue;
+      const each = copyGain(entry, card, costCurrency);
       if (each === null) continue;
-      copies += entry.quantity;
-      cost += (entry.cost as number) * entry.quantity;
-      cents += each * entry.quantity;
+      const gain = gains[costCurrency];
+      gain.copies += quantity;
+      gain.cost += cost * quantity;
+      gain.cents += each * quantity;
     }
   });
-  return {currency, copies, cost, worth: cost + cents, cents};
+  for (const gain of Object.values(gains)) gain.worth = gain.cost + gain.cents;
+  return gains;
 }
 
 /** A gain for each currency that copies were bought in, `first` first. They are never added up. */
-export const gainsOf = (holdings: readonly Priced[], first: Currency): Gain[] =>
-  [first, ...CURRENCIES.filter(currency => currency !== first)]
-    .map(currency => gainOf(holdings, currency))
+export function gainsOf(holdings: readonly Priced[], first: Currency): Gain[] {
+  const gains = gainsByCurrency(holdings);
+  return [first, ...CURRENCIES.filter(currency => currency !== first)]
+    .map(currency => gains[currency])
     .filter(gain => gain.copies > 0);
+}

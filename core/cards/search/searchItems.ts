@@ -33,7 +33,7 @@ export function searchItems<Item>(
   let found = matching(search.condition);
   if (found.length === 0 && search.phrase) {
     const lists = items.map(cardOf).map(card => (card ? FIELDS.titles(card) : ''));
-    const {keys} = nearTitles(search.phrase, lists.join('').split(/\|+/));
+    const {keys} = nearTitles(search.phrase, lists.join('').split('|'));
     if (keys.length > 0) found = matching(orTitled(search.condition, [...new Set(keys)]));
   }
   if (!search.order) return found;
