@@ -6,7 +6,17 @@ import {callerFor, startTestServer} from '../testing/support/testServer';
 
 const LIMIT = 200;
 /** A route that is not listed here must refuse a caller who has no session. */
-const OPEN_ROUTES = ['/config', '/health', '/auth/nonce', '/auth/local', '/auth/apple', '/*'];
+const OPEN_ROUTES = [
+  '/config',
+  '/health',
+  '/auth/nonce',
+  '/auth/local',
+  '/auth/apple',
+  // Public card data, which any cache may keep.
+  '/catalogue',
+  '/catalogue/parts/:id',
+  '/*',
+];
 
 const routes = [];
 subscribe('fastify.initialization', ({fastify}) =>

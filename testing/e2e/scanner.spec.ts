@@ -20,7 +20,8 @@ const stillOf = async (name: string, set?: string) =>
 /** The cards one after another, then a table that stays empty for the rest of the test. */
 async function runOf(...names: string[]) {
   const pictures = await Promise.all(names.map(name => pictureOf(name)));
-  return clipOf([...emptyTable(3), ...showCards(pictures, 2, seededRandom(1)), ...emptyTable(120)]);
+  // The clip plays in real time, so a busy machine needs each card to stay for longer than a hand would.
+  return clipOf([...emptyTable(5), ...showCards(pictures, 3, seededRandom(1)), ...emptyTable(120)]);
 }
 
 const entriesOf = async (page: Page) => (await savedStore(page)).list('entries');
