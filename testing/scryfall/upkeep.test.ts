@@ -154,7 +154,7 @@ test('names scanned offline wait out a failure, then resolve, but never to a gue
   assert.deepEqual(service.standIn.visits, []);
 });
 
-test('a trade received and closed offline gets its names later, and keeps its values', async () => {
+test('a trade received and closed offline gets its names and values later', async () => {
   const {
     result: {id},
   } = await store.transact(tx => startTrade(tx));
@@ -164,7 +164,7 @@ test('a trade received and closed offline gets its names later, and keeps its va
   await store.transact(tx => markTrade(tx, id, 'cancelled'));
   await upkeep();
   const [{name, unitValue}] = store.get('trades', id).items;
-  assert.deepEqual([name, unitValue], ['Cinder Volley', null]);
+  assert.deepEqual([name, unitValue], ['Cinder Volley', 120]);
 });
 
 test('a new device hears of a long fetch of its cards, and of its end', async () => {
