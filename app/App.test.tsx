@@ -59,12 +59,13 @@ const TABS = {
   Decks: 'Dusk Court',
   Trades: /Game store/,
   Play: /Player 1 won/,
-  Settings: /116 changes/,
+  // The stored 116, and the past import, which the upgrade makes a record.
+  Settings: /117 changes/,
 };
 
 /** The same for each page, and the page's parameters. */
 const PAGES = {
-  AiBuild: [/Plains/, {newDeck: {name: '', theme: ''}}],
+  AiBuild: [/Plains/, {jobId: rowsOf('aiJobs').find(({request}) => request.kind === 'build').id}],
   AiAnalysis: ['An early blocker.', deck],
   AiPackage: ['Dawnspire Verdict', {}],
   Search: ['Cinder Volley', {target, text: 'cinder'}],
@@ -76,7 +77,7 @@ const PAGES = {
   Valuable: ['Vault of Embers'],
   DeckForm: ['Theme', deck],
   DeckEditor: ['60/100', deck],
-  AddCards: ['Harbor Sentinel', {...deck, text: 'harbor'}],
+  AddCards: ['Filigree Myrmidon', deck],
   ChooseCommander: [/Brakka/, {...deck, slot: 'commander'}],
   Playtest: ['Keep 7', deck],
   Import: ['box.txt', {}],
@@ -94,6 +95,17 @@ const PAGES = {
   Binder: ['Crown of Ages Past', {}],
   ShareTrade: [/tap Receive/, trade],
   ReceiveTrade: [/camera/],
+  Card: ['You own 14 copies', {name: 'Cinder Volley'}],
+  Lookup: ['Find a card'],
+  Value: ['Past prices need a connection.'],
+  History: [/^6 cards/],
+  PullList: ['0 of 60 cards are in the deck', deck],
+  DeckAudit: ['Scan the deck', deck],
+  DeckMissing: ['30 × Plains', deck],
+  SetMissing: ['OLD 8', {code: 'old', name: 'Elder Samples'}],
+  Wishlist: ['Your wishlist is empty'],
+  WishSearch: ['Find a card'],
+  ReplaceCard: ['Own 4 · Binder 1', {...deck, row: rowsOf('decks')[0].cards[1]}],
 };
 
 /** A phone cannot draw a string outside `Text`, though a browser can. */

@@ -12,6 +12,7 @@ const OPEN_ROUTES = [
   '/auth/nonce',
   '/auth/local',
   '/auth/apple',
+  '/auth/deleted',
   // Public card data, which any cache may keep.
   '/catalogue',
   '/catalogue/parts/:id',
