@@ -113,7 +113,7 @@ test('a deck is checked from a photo and card by card, and one tap updates its l
   await expect(page.getByText('The list: Bracket 2')).toBeVisible();
   await expect(page.getByRole('group', {name: 'Missing 1'})).toBeVisible();
   await expect(page.getByRole('group', {name: 'Extra 1'})).toBeVisible();
-  await expect(page.getByText('In Wizards')).toBeVisible();
+  await expect(page.getByText('In Wizards').filter({visible: true})).toBeVisible();
   await checkScreen(page, 'deck-audit');
 
   const picture = await cardPng(sampleRaw('Tidewater Scholar'));

@@ -19,6 +19,8 @@ export function showToast({action, ...notice}: ToastContent) {
       action.onPress();
     },
   };
+  // The library stops the last toast's timer only after drawing, which could hide this one too.
+  hideToast();
   Toast.show({
     type: 'notice',
     // The library lifts a toast above the keyboard only on iOS.
