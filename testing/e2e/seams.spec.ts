@@ -87,7 +87,7 @@ test('a card got by its printing alone is listed by it, and named once online', 
   await expect(page.getByText(/^Completed on/)).toBeVisible();
   await goBack(page);
   await openTab(page, 'Collection');
-  await expect(button(page, new RegExp(`^${printing} ${printing}`))).toBeVisible();
+  await expect(button(page, new RegExp(`^${printing} .*Unresolved`))).toBeVisible();
 
   scryfall.reset();
   await page.context().setOffline(false);

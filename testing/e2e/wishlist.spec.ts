@@ -14,7 +14,10 @@ const bill = (page: Page) => page.getByTestId('bill').last();
 
 async function openFromMenu(page: Page, name: string) {
   await button(page, 'More').click();
-  await button(page, new RegExp(`^${name}`)).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: new RegExp(`^${name}`)})
+    .click();
 }
 
 test("a deck's missing cards are priced and wished for, and the scanner points one out", async ({
