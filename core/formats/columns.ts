@@ -10,6 +10,8 @@ const CURRENCY_SUFFIX = /(?:in)?(usd|eur|euro|\$|€)$/;
 /** Shorter words are a letter away from other words, as "owned" is from "owner". */
 const MIN_LETTERS_TO_MISSPELL = 6;
 
+const KNOWN_HEADINGS = new Set(FIELD_WORDS.flatMap(([, words]) => words));
+
 export interface Header extends HeadingRow {
   app?: App;
   /** Each field's column, or -1. */
@@ -38,21 +40,19 @@ function placeFields(keys: string[], app?: App) {
   for (const [key, field] of Object.entries(app?.meanings ?? {})) {
     if (free.delete(keys.indexOf(key)) && field) columns[field] = keys.indexOf(key);
   }
-  function place(matches: (key: string, word: string) => boolean) {
+  function place(columnFor: (word: string) => number | undefined) {
     for (const [field, words] of FIELD_WORDS) {
       for (const word of words) {
-        for (const [column, key] of free) {
-          if (columns[field] < 0 && matches(key, word) && free.delete(column))
-            columns[field] = column;
-        }
+        const column = columns[field] < 0 ? columnFor(word) : undefined;
+        if (column !== undefined && free.delete(column)) columns[field] = column;
       }
     }
   }
-  place((key, word) => key === word);
+  place(word => keys.indexOf(word));
   // A row with no exact heading may be a card, as "Tithe" is.
   if (free.size < keys.length) {
-    const known = new Set(FIELD_WORDS.flatMap(([, words]) => words));
-    place((key, word) => !known.has(key) && isMisspelling(key, word));
+    const unknown = [...free].filter(([, key]) => !KNOWN_HEADINGS.has(key));
+    place(word => unknown.find(([, key]) => isMisspelling(key, word))?.[0]);
   }
   return columns;
 }

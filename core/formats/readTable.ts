@@ -165,7 +165,7 @@ class TableReader implements RecordSink {
     row.proxy = this.word(row, cells, at.proxy, this.flag) ?? false;
     if (!finish) this.unpack(row, cells, at.finish);
     if (!condition) this.unpack(row, cells, at.condition);
-    this.unpack(row, cells, at.traits);
+    if (at.traits >= 0) this.unpack(row, cells, at.traits);
     for (const [column, note] of this.header.remarks) {
       const flag = this.flag(cells[column]);
       if (flag === false) continue;
@@ -190,7 +190,8 @@ class TableReader implements RecordSink {
 
   /** Cardmarket counts and prices a playset as one item. */
   private copiesPerItem(cells: string[]) {
-    return this.flag(cellAt(cells, this.header.columns.playset)) ? PLAYSET : 1;
+    const {playset} = this.header.columns;
+    return playset >= 0 && this.flag(cells[playset]) ? PLAYSET : 1;
   }
 
   private addCopies(row: ImportRow, cells: string[]) {
@@ -221,6 +222,7 @@ class TableReader implements RecordSink {
   private admit(row: ImportRow, cells: string[], quantityColumn: number) {
     if (!admitRow(this.reading, row, textAt(cells, quantityColumn))) return false;
     const {cost, costCurrency, acquired} = this.header.columns;
+    if (cost < 0 && acquired < 0) return true;
     this.purchases.take(
       row,
       textAt(cells, cost),
