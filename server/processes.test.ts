@@ -9,6 +9,7 @@ import {serverProcess, spawnServer} from '../testing/support/serverProcess';
 import {numberedNames, openDevice} from '../testing/support/syncDevice';
 import {createTestDatabase} from '../testing/support/testServer';
 import {until} from '../testing/support/until';
+import {openDatabase} from './db/database';
 
 const hasPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
@@ -60,13 +61,17 @@ test(
   async t => {
     const database = await createTestDatabase();
     const env = {DATABASE_URL: database.url};
-    const [doomed, survivor] = await Promise.all([spawnServer(env), spawnServer(env)]);
     const observer = new pg.Client(database.url);
     await observer.connect();
+    const starting = [spawnServer(env), spawnServer(env)];
     t.after(async () => {
-      await Promise.all([doomed.stop(), survivor.stop(), observer.end()]);
+      await Promise.allSettled([
+        ...starting.map(async server => (await server).stop()),
+        observer.end(),
+      ]);
       await database.drop();
     });
+    const [doomed, survivor] = await Promise.all(starting);
     const count = async query =>
       Number((await observer.query(`select count(*) ${query}`)).rows[0].count);
 
@@ -99,5 +104,25 @@ test(
     assert.deepEqual(phone.records(), tablet.records());
     assert.equal(await count('from records'), 10_000);
     assert.equal(await count('from sync_heads where sequence = 10000'), 1);
+  },
+);
+
+test(
+  "a job queue's statement that loses a deadlock is run again",
+  {skip: !hasPostgres && 'needs TEST_DATABASE_URL'},
+  async t => {
+    const database = await createTestDatabase();
+    const connection = await openDatabase({DATABASE_URL: database.url, DATA_DIR: ''});
+    t.after(() => connection.close().then(database.drop));
+    const lockBoth = (first, second) =>
+      connection.executeSql(
+        `select pg_advisory_xact_lock(${first}), pg_sleep(0.5), pg_advisory_xact_lock(${second})`,
+        [],
+      );
+    const replies = await Promise.all([lockBoth(1, 2), lockBoth(2, 1)]);
+    assert.deepEqual(
+      replies.map(({rows}) => rows.length),
+      [1, 1],
+    );
   },
 );
