@@ -9,6 +9,8 @@ import {Notice} from './Notice';
 const BOTTOM_CLEARANCE = 140;
 /** Low enough to clear the header. */
 const TOP_CLEARANCE = 64;
+/** Sliding in, a toast would cross the tab bar and the footer, and take a tap meant for them. */
+const AT_ONCE = {type: 'timing', duration: 0} as const;
 
 /** A touch beside its button puts it away, to reach what it covers. */
 function ToastBody(notice: ToastContent) {
@@ -38,6 +40,7 @@ export function ToastHost() {
         topOffset={top + TOP_CLEARANCE}
         bottomOffset={bottom + BOTTOM_CLEARANCE}
         swipeable={false}
+        animationConfig={AT_ONCE}
       />
     </SchemeContext>
   );
